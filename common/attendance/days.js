@@ -1,0 +1,56 @@
+import { dateIn, datesBetween, HOUR, MINUTE, ms } from '../time.js';
+import { openEntryAt, statusAt, totalHours } from './entries.js';
+import { scheduleAround, scheduleOn } from './shifts.js';
+
+const LATE_AFTER_MINUTES = 5;
+const ABSENT_AFTER = 2 * HOUR;
+
+export const DAY_STATES = ['working', 'worked', 'missed', 'late', 'absent', 'expected', 'off'];
+
+function minutesLate(start, arrival) {
+  const minutes = Math.floor((ms(arrival) - ms(start)) / MINUTE);
+  return minutes > LATE_AFTER_MINUTES ? minutes : 0;
+}
+
+function withEntries(entries, now) {
+  const has = (status) => entries.some((entry) => statusAt(entry, now) === status);
+  const state = has('open') ? 'working' : has('missed') ? 'missed' : has('closed') ? 'worked' : 'absent';
+  const first = entries.find((entry) => entry.scheduledStart && entry.status !== 'absent');
+  return { state, lateMinutes: first ? minutesLate(first.scheduledStart, first.clockIn) : 0 };
+}
+
+function withoutEntries(shift, now) {
+  if (!shift) return { state: 'off', lateMinutes: 0 };
+  if (ms(now) >= Math.min(ms(shift.startsAt) + ABSENT_AFTER, ms(shift.endsAt))) {
+    return { state: 'absent', lateMinutes: 0 };
+  }
+  const lateMinutes = minutesLate(shift.startsAt, now);
+  return { state: lateMinutes ? 'late' : 'expected', lateMinutes };
+}
+
+/** One member's day, from a sheet: their `{ entries, shifts }`. */
+export function dayOf(sheet, date, zone, now) {
+  const shift = scheduleOn(sheet.shifts, date, zone);
+  const entries = sheet.entries
+    .filter((entry) => entry.date === date)
+    .sort((a, b) => ms(a.clockIn) - ms(b.clockIn));
+  const outcome = entries.length > 0 ? withEntries(entries, now) : withoutEntries(shift, now);
+  return { date, shift, entries, hours: totalHours(entries), ...outcome };
+}
+
+export const daysOf = (sheet, { from, to }, zone, now) =>
+  datesBetween(from, to).map((date) => dayOf(sheet, date, zone, now));
+
+/** The working day that a member is in. At 02:00 on a night shift, that is yesterday. */
+export function currentDay(sheet, zone, now) {
+  const running = openEntryAt(sheet.entries, now) ?? scheduleAround(sheet.shifts, now, zone);
+  return dayOf(sheet, running?.date ?? dateIn(now, zone), zone, now);
+}
+
+/** The groups of a manager's view of today. Someone who came late is both in and late. */
+export const PRESENCE_GROUPS = {
+  in: (day) => day.state === 'working',
+  late: (day) => day.lateMinutes > 0,
+  absent: (day) => day.state === 'absent',
+  out: (day) => ['worked', 'missed', 'expected', 'off'].includes(day.state),
+};

@@ -1,0 +1,59 @@
+import Big from 'big.js';
+import { dateIn, HOUR, MINUTE, ms } from '../time.js';
+import { scheduleAround } from './shifts.js';
+
+const UNSCHEDULED_DAY = 12 * HOUR;
+const CLOCK_OUT_GRACE = 4 * HOUR;
+const CLOCK_TOLERANCE = 2 * MINUTE;
+
+export const ENTRY_STATUSES = ['open', 'closed', 'missed', 'absent'];
+export const NO_HOURS = '0.00';
+
+export const hoursBetween = (start, end) =>
+  Big(ms(end) - ms(start))
+    .div(HOUR)
+    .toFixed(2, Big.roundHalfUp);
+
+export const totalHours = (entries) => entries.reduce((sum, { hours }) => sum.plus(hours), Big(0)).toFixed(2);
+
+/** An entry is missed from its deadline on, whatever was last stored. */
+export const statusAt = (entry, now) =>
+  entry.status === 'open' && ms(entry.deadline) <= ms(now) ? 'missed' : entry.status;
+
+export const isSettled = ({ status }) => status === 'closed' || status === 'absent';
+
+export const openEntryAt = (entries, now) => entries.find((entry) => statusAt(entry, now) === 'open') ?? null;
+
+/** The day and the deadline of an entry that starts at `clockIn`. The entry keeps them. */
+export function placeEntry(clockIn, shifts, zone) {
+  const scheduled = scheduleAround(shifts, clockIn, zone);
+  const scheduledEnd = scheduled?.endsAt ?? new Date(ms(clockIn) + UNSCHEDULED_DAY);
+  return {
+    clockIn: new Date(clockIn),
+    date: scheduled?.date ?? dateIn(clockIn, zone),
+    scheduledStart: scheduled?.startsAt ?? null,
+    scheduledEnd,
+    deadline: new Date(ms(scheduledEnd) + CLOCK_OUT_GRACE),
+  };
+}
+
+export const STILL_OPEN = { status: 'open', clockOut: null, hours: NO_HOURS };
+
+export const closedAt = (entry, clockOut) => ({
+  status: 'closed',
+  clockOut: new Date(clockOut),
+  hours: hoursBetween(entry.clockIn, clockOut),
+});
+
+/** What a clock-out changes: before the deadline it closes the entry, after it it is a suggestion. */
+export const afterClockOut = (entry, time) =>
+  ms(time) < ms(entry.deadline)
+    ? closedAt(entry, time)
+    : { status: 'missed', suggestedClockOut: new Date(time) };
+
+/** When a punch counts: by the server's clock if online, else by the device's, but never in the future. */
+export const punchTime = ({ offline, deviceTime }, arrivedAt) =>
+  new Date(offline ? Math.min(ms(deviceTime), ms(arrivedAt)) : arrivedAt);
+
+export const isClockOff = ({ sentAt }, arrivedAt) =>
+  Boolean(sentAt) && Math.abs(ms(sentAt) - ms(arrivedAt)) > CLOCK_TOLERANCE;

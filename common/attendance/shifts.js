@@ -1,0 +1,55 @@
+import { addDays, dateIn, HOUR, ms, spanOn, weekdayOf } from '../time.js';
+
+const EARLIEST_ARRIVAL = 4 * HOUR;
+const NO_END = '9999-12-31';
+
+export const WORKING_WEEK = [1, 2, 3, 4, 5];
+
+const lastDay = (shift) => shift.validTo ?? NO_END;
+
+/** What one member's shifts schedule on a date, or null. A single-day shift overrides the others. */
+export function scheduleOn(shifts, date, zone) {
+  const weekday = weekdayOf(date);
+  const applying = shifts.filter(
+    (shift) => shift.validFrom <= date && date <= lastDay(shift) && shift.weekdays.includes(weekday),
+  );
+  const shift = applying.find(({ oneDay }) => oneDay) ?? applying[0];
+  if (!shift) return null;
+  return { date, start: shift.start, end: shift.end, ...spanOn(date, shift.start, shift.end, zone) };
+}
+
+/** Whether a clock-in at this instant can belong to a scheduled day. */
+export const holds = ({ startsAt, endsAt }, instant) =>
+  ms(startsAt) - EARLIEST_ARRIVAL <= ms(instant) && ms(instant) <= ms(endsAt);
+
+/** The scheduled day that a clock-in at this instant belongs to. Of two, the one that starts nearer. */
+export function scheduleAround(shifts, instant, zone) {
+  const time = ms(instant);
+  const today = dateIn(time, zone);
+  const holding = [-1, 0, 1]
+    .map((days) => scheduleOn(shifts, addDays(today, days), zone))
+    .filter((day) => day && holds(day, time));
+  return holding.sort((a, b) => Math.abs(a.startsAt - time) - Math.abs(b.startsAt - time))[0] ?? null;
+}
+
+/**
+ * What is left of a shift once another takes over: the part before it, the part after it and, with
+ * `keepOtherDays`, the weekdays that it leaves free. Gives null when the two don't meet.
+ */
+export function remainsOf(shift, next, { keepOtherDays }) {
+  const otherDays = shift.weekdays.filter((weekday) => !next.weekdays.includes(weekday));
+  if (lastDay(shift) < next.validFrom || lastDay(next) < shift.validFrom) return null;
+  if (keepOtherDays && otherDays.length === shift.weekdays.length) return null;
+
+  const startsBefore = shift.validFrom < next.validFrom;
+  const endsAfter = lastDay(next) < lastDay(shift);
+  const remains = [];
+  if (startsBefore) remains.push({ ...shift, validTo: addDays(next.validFrom, -1) });
+  if (keepOtherDays && otherDays.length > 0) {
+    const { validFrom } = startsBefore ? next : shift;
+    const { validTo } = endsAfter ? next : shift;
+    remains.push({ ...shift, weekdays: otherDays, validFrom, validTo });
+  }
+  if (endsAfter) remains.push({ ...shift, validFrom: addDays(next.validTo, 1) });
+  return remains;
+}

@@ -1,0 +1,16 @@
+import { I18n } from 'i18n-js';
+import { invalid } from './invalid.js';
+
+export const LOCALES = ['en', 'fr'];
+export const DEFAULT_LOCALE = 'en';
+
+/** Joins catalogues, each `{ en, fr }`, and gives one `t(key, params)` for each locale. */
+export function createTranslators(catalogues) {
+  const i18n = new I18n();
+  [invalid, ...catalogues].forEach((catalogue) => i18n.store(catalogue));
+  // French counts everything below two as singular: 0 heure, 1,5 heure.
+  i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
+  return Object.fromEntries(
+    LOCALES.map((locale) => [locale, (key, params) => i18n.t(key, { ...params, locale })]),
+  );
+}

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import { LOCALES } from '../i18n/translator.js';
+import { ROLES } from '../permissions.js';
+import { newPassword } from './auth.js';
+import { email, id, listOf, name, search } from './fields.js';
+
+const role = z.enum(ROLES);
+const locale = z.enum(LOCALES);
+
+export const memberCreate = z.object({
+  id: id.optional(),
+  name,
+  email,
+  role,
+  department: search.optional(),
+  managerId: id.nullish(),
+  locale: locale.optional(),
+  password: newPassword.optional().describe('A first password, which the member is asked to replace.'),
+});
+
+export const memberUpdate = memberCreate.omit({ id: true }).partial();
+export const memberList = listOf({ role, department: search, managerId: id, active: z.stringbool() });
+export const profileUpdate = z.object({ locale: locale.optional() });

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { MODULES, ROLES, SCOPES } from '../permissions.js';
+import { id, listOf, name, search, weekday } from './fields.js';
+
+function zoneNamed(value) {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: value }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+export const workspaceSettings = z.object({
+  name: name.regex(/[\p{L}\p{N}]/u, 'invalid.workspaceName'),
+  currency: name
+    .toUpperCase()
+    .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'invalid.currency'),
+  timeZone: name.refine(zoneNamed, { error: 'invalid.timeZone', abort: true }).overwrite(zoneNamed),
+  firstWeekday: weekday.optional(),
+});
+
+export const workspaceUpdate = workspaceSettings.partial();
+
+export const permissionCell = z.object({ role: z.enum(ROLES), module: z.enum(MODULES) });
+export const permissionUpdate = z
+  .object({ scope: z.enum(SCOPES), canEdit: z.boolean(), canApprove: z.boolean() })
+  .partial();
+
+export const auditList = listOf({ actorId: id, memberId: id, recordId: id, action: search });

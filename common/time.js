@@ -1,0 +1,59 @@
+// Dates are `YYYY-MM-DD`, times `HH:mm`, and instants anything that `new Date` takes.
+// Nothing here reads the time zone of the device that it runs on.
+import { tzOffset } from '@date-fns/tz/tzOffset';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const ms = (instant) => new Date(instant).getTime();
+export const iso = (instant) => new Date(instant).toISOString();
+
+export const addDays = (date, days) => iso(ms(date) + days * DAY).slice(0, 10);
+export const daysBetween = (from, to) => (ms(to) - ms(from)) / DAY;
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+
+export const datesBetween = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export function weekOf(date, firstWeekday) {
+  const from = addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+// Asking Intl is slow, above all on a phone, and the answer changes twice a year.
+const midnightOffsets = new Map();
+
+function offsetAtMidnight(zone, day) {
+  const key = `${zone} ${day}`;
+  if (!midnightOffsets.has(key)) midnightOffsets.set(key, tzOffset(zone, new Date(day * DAY)));
+  return midnightOffsets.get(key);
+}
+
+function offsetAt(zone, time) {
+  const day = Math.floor(time / DAY);
+  const offset = offsetAtMidnight(zone, day);
+  const steady = offset === offsetAtMidnight(zone, day + 1);
+  return (steady ? offset : tzOffset(zone, new Date(time))) * MINUTE;
+}
+
+const wallClock = (instant, zone) => iso(ms(instant) + offsetAt(zone, ms(instant)));
+
+export const dateIn = (instant, zone) => wallClock(instant, zone).slice(0, 10);
+export const timeIn = (instant, zone) => wallClock(instant, zone).slice(11, 16);
+
+/** A time that a clock change skips moves forward with the clocks; one that it repeats means the first. */
+export function instantAt(date, time, zone) {
+  const wall = ms(`${date}T${time}:00Z`);
+  const offsets = [offsetAt(zone, wall - DAY), offsetAt(zone, wall + DAY)];
+  const offset = offsets.find((candidate) => offsetAt(zone, wall - candidate) === candidate);
+  return new Date(wall - (offset ?? offsets[0]));
+}
+
+/** The instants between two times of a day. An end at or before the start is on the next day. */
+export const spanOn = (date, start, end, zone) => ({
+  startsAt: instantAt(date, start, zone),
+  endsAt: instantAt(end <= start ? addDays(date, 1) : date, end, zone),
+});

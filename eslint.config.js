@@ -1,0 +1,78 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const APP = ['index.js', 'App.js', 'src/**'];
+
+const folders = (...names) => ({
+  regex: `^(@cadran/|(\\.{1,2}/)+)(${names.join('|')})(/|$)`,
+  message: 'Imports go one way: see docs/architecture.md.',
+});
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const WORDS = '/[A-Za-zÀ-ÿ]/';
+const TEXT_PROPS =
+  '/^(aria-label|title|label|placeholder|message|description|hint|text|.+(Label|Hint|Title))$/';
+const asText = (parent) => [
+  `${parent} > Literal[value=${WORDS}]`,
+  `${parent} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
+  `${parent} > TemplateLiteral > TemplateElement[value.cooked=${WORDS}]`,
+];
+const LITERAL_TEXT = [
+  `JSXText[value=${WORDS}]`,
+  `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=${WORDS}]`,
+  ...asText(`JSXAttribute[name.name=${TEXT_PROPS}] > JSXExpressionContainer`),
+  ...asText(':matches(JSXElement, JSXFragment) > JSXExpressionContainer'),
+].map((selector) => ({ selector, message: 'Text that people read comes from src/i18n.' }));
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/data/']),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'no-console': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+        },
+      ],
+    },
+  },
+  { ignores: [...APP, 'common/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+  { files: ['dev/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
+  {
+    files: APP,
+    rules: {
+      ...forbidImports(folders('server', ...TOOLING)),
+      'no-restricted-syntax': ['error', ...LITERAL_TEXT],
+    },
+  },
+  {
+    files: ['common/**'],
+    rules: forbidImports(folders('src', 'server', ...TOOLING), {
+      regex: '^(node:|react|expo)',
+      message: 'common/ runs in the app and on the server, and does no I/O.',
+    }),
+  },
+  { files: ['server/**'], rules: forbidImports(folders('src', ...TOOLING)) },
+  { files: ['server/core/**'], rules: forbidImports(folders('src', 'features', ...TOOLING)) },
+  {
+    files: ['server/features/**'],
+    rules: forbidImports(folders('src', ...TOOLING), {
+      regex: '^\\.\\./\\w+/(models|policy)\\.js$',
+      message: "A feature calls another's service, never its tables.",
+    }),
+  },
+]);
