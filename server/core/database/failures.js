@@ -1,0 +1,20 @@
+import { ConnectionError, DatabaseError } from 'sequelize';
+import { ApiError } from '../errors.js';
+
+const refusals = new Map();
+
+/** Says how to refuse a write that the named constraint turns away. */
+export const onViolation = (constraint, refusal) => refusals.set(constraint, refusal);
+
+// SQLSTATE classes: 08 is a lost connection, 53 a lack of resources, 57 a shutdown, 40 a deadlock.
+const DOWN = /^(08|53|57)/;
+
+/** The refusal that a database error stands for, if it stands for one. */
+export function refusalFor(error) {
+  const { constraint, code = '', severity } = error.parent ?? {};
+  const neverAnswered = error instanceof DatabaseError && !severity;
+  if (error instanceof ConnectionError || neverAnswered || DOWN.test(code))
+    return new ApiError(503, 'unavailable');
+  if (code.startsWith('40')) return new ApiError(503, 'busy');
+  return refusals.get(constraint)?.();
+}

@@ -1,0 +1,67 @@
+import * as fields from '@cadran/common/schemas/fields.js';
+import { literal, Op } from 'sequelize';
+import * as z from 'zod';
+import { invalid } from '../errors.js';
+import { sequelize } from './connection.js';
+
+const CURSORS = {
+  DATE: z.tuple([fields.instant, fields.id]),
+  DATEONLY: z.tuple([fields.date, fields.id]),
+  TEXT: z.tuple([fields.text, fields.id]),
+};
+
+const cursorOf = (row, key) => Buffer.from(JSON.stringify([row[key], row.id])).toString('base64url');
+
+function readCursor(cursor, type) {
+  try {
+    return CURSORS[type].parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw invalid('cursor', 'invalid.cursor');
+  }
+}
+
+function after(model, cursor, [key, direction]) {
+  const [value, id] = readCursor(cursor, model.getAttributes()[key].type.key);
+  const [past, from] = direction === 'DESC' ? [Op.lt, Op.lte] : [Op.gt, Op.gte];
+  return { [key]: { [from]: value }, [Op.or]: [{ [key]: { [past]: value } }, { id: { [past]: id } }] };
+}
+
+/** Joins conditions, skipping those that don't apply: `allOf(from && { date: from })`. */
+export const allOf = (...conditions) => ({ [Op.and]: conditions.filter(Boolean) });
+
+/** One page, in the order of `[key, direction]` and then of id. */
+export async function findPage(model, { limit, cursor }, { where, order, attributes }) {
+  const [key, direction] = order;
+  const rows = await model.findAll({
+    attributes,
+    where: allOf(where, cursor && after(model, cursor, order)),
+    order: [order, ['id', direction]],
+    limit: limit + 1,
+  });
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? cursorOf(items.at(-1), key) : null };
+}
+
+/** One page out of pages of several tables, each read from the same cursor, in the order of an instant. */
+export function mergePages(pages, { limit }, [key, direction]) {
+  const sign = direction === 'DESC' ? -1 : 1;
+  const rows = pages.flatMap((page) => page.items);
+  const items = rows.sort((a, b) => sign * (a[key] - b[key] || (a.id < b.id ? -1 : 1))).slice(0, limit);
+  const more = rows.length > limit || pages.some((page) => page.nextCursor);
+  return { items, nextCursor: more ? cursorOf(items.at(-1), key) : null };
+}
+
+/** Rows whose columns hold every word of `q`, whatever the letter case and accents. */
+export function matching(q, columns) {
+  if (!q) return undefined;
+  const text = `folded(concat_ws(' ', ${columns.map((column) => `"${column}"`).join(', ')}))`;
+  return allOf(
+    ...q.split(/\s+/).map((word) => literal(`strpos(${text}, folded(${sequelize.escape(word)})) > 0`)),
+  );
+}
+
+/** The filters of a query that are plain columns. */
+export const filtersOf = (query, columns) =>
+  Object.fromEntries(
+    columns.filter((column) => query[column] !== undefined).map((column) => [column, query[column]]),
+  );

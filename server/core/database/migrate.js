@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Umzug } from 'umzug';
+import { StartError } from '../errors.js';
+import { sequelize, takeTurn, transact } from './connection.js';
+
+const FOLDER = path.resolve(import.meta.dirname, '../../migrations');
+
+/** Applies the SQL files that this database hasn't had, all or none. Servers that start together take turns. */
+export const migrate = () =>
+  transact(async (transaction) => {
+    const run = async (sql, bind) => (await sequelize.query(sql, { transaction, bind }))[0];
+    await takeTurn('migrations', transaction);
+    await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
+    const applied = (await run('SELECT name FROM migrations')).map((row) => row.name);
+
+    const umzug = new Umzug({
+      migrations: {
+        glob: ['*.sql', { cwd: FOLDER }],
+        resolve: (file) => ({ name: file.name, up: async () => run(await readFile(file.path, 'utf8')) }),
+      },
+      storage: {
+        executed: async () => applied,
+        logMigration: ({ name }) => run('INSERT INTO migrations VALUES ($1)', [name]),
+        unlogMigration: ({ name }) => run('DELETE FROM migrations WHERE name = $1', [name]),
+      },
+    });
+    if ((await umzug.executed()).length < applied.length) {
+      throw new StartError('A later version of Cadran has migrated this database. Run that version.');
+    }
+    await umzug.up();
+  });

@@ -1,0 +1,33 @@
+import { runtime } from '../runtime.js';
+import { notify } from './bus.js';
+
+const GATHER_MS = 25;
+// A NOTIFY holds under 8,000 bytes, envelope included.
+const BATCH_BYTES = 7500;
+
+let batch = [];
+let bytes = 0;
+let timer = null;
+
+export async function flushEvents() {
+  clearTimeout(timer);
+  const events = batch;
+  [batch, bytes, timer] = [[], 0, null];
+  if (events.length === 0) return;
+  // Events are hints: the app makes up for a lost one when it next refetches.
+  await notify('changes', events).catch((error) => runtime.log.warn({ err: error }, 'could not send events'));
+}
+
+function gather(event) {
+  const size = Buffer.byteLength(JSON.stringify(event)) + 1;
+  if (bytes + size > BATCH_BYTES) flushEvents();
+  batch.push(event);
+  bytes += size;
+  timer ??= setTimeout(flushEvents, GATHER_MS);
+}
+
+/** Sends `{ workspaceId, module, id, ownerIds }` to every server, after the commit if there is to be one. */
+export function publish(event, transaction) {
+  if (transaction) transaction.afterCommit(() => gather(event));
+  else gather(event);
+}

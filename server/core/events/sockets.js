@@ -1,0 +1,99 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { SECOND } from '@cadran/common/time.js';
+import { WebSocket, WebSocketServer } from 'ws';
+import { claimsOf } from '../access/tokens.js';
+import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
+import { runtime } from '../runtime.js';
+import { createAudience } from './audience.js';
+import { bus, isListening } from './bus.js';
+
+const HEARTBEAT = 30 * SECOND;
+const GOING_AWAY = 1001;
+const TRY_AGAIN = 1013;
+const SIGNED_OUT = 4401;
+
+const changed = (module, id) => JSON.stringify({ type: 'record.changed', data: { module, id } });
+
+function verifyClient({ req }, answer) {
+  req.claims = claimsOf(new URL(req.url, 'ws://server').searchParams.get('token'));
+  if (!req.claims) return answer(false, 401);
+  if (!isListening()) return answer(false, 503);
+  return viewerFor(req.claims).then(
+    (viewer) => answer(Boolean(viewer), 401),
+    () => answer(false, 503),
+  );
+}
+
+/** Serves `/ws?token=`. Gives the function that closes every socket. */
+export function serveSockets(server) {
+  const audience = createAudience();
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: LIMITS.jsonBytes,
+    closeTimeout: 2 * SECOND,
+    verifyClient,
+  });
+  const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
+
+  // The socket hears nothing while its viewer is in doubt.
+  async function admit(socket) {
+    audience.leave(socket);
+    const loading = (socket.loading = viewerFor(socket.claims));
+    try {
+      const viewer = await loading;
+      if (!viewer) socket.close(SIGNED_OUT);
+      else if (socket.loading === loading && socket.readyState === WebSocket.OPEN)
+        audience.join(socket, viewer);
+    } catch {
+      socket.close(TRY_AGAIN);
+    }
+  }
+
+  function welcome(socket, { claims }) {
+    Object.assign(socket, { claims, answered: true });
+    socket.on('pong', () => (socket.answered = true));
+    socket.on('close', () => audience.leave(socket));
+    socket.on('error', (error) => runtime.log.debug({ err: error }, 'socket failed'));
+    admit(socket);
+  }
+
+  function deliver(events) {
+    for (const event of events) {
+      const frame = changed(event.module, event.id);
+      for (const socket of audience.of(event)) socket.send(frame);
+    }
+  }
+
+  function readmit(change) {
+    for (const socket of sockets.clients) {
+      if (concerns(change, socket.claims)) {
+        admit(socket).then(() => socket.send(changed('me', socket.claims.memberId)));
+      }
+    }
+  }
+
+  const heartbeat = setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (socket.answered) socket.ping();
+      else socket.terminate();
+      socket.answered = false;
+    }
+  }, HEARTBEAT);
+
+  const subscriptions = [
+    [server, 'upgrade', (request, link, head) => sockets.handleUpgrade(request, link, head, welcome)],
+    [bus, 'changes', deliver],
+    // Without the listener a change of access could go unheard. Apps reconnect, and refetch as they do.
+    [bus, 'lost', () => closeAll(TRY_AGAIN)],
+    [viewerChanges, 'dropped', readmit],
+  ];
+  for (const [emitter, name, listener] of subscriptions) emitter.on(name, listener);
+
+  return () => {
+    for (const [emitter, name, listener] of subscriptions) emitter.off(name, listener);
+    clearInterval(heartbeat);
+    sockets.close();
+    closeAll(GOING_AWAY);
+  };
+}

@@ -1,0 +1,25 @@
+import { translateFields } from '@cadran/common/i18n/fieldErrors.js';
+import { DEFAULT_LOCALE, LOCALES } from '@cadran/common/i18n/translator.js';
+import { refusalFor } from '../database/failures.js';
+import { ApiError } from '../errors.js';
+import { runtime } from '../runtime.js';
+
+export const localeOf = (req) => req.viewer?.locale ?? (req.acceptsLanguages(...LOCALES) || DEFAULT_LOCALE);
+
+function asRefusal(error) {
+  if (error instanceof ApiError) return error;
+  if (error.status === 413) return new ApiError(413, 'too_large');
+  if (error.status >= 400 && error.status < 500) return new ApiError(422, 'malformed');
+  return refusalFor(error) ?? new ApiError(500, 'internal');
+}
+
+export function answerFailure(error, req, res, next) {
+  if (res.headersSent) return next(error);
+  const { status, code, params, fields, retryAfter } = asRefusal(error);
+  if (status >= 500) runtime.log.error({ err: error }, 'request failed');
+  if (retryAfter) res.set('Retry-After', retryAfter);
+  const t = runtime.translators[localeOf(req)];
+  return res.status(status).json({
+    error: { code, message: t(`errors.${code}`, params), fields: fields && translateFields(fields, t) },
+  });
+}

@@ -1,0 +1,30 @@
+import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
+import { errorReply } from './replies.js';
+
+const json = (schema) => schema && { 'application/json': { schema } };
+
+const operationOf = ({ method, path, summary, need, open, params, query, body, status, reply }) => ({
+  method,
+  path: path.replace(/:(\w+)/g, '{$1}'),
+  summary,
+  description: need && `Needs the permission \`${need}\`.`,
+  tags: [path.split('/')[1]],
+  security: open ? [] : [{ accessToken: [] }],
+  request: { params, query, body: body && { content: json(body) } },
+  responses: {
+    [status]: { description: 'Done.', content: json(reply) },
+    default: { description: 'Refused or failed.', content: json({ $ref: '#/components/schemas/Error' }) },
+  },
+});
+
+export const describeRoutes = (routes) =>
+  new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'accessToken',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    { type: 'schema', schema: errorReply.meta({ id: 'Error' }) },
+    ...routes.map((declared) => ({ type: 'route', route: operationOf(declared) })),
+  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Cadran', version: '1' } });

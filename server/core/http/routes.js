@@ -1,0 +1,66 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { byId } from '@cadran/common/schemas/fields.js';
+import express from 'express';
+import { demand } from '../access/policy.js';
+import { claimsOf } from '../access/tokens.js';
+import { viewerFor } from '../access/viewers.js';
+import { ApiError, notFound, unauthenticated, validate } from '../errors.js';
+
+/**
+ * Declares a route, as in `route('GET /things/:id', { … })`. Validation, the OpenAPI document, the guard
+ * tests and the benchmark all read this.
+ *
+ * - `summary`: one line for the OpenAPI document.
+ * - `need`: the permission, as `module.action`. Without one, any signed-in member may call it.
+ * - `open`: no sign-in is asked for.
+ * - `params`, `query`, `body`: schemas. An `:id` is a UUID unless `params` says otherwise.
+ * - `reply`, `status`: the answer's schema and code. No `reply` means 204.
+ * - `handle({ viewer, params, query, body, req, res })`: gives the answer.
+ */
+export function route(name, declaration) {
+  const [method, path] = name.split(' ');
+  return {
+    name,
+    method: method.toLowerCase(),
+    path,
+    params: path.includes(':id') ? byId : undefined,
+    status: declaration.reply ? 200 : 204,
+    ...declaration,
+  };
+}
+
+const parseJson = express.json({ limit: LIMITS.jsonBytes });
+
+async function readBody(req, res) {
+  if (req.is('json') === false && req.headers['content-length'] !== '0') throw new ApiError(422, 'malformed');
+  await new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve())));
+  return req.body ?? {};
+}
+
+const readQuery = (req) => Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''));
+
+function readParams(schema, req) {
+  const { data } = schema.safeParse(req.params);
+  if (!data) throw notFound();
+  return data;
+}
+
+async function authenticate(req) {
+  const claims = claimsOf(req.headers.authorization?.replace(/^Bearer /i, ''));
+  req.viewer = claims && (await viewerFor(claims));
+  if (!req.viewer) throw unauthenticated();
+  return req.viewer;
+}
+
+export const handlerOf = (declared) => async (req, res) => {
+  const viewer = declared.open ? null : await authenticate(req);
+  if (declared.need) demand(viewer, declared.need);
+  const params = declared.params && readParams(declared.params, req);
+  const query = declared.query && validate(declared.query, readQuery(req));
+  const body = declared.body && validate(declared.body, await readBody(req, res));
+
+  const reply = await declared.handle({ viewer, params, query, body, req, res });
+  res.status(declared.status).set('Cache-Control', 'no-store');
+  if (declared.reply) res.json(reply);
+  else res.end();
+};

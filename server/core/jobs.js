@@ -1,0 +1,47 @@
+import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import { sequelize, takeTurn, transact } from './database/connection.js';
+import { runtime } from './runtime.js';
+
+const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
+
+// The worker's own metadata holds payloads, which stay out of the log.
+const workerOptions = () => ({
+  connectionString: runtime.config.databaseUrl,
+  maxPoolSize: 4,
+  logger: new Logger(() => (level, message) => runtime.log[LEVELS[level]](message)),
+});
+
+export const migrateJobs = () =>
+  transact(async (transaction) => {
+    await takeTurn('migrations', transaction);
+    await runMigrations(workerOptions());
+  });
+
+/** Queues a job, which is rolled back with the transaction. A job may run twice. */
+export const enqueue = (name, payload, transaction) =>
+  sequelize.query('SELECT FROM graphile_worker.add_job($1, $2::json)', {
+    bind: [name, JSON.stringify(payload)],
+    transaction,
+  });
+
+/** Runs jobs, each `{ name, run, schedule? }` with a cron schedule. Gives the function that stops them. */
+export async function startJobs(jobs) {
+  const runner = await run({
+    ...workerOptions(),
+    concurrency: 3,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(
+      jobs.map((job) => [job.name, async (payload) => void (await job.run(payload))]),
+    ),
+    parsedCronItems: parseCronItems(
+      jobs
+        .filter((job) => job.schedule)
+        .map((job) => ({
+          task: job.name,
+          match: job.schedule,
+          options: { maxAttempts: 1, jobKey: job.name },
+        })),
+    ),
+  });
+  return () => runner.stop();
+}

@@ -1,0 +1,14 @@
+import { SECOND } from '@cadran/common/time.js';
+import { createTransport } from 'nodemailer';
+
+/** A mailer has `send({ to, subject, text })`. With no mail server set there is none. */
+export function createSmtpMailer({ smtpUrl, mailFrom }) {
+  if (!smtpUrl) return null;
+  const url = new URL(smtpUrl);
+  // Left alone, a silent mail server holds a worker, and so a shutdown, for ten minutes.
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    url.searchParams.set(option, 15 * SECOND);
+  }
+  const transport = createTransport(url.href, { from: mailFrom });
+  return { send: (mail) => transport.sendMail(mail) };
+}

@@ -1,0 +1,30 @@
+export const messages = {
+  en: {
+    errors: {
+      unauthenticated: 'Please sign in again.',
+      forbidden: 'Your role does not allow this.',
+      not_found: 'This does not exist, or is not yours to see.',
+      invalid: 'Some of what was entered needs fixing.',
+      malformed: 'The request could not be read. Send JSON, as application/json, to a well-formed address.',
+      too_large: 'The request is over the limit of 1 MB.',
+      id_taken: 'This id already belongs to another record.',
+      unavailable: 'The server cannot reach its database. Try again in a moment.',
+      busy: 'Another change got in the way. Try again.',
+      internal: 'Something went wrong on the server. Try again in a moment.',
+    },
+  },
+  fr: {
+    errors: {
+      unauthenticated: 'Veuillez vous reconnecter.',
+      forbidden: 'Votre rôle ne le permet pas.',
+      not_found: 'Cet élément n’existe pas, ou vous n’y avez pas accès.',
+      invalid: 'Certaines informations sont à corriger.',
+      malformed: 'La requête est illisible. Envoyez du JSON, en application/json, à une adresse bien formée.',
+      too_large: 'La requête dépasse la limite de 1 Mo.',
+      id_taken: 'Cet identifiant appartient déjà à un autre élément.',
+      unavailable: 'Le serveur ne parvient pas à joindre sa base de données. Réessayez dans un instant.',
+      busy: 'Une autre modification était en cours. Réessayez.',
+      internal: 'Une erreur s’est produite sur le serveur. Réessayez dans un instant.',
+    },
+  },
+};

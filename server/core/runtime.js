@@ -1,0 +1,2 @@
+/** What this process was handed when it started: `config`, `log`, `mailer` (or null) and `translators`. */
+export const runtime = {};

@@ -1,0 +1,65 @@
+import { ms } from '@cadran/common/time.js';
+import { allOf } from '../../core/database/lists.js';
+import { newRecord } from '../../core/database/records.js';
+import { conflict } from '../../core/errors.js';
+import { id, instant } from '../../core/http/replies.js';
+import { defineRequestType } from '../approvals/types.js';
+import { setHours, timesFor } from './hours.js';
+import { Correction } from './models.js';
+import { placeFor } from './placing.js';
+import { entries, touching } from './policy.js';
+
+/** The entry that times without an `entryId` fall on. A lone clock-in runs up to the first that it meets. */
+async function entryUnder(viewer, { memberId, clockIn, clockOut }, transaction) {
+  const end = clockOut ?? (await placeFor(viewer, memberId, clockIn, transaction)).scheduledEnd;
+  const where = allOf({ memberId }, touching(new Date(clockIn), new Date(end)));
+  const [first, second] = await entries.all(viewer, { where, order: ['clockIn'], limit: 2, transaction });
+  if (second && clockOut) throw conflict('entry_overlap');
+  return first?.id;
+}
+
+/** Times that name no entry report work that is missing. So they widen the entry under them, and never cut it. */
+function widening(entry, asked) {
+  const clockIn = ms(asked.clockIn) < ms(entry.clockIn) ? asked.clockIn : null;
+  const endsLater = asked.clockOut && (!entry.clockOut || ms(asked.clockOut) > ms(entry.clockOut));
+  if (!clockIn && !endsLater) throw conflict('already_recorded');
+  return { clockIn, clockOut: endsLater ? asked.clockOut : null };
+}
+
+/** The entry that a correction is about, if any yet, and the correction's columns as things stand now. */
+async function resolve(viewer, correction, transaction) {
+  const entryId = correction.entryId ?? (await entryUnder(viewer, correction, transaction));
+  const where = { memberId: correction.memberId };
+  const entry = entryId && (await entries.find(viewer, entryId, { where, transaction }));
+  const { clockIn, clockOut } = entry && !correction.entryId ? widening(entry, correction) : correction;
+  const previous = { previousClockIn: entry?.clockIn, previousClockOut: entry?.clockOut };
+  return { entry, columns: { entryId, clockIn, clockOut, ...previous } };
+}
+
+async function prepare(viewer, asked, transaction) {
+  const { entry, columns } = await resolve(viewer, { ...asked, memberId: viewer.id }, transaction);
+  timesFor(entry, columns);
+  return columns;
+}
+
+async function apply(authority, correction, transaction) {
+  const { entry, columns } = await resolve(authority.viewer, correction, transaction);
+  const target = entry ?? { ...newRecord(authority.viewer), memberId: correction.memberId };
+  await setHours(authority, target, { ...columns, reason: correction.reason }, transaction);
+  return { ...columns, entryId: target.id };
+}
+
+export const corrections = defineRequestType({
+  name: 'correction',
+  model: Correction,
+  module: 'attendance',
+  fields: {
+    entryId: id.nullable(),
+    clockIn: instant.nullable(),
+    clockOut: instant.nullable(),
+    previousClockIn: instant.nullable(),
+    previousClockOut: instant.nullable(),
+  },
+  prepare,
+  apply,
+});

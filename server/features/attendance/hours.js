@@ -1,0 +1,90 @@
+// Hours that an approver sets. Reviews, added entries and approved corrections all end in `setHours`.
+import { closedAt, isSettled, NO_HOURS, statusAt, STILL_OPEN } from '@cadran/common/attendance/entries.js';
+import { holds } from '@cadran/common/attendance/shifts.js';
+import { ms } from '@cadran/common/time.js';
+import { takeTurn, transact } from '../../core/database/connection.js';
+import { createOnce, insert, update } from '../../core/database/records.js';
+import { conflict, invalid } from '../../core/errors.js';
+import { difference } from '../audit/service.js';
+import { peopleIn } from '../members/people.js';
+import { Entry } from './models.js';
+import { markMissed, placeFor } from './placing.js';
+import { entries } from './policy.js';
+import { attendanceAuthority, presentEntry } from './reading.js';
+
+const people = peopleIn('attendance');
+
+const ABSENT = { status: 'absent', clockOut: null, hours: NO_HOURS };
+
+/** The entry's times with those asked for laid over them, if that makes sense. */
+export function timesFor(entry, asked) {
+  for (const field of ['clockIn', 'clockOut']) {
+    if (asked[field] && ms(asked[field]) > Date.now()) throw invalid(field, 'invalid.future');
+  }
+  const clockIn = asked.clockIn ?? entry.clockIn;
+  const clockOut = asked.clockOut ?? entry?.clockOut;
+  if (clockOut && !asked.absent && ms(clockOut) <= ms(clockIn))
+    throw invalid('clockOut', 'invalid.endBeforeStart');
+  return { clockIn, clockOut };
+}
+
+/** An entry keeps the schedule that it was made under, for as long as its clock-in fits it. */
+function keepsItsPlace(entry, clockIn) {
+  const schedule = { startsAt: entry.scheduledStart, endsAt: entry.scheduledEnd };
+  return ms(entry.clockIn) === ms(clockIn) || (entry.scheduledStart && holds(schedule, clockIn));
+}
+
+/** Sets an entry's hours, and logs it. An `entry` that is only a `newRecord` with a `memberId` is added. */
+export async function setHours(authority, entry, asked, transaction) {
+  const { viewer } = authority;
+  const { id, memberId } = entry;
+  const isNew = !entry.clockIn;
+  authority.demand(memberId);
+  const { clockIn, clockOut } = timesFor(entry, asked);
+
+  await takeTurn(`hours ${memberId}`, transaction);
+  await markMissed({ memberId }, transaction);
+  const changes = {
+    ...(keepsItsPlace(entry, clockIn) ? { clockIn } : await placeFor(viewer, memberId, clockIn, transaction)),
+    ...(asked.absent ? ABSENT : clockOut ? closedAt({ clockIn }, clockOut) : STILL_OPEN),
+    reviewedById: viewer.id,
+    reviewedAt: new Date(),
+    reason: asked.reason || null,
+  };
+  changes.status = statusAt({ ...entry, ...changes }, Date.now());
+  const stored = isNew
+    ? await insert(Entry, { ...entry, ...changes }, { transaction })
+    : await update(Entry, entry, changes, transaction);
+
+  const details = {
+    ...difference(entry, stored, ['status', 'clockIn', 'clockOut', 'hours']),
+    reason: stored.reason,
+  };
+  await authority.log(
+    { action: isNew ? 'entry.added' : 'entry.reviewed', recordId: id, memberId, details },
+    transaction,
+  );
+  entries.announce(stored, transaction);
+  return stored;
+}
+
+export async function addEntry(viewer, { id, memberId, ...asked }) {
+  const authority = await attendanceAuthority(viewer);
+  await people.find(viewer, memberId);
+  const entry = await createOnce(Entry, viewer, id, (record, transaction) =>
+    setHours(authority, { ...record, memberId }, asked, transaction),
+  );
+  if (entry.memberId !== memberId) throw conflict('id_taken');
+  return presentEntry(authority, entry);
+}
+
+/** With `awaitingReview`, an entry that has been settled meanwhile is refused, not overwritten. */
+export async function changeEntry(viewer, id, asked, { awaitingReview = false } = {}) {
+  const authority = await attendanceAuthority(viewer);
+  const stored = await transact(async (transaction) => {
+    const entry = await entries.find(viewer, id, { transaction });
+    if (awaitingReview && isSettled(entry)) throw conflict('entry_settled');
+    return setHours(authority, entry, asked, transaction);
+  });
+  return presentEntry(authority, stored);
+}

@@ -1,0 +1,95 @@
+import {
+  afterClockOut,
+  isClockOff,
+  isSettled,
+  punchTime,
+  STILL_OPEN,
+} from '@cadran/common/attendance/entries.js';
+import { ms } from '@cadran/common/time.js';
+import { transact } from '../../core/database/connection.js';
+import { allOf } from '../../core/database/lists.js';
+import { findRepeat, insert, newRecord, update } from '../../core/database/records.js';
+import { conflict } from '../../core/errors.js';
+import { Entry } from './models.js';
+import { markMissed, placeFor } from './placing.js';
+import { entries, touching } from './policy.js';
+import { attendanceAuthority, presentEntry } from './reading.js';
+
+// Simultaneous inserts deadlock on the exclusion constraint unless they are told to give way.
+const insertIfFree = (entry) => insert(Entry, entry, { ignoreDuplicates: true });
+
+/** Finds out why a clock-in was turned away, and stores it after all where that is right. */
+async function reconsider(viewer, entry) {
+  const repeat = await findRepeat(Entry, viewer, entry.id);
+  if (repeat?.memberId === viewer.id) return repeat;
+  if (repeat) throw conflict('id_taken');
+
+  await markMissed({ memberId: viewer.id });
+  const others = await entries.all(viewer, {
+    where: allOf(
+      { memberId: viewer.id, status: ['open', 'closed'] },
+      touching(entry.clockIn, entry.deadline),
+    ),
+  });
+  const obstacle = others.find(
+    (other) =>
+      !entry.clockInOffline ||
+      other.clockIn <= entry.clockIn ||
+      (other.status === 'open' && other.date === entry.date),
+  );
+  if (obstacle) throw conflict(obstacle.status === 'open' ? 'already_clocked_in' : 'entry_overlap');
+
+  // A punch that was held up while later ones arrived can't be the open entry. Its clock-out may yet close it.
+  const stored = await insertIfFree({ ...entry, status: others.length > 0 ? 'missed' : 'open' });
+  if (!stored) throw conflict('already_clocked_in');
+  return stored;
+}
+
+export async function clockIn(viewer, punch) {
+  const record = newRecord(viewer, punch.id);
+  const arrivedAt = record.createdAt;
+  const entry = {
+    ...record,
+    ...(await placeFor(viewer, viewer.id, punchTime(punch, arrivedAt))),
+    ...STILL_OPEN,
+    memberId: viewer.id,
+    lat: punch.lat,
+    lng: punch.lng,
+    clockInOffline: Boolean(punch.offline),
+    clockInDeviceTime: punch.deviceTime,
+    clockInReceivedAt: arrivedAt,
+    clockSkewed: isClockOff(punch, arrivedAt),
+  };
+  const stored = (await insertIfFree(entry)) ?? (await reconsider(viewer, entry));
+  entries.announce(stored);
+  return presentEntry(await attendanceAuthority(viewer), stored);
+}
+
+/** Whether the entry already has all that this clock-out could tell it. */
+function hasHeard(entry, punch, outcome) {
+  if (!entry.clockOutReceivedAt) return false;
+  const samePunch = punch.deviceTime && ms(punch.deviceTime) === ms(entry.clockOutDeviceTime);
+  return samePunch || !punch.offline || (entry.status === 'missed' && outcome.status === 'missed');
+}
+
+export async function clockOut(viewer, punch) {
+  const arrivedAt = new Date();
+  const stored = await transact(async (transaction) => {
+    const entry = await entries.find(viewer, punch.entryId, { where: { memberId: viewer.id }, transaction });
+    const outcome = afterClockOut(entry, punchTime(punch, arrivedAt));
+    if (hasHeard(entry, punch, outcome)) return entry;
+    if (isSettled(entry)) {
+      throw conflict(entry.reviewedById ? 'entry_reviewed' : 'already_clocked_out');
+    }
+
+    const trace = {
+      clockOutOffline: Boolean(punch.offline),
+      clockOutDeviceTime: punch.deviceTime ?? null,
+      clockOutReceivedAt: arrivedAt,
+      clockSkewed: entry.clockSkewed || isClockOff(punch, arrivedAt),
+    };
+    entries.announce(entry, transaction);
+    return update(Entry, entry, { ...outcome, ...trace }, transaction);
+  });
+  return presentEntry(await attendanceAuthority(viewer), stored);
+}

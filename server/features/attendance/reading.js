@@ -1,0 +1,68 @@
+import { statusAt, totalHours } from '@cadran/common/attendance/entries.js';
+import { literal } from 'sequelize';
+import { may } from '../../core/access/policy.js';
+import { allOf, filtersOf } from '../../core/database/lists.js';
+import { pick } from '../../core/database/records.js';
+import { authorityOf } from '../approvals/authority.js';
+import { namesIn } from '../members/people.js';
+import { datedWithin, entries, withStatus } from './policy.js';
+import * as replies from './replies.js';
+
+const FIELDS = Object.keys(replies.entry.shape);
+
+export const attendanceAuthority = (viewer) => authorityOf(viewer, 'attendance');
+
+export async function presentEntries({ viewer, covers }, rows) {
+  const nameOf = await namesIn(viewer, rows, ['memberId', 'reviewedById']);
+  const asks = may(viewer, 'attendance.edit');
+  const now = Date.now();
+  return rows.map((entry) => {
+    const status = statusAt(entry, now);
+    const setHours = covers(entry.memberId);
+    return Object.assign(pick(entry, FIELDS), {
+      status,
+      memberName: nameOf(entry.memberId),
+      reviewedByName: nameOf(entry.reviewedById),
+      offline: entry.clockInOffline || entry.clockOutOffline,
+      can: {
+        setHours,
+        review: setHours && status === 'missed',
+        correct: asks && entry.memberId === viewer.id,
+      },
+    });
+  });
+}
+
+export const presentEntry = async (authority, entry) => (await presentEntries(authority, [entry]))[0];
+
+export const getEntry = async (viewer, id) =>
+  presentEntry(await attendanceAuthority(viewer), await entries.find(viewer, id));
+
+const summed = (viewer, where) =>
+  entries.all(viewer, { where, attributes: [[literal('coalesce(sum(hours), 0)'), 'hours']] });
+
+export async function listEntries(viewer, query) {
+  const where = allOf(
+    filtersOf(query, ['memberId']),
+    datedWithin(query),
+    query.status && withStatus(query.status),
+  );
+  const page = await entries.page(viewer, query, { where, order: ['clockIn', 'DESC'] });
+  const isWhole = !query.cursor && !page.nextCursor;
+  const [items, counted] = await Promise.all([
+    attendanceAuthority(viewer).then((authority) => presentEntries(authority, page.items)),
+    isWhole ? page.items : summed(viewer, where),
+  ]);
+  return { ...page, items, totalHours: totalHours(counted) };
+}
+
+/** The missed clock-outs that the viewer may review, oldest first. */
+export async function listMissed(viewer, query) {
+  const authority = await attendanceAuthority(viewer);
+  const where = allOf(withStatus('missed'), authority.where);
+  const page = await entries.page(viewer, query, { where, order: ['clockIn', 'ASC'] });
+  return { ...page, items: await presentEntries(authority, page.items) };
+}
+
+export const countMissed = ({ viewer, where }) =>
+  may(viewer, 'attendance.approve') ? entries.count(viewer, withStatus('missed'), where) : 0;

@@ -1,0 +1,75 @@
+import { DAY_STATES, PRESENCE_GROUPS } from '@cadran/common/attendance/days.js';
+import { ENTRY_STATUSES } from '@cadran/common/attendance/entries.js';
+import {
+  abilities,
+  boolean,
+  count,
+  date,
+  decimal,
+  id,
+  instant,
+  number,
+  oneOf,
+  pageOf,
+  shape,
+  string,
+  time,
+} from '../../core/http/replies.js';
+import { person } from '../members/replies.js';
+import { shiftPattern } from '../shifts/replies.js';
+
+export const entry = shape({
+  id,
+  memberId: id,
+  memberName: string(),
+  date,
+  status: oneOf(ENTRY_STATUSES),
+  clockIn: instant,
+  clockOut: instant.nullable(),
+  hours: decimal,
+  lat: number().nullable(),
+  lng: number().nullable(),
+  scheduledStart: instant.nullable(),
+  scheduledEnd: instant,
+  deadline: instant.describe('When the entry becomes missed, if it is still open.'),
+  suggestedClockOut: instant.nullable().describe('A clock-out that was made after the deadline.'),
+  offline: boolean(),
+  clockInOffline: boolean(),
+  clockInDeviceTime: instant.nullable(),
+  clockInReceivedAt: instant.nullable(),
+  clockOutOffline: boolean(),
+  clockOutDeviceTime: instant.nullable(),
+  clockOutReceivedAt: instant.nullable(),
+  clockSkewed: boolean().describe("The device's clock was over 2 minutes off when it sent a punch."),
+  reviewedById: id.nullable(),
+  reviewedByName: string().nullable(),
+  reviewedAt: instant.nullable(),
+  reason: string().nullable(),
+  can: abilities('review', 'setHours', 'correct'),
+});
+
+export const entryPage = pageOf(entry, { totalHours: decimal.describe('Of every page together.') });
+
+export const sheet = shape({ entries: entry.array(), shifts: shiftPattern.array() });
+export const timesheet = sheet.extend({
+  member: person,
+  totalHours: decimal,
+  can: abilities('addEntry', 'ask'),
+});
+
+export const day = shape({
+  date,
+  state: oneOf(DAY_STATES),
+  lateMinutes: count,
+  hours: decimal,
+  shift: shape({ start: time, end: time }).nullable(),
+  clockIn: instant.nullable(),
+  offline: boolean(),
+  clockSkewed: boolean(),
+});
+
+export const teamPage = pageOf(person.extend({ days: day.array(), totalHours: decimal }));
+
+export const presencePage = pageOf(person.extend({ day }), {
+  counts: shape(Object.fromEntries(Object.keys(PRESENCE_GROUPS).map((group) => [group, count]))),
+});

@@ -1,0 +1,126 @@
+import { currentDay, daysOf, PRESENCE_GROUPS } from '@cadran/common/attendance/days.js';
+import { totalHours } from '@cadran/common/attendance/entries.js';
+import { addDays, dateIn, weekOf } from '@cadran/common/time.js';
+import { may } from '../../core/access/policy.js';
+import { allOf } from '../../core/database/lists.js';
+import { indexBy } from '../../core/database/records.js';
+import { peopleIn, presentPerson } from '../members/people.js';
+import { shiftsOf } from '../shifts/schedule.js';
+import { todayFor } from '../workspace/service.js';
+import { datedWithin, entries } from './policy.js';
+import { attendanceAuthority, countMissed, presentEntries } from './reading.js';
+
+const people = peopleIn('attendance');
+
+// All that a summary of a day reads of its entries.
+const BRIEF = [
+  'memberId',
+  'date',
+  'status',
+  'clockIn',
+  'hours',
+  'scheduledStart',
+  'deadline',
+  'clockInOffline',
+  'clockOutOffline',
+  'clockSkewed',
+];
+
+/** Gives a function from a member's id to their sheet: `{ entries, shifts }` over these dates. */
+async function loadSheets(viewer, memberId, dates, attributes) {
+  const found = await Promise.all([
+    entries.all(viewer, { attributes, where: allOf({ memberId }, datedWithin(dates)) }),
+    shiftsOf(memberId, dates),
+  ]);
+  const [entriesOf, shiftsFor] = found.map((rows) => indexBy(rows, 'memberId'));
+  return (id) => ({ entries: entriesOf(id), shifts: shiftsFor(id) });
+}
+
+async function fullSheet(authority, memberId, dates) {
+  const sheet = (await loadSheets(authority.viewer, memberId, dates))(memberId);
+  return { ...sheet, entries: await presentEntries(authority, sheet.entries) };
+}
+
+const summaryOf = ({ date, state, lateMinutes, hours, shift, entries: held }) => ({
+  date,
+  state,
+  lateMinutes,
+  hours,
+  shift: shift && { start: shift.start, end: shift.end },
+  clockIn: held[0]?.clockIn ?? null,
+  offline: held.some((entry) => entry.clockInOffline || entry.clockOutOffline),
+  clockSkewed: held.some((entry) => entry.clockSkewed),
+});
+
+/** Home's share. It has every shift to come, so the app can go on for weeks with no network. */
+export async function attendanceAtHome(viewer) {
+  if (!may(viewer, 'attendance.read')) return null;
+  const { firstWeekday, timeZone } = viewer.workspace;
+  const authority = await attendanceAuthority(viewer);
+  // An entry can still be open two days after its date.
+  const from = addDays(weekOf(todayFor(viewer), firstWeekday).from, -2);
+  const [sheet, missedCount] = await Promise.all([
+    fullSheet(authority, viewer.id, { from }),
+    countMissed(authority),
+  ]);
+  return { ...sheet, today: summaryOf(currentDay(sheet, timeZone, Date.now())), missedCount };
+}
+
+/** Nobody is absent once they have left. */
+function untilLeaving(shifts, { deactivatedAt }, zone) {
+  if (!deactivatedAt) return shifts;
+  const last = addDays(dateIn(deactivatedAt, zone), -1);
+  return shifts
+    .filter((shift) => shift.validFrom <= last)
+    .map((shift) => (shift.validTo && shift.validTo < last ? shift : { ...shift, validTo: last }));
+}
+
+export async function getTimesheet(viewer, { memberId = viewer.id, ...dates }) {
+  const own = memberId === viewer.id;
+  const member = own ? viewer : await people.find(viewer, memberId);
+  const authority = await attendanceAuthority(viewer);
+  const sheet = await fullSheet(authority, memberId, dates);
+  return {
+    member: presentPerson(member),
+    entries: sheet.entries,
+    shifts: untilLeaving(sheet.shifts, member, viewer.workspace.timeZone),
+    totalHours: totalHours(sheet.entries),
+    can: { addEntry: authority.covers(memberId), ask: own && may(viewer, 'attendance.edit') },
+  };
+}
+
+export async function listTeamWeeks(viewer, query) {
+  const { firstWeekday, timeZone } = viewer.workspace;
+  const week = weekOf(query.date ?? todayFor(viewer), firstWeekday);
+  const page = await people.page(viewer, query);
+  const sheetOf = await loadSheets(
+    viewer,
+    page.items.map(({ id }) => id),
+    week,
+    BRIEF,
+  );
+  const now = Date.now();
+  const items = page.items.map((member) => ({
+    ...presentPerson(member),
+    days: daysOf(sheetOf(member.id), week, timeZone, now).map(summaryOf),
+    totalHours: totalHours(sheetOf(member.id).entries),
+  }));
+  return { ...page, items };
+}
+
+/** Who is in, late or absent now. The counts are of everyone in scope, whatever the page or the search. */
+export async function listPresence(viewer, query) {
+  const today = todayFor(viewer);
+  const ids = await people.activeIds(viewer);
+  const sheetOf = await loadSheets(viewer, ids, { from: addDays(today, -2), to: addDays(today, 1) }, BRIEF);
+  const now = Date.now();
+  const days = new Map(ids.map((id) => [id, currentDay(sheetOf(id), viewer.workspace.timeZone, now)]));
+  const idsIn = (group) => ids.filter((id) => PRESENCE_GROUPS[group](days.get(id)));
+
+  const page = await people.page(viewer, query, query.group ? idsIn(query.group) : ids);
+  return {
+    ...page,
+    items: page.items.map((member) => ({ ...presentPerson(member), day: summaryOf(days.get(member.id)) })),
+    counts: Object.fromEntries(Object.keys(PRESENCE_GROUPS).map((group) => [group, idsIn(group).length])),
+  };
+}

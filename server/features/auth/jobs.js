@@ -1,0 +1,11 @@
+import { mailCode } from './codes.js';
+import { forgetIdleSessions } from './sessions.js';
+import { forgetOldCounts } from './throttle.js';
+
+export const sendSignInCode = { name: 'sendSignInCode', run: mailCode };
+
+export const jobs = [
+  sendSignInCode,
+  { name: 'forgetIdleSessions', schedule: '10 3 * * *', run: forgetIdleSessions },
+  { name: 'forgetOldCounts', schedule: '20 * * * *', run: forgetOldCounts },
+];

@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import { MINUTE } from '@cadran/common/time.js';
+import { findAccount } from '../members/accounts.js';
+import { reportIdsOf } from '../members/hierarchy.js';
+import { profileOf } from '../members/service.js';
+import { presentWorkspace } from '../workspace/service.js';
+import { Session } from './models.js';
+
+const CODE_VOUCHES_FOR = 15 * MINUTE;
+
+export async function viewerOf(member, workspace) {
+  const profile = profileOf(member);
+  const permissions = workspace.roles[member.role];
+  const reportIds = await reportIdsOf(member);
+  const accessVersion = hash('sha1', JSON.stringify([permissions, reportIds]), 'base64url');
+  return { ...profile, profile, workspace, permissions, reportIds, accessVersion };
+}
+
+export async function loadViewer({ sessionId, memberId }, workspace) {
+  const session = await Session.findByPk(sessionId);
+  const member = session && (await findAccount({ id: memberId }));
+  if (!member || member.signInEpoch !== session.epoch) return null;
+  return { ...(await viewerOf(member, workspace)), sessionId, codeUsedAt: session.codeUsedAt };
+}
+
+/** A code that was just mailed, or a first password that was just typed, is proof enough. */
+export const needsCurrentPassword = ({ hasPassword, mustChangePassword, codeUsedAt }) =>
+  hasPassword && !mustChangePassword && !(codeUsedAt && Date.now() - codeUsedAt < CODE_VOUCHES_FOR);
+
+export const presentMe = (viewer) => ({
+  ...viewer.profile,
+  needsCurrentPassword: needsCurrentPassword(viewer),
+  workspace: presentWorkspace(viewer.workspace),
+  permissions: viewer.permissions,
+  accessVersion: viewer.accessVersion,
+});

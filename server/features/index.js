@@ -1,0 +1,17 @@
+import { messages } from '../core/messages.js';
+import * as approvals from './approvals/index.js';
+import * as attendance from './attendance/index.js';
+import * as audit from './audit/index.js';
+import * as auth from './auth/index.js';
+import * as home from './home/index.js';
+import * as members from './members/index.js';
+import * as shifts from './shifts/index.js';
+import { systemRoutes } from './system/routes.js';
+import * as workspace from './workspace/index.js';
+
+// Each has `routes`, and may have `jobs` and `messages`.
+const features = [home, attendance, shifts, approvals, auth, members, workspace, audit];
+
+export const routes = [...features.flatMap((feature) => feature.routes), ...systemRoutes(() => routes)];
+export const jobs = features.flatMap((feature) => feature.jobs ?? []);
+export const catalogues = [messages, ...features.flatMap((feature) => feature.messages ?? [])];

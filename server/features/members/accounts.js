@@ -1,0 +1,34 @@
+// A member as signing in needs them. There is no viewer yet, so no policy applies.
+import { hash, verify } from '@node-rs/argon2';
+import { update } from '../../core/database/records.js';
+import { Member } from './models.js';
+import { ACTIVE } from './people.js';
+
+// Keyboards differ in how they encode the same accented letter.
+const normalised = (password) => password.normalize('NFKC');
+
+export const hashPassword = (password) => hash(normalised(password));
+
+/** The active member with this `{ id }` or `{ workspaceId, email }`, or null. A transaction locks them. */
+export const findAccount = (where, transaction) =>
+  Member.findOne({ where: { ...where, ...ACTIVE }, transaction, lock: transaction?.LOCK.NO_KEY_UPDATE });
+
+export async function findByPassword(where, password) {
+  const member = await findAccount(where);
+  if (member?.passwordHash) return (await verify(member.passwordHash, normalised(password))) ? member : null;
+  // An unknown address takes as long to refuse as a wrong password.
+  await hashPassword(password);
+  return null;
+}
+
+export const withSignInsEnded = (member) => ({ signInEpoch: member.signInEpoch + 1 });
+
+export const storeOwnPassword = (member, passwordHash, transaction) =>
+  update(
+    Member,
+    member,
+    { passwordHash, mustChangePassword: false, ...withSignInsEnded(member) },
+    transaction,
+  );
+
+export const storeLocale = (member, locale, transaction) => update(Member, member, { locale }, transaction);

@@ -1,0 +1,28 @@
+import { conflict, invalid } from '../../core/errors.js';
+import { Member } from './models.js';
+import { ACTIVE, demandColleagues } from './people.js';
+
+/** A manager is an active colleague who doesn't, at any remove, report to the member. */
+export async function demandSoundManager(viewer, member, transaction) {
+  await demandColleagues(viewer, [member.managerId], 'managerId', transaction);
+  let above = member.managerId;
+  while (above) {
+    if (above === member.id) throw invalid('managerId', 'invalid.managerCycle');
+    above = (await Member.findByPk(above, { attributes: ['managerId'], transaction })).managerId;
+  }
+}
+
+export async function demandAnAdminLeft({ workspaceId }, transaction) {
+  const admins = await Member.count({ where: { workspaceId, role: 'admin', ...ACTIVE }, transaction });
+  if (admins === 0) throw conflict('last_admin');
+}
+
+/** Deactivated reports count too: their history stays with their manager. */
+export async function reportIdsOf(member) {
+  const reports = await Member.findAll({
+    attributes: ['id'],
+    where: { managerId: member.id },
+    order: ['id'],
+  });
+  return reports.map((report) => report.id);
+}

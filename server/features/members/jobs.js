@@ -1,0 +1,27 @@
+import { enqueue } from '../../core/jobs.js';
+import { runtime } from '../../core/runtime.js';
+import { findAccount } from './accounts.js';
+
+const sendInvitation = {
+  name: 'sendInvitation',
+  async run({ memberId, locale, inviter, workspace }) {
+    const member = await findAccount({ id: memberId });
+    if (!member) return;
+    const t = runtime.translators[member.locale ?? locale];
+    const { publicUrl } = runtime.config;
+    const words = { name: member.name, email: member.email, inviter, workspace, address: publicUrl };
+    await runtime.mailer.send({
+      to: member.email,
+      subject: t('mail.invitation.subject', words),
+      text: [t('mail.invitation.body', words), publicUrl && t('mail.invitation.address', words)].join('\n'),
+    });
+  },
+};
+
+export async function invite(viewer, member, transaction) {
+  if (!runtime.mailer) return;
+  const from = { locale: viewer.locale, inviter: viewer.name, workspace: viewer.workspace.name };
+  await enqueue(sendInvitation.name, { memberId: member.id, ...from }, transaction);
+}
+
+export const jobs = [sendInvitation];

@@ -1,0 +1,32 @@
+import {
+  BOOLEAN,
+  DATE,
+  INTEGER,
+  optional,
+  recordColumns,
+  required,
+  TEXT,
+  UUID,
+} from '../../core/database/columns.js';
+import { defineModel } from '../../core/database/connection.js';
+import { onViolation } from '../../core/database/failures.js';
+import { conflict } from '../../core/errors.js';
+
+export const Member = defineModel('members', {
+  ...recordColumns(),
+  name: required(TEXT),
+  sortName: required(TEXT),
+  email: required(TEXT),
+  role: required(TEXT),
+  department: required(TEXT),
+  managerId: optional(UUID),
+  // Empty until someone chooses, or until the first sign-in brings the device's language.
+  locale: optional(TEXT),
+  passwordHash: optional(TEXT),
+  mustChangePassword: required(BOOLEAN),
+  // A sign-in holds while it has the member's epoch, so moving the epoch on ends them all.
+  signInEpoch: required(INTEGER),
+  deactivatedAt: optional(DATE),
+});
+
+onViolation('members_email', () => conflict('email_taken', 'email'));

@@ -1,0 +1,66 @@
+// What other features may know of members.
+import { allows, ROLES } from '@cadran/common/permissions.js';
+import { Op } from 'sequelize';
+import { definePolicy } from '../../core/access/policy.js';
+import { allOf, matching } from '../../core/database/lists.js';
+import { invalid } from '../../core/errors.js';
+import { Member } from './models.js';
+
+export const ACTIVE = { deactivatedAt: null };
+export const BY_NAME = ['sortName', 'ASC'];
+
+export const presentPerson = ({ id, name, department }) => ({ id, name, department });
+
+/** The members whose records of `module` a viewer sees. */
+export function peopleIn(module) {
+  const policy = definePolicy({ model: Member, module, owners: ['id'] });
+  const attributes = ['id', 'name', 'sortName', 'department', 'deactivatedAt'];
+  return {
+    find: (viewer, id) => policy.find(viewer, id, { attributes }),
+    activeIds: async (viewer) =>
+      (await policy.all(viewer, { attributes: ['id'], where: ACTIVE })).map((member) => member.id),
+    page: (viewer, query, ids) =>
+      policy.page(viewer, query, {
+        attributes,
+        where: allOf(ACTIVE, ids && { id: ids }, matching(query.q, ['name', 'department'])),
+        order: BY_NAME,
+      }),
+  };
+}
+
+/** Gives a function from id to name, for the members that these columns of these records name. */
+export async function namesIn(viewer, records, columns) {
+  const names = new Map([[viewer.id, viewer.name]]);
+  const ids = new Set(records.flatMap((record) => columns.map((column) => record[column])));
+  const unknown = [...ids].filter((id) => id && !names.has(id));
+  if (unknown.length > 0) {
+    const where = { workspaceId: viewer.workspaceId, id: unknown };
+    for (const { id, name } of await Member.findAll({ attributes: ['id', 'name'], where }))
+      names.set(id, name);
+  }
+  return (id) => names.get(id) ?? null;
+}
+
+/** Refuses, on `field`, an id that isn't an active member of the viewer's workspace. */
+export async function demandColleagues(viewer, ids, field, transaction) {
+  const found = await Member.count({
+    where: { workspaceId: viewer.workspaceId, id: ids, ...ACTIVE },
+    transaction,
+  });
+  if (found < new Set(ids).size) throw invalid(field, 'invalid.member');
+}
+
+/** Whether anyone else in the workspace may approve the viewer's records of `module`. */
+export async function hasApprover(viewer, module) {
+  const { roles } = viewer.workspace;
+  const approving = (scope) =>
+    ROLES.filter((role) => roles[role][module].scope === scope && allows(roles[role], `${module}.approve`));
+  // A workspace always has an active administrator.
+  if (viewer.role !== 'admin' && approving('all').includes('admin')) return true;
+
+  const where = allOf(
+    { workspaceId: viewer.workspaceId, id: { [Op.ne]: viewer.id }, ...ACTIVE },
+    { [Op.or]: [{ role: approving('all') }, { id: viewer.managerId ?? [], role: approving('team') }] },
+  );
+  return Boolean(await Member.findOne({ attributes: ['id'], where }));
+}

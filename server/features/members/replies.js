@@ -1,0 +1,24 @@
+import { LOCALES } from '@cadran/common/i18n/translator.js';
+import { ROLES } from '@cadran/common/permissions.js';
+import { abilities, boolean, id, oneOf, shape, string } from '../../core/http/replies.js';
+
+export const profile = shape({
+  id,
+  workspaceId: id,
+  name: string(),
+  email: string(),
+  role: oneOf(ROLES),
+  department: string(),
+  managerId: id.nullable(),
+  locale: oneOf(LOCALES),
+  hasPassword: boolean(),
+  mustChangePassword: boolean(),
+});
+
+export const member = profile.extend({
+  managerName: string().nullable(),
+  active: boolean(),
+  can: abilities('setPassword', 'deactivate', 'reactivate'),
+});
+
+export const person = profile.pick({ id: true, name: true, department: true });

@@ -1,0 +1,114 @@
+import { DEFAULT_LOCALE } from '@cadran/common/i18n/translator.js';
+import { Op } from 'sequelize';
+import { definePolicy } from '../../core/access/policy.js';
+import { accessChanged } from '../../core/access/viewers.js';
+import { takeTurn, transact } from '../../core/database/connection.js';
+import { allOf, filtersOf, matching } from '../../core/database/lists.js';
+import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { invalid } from '../../core/errors.js';
+import { difference, recordAudit } from '../audit/service.js';
+import { hashPassword, withSignInsEnded } from './accounts.js';
+import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
+import { invite } from './jobs.js';
+import { Member } from './models.js';
+import { BY_NAME, namesIn } from './people.js';
+
+const members = definePolicy({ model: Member, module: 'members', owners: ['id'] });
+
+const PROFILE = ['name', 'email', 'role', 'department', 'managerId'];
+
+export const profileOf = (member) => ({
+  ...pick(member, ['id', 'workspaceId', ...PROFILE, 'mustChangePassword']),
+  locale: member.locale ?? DEFAULT_LOCALE,
+  hasPassword: Boolean(member.passwordHash),
+});
+
+async function present(viewer, rows) {
+  const nameOf = await namesIn(viewer, rows, ['managerId']);
+  return rows.map((member) => ({
+    ...profileOf(member),
+    managerName: nameOf(member.managerId),
+    active: !member.deactivatedAt,
+    can: {
+      setPassword: member.id !== viewer.id,
+      deactivate: !member.deactivatedAt,
+      reactivate: Boolean(member.deactivatedAt),
+    },
+  }));
+}
+
+const presentOne = async (viewer, member) => (await present(viewer, [member]))[0];
+
+export async function listMembers(viewer, query) {
+  const where = allOf(
+    filtersOf(query, ['role', 'department', 'managerId']),
+    query.active !== undefined && { deactivatedAt: { [query.active ? Op.is : Op.not]: null } },
+    matching(query.q, ['name', 'email', 'department']),
+  );
+  const page = await members.page(viewer, query, { where, order: BY_NAME });
+  return { ...page, items: await present(viewer, page.items) };
+}
+
+export const getMember = async (viewer, id) => presentOne(viewer, await members.find(viewer, id));
+
+const firstPassword = async (password) =>
+  password && { passwordHash: await hashPassword(password), mustChangePassword: true };
+
+async function afterChange(viewer, action, { before, after }, transaction) {
+  const details = difference(before, after, PROFILE);
+  if (after.passwordHash && after.passwordHash !== before.passwordHash) details.passwordSet = true;
+  await recordAudit(viewer, { action, recordId: after.id, memberId: after.id, details }, transaction);
+  const memberIds = [after.id, before.managerId, after.managerId].filter(Boolean);
+  await accessChanged({ workspaceId: viewer.workspaceId, memberIds }, transaction);
+  members.announce(after, transaction);
+}
+
+export async function createMember(viewer, { id, password, ...profile }) {
+  const secret = await firstPassword(password);
+  const member = await createOnce(Member, viewer, id, async (record, transaction) => {
+    const row = { ...record, ...profile, ...secret };
+    if (row.managerId) await demandSoundManager(viewer, row, transaction);
+    const after = await insert(Member, row, { transaction });
+    if (!password) await invite(viewer, after, transaction);
+    await afterChange(viewer, 'member.added', { before: {}, after }, transaction);
+    return after;
+  });
+  return presentOne(viewer, member);
+}
+
+async function change(viewer, id, action, changesTo) {
+  const member = await transact(async (transaction) => {
+    // The two rules below look at other members, so changes to a workspace's members take turns.
+    await takeTurn(`members ${viewer.workspaceId}`, transaction);
+    const before = await members.find(viewer, id, { transaction });
+    const changes = changesTo(before);
+    if (!changes) return before;
+
+    const next = { ...before, ...changes };
+    if (next.managerId && next.managerId !== before.managerId)
+      await demandSoundManager(viewer, next, transaction);
+    const after = await update(Member, before, changes, transaction);
+    if (before.role === 'admin') await demandAnAdminLeft(viewer, transaction);
+    await afterChange(viewer, action, { before, after }, transaction);
+    return after;
+  });
+  return presentOne(viewer, member);
+}
+
+export async function updateMember(viewer, id, { password, ...profile }) {
+  // One's own password is changed where the current one is asked for.
+  if (password && id === viewer.id) throw invalid('password', 'invalid.ownPassword');
+  const secret = await firstPassword(password);
+  return change(viewer, id, 'member.changed', (member) => ({
+    ...profile,
+    ...(secret && { ...secret, ...withSignInsEnded(member) }),
+  }));
+}
+
+export const deactivateMember = (viewer, id) =>
+  change(viewer, id, 'member.deactivated', (member) =>
+    member.deactivatedAt ? null : { deactivatedAt: new Date(), ...withSignInsEnded(member) },
+  );
+
+export const reactivateMember = (viewer, id) =>
+  change(viewer, id, 'member.reactivated', (member) => member.deactivatedAt && { deactivatedAt: null });

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { permissionsOfRole, ROLES, startingPermissions } from '@cadran/common/permissions.js';
+import { dateIn } from '@cadran/common/time.js';
+import { accessChanged } from '../../core/access/viewers.js';
+import { transact } from '../../core/database/connection.js';
+import { insert, insertAll, pick, update, updateAll } from '../../core/database/records.js';
+import { notFound } from '../../core/errors.js';
+import { runtime } from '../../core/runtime.js';
+import { difference, recordAudit } from '../audit/service.js';
+import { Permission, Workspace } from './models.js';
+
+const SETTINGS = ['name', 'currency', 'timeZone', 'firstWeekday'];
+const RIGHTS = ['scope', 'canEdit', 'canApprove'];
+const CELL = ['role', 'module', ...RIGHTS];
+
+// Names are compared by slug, so letter case, accents and spacing never keep anyone out.
+const slugOf = (name) =>
+  name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .match(/[\p{L}\p{N}\p{M}]+/gu)
+    ?.join('-') ?? '';
+
+export const presentWorkspace = (workspace) => ({
+  ...pick(workspace, ['id', 'slug', ...SETTINGS]),
+  sendsMail: Boolean(runtime.mailer),
+});
+
+export const todayFor = (viewer) => dateIn(Date.now(), viewer.workspace.timeZone);
+
+export async function findWorkspaceNamed(name) {
+  const workspace = await Workspace.findOne({ where: { slug: slugOf(name) } });
+  if (!workspace) throw notFound('workspace_not_found');
+  return workspace;
+}
+
+/** A workspace with each role's permissions, as viewers share it. */
+export async function loadWorkspace(id) {
+  const workspace = await Workspace.findByPk(id);
+  const cells = await Permission.findAll({ where: { workspaceId: id }, order: ['module'] });
+  return {
+    ...workspace,
+    roles: Object.fromEntries(ROLES.map((role) => [role, permissionsOfRole(role, cells)])),
+  };
+}
+
+export async function insertWorkspace(settings, transaction) {
+  const workspace = await insert(
+    Workspace,
+    { firstWeekday: 1, ...settings, id: randomUUID(), slug: slugOf(settings.name), createdAt: new Date() },
+    { transaction },
+  );
+  const cells = startingPermissions().map((cell) => ({ ...cell, workspaceId: workspace.id }));
+  await insertAll(Permission, cells, { transaction });
+  return workspace;
+}
+
+export const updateWorkspace = (viewer, settings) =>
+  transact(async (transaction) => {
+    const { workspaceId } = viewer;
+    const before = await Workspace.findByPk(workspaceId, {
+      transaction,
+      lock: transaction.LOCK.NO_KEY_UPDATE,
+    });
+    const slug = slugOf(settings.name ?? before.name);
+    const after = await update(Workspace, before, { ...settings, slug }, transaction);
+    const details = difference(before, after, SETTINGS);
+    await recordAudit(viewer, { action: 'workspace.changed', recordId: workspaceId, details }, transaction);
+    await accessChanged({ workspaceId }, transaction);
+    return presentWorkspace(after);
+  });
+
+export async function listPermissions({ workspaceId }) {
+  const items = await Permission.findAll({
+    attributes: CELL,
+    where: { workspaceId },
+    order: ['module', 'role'],
+  });
+  return { items, nextCursor: null };
+}
+
+export const setPermission = (viewer, cell, rights) =>
+  transact(async (transaction) => {
+    const { workspaceId } = viewer;
+    const where = { workspaceId, ...cell };
+    const before = await Permission.findOne({ where, transaction, lock: true });
+    const after = { ...before, ...rights };
+    await updateAll(Permission, where, pick(after, RIGHTS), transaction);
+    const details = { ...cell, ...difference(before, after, RIGHTS) };
+    await recordAudit(viewer, { action: 'permission.changed', details }, transaction);
+    await accessChanged({ workspaceId }, transaction);
+    return pick(after, CELL);
+  });
