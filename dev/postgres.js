@@ -38,14 +38,23 @@ async function onServer(work) {
   }
 }
 
+async function exists(client, name) {
+  const found = await client.query('SELECT FROM pg_database WHERE datname = $1', [`cadran_${name}`]);
+  return found.rowCount > 0;
+}
+
 /** Creates `cadran_<name>` unless it exists, and gives its address. */
 export const ensureDatabase = (name) =>
   onServer(async (client) => {
-    const found = await client.query('SELECT FROM pg_database WHERE datname = $1', [`cadran_${name}`]);
-    if (found.rowCount === 0)
+    if (!(await exists(client, name)))
       await client.query(`CREATE DATABASE ${quoted(name)} TEMPLATE template0 ENCODING 'UTF8'`);
     return databaseUrl(name);
   });
 
 export const dropDatabase = (name) =>
   onServer((client) => client.query(`DROP DATABASE IF EXISTS ${quoted(name)} WITH (FORCE)`));
+
+export const hasDatabase = (name) => onServer((client) => exists(client, name));
+
+export const renameDatabase = (name, newName) =>
+  onServer((client) => client.query(`ALTER DATABASE ${quoted(name)} RENAME TO ${quoted(newName)}`));

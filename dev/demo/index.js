@@ -1,0 +1,16 @@
+import { attendance } from './attendance.js';
+import { corrections } from './corrections.js';
+import { members } from './members.js';
+import { routine } from './routine.js';
+import { shifts } from './shifts.js';
+import { createTimeline } from './timeline.js';
+
+// Each puts its scenes on the timeline.
+const AREAS = [members, shifts, routine, attendance, corrections];
+
+/** Fills an empty database with the demo company as it stands at `now`. */
+export async function seedDemo(now = Date.now()) {
+  const demo = createTimeline(now);
+  for (const area of AREAS) area(demo);
+  await demo.play();
+}
