@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import { foundWorkspace } from '../../server/features/members/founding.js';
+import { apiClient } from './api.js';
+import { randomSecret } from './server.js';
+
+const unique = () => randomBytes(4).toString('hex');
+
+/**
+ * A new workspace in Europe/Paris, unless `settings` say otherwise, with five people: `admin`, `manager`,
+ * their `report`, an `outsider` to that team, and `finance`. `hire(profile)` adds another.
+ * A person is what `GET /me` gives, with their `credentials` and a signed-in `api`.
+ */
+export async function createCompany(server, settings) {
+  const name = settings?.name ?? `Atelier ${unique()}`;
+  const credentialsFor = ({ role, email = `${role}.${unique()}@example.com` }) => ({
+    workspace: name,
+    email,
+    password: randomSecret(),
+  });
+
+  async function signedIn(credentials) {
+    const api = apiClient(server);
+    return { ...(await api.signIn(credentials)), credentials, api };
+  }
+
+  const founder = credentialsFor({ role: 'admin' });
+  await foundWorkspace(
+    { currency: 'EUR', timeZone: 'Europe/Paris', ...settings, name },
+    { name: 'Alice Aubert', ...founder },
+  );
+  const admin = await signedIn(founder);
+
+  async function hire(given) {
+    const profile = { name: `Member ${unique()}`, role: 'employee', ...given };
+    const credentials = credentialsFor(profile);
+    const { id } = await admin.api.post('/members', { ...profile, ...credentials });
+    // As if they had already replaced their first password.
+    await server.sql('UPDATE members SET "mustChangePassword" = false WHERE id = $1', [id]);
+    return signedIn(credentials);
+  }
+
+  const [manager, outsider, finance] = await Promise.all([
+    hire({ name: 'Marc Morel', role: 'manager', department: 'Workshop' }),
+    hire({ name: 'Omar Oudin', department: 'Sales' }),
+    hire({ name: 'Fanny Faure', role: 'finance', department: 'Accounts' }),
+  ]);
+  const report = await hire({ name: 'Hélène Roux', department: 'Workshop', managerId: manager.id });
+  return { workspace: admin.workspace, admin, manager, report, outsider, finance, hire };
+}
+
+/** Has the administrator give a member a shift: every day, and since long ago, unless `pattern` differs. */
+export const giveShift = ({ admin }, member, start, end, pattern) =>
+  admin.api.post('/shifts', {
+    memberId: member.id,
+    start,
+    end,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    validFrom: '2020-01-01',
+    ...pattern,
+  });

@@ -1,0 +1,45 @@
+import { randomBytes } from 'node:crypto';
+import { after } from 'node:test';
+import { startServer } from '../../server/app.js';
+import { readConfig } from '../../server/core/config.js';
+import { createLog } from '../../server/core/log.js';
+import { createSmtpMailer } from '../../server/core/mail.js';
+import { scratchDatabase } from './database.js';
+import { startMailbox } from './mailbox.js';
+
+export const randomSecret = () => randomBytes(24).toString('base64url');
+
+/**
+ * The real server in this process, on a scratch database. A process holds one server at a time.
+ * `settings` adds to its environment, and `mail: false` leaves it without a mail server.
+ */
+export async function startTestServer({ settings, mail = true, middleware } = {}) {
+  const database = await scratchDatabase();
+  const mailbox = mail ? await startMailbox() : null;
+  const env = {
+    DATABASE_URL: database.url,
+    SECRET_KEY: randomSecret(),
+    PORT: '0',
+    SMTP_URL: mailbox?.url,
+    ...settings,
+  };
+  const config = readConfig(env);
+  const logs = [];
+  const log = createLog('debug', { write: (line) => logs.push(JSON.parse(line)) });
+  const release = () => Promise.all([mailbox?.stop(), database.drop()]);
+  try {
+    const { port, stop } = await startServer({ config, log, middleware, mailer: createSmtpMailer(config) });
+    const url = `http://127.0.0.1:${port}`;
+    return { url, port, env, logs, mailbox, sql: database.sql, stop: () => stop().finally(release) };
+  } catch (error) {
+    await release();
+    throw error;
+  }
+}
+
+/** A server for all the tests of a file, which stops after the last. */
+export async function serverForFile(options) {
+  const server = await startTestServer(options);
+  after(server.stop);
+  return server;
+}

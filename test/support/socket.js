@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { WebSocket } from 'ws';
+import { until } from './until.js';
+
+/** Opens the socket of an API client's sign-in. It rejects, naming the status, if the server refuses. */
+export async function openSocket({ url, tokens }) {
+  const ws = new WebSocket(`${url.replace('http', 'ws')}/ws?token=${tokens.accessToken}`);
+  const frames = [];
+  let closeCode;
+  ws.on('message', (frame) => frames.push(JSON.parse(frame)));
+  ws.on('close', (code) => (closeCode = code));
+  await once(ws, 'open');
+
+  const heard = (module, id) =>
+    frames.some(({ type, data }) => type === 'record.changed' && data.module === module && data.id === id);
+  return {
+    ws,
+    frames,
+    heard,
+    hears: (module, id) => until(() => heard(module, id), `a change to ${module} ${id}`),
+    closed: () => until(() => closeCode, 'the socket to close'),
+  };
+}
