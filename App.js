@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Shell } from './src/navigation/Shell.js';
+import { PlatformContext } from './src/platform/context.js';
+import { closeAccount, restore } from './src/store/account.js';
+import { createStore } from './src/store/index.js';
+
+SplashScreen.preventAutoHideAsync();
+
+/** An entry hands in the `platform` adapters and, if it has its own, a `WebSocket` and an axios `adapter`. */
+export function App({ platform, WebSocket = globalThis.WebSocket, adapter }) {
+  const [store] = useState(() =>
+    createStore({
+      platform,
+      WebSocket,
+      adapter,
+      storage: AsyncStorage,
+      deviceLanguages: getLocales().map((locale) => locale.languageCode),
+    }),
+  );
+
+  useEffect(() => {
+    store.dispatch(restore());
+    return () => store.dispatch(closeAccount());
+  }, [store]);
+
+  return (
+    <PlatformContext value={platform}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <Shell />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </PlatformContext>
+  );
+}

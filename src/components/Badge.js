@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { STATUSES } from '../constants/statuses.js';
+import { RADIUS, SPACE } from '../constants/themes.js';
+import { useT } from '../hooks/useT.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+export function Badge({ icon, tone, text }) {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {icon && <Icon name={icon} tone={tone} size={14} />}
+      <Text variant="labelMedium" tone={tone} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** `of` names a table of constants/statuses.js. */
+export function StatusBadge({ of, status }) {
+  const t = useT();
+  const { icon, tone, label } = STATUSES[of][status];
+  return <Badge icon={icon} tone={tone} text={t(label)} />;
+}
+
+/** A badge for each mark, such as `offline`, that is set on a record. */
+export function Marks({ on: record }) {
+  const marks = Object.keys(STATUSES.mark).filter((mark) => record[mark]);
+  if (marks.length === 0) return null;
+  return (
+    <View style={styles.marks}>
+      {marks.map((mark) => (
+        <StatusBadge key={mark} of="mark" status={mark} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
+  text: { flexShrink: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
+});

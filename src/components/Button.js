@@ -1,0 +1,69 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH } from '../constants/themes.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A pill, `filled`, `outlined` or `plain`. Paper's cuts a long label short; this one wraps it. */
+export function Button({ label, icon, look = 'filled', tone = 'blue', busy, style, ...props }) {
+  const { colors, tones } = useTheme();
+  const { color, onFill } = tones[tone];
+  const ink = look === 'filled' ? onFill : color;
+  const surface = { filled: { backgroundColor: color }, outlined: { borderColor: colors.outline } }[look];
+  return (
+    <Touchable disabled={busy} aria-busy={busy} style={[styles.pill, surface, style]} {...props}>
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={ink} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={ink} />
+      )}
+      <Text variant="labelLarge" centred style={[styles.label, { color: ink }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** An outlined and a filled button of equal width. Either may be left out. */
+export function ButtonPair({ secondary, primary }) {
+  return (
+    <View style={styles.pair}>
+      {secondary && <Button look="outlined" {...secondary} style={styles.half} />}
+      {primary && <Button {...primary} style={styles.half} />}
+    </View>
+  );
+}
+
+export function IconButton({ icon, label, tone, onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.icon}>
+      <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  label: { flexShrink: 1 },
+  pair: { flexDirection: 'row', gap: SPACE.sm },
+  half: { flex: 1 },
+  icon: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

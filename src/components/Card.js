@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { Text } from './Text.js';
+
+/** `aside` sits opposite the title. A card of `rows` packs them, as they bring their own padding. */
+export function Card({ title, aside, rows, style, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, rows && styles.rows, { backgroundColor: colors.surfaceVariant }, style]}>
+      {Boolean(title) && (
+        <View style={[styles.head, rows && styles.headOfRows]}>
+          <Text role="heading" aria-level={2} variant="titleMedium" bold style={styles.title}>
+            {title}
+          </Text>
+          {aside}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.md, gap: 12, borderRadius: RADIUS.md, boxShadow: SHADOW.low },
+  rows: { gap: 0, paddingVertical: SPACE.xs },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  headOfRows: { paddingTop: 12, paddingBottom: SPACE.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH } from '../constants/themes.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** Picks among `options`, each `{ value, label }`: one of them, or several if `value` is an array. */
+export function Chips({ label, options, value, onChange }) {
+  const { colors, tones } = useTheme();
+  const several = Array.isArray(value);
+  const toggled = (option) =>
+    value.includes(option) ? value.filter((each) => each !== option) : [...value, option];
+
+  return (
+    <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
+      {options.map((option) => {
+        const chosen = several ? value.includes(option.value) : value === option.value;
+        const look = chosen
+          ? { backgroundColor: tones.blue.tint, borderColor: tones.blue.color }
+          : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+        return (
+          <Touchable
+            key={option.value}
+            role={several ? 'checkbox' : 'radio'}
+            aria-checked={chosen}
+            onPress={() => onChange(several ? toggled(option.value) : option.value)}
+            style={[styles.chip, look]}
+          >
+            {chosen && <Icon name="check" tone="blue" size={16} />}
+            <Text variant="labelLarge" tone={chosen ? 'blue' : undefined}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chip: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { useAction } from '../hooks/useAction.js';
+import { useT } from '../hooks/useT.js';
+import { ButtonPair } from './Button.js';
+import { Notice } from './Notice.js';
+import { Text } from './Text.js';
+
+/** Open for as long as it is rendered. `action` is its filled button; `tall` makes room for a list. */
+export function Dialog({ title, action, closeLabel, tall, onClose, children }) {
+  const t = useT();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const backdrop = (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onClose}
+      style={[styles.fill, { backgroundColor: colors.backdrop }]}
+    />
+  );
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={MOTION.quick}
+      backdropTransitionInTiming={MOTION.quick}
+      backdropOpacity={1}
+      customBackdrop={backdrop}
+      onBackButtonPress={onClose}
+      style={{ marginHorizontal: SPACE.md, marginTop: top + SPACE.md, marginBottom: bottom + SPACE.md }}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + SPACE.lg} style={styles.centre}>
+        <View style={[styles.dialog, tall && styles.fill, { backgroundColor: colors.surfaceVariant }]}>
+          <Text role="heading" aria-level={2} variant="titleMedium" bold centred>
+            {title}
+          </Text>
+          {children}
+          <ButtonPair
+            secondary={{ label: closeLabel ?? t('common.cancel'), onPress: onClose }}
+            primary={action}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Asks before doing `onConfirm`. It closes once that has worked, and says why if it hasn't. */
+export function ConfirmDialog({ message, confirmLabel, tone = 'red', onConfirm, children, ...dialog }) {
+  const [failure, setFailure] = useState(null);
+  const confirm = useAction(async () => {
+    await onConfirm();
+    dialog.onClose();
+  }, setFailure);
+  return (
+    <Dialog {...dialog} action={{ label: confirmLabel, tone, ...confirm }}>
+      <Text tone="grey" centred>
+        {message}
+      </Text>
+      {children}
+      {failure && <Notice tone="red" message={failure} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: 640,
+    padding: SPACE.md,
+    gap: SPACE.md,
+    borderRadius: RADIUS.md,
+    boxShadow: SHADOW.raised,
+  },
+});

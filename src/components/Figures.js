@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** Tiles two by two, each `{ label, value, tone }`, and `{ onPress, chosen }` if it is also a filter. */
+export function Figures({ figures }) {
+  const { colors, tones } = useTheme();
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, tone, chosen, onPress }) => (
+        <Touchable
+          key={label}
+          onPress={onPress}
+          {...(onPress && { role: 'checkbox', 'aria-checked': chosen })}
+          style={[
+            styles.tile,
+            { backgroundColor: colors.surfaceVariant },
+            chosen && { backgroundColor: tones[tone].tint, borderColor: tones[tone].color },
+          ]}
+        >
+          <Text variant="titleLarge" tone={tone} bold>
+            {value}
+          </Text>
+          <Text variant="labelMedium" centred>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    boxShadow: SHADOW.low,
+  },
+});

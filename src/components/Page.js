@@ -1,0 +1,62 @@
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/themes.js';
+import { useT } from '../hooks/useT.js';
+import { Awaiting } from './Awaiting.js';
+import { EmptyState } from './EmptyState.js';
+import { PageFrame, useScrolling } from './PageFrame.js';
+
+/** A scrolling screen. With a `query`, its children are a function of the data, and `header` shows meanwhile. */
+export function Page({ query, header, children, ...frame }) {
+  const scrolling = useScrolling({ query, ...frame });
+  return (
+    <PageFrame {...frame}>
+      <ScrollView {...scrolling}>
+        <View style={styles.stack}>
+          {header}
+          {!query && children}
+          {query && (query.data ? children(query.data) : <Awaiting query={query} />)}
+        </View>
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+/** The rows of a `useList`, virtualised. While `filtered`, no rows means no match, not nothing yet. */
+export function PagedList({ list, renderItem, empty, filtered, ...props }) {
+  const t = useT();
+  const noMatch = { icon: 'magnify', title: t('common.noMatch'), message: t('common.noMatchHint') };
+  return (
+    <FlatList
+      data={list.items}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={list.loadMore}
+      ListEmptyComponent={
+        list.data ? <EmptyState {...(filtered ? noMatch : empty)} /> : <Awaiting query={list} />
+      }
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+export function ListPage({ list, header, renderItem, empty, filtered, ...frame }) {
+  const scrolling = useScrolling({ query: list, ...frame });
+  return (
+    <PageFrame {...frame}>
+      <PagedList
+        {...{ list, renderItem, empty, filtered }}
+        {...scrolling}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header && <View style={[styles.stack, styles.header]}>{header}</View>}
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.md },
+  header: { marginBottom: SPACE.md },
+  gap: { height: SPACE.sm },
+});

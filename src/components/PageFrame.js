@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { useT } from '../hooks/useT.js';
+import { IconButton } from './Button.js';
+import { Icon } from './Icon.js';
+import { OfflineBanner } from './OfflineBanner.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const ADD_BUTTON = 56;
+
+/** The props of a page's scrolling part: its padding, clear of the add button, and pull to refresh. */
+export function useScrolling({ query, add }) {
+  const { bottom } = useSafeAreaInsets();
+  const [refreshing, setRefreshing] = useState(false);
+
+  function onRefresh() {
+    setRefreshing(true);
+    query.refetch().finally(() => setRefreshing(false));
+  }
+
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [
+      styles.column,
+      styles.content,
+      { paddingBottom: bottom + SPACE.md + (add ? ADD_BUTTON + SPACE.md : 0) },
+    ],
+    refreshControl: query && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />,
+  };
+}
+
+/** What every screen sits in. A `root` screen has no way back; `add` is the round button's `{ label, onPress }`. */
+export function PageFrame({ title, root, aside, add, children }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const clear = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, clear, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.column, styles.header]}>
+        <View style={styles.slot}>
+          {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
+        </View>
+        <Text role="heading" bold centred numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.slot}>{aside}</View>
+      </View>
+      <OfflineBanner />
+      {children}
+      {add && (
+        <View style={styles.column}>
+          <Touchable
+            aria-label={add.label}
+            onPress={add.onPress}
+            style={[styles.add, { bottom: insets.bottom + SPACE.md, backgroundColor: colors.primary }]}
+          >
+            <Icon name="plus" color={colors.onPrimary} />
+          </Touchable>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
+  slot: { width: 48, alignItems: 'center' },
+  title: { flex: 1, fontSize: 20, lineHeight: 24 },
+  content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  add: {
+    position: 'absolute',
+    right: SPACE.md,
+    width: ADD_BUTTON,
+    height: ADD_BUTTON,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    boxShadow: SHADOW.raised,
+  },
+});

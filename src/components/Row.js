@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH } from '../constants/themes.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * A title over muted `lines`, between an `icon` or `leading` and a `trailing`, by default a chevron.
+ * A `flush` row leaves the padding to the card that it heads.
+ */
+export function Row({
+  icon,
+  tone,
+  leading,
+  title,
+  lines = [],
+  trailing,
+  flush,
+  onPress,
+  children,
+  ...props
+}) {
+  return (
+    <Touchable onPress={onPress} style={[styles.row, flush && styles.flush]} {...props}>
+      {icon ? <Icon name={icon} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{title}</Text>
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} tone="grey">
+            {line}
+          </Text>
+        ))}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACE.sm },
+  flush: { minHeight: TOUCH, paddingVertical: 0 },
+  words: { flex: 1 },
+});

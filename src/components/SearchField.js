@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import { RADIUS, SHADOW } from '../constants/themes.js';
+import { useT } from '../hooks/useT.js';
+
+const PAUSE_MS = 200;
+
+/** Calls `onSearch` with the words, or with nothing, once typing pauses. */
+export function SearchField({ label, onSearch }) {
+  const t = useT();
+  const [typed, setTyped] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch(typed.trim() || undefined), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed, onSearch]);
+
+  return (
+    <Searchbar
+      value={typed}
+      onChangeText={setTyped}
+      placeholder={label}
+      aria-label={label}
+      searchAccessibilityLabel={t('common.search')}
+      clearAccessibilityLabel={t('common.clear')}
+      autoCorrect={false}
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ field: { borderRadius: RADIUS.md, boxShadow: SHADOW.low } });

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useT } from '../../hooks/useT.js';
+import { ButtonPair } from '../Button.js';
+import { ConfirmDialog } from '../Dialog.js';
+import { Notice } from '../Notice.js';
+
+/** Why the last try failed, over the button that saves and an optional other one. */
+export function Submit({ form, label, secondary }) {
+  return (
+    <>
+      {form.failure && <Notice tone="red" message={form.failure} />}
+      <ButtonPair secondary={secondary} primary={{ label, busy: form.busy, onPress: form.save }} />
+    </>
+  );
+}
+
+/** The end of a form screen. Going back keeps the draft; Cancel asks, then throws it away. */
+export function FormActions({ form, label }) {
+  const t = useT();
+  const goBack = useGoBack();
+  const [asking, setAsking] = useState(false);
+  const cancel = {
+    label: t('common.cancel'),
+    onPress: () => (form.isChanged() ? setAsking(true) : goBack()),
+  };
+
+  function discard() {
+    form.discard();
+    goBack();
+  }
+
+  return (
+    <>
+      <Submit form={form} label={label ?? t('common.save')} secondary={cancel} />
+      {asking && (
+        <ConfirmDialog
+          title={t('common.discardTitle')}
+          message={t('common.discardMessage')}
+          confirmLabel={t('common.discard')}
+          closeLabel={t('common.keepEditing')}
+          onConfirm={discard}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

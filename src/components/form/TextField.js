@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
+import { RADIUS, TOUCH } from '../../constants/themes.js';
+import { useT } from '../../hooks/useT.js';
+import { Labelled } from './Labelled.js';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KINDS = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  long: { multiline: true, numberOfLines: 3 },
+  email: { ...VERBATIM, inputMode: 'email' },
+  address: { ...VERBATIM, inputMode: 'url' },
+  code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  password: { ...VERBATIM, autoComplete: 'current-password' },
+  newPassword: { ...VERBATIM, autoComplete: 'new-password' },
+};
+
+/** `kind` picks the keyboard. On the `last` field of a form, its Enter key saves. */
+export function TextField({ form, name, label, hint, kind, last, ...props }) {
+  const t = useT();
+  const { colors } = useTheme();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control: form.control, name });
+  const [revealed, setRevealed] = useState(false);
+  const secret = kind === 'password' || kind === 'newPassword';
+
+  const eye = (
+    <TextInput.Icon
+      icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+      accessibilityLabel={t(revealed ? 'common.hideTyped' : 'common.showTyped')}
+      onPress={() => setRevealed(!revealed)}
+      forceTextInputFocus={false}
+      style={styles.eye}
+    />
+  );
+
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={Boolean(error)}
+        secureTextEntry={secret && !revealed}
+        right={secret ? eye : undefined}
+        outlineStyle={styles.outline}
+        style={[kind !== 'long' && styles.line, { backgroundColor: colors.surface }]}
+        contentStyle={kind === 'long' ? styles.long : undefined}
+        {...(last && { enterKeyHint: 'go', onSubmitEditing: () => form.busy || form.save() })}
+        {...KINDS[kind]}
+        {...props}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.sm },
+  line: { height: 48 },
+  long: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
+  eye: { width: TOUCH, height: TOUCH },
+});

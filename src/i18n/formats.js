@@ -1,0 +1,64 @@
+import { addDays, dateIn, daysBetween, HOUR, iso, timeIn, WEEKDAYS } from '@cadran/common/time.js';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { capitalised } from '../utils/text.js';
+import { translators } from './index.js';
+
+const DATE_LOCALES = { en: enGB, fr };
+const A_SUNDAY = '2023-12-31';
+
+/** Dates, times and amounts in a language, and in the workspace's time zone. */
+export function formatsFor(language, { timeZone, firstWeekday }) {
+  const t = translators[language];
+  const twoDecimals = new Intl.NumberFormat(language, { minimumFractionDigits: 2 });
+
+  function written(date, pattern) {
+    // French says "1er mars", and then "2 mars".
+    const tokens = language === 'fr' && date.endsWith('-01') ? pattern.replace('d', 'do') : pattern;
+    return format(new Date(`${date}T12:00:00`), tokens, { locale: DATE_LOCALES[language] });
+  }
+
+  const dated = (pattern) => (date) => {
+    const thisYear = date.slice(0, 4) === dateIn(Date.now(), timeZone).slice(0, 4);
+    return written(date, thisYear ? pattern : `${pattern} yyyy`);
+  };
+
+  const date = dated('d MMM');
+  const day = (value) => capitalised(dated('EEE d MMM')(value));
+  const longDay = (value) => capitalised(dated('EEEE d MMMM')(value));
+  const time = (instant) => timeIn(instant, timeZone);
+  const weekday = (number) => capitalised(written(addDays(A_SUNDAY, number), 'EEE')).replace('.', '');
+  const weekOrder = [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
+  const range = (start, end, days) =>
+    `${start} – ${end}${days > 0 ? `\u00a0${t('common.daysLater', { days })}` : ''}`;
+
+  return {
+    date,
+    day,
+    time,
+    weekday,
+    weekOrder,
+    longDay,
+    dayOf: (instant) => longDay(dateIn(instant, timeZone)),
+    moment: (instant) => `${date(dateIn(instant, timeZone))}, ${time(instant)}`,
+    dates: (from, to) => range(date(from), date(to)),
+    hours: (hours) => t('common.hours', { hours: twoDecimals.format(hours) }),
+    shift: ({ start, end }) => range(start, end, end <= start ? 1 : 0),
+
+    span: (start, end) =>
+      end
+        ? range(time(start), time(end), daysBetween(dateIn(start, timeZone), dateIn(end, timeZone)))
+        : range(time(start), '…'),
+
+    stopwatch: (elapsed) => `${Math.floor(elapsed / HOUR)}${iso(elapsed).slice(13, 19)}`,
+
+    weekdays(numbers) {
+      if (numbers.length === WEEKDAYS.length) return t('common.everyDay');
+      const days = weekOrder.filter((number) => numbers.includes(number));
+      const inARow =
+        days.length > 2 && weekOrder.indexOf(days.at(-1)) - weekOrder.indexOf(days[0]) < days.length;
+      return inARow ? range(weekday(days[0]), weekday(days.at(-1))) : days.map(weekday).join(', ');
+    },
+  };
+}

@@ -1,0 +1,36 @@
+export const home = {
+  en: {
+    home: {
+      tab: 'Home',
+      greeting: 'Hello, %{name}',
+      shift: 'Today’s shift',
+      shiftOf: 'Shift of %{date}',
+      clockIn: 'Clock in',
+      clockOut: 'Clock out',
+      since: 'Since %{time}',
+      earlier: '%{hours} earlier',
+      workedToday: 'Worked today',
+      notClockedIn: 'Not clocked in yet',
+      approvals: 'Pending approvals',
+      nothingWaiting: 'Nothing is waiting',
+      noClock: 'Your role does not clock in. Everything else is under More.',
+    },
+  },
+  fr: {
+    home: {
+      tab: 'Accueil',
+      greeting: 'Bonjour %{name}',
+      shift: 'Horaire du jour',
+      shiftOf: 'Horaire du %{date}',
+      clockIn: 'Pointer l’arrivée',
+      clockOut: 'Pointer le départ',
+      since: 'Depuis %{time}',
+      earlier: '%{hours} plus tôt',
+      workedToday: 'Temps travaillé aujourd’hui',
+      notClockedIn: 'Pas encore de pointage',
+      approvals: 'Demandes à valider',
+      nothingWaiting: 'Rien en attente',
+      noClock: 'Votre rôle n’utilise pas le pointage. Tout le reste se trouve dans Plus.',
+    },
+  },
+};

@@ -1,0 +1,106 @@
+export const shifts = {
+  en: {
+    shifts: {
+      title: 'Shifts',
+      set: 'Set a shift',
+      hours: 'Hours and days',
+      nextDay: 'On the next day',
+      days: 'Days',
+      otherDays: 'The other days',
+      otherDaysOff: 'Are days off',
+      otherDaysKept: 'Keep their shift',
+      period: 'Period',
+      firstDay: 'First day',
+      firstDayHint: 'It replaces their shift from this day on.',
+      lastDay: 'Last day (optional)',
+      lastDayHint: 'After it, their former shift comes back.',
+      from: 'From %{date}',
+      onlyOn: 'On %{date} only',
+      saved: {
+        one: 'Shift set for %{count} member.',
+        other: 'Shift set for %{count} members.',
+      },
+      actions: {
+        remove: 'Delete',
+        end: 'End today',
+      },
+      warnings: {
+        remove:
+          'Delete it only if it was a mistake: its days will no longer show as scheduled, past ones included. Entries stay as they are.',
+        end: 'Today will be the last day of this shift.',
+      },
+      emptyTitle: 'No shift yet',
+      emptyMessage: 'They can clock in without one, but never show as late or absent.',
+    },
+    shiftChange: {
+      title: 'Shift change',
+      ask: 'Request a shift change',
+      when: 'When',
+      kind: 'Kind of change',
+      kinds: {
+        one_day: 'Single day',
+        permanent: 'Permanent',
+      },
+      titles: {
+        one_day: 'Shift change for a day',
+        permanent: 'Permanent shift change',
+      },
+      onceApproved: 'From the day after approval',
+      current: 'Your shift that day: %{shift}',
+      noCurrent: 'You have no shift that day.',
+      newShift: 'New shift',
+    },
+  },
+  fr: {
+    shifts: {
+      title: 'Horaires',
+      set: 'Définir un horaire',
+      hours: 'Heures et jours',
+      nextDay: 'Le lendemain',
+      days: 'Jours',
+      otherDays: 'Les autres jours',
+      otherDaysOff: 'Sont de repos',
+      otherDaysKept: 'Restent inchangés',
+      period: 'Période',
+      firstDay: 'Premier jour',
+      firstDayHint: 'Il remplace leur horaire à partir de ce jour.',
+      lastDay: 'Dernier jour (facultatif)',
+      lastDayHint: 'Ensuite, leur horaire précédent reprend.',
+      from: 'À partir du %{date}',
+      onlyOn: 'Le %{date} seulement',
+      saved: {
+        one: 'Horaire défini pour %{count} membre.',
+        other: 'Horaire défini pour %{count} membres.',
+      },
+      actions: {
+        remove: 'Supprimer',
+        end: 'Finir aujourd’hui',
+      },
+      warnings: {
+        remove:
+          'Ne le supprimez qu’en cas d’erreur : ses jours ne seront plus prévus, même passés. Les pointages restent tels quels.',
+        end: 'Aujourd’hui sera le dernier jour de cet horaire.',
+      },
+      emptyTitle: 'Aucun horaire',
+      emptyMessage: 'Il reste possible de pointer, mais aucun retard ni absence n’est relevé.',
+    },
+    shiftChange: {
+      title: 'Changement d’horaire',
+      ask: 'Changer d’horaire',
+      when: 'Quand',
+      kind: 'Type de changement',
+      kinds: {
+        one_day: 'Un seul jour',
+        permanent: 'Permanent',
+      },
+      titles: {
+        one_day: 'Horaire d’un jour',
+        permanent: 'Nouvel horaire permanent',
+      },
+      onceApproved: 'Dès le lendemain de l’accord',
+      current: 'Votre horaire ce jour-là : %{shift}',
+      noCurrent: 'Vous n’avez pas d’horaire ce jour-là.',
+      newShift: 'Nouvel horaire',
+    },
+  },
+};

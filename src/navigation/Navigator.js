@@ -1,0 +1,81 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { EmptyState } from '../components/EmptyState.js';
+import { Page } from '../components/Page.js';
+import { MeContext, useMay } from '../hooks/useMe.js';
+import { useT } from '../hooks/useT.js';
+import { usePlatform } from '../platform/context.js';
+import { ENTRY_STEPS } from '../screens/auth/navigation.js';
+import { dotted } from '../utils/text.js';
+import { SCREENS } from './areas.js';
+import { linkingFor } from './linking.js';
+import { Tabs } from './Tabs.js';
+
+const Stack = createStackNavigator();
+
+// Without `flex` a browser scrolls the whole page, header and all.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+function Guarded({ need, children }) {
+  const t = useT();
+  const may = useMay();
+  if (may(need)) return children;
+  return (
+    <Page title={t('common.appName')}>
+      <EmptyState icon="eye-off-outline" title={t('errors.unavailable')} message={t('errors.notForRole')} />
+    </Page>
+  );
+}
+
+const memberScreens = [
+  <Stack.Screen key="Tabs" name="Tabs" component={Tabs} />,
+  ...SCREENS.map(({ name, component, need }) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={({ children }) => <Guarded need={need}>{children}</Guarded>}
+    />
+  )),
+];
+
+const navigationTheme = ({ dark, colors }) => ({
+  ...DefaultTheme,
+  dark,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.onSurface,
+    border: colors.outlineVariant,
+    notification: colors.error,
+  },
+});
+
+export function Navigator() {
+  const t = useT();
+  const paperTheme = useTheme();
+  const { links } = usePlatform();
+  const linking = useMemo(() => linkingFor(links), [links]);
+  const theme = useMemo(() => navigationTheme(paperTheme), [paperTheme]);
+  const session = useSelector((state) => state.session);
+  const step = ENTRY_STEPS.find(({ isDue }) => isDue(session));
+
+  return (
+    <MeContext value={session.me}>
+      <NavigationContainer
+        linking={linking}
+        theme={theme}
+        documentTitle={{ formatter: (options) => dotted(options?.title, t('common.appName')) }}
+      >
+        {/* A link that was opened before signing in is followed afterwards. */}
+        <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+          {step ? <Stack.Screen name={step.name} component={step.component} /> : memberScreens}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </MeContext>
+  );
+}

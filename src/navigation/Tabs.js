@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon.js';
+import { useT } from '../hooks/useT.js';
+import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { MoreScreen } from '../screens/more/MoreScreen.js';
+
+export const TABS = [
+  { name: 'Home', path: '', component: HomeScreen, icon: 'home', label: 'home.tab' },
+  { name: 'More', path: 'more', component: MoreScreen, icon: 'view-grid', label: 'more.title' },
+];
+
+const BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator();
+
+export function Tabs() {
+  const t = useT();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+      }}
+    >
+      {TABS.map(({ name, component, icon, label }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarLabel: t(label),
+            tabBarAccessibilityLabel: t(label),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import * as approvals from '../screens/approvals/navigation.js';
+import * as attendance from '../screens/attendance/navigation.js';
+import * as members from '../screens/members/navigation.js';
+import * as settings from '../screens/settings/navigation.js';
+import * as shifts from '../screens/shifts/navigation.js';
+import * as team from '../screens/team/navigation.js';
+
+/**
+ * The screens above the tabs. Each has a `name`, a `path` and a `component`, and may have:
+ *
+ * - `need`: the permission without which it is neither listed nor shown.
+ * - `params`: a schema for each parameter of its address that it computes with. A bad value is left out.
+ * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it.
+ */
+export const SCREENS = [attendance, approvals, team, members, shifts, settings].flatMap(
+  (area) => area.screens,
+);

@@ -1,0 +1,35 @@
+import { isPrivateLine } from '../../services/address.js';
+import { MomentInput } from './MomentInput.js';
+
+const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
+
+export const platform = {
+  server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
+  links: { prefixes: [], path: 'app' },
+  MomentInput,
+
+  // This only names the sign-in. Its secret is an HttpOnly cookie.
+  credentials: {
+    inCookie: true,
+    read: async (memberId) => JSON.parse(localStorage.getItem(keyOf(memberId))),
+    write: async (memberId, credential) => localStorage.setItem(keyOf(memberId), JSON.stringify(credential)),
+    remove: async (memberId) => localStorage.removeItem(keyOf(memberId)),
+  },
+
+  onWake(listener) {
+    const watching = new AbortController();
+    const { signal } = watching;
+    window.addEventListener('online', listener, { signal });
+    window.addEventListener('offline', listener, { signal });
+    document.addEventListener('visibilitychange', () => document.hidden || listener(), { signal });
+    return () => watching.abort();
+  },
+
+  // A private window may refuse. The app then needs the network to start, and works as usual after that.
+  keepForOffline: () => navigator.serviceWorker?.register('/app/offline.js').catch(() => null),
+
+  describePage({ language, dark }) {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
+  },
+};

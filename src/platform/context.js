@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+
+/**
+ * What differs between a phone and a browser:
+ *
+ * - `server`: its `address` if known, whether it is `changeable`, and whether it `accepts(address)`.
+ * - `credentials`: `read(memberId)`, `write(memberId, credential)`, `remove(memberId)`, and `inCookie`.
+ * - `links`: the `prefixes` and the base `path` of screens' addresses.
+ * - `onWake(listener)`: calls it when the app comes to the front or the network changes. Gives the undo.
+ * - `MomentInput`: makes its children pick a date or a time.
+ * - `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
+ */
+export const PlatformContext = createContext(null);
+
+export const usePlatform = () => use(PlatformContext);

@@ -1,0 +1,42 @@
+import './intl.js';
+import NetInfo from '@react-native-community/netinfo';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { isPrivateLine } from '../../services/address.js';
+import { MomentInput } from './MomentInput.js';
+
+// Left on, NetInfo tests the connection against an outside host.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const keyOf = (memberId) => `cadran.1.credential.${memberId}`;
+// Readable while the screen is locked, so that a punch made just before pocketing the phone still leaves.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const platform = {
+  server: { address: null, changeable: true, accepts: isPrivateLine },
+  links: { prefixes: ['cadran://'] },
+  MomentInput,
+
+  credentials: {
+    inCookie: false,
+    read: async (memberId) => JSON.parse(await SecureStore.getItemAsync(keyOf(memberId), KEYCHAIN)),
+    write: (memberId, credential) =>
+      SecureStore.setItemAsync(keyOf(memberId), JSON.stringify(credential), KEYCHAIN),
+    remove: (memberId) => SecureStore.deleteItemAsync(keyOf(memberId), KEYCHAIN),
+  },
+
+  onWake(listener) {
+    let network;
+    // NetInfo reports at once on subscribing, and again on every change of signal strength.
+    const stopWatchingNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+      const before = network;
+      network = `${type} ${isConnected}`;
+      if (before && before !== network) listener();
+    });
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    return () => {
+      stopWatchingNetwork();
+      appState.remove();
+    };
+  },
+};

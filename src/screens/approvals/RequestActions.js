@@ -1,0 +1,84 @@
+import { decision } from '@cadran/common/schemas/requests.js';
+import { useState } from 'react';
+import { Button, ButtonPair } from '../../components/Button.js';
+import { ConfirmDialog, Dialog } from '../../components/Dialog.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Notice } from '../../components/Notice.js';
+import { showToast } from '../../components/Toasts.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useSend } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useT } from '../../hooks/useT.js';
+import { requestEndpoint } from '../../store/approvalsApi.js';
+
+/** Gives a function that does `verb` to the request, and says so. */
+function useVerb(verb, { id, requestType }) {
+  const t = useT();
+  const send = useSend();
+  return async (input) => {
+    await send(requestEndpoint(verb, requestType), { ...input, id });
+    showToast(t(`requests.done.${verb}`));
+  };
+}
+
+function RejectDialog({ request, onClose }) {
+  const t = useT();
+  const reject = useVerb('reject', request);
+  const form = useForm({
+    draft: `rejection ${request.id}`,
+    schema: decision,
+    defaults: { note: '' },
+    submit: (input) => reject(input).then(onClose),
+  });
+  return (
+    <Dialog
+      title={t('approvals.rejectTitle')}
+      onClose={onClose}
+      action={{ label: t('approvals.reject'), tone: 'red', busy: form.busy, onPress: form.save }}
+    >
+      <TextField
+        form={form}
+        name="note"
+        kind="long"
+        label={t('common.optionalNote')}
+        hint={t('approvals.noteHint', { name: request.memberName })}
+      />
+      {form.failure && <Notice tone="red" message={form.failure} />}
+    </Dialog>
+  );
+}
+
+export function Decision({ request }) {
+  const t = useT();
+  const approve = useAction(useVerb('approve', request));
+  const [rejecting, setRejecting] = useState(false);
+  return (
+    <>
+      <ButtonPair
+        secondary={{ label: t('approvals.reject'), tone: 'red', onPress: () => setRejecting(true) }}
+        primary={{ label: t('approvals.approve'), ...approve }}
+      />
+      {rejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
+    </>
+  );
+}
+
+export function Withdrawal({ request }) {
+  const t = useT();
+  const withdraw = useVerb('withdraw', request);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button look="outlined" label={t('requests.withdraw')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          title={t('requests.withdrawTitle')}
+          message={t('requests.withdrawMessage')}
+          confirmLabel={t('requests.withdraw')}
+          onConfirm={withdraw}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

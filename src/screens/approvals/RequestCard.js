@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Avatar } from '../../components/Avatar.js';
+import { StatusBadge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { RADIUS, SPACE } from '../../constants/themes.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useT } from '../../hooks/useT.js';
+import { Decision, Withdrawal } from './RequestActions.js';
+import { REQUEST_TYPES } from './requestTypes.js';
+
+function Change({ when, before, after }) {
+  const t = useT();
+  return (
+    <View
+      accessible
+      aria-label={t('requests.change', { when, before, after })}
+      style={[styles.change, { backgroundColor: useTheme().colors.surface }]}
+    >
+      <Text variant="labelLarge">{when}</Text>
+      <View style={styles.values}>
+        <Text tone="grey">{before}</Text>
+        <Icon name="arrow-right" size={16} />
+        <Text variant="bodyLarge" tone="blue" bold>
+          {after}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A request of any type. It is headed by its author, or by its type in the list of one's `own`. */
+export function RequestCard({ request, own }) {
+  const t = useT();
+  const format = useFormat();
+  const { memberName, status, decidedByName, decidedAt, note, can } = request;
+  const { icon, describe } = REQUEST_TYPES[request.requestType];
+  const { title, ...change } = describe(request, t, format);
+  const head = own
+    ? { icon, tone: 'blue', title }
+    : { leading: <Avatar name={memberName} />, title: memberName, lines: [title] };
+
+  return (
+    <Card>
+      <Row flush {...head} trailing={(own || !can.decide) && <StatusBadge of="request" status={status} />} />
+      <Change {...change} />
+      <View>
+        <Text>{request.reason}</Text>
+        <Text variant="bodySmall" tone="grey">
+          {t('requests.askedOn', { moment: format.moment(request.createdAt) })}
+        </Text>
+      </View>
+      {decidedAt && (
+        <View>
+          {note && <Text>{note}</Text>}
+          <Text variant="bodySmall" tone="grey">
+            {t(`requests.decidedBy.${status}`, { name: decidedByName, moment: format.moment(decidedAt) })}
+          </Text>
+        </View>
+      )}
+      {can.decide && <Decision request={request} />}
+      {own && can.withdraw && <Withdrawal request={request} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { paddingHorizontal: 12, paddingVertical: SPACE.sm, borderRadius: RADIUS.sm },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+});

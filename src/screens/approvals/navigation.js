@@ -1,0 +1,24 @@
+import { ApprovalsScreen } from './ApprovalsScreen.js';
+import { MyRequestsScreen } from './MyRequestsScreen.js';
+
+export const screens = [
+  {
+    name: 'MyRequests',
+    path: 'requests',
+    component: MyRequestsScreen,
+    need: 'attendance.edit',
+    menu: { group: 'mine', icon: 'send-clock-outline', label: 'requests.title' },
+  },
+  {
+    name: 'Approvals',
+    path: 'approvals',
+    component: ApprovalsScreen,
+    need: 'attendance.approve',
+    menu: {
+      group: 'team',
+      icon: 'check-decagram-outline',
+      label: 'approvals.title',
+      count: (home) => home.pendingApprovals,
+    },
+  },
+];

@@ -1,0 +1,96 @@
+import { daysOf } from '@cadran/common/attendance/days.js';
+import { totalHours } from '@cadran/common/attendance/entries.js';
+import { ButtonPair } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Figures } from '../../components/Figures.js';
+import { LinkRow } from '../../components/LinkRow.js';
+import { Page } from '../../components/Page.js';
+import { WeekBanner } from '../../components/WeekBanner.js';
+import { useData } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { useWeek } from '../../hooks/useWeek.js';
+import { homeApi } from '../../store/homeApi.js';
+import { DayList } from './DayList.js';
+import { useWeekSheet } from './useSheet.js';
+
+function WeekFigures({ days }) {
+  const t = useT();
+  const format = useFormat();
+  const counted = (label, tone, test) => {
+    const count = days.filter(test).length;
+    return { label: t(label, { count }), value: count, tone };
+  };
+  const figures = [
+    { label: t('attendance.totalHours'), value: format.hours(totalHours(days)), tone: 'blue' },
+    counted('attendance.daysWorked', 'green', (day) => day.entries.length > 0 && day.state !== 'absent'),
+    counted('attendance.lateArrivals', 'orange', (day) => day.lateMinutes > 0),
+    counted('attendance.absences', 'red', (day) => day.state === 'absent'),
+  ];
+  return <Figures figures={figures} />;
+}
+
+function OwnActions({ navigation }) {
+  const t = useT();
+  const may = useMay();
+  const count = useData(homeApi.home).data?.attendance?.missedCount;
+  const open = (screen, icon, label) => ({
+    look: 'outlined',
+    icon,
+    label,
+    onPress: () => navigation.navigate(screen),
+  });
+  return (
+    <>
+      {may('attendance.edit') && (
+        <ButtonPair
+          secondary={open('ShiftChange', 'swap-horizontal', t('shiftChange.ask'))}
+          primary={open('Correction', 'clock-edit-outline', t('correction.askForgotten'))}
+        />
+      )}
+      {may('attendance.approve') && (
+        <Card rows>
+          <LinkRow to="Missed" icon="clock-alert-outline" title={t('missed.title')} count={count} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+/** One member's week: one's own, or that of the `memberId` in the address. */
+export function AttendanceScreen({ navigation, route }) {
+  const t = useT();
+  const me = useMe();
+  const may = useMay();
+  const now = useNow();
+  const week = useWeek();
+  const memberId = route.params?.memberId ?? me.id;
+  const own = memberId === me.id;
+  const query = useWeekSheet(memberId, week);
+
+  const addEntry =
+    query.data?.can?.addEntry && ((date) => navigation.navigate('NewEntry', { memberId, date }));
+  const askFor = own && may('attendance.edit') && ((date) => navigation.navigate('Correction', { date }));
+
+  return (
+    <Page
+      title={(!own && query.data?.member.name) || t('attendance.title')}
+      query={query}
+      header={<WeekBanner week={week} />}
+      add={addEntry && { label: t('entry.add'), onPress: addEntry }}
+    >
+      {(sheet) => {
+        const days = daysOf(sheet, week, me.workspace.timeZone, now);
+        return (
+          <>
+            <WeekFigures days={days} />
+            {own && <OwnActions navigation={navigation} />}
+            <DayList days={days} onFill={addEntry || askFor || undefined} />
+          </>
+        );
+      }}
+    </Page>
+  );
+}

@@ -1,0 +1,85 @@
+import { correctionCreate } from '@cadran/common/schemas/attendance.js';
+import { on } from '@cadran/common/schemas/fields.js';
+import { Card } from '../../components/Card.js';
+import { FormActions } from '../../components/form/FormActions.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Page } from '../../components/Page.js';
+import { Text } from '../../components/Text.js';
+import { changesIn, useForm } from '../../hooks/useForm.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { useAsk } from '../approvals/useAsk.js';
+import { HoursFields } from './HoursFields.js';
+import { HOURS_FIELDS, instantsOf, valuesOf } from './hoursValues.js';
+import { useEntry } from './useSheet.js';
+
+const differsFrom = (entry) =>
+  correctionCreate.refine(
+    ({ clockIn, clockOut = null }) => clockIn !== entry.clockIn || (clockOut && clockOut !== entry.clockOut),
+    on('clockIn', 'invalid.unchanged'),
+  );
+
+/** Asks to change an `entry`, or without one to add the hours of a `date`. */
+function CorrectionForm({ entry, date }) {
+  const t = useT();
+  const format = useFormat();
+  const ask = useAsk('correction');
+  const { timeZone } = useMe().workspace;
+
+  const form = useForm({
+    draft: `correction ${entry?.id ?? date ?? ''}`,
+    schema: entry ? differsFrom(entry) : correctionCreate,
+    defaults: {
+      date: useToday(),
+      start: '',
+      end: '',
+      reason: '',
+      ...(entry ? valuesOf(entry, timeZone) : date && { date }),
+    },
+    toInput: (values) => ({
+      ...instantsOf(values, timeZone, entry),
+      entryId: entry?.id,
+      reason: values.reason,
+    }),
+    fieldOf: HOURS_FIELDS,
+    // A time that isn't asked for stays whatever it is when the request is approved.
+    submit: (input, record) =>
+      ask(changesIn(input, { clockIn: entry?.clockIn, clockOut: entry?.clockOut }), record),
+  });
+
+  return (
+    <>
+      <Card title={t('correction.rightHours')}>
+        <Text tone="grey">
+          {entry
+            ? t('correction.recorded', { span: format.span(entry.clockIn, entry.clockOut) })
+            : t('correction.explanation')}
+        </Text>
+        <HoursFields
+          form={form}
+          before={entry}
+          endHint={!entry || entry.status === 'open' ? t('correction.stillWorking') : undefined}
+        />
+        <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
+      </Card>
+      <FormActions form={form} label={t('requests.send')} />
+    </>
+  );
+}
+
+export function CorrectionScreen({ route }) {
+  const t = useT();
+  const { entryId, date } = route.params ?? {};
+  const query = useEntry(entryId);
+  return entryId ? (
+    <Page title={t('correction.title')} query={query}>
+      {(entry) => <CorrectionForm entry={entry} />}
+    </Page>
+  ) : (
+    <Page title={t('correction.forgottenTitle')}>
+      <CorrectionForm date={date} />
+    </Page>
+  );
+}

@@ -1,0 +1,104 @@
+import { statusAt } from '@cadran/common/attendance/entries.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Marks, StatusBadge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { SPACE } from '../../constants/themes.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { dotted } from '../../utils/text.js';
+
+function EntryRow({ entry }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const status = statusAt(entry, useNow());
+  return (
+    <Row
+      title={dotted(
+        format.span(entry.clockIn, entry.clockOut),
+        status === 'closed' && format.hours(entry.hours),
+      )}
+      trailing={<StatusBadge of="entry" status={status} />}
+      onPress={() => navigation.navigate('Entry', { id: entry.id })}
+    >
+      <Marks on={entry} />
+    </Row>
+  );
+}
+
+function Day({ day, onFill }) {
+  const t = useT();
+  const format = useFormat();
+  const blank = day.entries.length === 0;
+  const fill = onFill && blank && ['absent', 'late'].includes(day.state) ? () => onFill(day.date) : undefined;
+  return (
+    <View>
+      <Touchable onPress={fill} style={[styles.head, blank && styles.alone]}>
+        <View style={styles.words}>
+          <Text variant="titleSmall" bold>
+            {format.longDay(day.date)}
+          </Text>
+          <Text variant="bodySmall" tone="grey">
+            {dotted(
+              day.shift ? t('attendance.shift', { shift: format.shift(day.shift) }) : t('status.off'),
+              day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
+              day.entries.length > 1 && t('attendance.dayTotal', { hours: format.hours(day.hours) }),
+            )}
+          </Text>
+          {fill && (
+            <Text variant="labelMedium" tone="blue">
+              {t('attendance.fillIn')}
+            </Text>
+          )}
+        </View>
+        {blank && <StatusBadge of="day" status={day.state} />}
+      </Touchable>
+      {day.entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+    </View>
+  );
+}
+
+/** The days that have a shift or an entry. `onFill(date)` supplies the hours of one that shows as an absence. */
+export function DayList({ days, onFill }) {
+  const t = useT();
+  const shown = days.filter((day) => day.state !== 'off');
+  if (shown.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('attendance.emptyTitle')}
+        message={t('attendance.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <Card rows>
+      {shown.map((day, index) => (
+        <View key={day.date}>
+          {index > 0 && <Divider />}
+          <Day day={day} onFill={onFill} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingTop: 12,
+    marginBottom: -SPACE.xs,
+  },
+  alone: { paddingBottom: SPACE.md },
+  words: { flex: 1 },
+});

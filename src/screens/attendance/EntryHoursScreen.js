@@ -1,0 +1,75 @@
+import { entryReview } from '@cadran/common/schemas/attendance.js';
+import { ms } from '@cadran/common/time.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { FormActions } from '../../components/form/FormActions.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Notice } from '../../components/Notice.js';
+import { Page } from '../../components/Page.js';
+import { useSend } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { hoursEndpointFor } from '../../store/attendanceApi.js';
+import { HoursFields } from './HoursFields.js';
+import { HOURS_FIELDS, instantsOf, valuesOf } from './hoursValues.js';
+import { useEntry } from './useSheet.js';
+
+/** An entry with no end starts from its shift's, once that has passed. */
+function proposalFor({ clockIn, clockOut, scheduledStart, scheduledEnd }, now) {
+  const shiftEnd = scheduledStart && ms(scheduledEnd) < now ? scheduledEnd : null;
+  return { clockIn, clockOut: clockOut ?? shiftEnd };
+}
+
+function HoursForm({ entry }) {
+  const t = useT();
+  const format = useFormat();
+  const send = useSend();
+  const goBack = useGoBack();
+  const { timeZone } = useMe().workspace;
+  const before = proposalFor(entry, useNow());
+
+  const form = useForm({
+    draft: `hours ${entry.id}`,
+    schema: entryReview,
+    defaults: { ...valuesOf(before, timeZone), reason: '' },
+    toInput: (values) => ({ clockOut: '', ...instantsOf(values, timeZone, before), reason: values.reason }),
+    fieldOf: HOURS_FIELDS,
+    async submit(input) {
+      await send(hoursEndpointFor(entry), { ...input, id: entry.id });
+      goBack(t('entry.saved'));
+    },
+  });
+
+  return (
+    <>
+      {entry.suggestedClockOut && !entry.clockOut && (
+        <Notice message={t('entry.suggestion', { moment: format.moment(entry.suggestedClockOut) })}>
+          <Button
+            look="outlined"
+            label={t('entry.useSuggestion')}
+            onPress={() => form.setValue('end', format.time(entry.suggestedClockOut))}
+          />
+        </Notice>
+      )}
+      <Card title={entry.memberName}>
+        <HoursFields form={form} before={before} />
+        <TextField form={form} name="reason" kind="long" label={t('common.optionalNote')} />
+      </Card>
+      <FormActions form={form} />
+    </>
+  );
+}
+
+export function EntryHoursScreen({ route }) {
+  const t = useT();
+  const query = useEntry(route.params.id);
+  return (
+    <Page title={t(query.data?.clockOut ? 'entry.changeHours' : 'entry.setEnd')} query={query}>
+      {(entry) => <HoursForm entry={entry} />}
+    </Page>
+  );
+}

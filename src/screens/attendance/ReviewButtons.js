@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ButtonPair } from '../../components/Button.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
+import { showToast } from '../../components/Toasts.js';
+import { useSend } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useT } from '../../hooks/useT.js';
+import { hoursEndpointFor } from '../../store/attendanceApi.js';
+
+/** An approver's two ways to settle an entry. */
+export function ReviewButtons({ entry }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const send = useSend();
+  const [asking, setAsking] = useState(false);
+
+  async function markAbsent() {
+    await send(hoursEndpointFor(entry), { id: entry.id, absent: true });
+    showToast(t('entry.markedAbsent'));
+  }
+
+  return (
+    <>
+      <ButtonPair
+        secondary={
+          entry.status !== 'absent' && {
+            label: t('entry.markAbsent'),
+            tone: 'red',
+            onPress: () => setAsking(true),
+          }
+        }
+        primary={{
+          label: t(entry.clockOut ? 'entry.changeHours' : 'entry.setEnd'),
+          onPress: () => navigation.navigate('EntryHours', { id: entry.id }),
+        }}
+      />
+      {asking && (
+        <ConfirmDialog
+          title={t('entry.markAbsentTitle')}
+          message={t('entry.markAbsentMessage', { name: entry.memberName, date: format.date(entry.date) })}
+          confirmLabel={t('entry.markAbsent')}
+          onConfirm={markAbsent}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { SignInScreen } from './SignInScreen.js';
+import { WelcomeScreen } from './WelcomeScreen.js';
+import { WorkspaceScreen } from './WorkspaceScreen.js';
+
+/** The first of these that is due is the only screen there is. */
+export const ENTRY_STEPS = [
+  {
+    name: 'Workspace',
+    path: 'workspace',
+    component: WorkspaceScreen,
+    isDue: (session) => !session.workspace,
+  },
+  { name: 'SignIn', path: 'sign-in', component: SignInScreen, isDue: (session) => !session.me },
+  { name: 'Welcome', path: 'welcome', component: WelcomeScreen, isDue: (session) => session.offerPassword },
+];

@@ -1,0 +1,71 @@
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { LinkRow } from '../../components/LinkRow.js';
+import { Notice } from '../../components/Notice.js';
+import { Page } from '../../components/Page.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
+import { useT } from '../../hooks/useT.js';
+import { RefusedPunches } from '../attendance/RefusedPunches.js';
+import { useOwnSheet } from '../attendance/useSheet.js';
+import { Appear } from './Appear.js';
+import { Today } from './Today.js';
+import { WeekCard } from './WeekCard.js';
+
+function ToReview({ home }) {
+  const t = useT();
+  const links = [
+    {
+      to: 'Approvals',
+      icon: 'check-decagram-outline',
+      title: t('home.approvals'),
+      count: home.pendingApprovals,
+    },
+    {
+      to: 'Missed',
+      icon: 'clock-alert-outline',
+      title: t('missed.title'),
+      count: home.attendance?.missedCount,
+    },
+  ];
+  return (
+    <Card rows>
+      {links.map((link) => (
+        <LinkRow key={link.to} {...link} lines={[!link.count && t('home.nothingWaiting')]} />
+      ))}
+    </Card>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const t = useT();
+  const me = useMe();
+  const may = useMay();
+  const { home, sheet } = useOwnSheet();
+
+  return (
+    <Page root title={t('home.greeting', { name: me.name.split(' ')[0] })} query={home}>
+      {(data) => (
+        <Appear>
+          {sheet ? (
+            <Today sheet={sheet} />
+          ) : (
+            <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
+          )}
+          <RefusedPunches />
+          {may('attendance.approve') && <ToReview home={data} />}
+          {sheet && <WeekCard sheet={sheet} />}
+          {me.mustChangePassword && (
+            <Notice tone="orange" message={t('password.stillFirst')}>
+              <Button
+                tone="orange"
+                label={t('password.change')}
+                onPress={() => navigation.navigate('Password')}
+              />
+            </Notice>
+          )}
+        </Appear>
+      )}
+    </Page>
+  );
+}

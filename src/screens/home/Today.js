@@ -1,0 +1,88 @@
+import { currentDay } from '@cadran/common/attendance/days.js';
+import { openEntryAt } from '@cadran/common/attendance/entries.js';
+import { dateIn, ms, SECOND } from '@cadran/common/time.js';
+import { StyleSheet, View } from 'react-native';
+import { Marks } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { SPACE } from '../../constants/themes.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { dotted } from '../../utils/text.js';
+import { ClockButton } from './ClockButton.js';
+
+function Stopwatch({ since }) {
+  const format = useFormat();
+  return format.stopwatch(Math.max(0, useNow(SECOND) - ms(since)));
+}
+
+function RunningHours({ day, openEntry }) {
+  const t = useT();
+  const format = useFormat();
+  const hours = format.hours(day.hours);
+  const caption = openEntry
+    ? dotted(
+        t('home.since', { time: format.time(openEntry.clockIn) }),
+        day.hours > 0 && t('home.earlier', { hours }),
+      )
+    : t(day.entries.length > 0 ? 'home.workedToday' : 'home.notClockedIn');
+
+  return (
+    <View style={styles.centred}>
+      <Text variant="headlineMedium" bold style={styles.digits}>
+        {openEntry ? <Stopwatch since={openEntry.clockIn} /> : hours}
+      </Text>
+      <Text tone="grey" centred>
+        {caption}
+      </Text>
+      <Marks on={day.entries.at(-1) ?? {}} />
+    </View>
+  );
+}
+
+/** The date and shift, the clock button and the running hours. */
+export function Today({ sheet }) {
+  const t = useT();
+  const format = useFormat();
+  const may = useMay();
+  const { timeZone } = useMe().workspace;
+  const now = useNow();
+  const today = dateIn(now, timeZone);
+  const day = currentDay(sheet, timeZone, now);
+  const openEntry = openEntryAt(sheet.entries, now);
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.fact}>
+          <Text variant="labelLarge">{format.longDay(today)}</Text>
+          <Text variant="titleLarge" tone="blue" bold>
+            {format.time(now)}
+          </Text>
+        </View>
+        <View>
+          <Text variant="labelLarge">
+            {day.date === today ? t('home.shift') : t('home.shiftOf', { date: format.date(day.date) })}
+          </Text>
+          <Text variant="titleLarge" tone={day.shift ? 'blue' : 'grey'} bold>
+            {day.shift ? format.shift(day.shift) : t('status.off')}
+          </Text>
+        </View>
+      </Card>
+      <View style={[styles.centred, styles.clock]}>
+        {may('attendance.edit') && <ClockButton openEntry={openEntry} />}
+        <RunningHours day={day} openEntry={openEntry} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  fact: { flexGrow: 1 },
+  centred: { alignItems: 'center' },
+  clock: { gap: SPACE.md, paddingTop: SPACE.sm },
+  digits: { fontVariant: ['tabular-nums'] },
+});

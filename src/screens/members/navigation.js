@@ -1,0 +1,15 @@
+import { MemberScreen } from './MemberScreen.js';
+import { MembersScreen } from './MembersScreen.js';
+import { NewMemberScreen } from './NewMemberScreen.js';
+
+export const screens = [
+  {
+    name: 'Members',
+    path: 'members',
+    component: MembersScreen,
+    need: 'members.read',
+    menu: { group: 'administration', icon: 'account-multiple-outline', label: 'members.title' },
+  },
+  { name: 'NewMember', path: 'members/new', component: NewMemberScreen, need: 'members.edit' },
+  { name: 'Member', path: 'members/:id', component: MemberScreen, need: 'members.edit' },
+];

@@ -1,0 +1,12 @@
+import { PasswordScreen } from './PasswordScreen.js';
+import { SettingsScreen } from './SettingsScreen.js';
+
+export const screens = [
+  {
+    name: 'Settings',
+    path: 'settings',
+    component: SettingsScreen,
+    menu: { group: 'account', icon: 'cog-outline', label: 'settings.title' },
+  },
+  { name: 'Password', path: 'settings/password', component: PasswordScreen },
+];

@@ -1,0 +1,93 @@
+import { WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
+import { shiftAssign } from '@cadran/common/schemas/shifts.js';
+import { Card } from '../../components/Card.js';
+import { ChipsField } from '../../components/form/ChipsField.js';
+import { FormActions } from '../../components/form/FormActions.js';
+import { MomentField } from '../../components/form/MomentField.js';
+import { PeopleField } from '../../components/form/PeopleField.js';
+import { Page } from '../../components/Page.js';
+import { useData, useSend } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { membersApi } from '../../store/membersApi.js';
+import { shiftsApi } from '../../store/shiftsApi.js';
+import { ShiftTimes } from './ShiftTimes.js';
+
+export function SetShiftScreen({ route }) {
+  const t = useT();
+  const format = useFormat();
+  const send = useSend();
+  const goBack = useGoBack();
+  const id = route.params?.memberId;
+  const { data: member } = useData(membersApi.member, { id }, { skip: !id });
+
+  const form = useForm({
+    draft: `shift ${id ?? ''}`,
+    schema: shiftAssign,
+    defaults: {
+      members: member ? [{ id, name: member.name }] : [],
+      start: '09:00',
+      end: '17:00',
+      weekdays: WORKING_WEEK,
+      keepOtherDays: false,
+      validFrom: useToday(),
+      validTo: '',
+    },
+    toInput: ({ members, validTo, ...values }) => ({
+      ...values,
+      memberIds: members.map((each) => each.id),
+      validTo: validTo || null,
+    }),
+    fieldOf: { memberIds: 'members' },
+    async submit(input) {
+      const { items } = await send(shiftsApi.assignShifts, input);
+      goBack(t('shifts.saved', { count: items.length }));
+    },
+  });
+
+  const weekdays = format.weekOrder.map((value) => ({ value, label: format.weekday(value) }));
+  const otherDays = [
+    { value: false, label: t('shifts.otherDaysOff') },
+    { value: true, label: t('shifts.otherDaysKept') },
+  ];
+
+  return (
+    <Page title={t('shifts.set')}>
+      <Card>
+        <PeopleField
+          several
+          form={form}
+          name="members"
+          label={t('members.title')}
+          endpoint={shiftsApi.roster}
+        />
+      </Card>
+      <Card title={t('shifts.hours')}>
+        <ShiftTimes form={form} names={['start', 'end']} />
+        <ChipsField form={form} name="weekdays" label={t('shifts.days')} options={weekdays} />
+        <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
+      </Card>
+      <Card title={t('shifts.period')}>
+        <MomentField
+          form={form}
+          name="validFrom"
+          mode="date"
+          label={t('shifts.firstDay')}
+          hint={t('shifts.firstDayHint')}
+        />
+        <MomentField
+          optional
+          form={form}
+          name="validTo"
+          mode="date"
+          label={t('shifts.lastDay')}
+          hint={t('shifts.lastDayHint')}
+        />
+      </Card>
+      <FormActions form={form} />
+    </Page>
+  );
+}

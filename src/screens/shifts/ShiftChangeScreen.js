@@ -1,0 +1,68 @@
+import { scheduleOn } from '@cadran/common/attendance/shifts.js';
+import * as fields from '@cadran/common/schemas/fields.js';
+import { SHIFT_CHANGE_KINDS, shiftChangeCreate } from '@cadran/common/schemas/shifts.js';
+import { addDays, datesBetween } from '@cadran/common/time.js';
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card.js';
+import { ChipsField } from '../../components/form/ChipsField.js';
+import { FormActions } from '../../components/form/FormActions.js';
+import { MomentField } from '../../components/form/MomentField.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Page } from '../../components/Page.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { useAsk } from '../approvals/useAsk.js';
+import { useOwnSheet } from '../attendance/useSheet.js';
+import { ShiftTimes } from './ShiftTimes.js';
+
+export function ShiftChangeScreen() {
+  const t = useT();
+  const format = useFormat();
+  const { timeZone } = useMe().workspace;
+  const shifts = useOwnSheet().sheet?.shifts ?? [];
+  const scheduled = (date) => fields.date.safeParse(date).success && scheduleOn(shifts, date, timeZone);
+  const tomorrow = addDays(useToday(), 1);
+  const next = datesBetween(tomorrow, addDays(tomorrow, 6)).map(scheduled).find(Boolean);
+
+  const form = useForm({
+    draft: 'shift change',
+    schema: shiftChangeCreate,
+    defaults: {
+      kind: 'one_day',
+      date: next?.date ?? tomorrow,
+      newStart: next?.start ?? '',
+      newEnd: next?.end ?? '',
+      reason: '',
+    },
+    submit: useAsk('shift_change'),
+  });
+
+  const [kind, date] = useWatch({ control: form.control, name: ['kind', 'date'] });
+  const current = scheduled(date);
+  const kinds = SHIFT_CHANGE_KINDS.map((value) => ({ value, label: t(`shiftChange.kinds.${value}`) }));
+
+  return (
+    <Page title={t('shiftChange.title')}>
+      <Card title={t('shiftChange.when')}>
+        <ChipsField form={form} name="kind" label={t('shiftChange.kind')} options={kinds} />
+        <MomentField
+          form={form}
+          name="date"
+          mode="date"
+          label={t(kind === 'one_day' ? 'common.date' : 'shifts.firstDay')}
+          hint={
+            current ? t('shiftChange.current', { shift: format.shift(current) }) : t('shiftChange.noCurrent')
+          }
+        />
+      </Card>
+      <Card title={t('shiftChange.newShift')}>
+        <ShiftTimes form={form} names={['newStart', 'newEnd']} />
+        <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
+      </Card>
+      <FormActions form={form} label={t('requests.send')} />
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import { useWatch } from 'react-hook-form';
+import { Pair } from '../../components/form/Labelled.js';
+import { MomentField } from '../../components/form/MomentField.js';
+import { useT } from '../../hooks/useT.js';
+
+/** A shift's start and end, under the two field `names` given. */
+export function ShiftTimes({ form, names }) {
+  const t = useT();
+  const [start, end] = useWatch({ control: form.control, name: names });
+  const overnight = start && end && end <= start;
+  return (
+    <Pair>
+      <MomentField form={form} name={names[0]} mode="time" label={t('common.startTime')} />
+      <MomentField
+        form={form}
+        name={names[1]}
+        mode="time"
+        label={t('common.endTime')}
+        hint={overnight ? t('shifts.nextDay') : undefined}
+      />
+    </Pair>
+  );
+}

@@ -1,0 +1,22 @@
+import { MemberShiftsScreen } from './MemberShiftsScreen.js';
+import { SetShiftScreen } from './SetShiftScreen.js';
+import { ShiftChangeScreen } from './ShiftChangeScreen.js';
+import { ShiftsScreen } from './ShiftsScreen.js';
+
+export const screens = [
+  {
+    name: 'Shifts',
+    path: 'shifts',
+    component: ShiftsScreen,
+    need: 'shifts.edit',
+    menu: { group: 'administration', icon: 'timetable', label: 'shifts.title' },
+  },
+  { name: 'SetShift', path: 'shifts/new', component: SetShiftScreen, need: 'shifts.edit' },
+  {
+    name: 'MemberShifts',
+    path: 'members/:memberId/shifts',
+    component: MemberShiftsScreen,
+    need: 'shifts.edit',
+  },
+  { name: 'ShiftChange', path: 'shifts/change', component: ShiftChangeScreen, need: 'attendance.edit' },
+];

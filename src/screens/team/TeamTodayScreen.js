@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Avatar } from '../../components/Avatar.js';
+import { Marks, StatusBadge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Figures } from '../../components/Figures.js';
+import { ListPage } from '../../components/Page.js';
+import { Row } from '../../components/Row.js';
+import { SearchField } from '../../components/SearchField.js';
+import { useList } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useT } from '../../hooks/useT.js';
+import { attendanceApi } from '../../store/attendanceApi.js';
+import { dotted } from '../../utils/text.js';
+
+const GROUP_TONES = { in: 'blue', late: 'orange', absent: 'red', out: 'grey' };
+
+export function TeamTodayScreen({ navigation }) {
+  const t = useT();
+  const format = useFormat();
+  const [q, setQ] = useState();
+  const [group, setGroup] = useState();
+  const list = useList(attendanceApi.presence, { q, group });
+  // The tiles stay in place while a filter loads.
+  const counts = (useList(attendanceApi.presence).data ?? list.data)?.counts;
+
+  const figures = Object.entries(GROUP_TONES).map(([name, tone]) => ({
+    label: t(`team.groups.${name}`),
+    value: counts?.[name] ?? '–',
+    tone,
+    chosen: name === group,
+    onPress: () => setGroup(name === group ? undefined : name),
+  }));
+
+  const renderMember = ({ id, name, day }) => (
+    <Card rows>
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        lines={[
+          day.shift && format.shift(day.shift),
+          dotted(
+            day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
+            day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
+          ),
+        ]}
+        trailing={<StatusBadge of="day" status={day.state} />}
+        onPress={() => navigation.navigate('Attendance', { memberId: id })}
+      >
+        <Marks on={day} />
+      </Row>
+    </Card>
+  );
+
+  return (
+    <ListPage
+      title={t('team.todayTitle')}
+      list={list}
+      filtered
+      renderItem={renderMember}
+      header={
+        <>
+          <Figures figures={figures} />
+          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+        </>
+      }
+    />
+  );
+}

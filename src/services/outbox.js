@@ -1,0 +1,123 @@
+import { iso, ms, SECOND } from '@cadran/common/time.js';
+import { backoff } from '../utils/backoff.js';
+
+const OFFLINE_AFTER = 10 * SECOND;
+const SENT_ITEMS_KEPT = 30;
+const NOT_REFUSALS = [401, 408, 429];
+
+const keyOf = (id) => `outbox/${id}`;
+const isRefusal = ({ status }) => status >= 400 && status < 500 && !NOT_REFUSALS.includes(status);
+
+// Someone may have set the clock back meanwhile.
+const ageOf = (item) => Math.abs(Date.now() - ms(item.deviceTime));
+
+function requestFor(item) {
+  const stamps = {
+    deviceTime: item.deviceTime,
+    sentAt: iso(Date.now()),
+    offline: ageOf(item) > OFFLINE_AFTER,
+  };
+  return { method: item.method, url: item.url, data: { ...item.data, ...stamps } };
+}
+
+/**
+ * Writes that must not be lost. Each is stored before it shows, and sent in order within its `lane`.
+ * An item is `pending`, then `failed` with its `error`, or `sent` with its `result`. The last ones sent are
+ * kept, so that a screen can lay them over data that was fetched before they were `settled`.
+ */
+export function createOutbox({ shelf, send, onChange, onSettled }) {
+  const lanes = new Map();
+  let items = [];
+  let lastMark = 0;
+  let lastEdit = Promise.resolve();
+  let closed = false;
+
+  /** A number above every one given so far, whatever the device's clock does. */
+  const mark = () => (lastMark = Math.max(Date.now(), lastMark + 1));
+
+  /** Changes run one at a time. Each gives the new items once storage has them. */
+  function edit(change) {
+    const done = lastEdit.then(async () => {
+      if (closed) return;
+      items = (await change()).sort((a, b) => a.order - b.order);
+      if (closed) return;
+      onChange(items);
+      for (const lane of new Set(items.map((item) => item.lane))) advance(lane);
+    });
+    lastEdit = done.catch(() => null);
+    return done;
+  }
+
+  const without = (id) => items.filter((item) => item.id !== id);
+
+  async function withStored(item) {
+    await shelf.write(keyOf(item.id), item);
+    return [...without(item.id), item];
+  }
+
+  const amend = (id, changesTo) =>
+    edit(async () => {
+      const item = items.find((each) => each.id === id);
+      return item ? withStored({ ...item, ...changesTo(item) }) : [...items];
+    });
+
+  const remove = (id) => edit(() => shelf.remove(keyOf(id)).then(() => without(id)));
+
+  async function deliver(item) {
+    const outcome = await send(requestFor(item)).then(
+      (result) => ({ state: 'sent', result }),
+      (error) => (isRefusal(error) ? { state: 'failed', error } : Promise.reject(error)),
+    );
+    await amend(item.id, () => ({ ...outcome, settled: mark() }));
+    if (!closed) onSettled(item);
+    for (const old of items.filter(({ state }) => state === 'sent').slice(0, -SENT_ITEMS_KEPT))
+      await remove(old.id);
+  }
+
+  async function advance(name) {
+    if (!lanes.has(name)) lanes.set(name, { failures: 0 });
+    const lane = lanes.get(name);
+    const item = items.find((each) => each.lane === name && each.state === 'pending');
+    if (closed || lane.busy || !item) return;
+
+    clearTimeout(lane.timer);
+    let wait = item.holdFor - ageOf(item);
+    if (wait <= 0) {
+      lane.busy = true;
+      lane.failures = await deliver(item).then(
+        () => 0,
+        () => lane.failures + 1,
+      );
+      lane.busy = false;
+      wait = lane.failures && backoff(lane.failures);
+    }
+    if (!closed) lane.timer = setTimeout(() => advance(name), wait);
+  }
+
+  return {
+    mark,
+    remove,
+
+    /** Queues `{ id, kind, lane, module, method, url, data, holdFor? }`. Resolves once it is stored. */
+    add(fields) {
+      const item = { holdFor: 0, ...fields, state: 'pending', deviceTime: iso(Date.now()), order: mark() };
+      return edit(() => withStored(item));
+    },
+
+    /** Ends an item's hold, adding to its data. */
+    release: (id, data) => amend(id, (item) => ({ holdFor: 0, data: { ...item.data, ...data } })),
+
+    /** Reads storage, which another tab may have changed, and sends what waits without further delay. */
+    resume: () =>
+      edit(async () => {
+        const stored = await shelf.readAll(keyOf(''));
+        lastMark = Math.max(lastMark, ...stored.map((item) => item.settled ?? item.order));
+        return stored;
+      }),
+
+    close() {
+      closed = true;
+      for (const lane of lanes.values()) clearTimeout(lane.timer);
+    },
+  };
+}

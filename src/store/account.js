@@ -1,0 +1,92 @@
+// An account is one member on one server: their client, their shelf of storage and their outbox.
+// They are made together and closed together, so nothing of one member is ever sent as another.
+import { DEFAULT_LOCALE, LOCALES } from '@cadran/common/i18n/translator.js';
+import { createClient } from '../services/client.js';
+import { createHttp } from '../services/http.js';
+import { createOutbox } from '../services/outbox.js';
+import { accountShelf, deviceShelf } from '../services/storage.js';
+import { api } from './api.js';
+import { draftsRestored } from './drafts.js';
+import { homeApi } from './homeApi.js';
+import { stayLive } from './live.js';
+import { outboxChanged } from './outbox.js';
+import { preferencesRestored } from './preferences.js';
+import { savedRestored } from './saved.js';
+import { sessionRestored, signedOut } from './session.js';
+import { becameReady, contactMade } from './status.js';
+
+export const httpTo =
+  (server) =>
+  (dispatch, getState, { adapter }) =>
+    createHttp({
+      server,
+      adapter,
+      getLanguage: () => getState().preferences.language,
+      onContact: (online) => dispatch(contactMade(online)),
+    });
+
+export const closeAccount =
+  () =>
+  (dispatch, getState, { account }) => {
+    account.current?.close();
+    account.current = null;
+    dispatch(api.util.resetApiState());
+  };
+
+/** After an expiry the member's drafts and queue wait for their return. After signing out nothing stays. */
+export const leaveAccount =
+  ({ expired }) =>
+  async (dispatch, getState, { account, platform }) => {
+    if (!account.current) return;
+    const { shelf, memberId } = account.current;
+    dispatch(closeAccount());
+    dispatch(signedOut({ expired }));
+    await Promise.all([platform.credentials.remove(memberId), expired ? shelf.dropCache() : shelf.clear()]);
+  };
+
+/** Loads what the device holds for a member, then dispatches `arrival`, the action that shows their screens. */
+export const openAccount =
+  ({ server, memberId, accessToken }, arrival) =>
+  async (dispatch, getState, extra) => {
+    const shelf = accountShelf(extra.storage, server, memberId);
+    const client = createClient({
+      http: dispatch(httpTo(server)),
+      credentials: extra.platform.credentials,
+      memberId,
+      accessToken,
+      onExpired: () => dispatch(leaveAccount({ expired: true })),
+    });
+    const outbox = createOutbox({
+      shelf,
+      send: client.request,
+      onChange: (items) => dispatch(outboxChanged(items)),
+      onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
+    });
+
+    const [cache, drafts] = await Promise.all([shelf.readCache(), shelf.read('drafts'), outbox.resume()]);
+    dispatch(closeAccount());
+    dispatch(savedRestored(cache));
+    dispatch(draftsRestored(drafts));
+
+    const stops = [client.close, outbox.close, stayLive({ server, client, outbox }, dispatch, extra)];
+    extra.account.current = { memberId, client, shelf, outbox, close: () => stops.forEach((stop) => stop()) };
+    dispatch(arrival);
+    // Home carries the member's permissions, so it is kept fresh whichever screen is showing.
+    dispatch(homeApi.home.initiate());
+  };
+
+/** Starts the app from what the device holds. It waits for no network. */
+export const restore =
+  () =>
+  async (dispatch, getState, { storage, deviceLanguages }) => {
+    const device = deviceShelf(storage);
+    const [preferences, session] = await Promise.all([device.read('preferences'), device.read('session')]);
+    const language = deviceLanguages.find((code) => LOCALES.includes(code)) ?? DEFAULT_LOCALE;
+    dispatch(preferencesRestored({ language, ...preferences }));
+
+    const arrival = sessionRestored(session);
+    await dispatch(
+      session?.me ? openAccount({ server: session.server, memberId: session.me.id }, arrival) : arrival,
+    );
+    dispatch(becameReady());
+  };

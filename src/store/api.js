@@ -1,0 +1,54 @@
+import { MODULES } from '@cadran/common/permissions.js';
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { UNREACHABLE } from '../services/http.js';
+
+/** A query is tagged with the modules that it shows, as `record.changed` names them. */
+export const TAGS = [...MODULES, 'members', 'shifts', 'me'];
+
+async function baseQuery(request, { extra }) {
+  const account = extra.account.current;
+  if (!account) return { error: UNREACHABLE };
+  // Tells which items of the outbox this reply is sure to know of.
+  const asOf = account.outbox.mark();
+  const outcome = await account.client.request(request).then(
+    (data) => ({ data: { ...data, asOf } }),
+    (error) => ({ error }),
+  );
+  // A slow reply must not reach whoever has signed in since.
+  return extra.account.current === account ? outcome : { error: UNREACHABLE };
+}
+
+/** Each area adds its endpoints, from its own file. */
+export const api = createApi({ baseQuery, tagTypes: TAGS, endpoints: () => ({}) });
+
+/** Shorthands for an area's endpoints. A `url` is a string, or a function of the argument's `id`. */
+function endpointsFor(build, tags) {
+  const target = (url, { id, ...rest } = {}) =>
+    typeof url === 'function' ? [url(encodeURIComponent(id)), rest] : [url, { id, ...rest }];
+  const get = (url, arg, cursor) => {
+    const [address, params] = target(url, arg);
+    return { url: address, params: { ...params, cursor } };
+  };
+
+  return {
+    read: (url) => build.query({ query: (arg) => get(url, arg), providesTags: tags }),
+    list: (url) =>
+      build.infiniteQuery({
+        query: ({ queryArg, pageParam }) => get(url, queryArg, pageParam || undefined),
+        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+        providesTags: tags,
+      }),
+    write: (method, url) =>
+      build.mutation({
+        query(arg) {
+          const [address, data] = target(url, arg);
+          return { method, url: address, data };
+        },
+        invalidatesTags: tags,
+      }),
+  };
+}
+
+export const addEndpoints = (tags, define) =>
+  api.injectEndpoints({ endpoints: (build) => define(endpointsFor(build, tags)), overrideExisting: true })
+    .endpoints;

@@ -1,0 +1,25 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { api } from './api.js';
+import { drafts } from './drafts.js';
+import { outbox } from './outbox.js';
+import { preferences } from './preferences.js';
+import { createReactions } from './reactions.js';
+import { saved } from './saved.js';
+import { session } from './session.js';
+import { status } from './status.js';
+
+/**
+ * Takes `platform`, `storage`, `WebSocket`, `adapter` and `deviceLanguages`.
+ * Nothing under store/ imports React Native, so the same store runs in Node.
+ */
+export function createStore(handed) {
+  const extra = { ...handed, account: { current: null } };
+  return configureStore({
+    reducer: combineSlices(status, session, preferences, drafts, outbox, saved, api),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
+        .prepend(createReactions(extra))
+        .concat(api.middleware),
+    devTools: false,
+  });
+}
