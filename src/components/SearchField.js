@@ -1,7 +1,8 @@
+import { LIMITS } from '@cadran/common/limits.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
-import { RADIUS, SHADOW } from '../constants/themes.js';
+import { Searchbar, useTheme } from 'react-native-paper';
+import { RADIUS } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
 
 const PAUSE_MS = 200;
@@ -9,6 +10,7 @@ const PAUSE_MS = 200;
 /** Calls `onSearch` with the words, or with nothing, once typing pauses. */
 export function SearchField({ label, onSearch }) {
   const t = useT();
+  const { colors } = useTheme();
   const [typed, setTyped] = useState('');
 
   useEffect(() => {
@@ -25,9 +27,14 @@ export function SearchField({ label, onSearch }) {
       searchAccessibilityLabel={t('common.search')}
       clearAccessibilityLabel={t('common.clear')}
       autoCorrect={false}
-      style={styles.field}
+      maxLength={LIMITS.name}
+      inputStyle={styles.input}
+      style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     />
   );
 }
 
-const styles = StyleSheet.create({ field: { borderRadius: RADIUS.md, boxShadow: SHADOW.low } });
+const styles = StyleSheet.create({
+  field: { borderRadius: RADIUS.md, borderWidth: 1 },
+  input: { minHeight: 48, minWidth: 0 },
+});

@@ -10,7 +10,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** Seven `days`, each `{ date, state }`. */
+/** Seven `days`, each `{ date, state, lateMinutes }`. */
 export function WeekStrip({ days, today, onPress }) {
   const t = useT();
   const format = useFormat();
@@ -18,8 +18,8 @@ export function WeekStrip({ days, today, onPress }) {
   const todayLook = { backgroundColor: tones.blue.tint, borderColor: tones.blue.color };
   return (
     <View style={styles.strip}>
-      {days.map(({ date, state }) => {
-        const { icon, tone, label } = STATUSES.day[state];
+      {days.map(({ date, state, lateMinutes }) => {
+        const { icon, tone, label } = STATUSES.day[state === 'worked' && lateMinutes > 0 ? 'late' : state];
         return (
           <Touchable
             key={date}

@@ -34,7 +34,7 @@ export const shifts = {
     },
     shiftChange: {
       title: 'Shift change',
-      ask: 'Request a shift change',
+      ask: 'Shift change',
       when: 'When',
       kind: 'Kind of change',
       kinds: {

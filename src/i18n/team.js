@@ -9,7 +9,7 @@ export const team = {
         in: 'In',
         late: 'Late',
         absent: 'Absent',
-        out: 'Not due in',
+        out: 'Out or off',
       },
     },
     missed: {

@@ -17,7 +17,7 @@ const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const t = useT();
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -25,7 +25,7 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: fonts.labelMedium,
       }}
     >
       {TABS.map(({ name, component, icon, label }) => (

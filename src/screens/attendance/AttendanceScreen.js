@@ -36,9 +36,8 @@ function OwnActions({ navigation }) {
   const t = useT();
   const may = useMay();
   const count = useData(homeApi.home).data?.attendance?.missedCount;
-  const open = (screen, icon, label) => ({
+  const open = (screen, label) => ({
     look: 'outlined',
-    icon,
     label,
     onPress: () => navigation.navigate(screen),
   });
@@ -46,8 +45,8 @@ function OwnActions({ navigation }) {
     <>
       {may('attendance.edit') && (
         <ButtonPair
-          secondary={open('ShiftChange', 'swap-horizontal', t('shiftChange.ask'))}
-          primary={open('Correction', 'clock-edit-outline', t('correction.askForgotten'))}
+          secondary={open('ShiftChange', t('shiftChange.ask'))}
+          primary={open('Correction', t('correction.askForgotten'))}
         />
       )}
       {may('attendance.approve') && (

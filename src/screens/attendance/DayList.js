@@ -66,11 +66,26 @@ function Day({ day, onFill }) {
   );
 }
 
-/** The days that have a shift or an entry. `onFill(date)` supplies the hours of one that shows as an absence. */
+function Days({ title, days, onFill }) {
+  if (days.length === 0) return null;
+  return (
+    <Card rows title={title}>
+      {days.map((day, index) => (
+        <View key={day.date}>
+          {index > 0 && <Divider />}
+          <Day day={day} onFill={onFill} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** The days so far, latest first, then those to come. `onFill(date)` supplies the hours of an absence. */
 export function DayList({ days, onFill }) {
   const t = useT();
-  const shown = days.filter((day) => day.state !== 'off');
-  if (shown.length === 0) {
+  const begun = days.filter((day) => !['off', 'expected'].includes(day.state)).reverse();
+  const coming = days.filter((day) => day.state === 'expected');
+  if (begun.length + coming.length === 0) {
     return (
       <EmptyState
         icon="calendar-blank-outline"
@@ -80,14 +95,10 @@ export function DayList({ days, onFill }) {
     );
   }
   return (
-    <Card rows>
-      {shown.map((day, index) => (
-        <View key={day.date}>
-          {index > 0 && <Divider />}
-          <Day day={day} onFill={onFill} />
-        </View>
-      ))}
-    </Card>
+    <>
+      <Days days={begun} onFill={onFill} />
+      <Days title={t('attendance.coming')} days={coming} />
+    </>
   );
 }
 

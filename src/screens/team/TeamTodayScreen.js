@@ -10,7 +10,6 @@ import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
-import { dotted } from '../../utils/text.js';
 
 const GROUP_TONES = { in: 'blue', late: 'orange', absent: 'red', out: 'grey' };
 
@@ -38,10 +37,8 @@ export function TeamTodayScreen({ navigation }) {
         title={name}
         lines={[
           day.shift && format.shift(day.shift),
-          dotted(
-            day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
-            day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
-          ),
+          day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
+          day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
         ]}
         trailing={<StatusBadge of="day" status={day.state} />}
         onPress={() => navigation.navigate('Attendance', { memberId: id })}
