@@ -1,0 +1,69 @@
+// A small company in which every screen has something to show, and the address of each of those screens.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { addDays, dateIn, instantAt, iso } from '@cadran/common/time.js';
+import { createCompany, giveShift } from './company.js';
+
+const SOURCE = path.resolve(import.meta.dirname, '../../src');
+const DECLARATIONS = /^(screens\/(?!auth\/)\w+\/navigation|navigation\/Tabs)\.js$/;
+
+// Node can't load the screens, so this reads their declarations. test/phone holds it to the app's own list.
+const declaredScreens = () =>
+  readdirSync(SOURCE, { recursive: true })
+    .filter((file) => DECLARATIONS.test(file.replaceAll(path.sep, '/')))
+    .map((file) => readFileSync(path.join(SOURCE, file), 'utf8'))
+    .flatMap((text) => [...text.matchAll(/name: '(?<name>\w+)',\s+path: '(?<pattern>[^']*)'/g)])
+    .map(({ groups }) => groups);
+
+/** Gives a member a shift, a missed, a closed and an open entry, and a pending request of each type. */
+async function giveRecords(company, member) {
+  const { api } = member;
+  const { timeZone } = company.workspace;
+  const daysAgo = (days, time) =>
+    iso(instantAt(addDays(dateIn(Date.now(), timeZone), -days), time, timeZone));
+  const punch = (kind, deviceTime, fields) =>
+    api.post(`/attendance/${kind}`, { offline: true, deviceTime, ...fields });
+
+  await giveShift(company, member, '09:00', '17:00');
+  const missed = await punch('clock-in', daysAgo(3, '09:20'), { lat: 48.8566, lng: 2.3522 });
+  const { id: entryId } = await punch('clock-in', daysAgo(2, '09:00'));
+  await punch('clock-out', daysAgo(2, '16:00'), { entryId });
+  await api.post('/attendance/clock-in', {});
+
+  await api.post('/attendance/corrections', {
+    entryId,
+    clockOut: daysAgo(2, '17:00'),
+    reason: 'Flat battery',
+  });
+  await api.post('/shift-changes', {
+    kind: 'permanent',
+    newStart: '10:00',
+    newEnd: '18:00',
+    reason: 'School run',
+  });
+  return { missed };
+}
+
+function addressOf(pattern, values) {
+  return pattern.replace(/:\w+/g, (parameter, position) => {
+    const key = parameter === ':id' ? pattern.slice(0, position) + parameter : parameter;
+    assert.ok(values[key], `Give ${key} a value in test/support/showcase.js`);
+    return values[key];
+  });
+}
+
+/**
+ * What `createCompany` gives, with `screens`: each tab's and screen's address by its name, as in
+ * `{ Home: '', Member: 'members/…' }`. None of them is empty for the `admin`.
+ */
+export async function createShowcase(server) {
+  const company = await createCompany(server);
+  const { admin, report } = company;
+  await giveRecords(company, admin);
+  const { missed } = await giveRecords(company, report);
+
+  const values = { ':memberId': report.id, 'members/:id': report.id, 'attendance/entries/:id': missed.id };
+  const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
+  return { ...company, screens: Object.fromEntries(addresses) };
+}
