@@ -53,7 +53,9 @@ export function instantAt(date, time, zone) {
 }
 
 /** The instants between two times of a day. An end at or before the start is on the next day. */
-export const spanOn = (date, start, end, zone) => ({
-  startsAt: instantAt(date, start, zone),
-  endsAt: instantAt(end <= start ? addDays(date, 1) : date, end, zone),
-});
+export function spanOn(date, start, end, zone) {
+  const startsAt = instantAt(date, start, zone);
+  const endsAt = instantAt(end <= start ? addDays(date, 1) : date, end, zone);
+  // A start that a clock change skips can move past the end.
+  return { startsAt, endsAt: endsAt < startsAt ? startsAt : endsAt };
+}

@@ -1,6 +1,5 @@
 const FORMATS = {
   date: 'invalid.date',
-  time: 'invalid.time',
   datetime: 'invalid.instant',
   guid: 'invalid.id',
 };

@@ -4,9 +4,17 @@ import { invalid } from './invalid.js';
 export const LOCALES = ['en', 'fr'];
 export const DEFAULT_LOCALE = 'en';
 
+// i18n-js fills one placeholder after another, so it would also fill those in a member's own text.
+const interpolate = (i18n, message, params) =>
+  message.replace(
+    i18n.placeholder,
+    (placeholder, name) => params[name] ?? i18n.missingPlaceholder(i18n, placeholder, message, params),
+  );
+
 /** Joins catalogues, each `{ en, fr }`, and gives one `t(key, params)` for each locale. */
 export function createTranslators(catalogues) {
   const i18n = new I18n();
+  i18n.interpolate = interpolate;
   [invalid, ...catalogues].forEach((catalogue) => i18n.store(catalogue));
   // French counts everything below two as singular: 0 heure, 1,5 heure.
   i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);

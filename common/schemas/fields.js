@@ -1,11 +1,12 @@
 // A schema's message is a translation key; i18n/fieldErrors.js turns it into words.
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
+import { iso } from '../time.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-const storable = (schema) => schema.refine((value) => !UNSTORABLE.test(value), 'invalid.characters');
+export const storable = (schema) => schema.refine((value) => !UNSTORABLE.test(value), 'invalid.characters');
 const thisCentury = (schema) => schema.refine((value) => value.startsWith('20'), 'invalid.century');
 
 export const id = z.guid().toLowerCase();
@@ -22,8 +23,10 @@ export const email = z
   .regex(z.regexes.html5Email, 'invalid.email');
 
 export const date = thisCentury(z.iso.date());
-export const time = z.iso.time({ precision: -1 });
-export const instant = thisCentury(z.iso.datetime({ offset: true }));
+// Not `z.iso.time`, which OpenAPI publishes as a time with seconds and an offset.
+export const time = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid.time');
+// Rewritten in UTC to the millisecond, since Sequelize can't read every offset and fraction that ISO allows.
+export const instant = thisCentury(z.iso.datetime({ offset: true, abort: true }).overwrite(iso));
 export const weekday = z.int().min(1).max(7);
 export const weekdays = z
   .array(weekday)
@@ -36,7 +39,7 @@ export const byId = z.object({ id });
 /** A list's query: paging, a search, and its own filters, all optional. */
 export const listOf = (filters = {}) =>
   z
-    .object({ cursor: z.string().max(2000), q: search, ...filters })
+    .object({ cursor: z.string().max(8000), q: search, ...filters })
     .partial()
     .extend({ limit: z.coerce.number().int().min(1).max(LIMITS.pageMax).default(LIMITS.page) });
 

@@ -11,7 +11,7 @@ function zoneNamed(value) {
 }
 
 export const workspaceSettings = z.object({
-  name: name.regex(/[\p{L}\p{N}]/u, 'invalid.workspaceName'),
+  name: name.refine((value) => /[\p{L}\p{N}]/u.test(value), 'invalid.workspaceName'),
   currency: name
     .toUpperCase()
     .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'invalid.currency'),

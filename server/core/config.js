@@ -5,10 +5,23 @@ import { StartError } from './errors.js';
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
 const SECRET_ADVICE = 'must be at least 32 random characters; make one with: openssl rand -hex 32';
 const DATABASE_ADVICE = 'must name a database, as in postgres://user:password@localhost:5432/cadran';
+const ESCAPING_ADVICE = 'is not a valid address; in a password, write / # ? % as %2F %23 %3F %25';
+
+// The driver would fail on such an address with an error that prints it, password and all.
+function isWellFormed(url) {
+  try {
+    return Boolean(decodeURIComponent(new URL(url).href));
+  } catch {
+    return false;
+  }
+}
 
 const settings = z
   .object({
-    DATABASE_URL: z.string(DATABASE_ADVICE).regex(/^postgres(ql)?:\/\/[^/]*\/[^/?]+/, DATABASE_ADVICE),
+    DATABASE_URL: z
+      .string(DATABASE_ADVICE)
+      .regex(/^postgres(ql)?:\/\/[^/]*\/[^/?]+/, { error: DATABASE_ADVICE, abort: true })
+      .refine(isWellFormed, ESCAPING_ADVICE),
     SECRET_KEY: z.string(SECRET_ADVICE).min(32, SECRET_ADVICE),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),

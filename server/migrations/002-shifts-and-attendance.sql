@@ -14,6 +14,10 @@ CREATE TABLE shifts (
   "validTo" date CONSTRAINT shifts_dates_in_order CHECK ("validTo" >= "validFrom"),
   "oneDay" boolean NOT NULL,
   FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId"),
+  CONSTRAINT shifts_single_day CHECK (
+    NOT "oneDay"
+    OR ("validTo" IS NOT DISTINCT FROM "validFrom" AND weekdays = ARRAY[extract(isodow FROM "validFrom")::integer])
+  ),
   -- A date has at most one regular shift, and at most one single-day shift that overrides it.
   CONSTRAINT shifts_no_overlap EXCLUDE USING gist (
     "memberId" WITH =,

@@ -4,10 +4,11 @@ import * as z from 'zod';
 import { invalid } from '../errors.js';
 import { sequelize } from './connection.js';
 
+// Wider than what can be typed: a shift can resume in 2100, and a folded name can start with a space.
 const CURSORS = {
   DATE: z.tuple([fields.instant, fields.id]),
-  DATEONLY: z.tuple([fields.date, fields.id]),
-  TEXT: z.tuple([fields.text, fields.id]),
+  DATEONLY: z.tuple([z.iso.date().startsWith('2'), fields.id]),
+  TEXT: z.tuple([fields.storable(z.string()), fields.id]),
 };
 
 const cursorOf = (row, key) => Buffer.from(JSON.stringify([row[key], row.id])).toString('base64url');

@@ -6,10 +6,16 @@ import { sequelize, takeTurn, transact } from './connection.js';
 
 const FOLDER = path.resolve(import.meta.dirname, '../../migrations');
 
+const MAY_CREATE = `SELECT has_database_privilege(current_database(), 'CREATE')
+  AND has_schema_privilege(current_schema(), 'CREATE') AS allowed`;
+
 /** Applies the SQL files that this database hasn't had, all or none. Servers that start together take turns. */
 export const migrate = () =>
   transact(async (transaction) => {
     const run = async (sql, bind) => (await sequelize.query(sql, { transaction, bind }))[0];
+    const [{ allowed }] = await run(MAY_CREATE);
+    if (!allowed)
+      throw new StartError('The role in DATABASE_URL must own its database, to create the tables.');
     await takeTurn('migrations', transaction);
     await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
     const applied = (await run('SELECT name FROM migrations')).map((row) => row.name);

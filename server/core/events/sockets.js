@@ -1,6 +1,7 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { SECOND } from '@cadran/common/time.js';
 import { WebSocket, WebSocketServer } from 'ws';
+import { sees } from '../access/policy.js';
 import { claimsOf } from '../access/tokens.js';
 import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
@@ -36,18 +37,28 @@ export function serveSockets(server) {
   });
   const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
 
-  // The socket hears nothing while its viewer is in doubt.
+  // While a socket's viewer is in doubt, events wait here for the viewer that decides which it may hear.
+  const held = new Map();
+
+  function resume(socket, viewer) {
+    audience.join(socket, viewer);
+    for (const event of held.get(socket).flat()) {
+      if (sees(viewer, event)) socket.send(changed(event.module, event.id));
+    }
+  }
+
   async function admit(socket) {
     audience.leave(socket);
+    if (!held.has(socket)) held.set(socket, []);
     const loading = (socket.loading = viewerFor(socket.claims));
     try {
       const viewer = await loading;
       if (!viewer) socket.close(SIGNED_OUT);
-      else if (socket.loading === loading && socket.readyState === WebSocket.OPEN)
-        audience.join(socket, viewer);
+      else if (socket.loading === loading && socket.readyState === WebSocket.OPEN) resume(socket, viewer);
     } catch {
       socket.close(TRY_AGAIN);
     }
+    if (socket.loading === loading) held.delete(socket);
   }
 
   function welcome(socket, { claims }) {
@@ -59,6 +70,7 @@ export function serveSockets(server) {
   }
 
   function deliver(events) {
+    for (const batches of held.values()) batches.push(events);
     for (const event of events) {
       const frame = changed(event.module, event.id);
       for (const socket of audience.of(event)) socket.send(frame);

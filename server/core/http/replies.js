@@ -1,11 +1,11 @@
 // Parts of the schemas that describe answers. Tests hold every answer to its schema, extra fields included.
 import * as z from 'zod';
 
+export { time } from '@cadran/common/schemas/fields.js';
 export const { boolean, number, strictObject: shape, string } = z;
 export const id = z.guid();
 export const count = z.int();
 export const date = z.iso.date();
-export const time = z.iso.time({ precision: -1 });
 export const instant = z.iso.datetime();
 export const decimal = z.string().regex(/^-?\d+\.\d+$/);
 export const oneOf = z.enum;

@@ -53,6 +53,7 @@ async function authenticate(req) {
 }
 
 export const handlerOf = (declared) => async (req, res) => {
+  res.set('Cache-Control', 'no-store');
   const viewer = declared.open ? null : await authenticate(req);
   if (declared.need) demand(viewer, declared.need);
   const params = declared.params && readParams(declared.params, req);
@@ -60,7 +61,7 @@ export const handlerOf = (declared) => async (req, res) => {
   const body = declared.body && validate(declared.body, await readBody(req, res));
 
   const reply = await declared.handle({ viewer, params, query, body, req, res });
-  res.status(declared.status).set('Cache-Control', 'no-store');
+  res.status(declared.status);
   if (declared.reply) res.json(reply);
   else res.end();
 };

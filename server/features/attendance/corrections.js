@@ -6,7 +6,7 @@ import { id, instant } from '../../core/http/replies.js';
 import { defineRequestType } from '../approvals/types.js';
 import { setHours, timesFor } from './hours.js';
 import { Correction } from './models.js';
-import { placeFor } from './placing.js';
+import { placeFor, takeHoursTurn } from './placing.js';
 import { entries, touching } from './policy.js';
 
 /** The entry that times without an `entryId` fall on. A lone clock-in runs up to the first that it meets. */
@@ -39,10 +39,13 @@ async function resolve(viewer, correction, transaction) {
 async function prepare(viewer, asked, transaction) {
   const { entry, columns } = await resolve(viewer, { ...asked, memberId: viewer.id }, transaction);
   timesFor(entry, columns);
-  return columns;
+  if (asked.entryId) return columns;
+  // The entry may grow while the request waits, so the approval looks for it again, and again only widens it.
+  return { ...columns, entryId: null, clockIn: columns.clockIn ?? entry.clockIn };
 }
 
 async function apply(authority, correction, transaction) {
+  await takeHoursTurn(correction.memberId, transaction);
   const { entry, columns } = await resolve(authority.viewer, correction, transaction);
   const target = entry ?? { ...newRecord(authority.viewer), memberId: correction.memberId };
   await setHours(authority, target, { ...columns, reason: correction.reason }, transaction);

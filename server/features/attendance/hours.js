@@ -2,14 +2,15 @@
 import { closedAt, isSettled, NO_HOURS, statusAt, STILL_OPEN } from '@cadran/common/attendance/entries.js';
 import { holds } from '@cadran/common/attendance/shifts.js';
 import { ms } from '@cadran/common/time.js';
-import { takeTurn, transact } from '../../core/database/connection.js';
+import { transact } from '../../core/database/connection.js';
+import { allOf } from '../../core/database/lists.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { difference } from '../audit/service.js';
 import { peopleIn } from '../members/people.js';
 import { Entry } from './models.js';
-import { markMissed, placeFor } from './placing.js';
-import { entries } from './policy.js';
+import { placeFor, takeHoursTurn } from './placing.js';
+import { entries, touching } from './policy.js';
 import { attendanceAuthority, presentEntry } from './reading.js';
 
 const people = peopleIn('attendance');
@@ -34,7 +35,17 @@ function keepsItsPlace(entry, clockIn) {
   return ms(entry.clockIn) === ms(clockIn) || (entry.scheduledStart && holds(schedule, clockIn));
 }
 
-/** Sets an entry's hours, and logs it. An `entry` that is only a `newRecord` with a `memberId` is added. */
+/** The constraint on overlaps leaves out missed entries, which have no end. */
+async function demandNoMissedWithin(viewer, { memberId, clockIn, clockOut }, transaction) {
+  const where = allOf({ memberId, status: 'missed' }, touching(clockIn, clockOut));
+  const within = await entries.all(viewer, { attributes: ['id'], where, transaction });
+  if (within.length > 0) throw conflict('entry_overlap');
+}
+
+/**
+ * Sets an entry's hours and logs it, once `takeHoursTurn` has run.
+ * An `entry` that is only a `newRecord` with a `memberId` is added.
+ */
 export async function setHours(authority, entry, asked, transaction) {
   const { viewer } = authority;
   const { id, memberId } = entry;
@@ -42,8 +53,6 @@ export async function setHours(authority, entry, asked, transaction) {
   authority.demand(memberId);
   const { clockIn, clockOut } = timesFor(entry, asked);
 
-  await takeTurn(`hours ${memberId}`, transaction);
-  await markMissed({ memberId }, transaction);
   const changes = {
     ...(keepsItsPlace(entry, clockIn) ? { clockIn } : await placeFor(viewer, memberId, clockIn, transaction)),
     ...(asked.absent ? ABSENT : clockOut ? closedAt({ clockIn }, clockOut) : STILL_OPEN),
@@ -55,6 +64,7 @@ export async function setHours(authority, entry, asked, transaction) {
   const stored = isNew
     ? await insert(Entry, { ...entry, ...changes }, { transaction })
     : await update(Entry, entry, changes, transaction);
+  if (stored.clockOut) await demandNoMissedWithin(viewer, stored, transaction);
 
   const details = {
     ...difference(entry, stored, ['status', 'clockIn', 'clockOut', 'hours']),
@@ -71,9 +81,10 @@ export async function setHours(authority, entry, asked, transaction) {
 export async function addEntry(viewer, { id, memberId, ...asked }) {
   const authority = await attendanceAuthority(viewer);
   await people.find(viewer, memberId);
-  const entry = await createOnce(Entry, viewer, id, (record, transaction) =>
-    setHours(authority, { ...record, memberId }, asked, transaction),
-  );
+  const entry = await createOnce(Entry, viewer, id, async (record, transaction) => {
+    await takeHoursTurn(memberId, transaction);
+    return setHours(authority, { ...record, memberId }, asked, transaction);
+  });
   if (entry.memberId !== memberId) throw conflict('id_taken');
   return presentEntry(authority, entry);
 }
@@ -81,7 +92,9 @@ export async function addEntry(viewer, { id, memberId, ...asked }) {
 /** With `awaitingReview`, an entry that has been settled meanwhile is refused, not overwritten. */
 export async function changeEntry(viewer, id, asked, { awaitingReview = false } = {}) {
   const authority = await attendanceAuthority(viewer);
+  const { memberId } = await entries.find(viewer, id, { attributes: ['memberId'] });
   const stored = await transact(async (transaction) => {
+    await takeHoursTurn(memberId, transaction);
     const entry = await entries.find(viewer, id, { transaction });
     if (awaitingReview && isSettled(entry)) throw conflict('entry_settled');
     return setHours(authority, entry, asked, transaction);

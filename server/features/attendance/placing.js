@@ -1,5 +1,6 @@
 import { placeEntry } from '@cadran/common/attendance/entries.js';
 import { addDays, dateIn } from '@cadran/common/time.js';
+import { takeTurn } from '../../core/database/connection.js';
 import { updateAll } from '../../core/database/records.js';
 import { shiftsOf } from '../shifts/schedule.js';
 import { Entry } from './models.js';
@@ -19,4 +20,10 @@ export async function placeFor({ workspace }, memberId, clockIn, transaction) {
 export async function markMissed(where, transaction) {
   const marked = await updateAll(Entry, { ...where, ...overdue() }, { status: 'missed' }, transaction);
   for (const entry of marked) entries.announce(entry, transaction);
+}
+
+/** Changes to a member's hours take turns. Take it before reading or locking an entry, or two can deadlock. */
+export async function takeHoursTurn(memberId, transaction) {
+  await takeTurn(`hours ${memberId}`, transaction);
+  await markMissed({ memberId }, transaction);
 }

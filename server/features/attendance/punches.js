@@ -20,10 +20,6 @@ const insertIfFree = (entry) => insert(Entry, entry, { ignoreDuplicates: true })
 
 /** Finds out why a clock-in was turned away, and stores it after all where that is right. */
 async function reconsider(viewer, entry) {
-  const repeat = await findRepeat(Entry, viewer, entry.id);
-  if (repeat?.memberId === viewer.id) return repeat;
-  if (repeat) throw conflict('id_taken');
-
   await markMissed({ memberId: viewer.id });
   const others = await entries.all(viewer, {
     where: allOf(
@@ -37,12 +33,16 @@ async function reconsider(viewer, entry) {
       other.clockIn <= entry.clockIn ||
       (other.status === 'open' && other.date === entry.date),
   );
-  if (obstacle) throw conflict(obstacle.status === 'open' ? 'already_clocked_in' : 'entry_overlap');
-
   // A punch that was held up while later ones arrived can't be the open entry. Its clock-out may yet close it.
-  const stored = await insertIfFree({ ...entry, status: others.length > 0 ? 'missed' : 'open' });
-  if (!stored) throw conflict('already_clocked_in');
-  return stored;
+  const stored =
+    !obstacle && (await insertIfFree({ ...entry, status: others.length > 0 ? 'missed' : 'open' }));
+  if (stored) return stored;
+
+  // Asked last, since a twin of this request may have been stored at any point above.
+  const repeat = await findRepeat(Entry, viewer, entry.id);
+  if (repeat?.memberId === viewer.id) return repeat;
+  if (repeat) throw conflict('id_taken');
+  throw conflict(obstacle?.status === 'closed' ? 'entry_overlap' : 'already_clocked_in');
 }
 
 export async function clockIn(viewer, punch) {
@@ -74,6 +74,7 @@ function hasHeard(entry, punch, outcome) {
 
 export async function clockOut(viewer, punch) {
   const arrivedAt = new Date();
+  if (punch.offline) await markMissed({ memberId: viewer.id });
   const stored = await transact(async (transaction) => {
     const entry = await entries.find(viewer, punch.entryId, { where: { memberId: viewer.id }, transaction });
     const outcome = afterClockOut(entry, punchTime(punch, arrivedAt));

@@ -4,9 +4,11 @@ import { may } from '../../core/access/policy.js';
 import { allOf, filtersOf } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { authorityOf } from '../approvals/authority.js';
-import { namesIn } from '../members/people.js';
+import { namesIn, peopleIn } from '../members/people.js';
 import { datedWithin, entries, withStatus } from './policy.js';
 import * as replies from './replies.js';
+
+const people = peopleIn('attendance');
 
 const FIELDS = Object.keys(replies.entry.shape);
 
@@ -46,6 +48,7 @@ export async function listEntries(viewer, query) {
     filtersOf(query, ['memberId']),
     datedWithin(query),
     query.status && withStatus(query.status),
+    await people.searched(viewer, query.q),
   );
   const page = await entries.page(viewer, query, { where, order: ['clockIn', 'DESC'] });
   const isWhole = !query.cursor && !page.nextCursor;
@@ -59,7 +62,7 @@ export async function listEntries(viewer, query) {
 /** The missed clock-outs that the viewer may review, oldest first. */
 export async function listMissed(viewer, query) {
   const authority = await attendanceAuthority(viewer);
-  const where = allOf(withStatus('missed'), authority.where);
+  const where = allOf(withStatus('missed'), authority.where, await people.searched(viewer, query.q));
   const page = await entries.page(viewer, query, { where, order: ['clockIn', 'ASC'] });
   return { ...page, items: await presentEntries(authority, page.items) };
 }

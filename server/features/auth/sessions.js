@@ -66,4 +66,9 @@ export const endSession = (viewer) =>
     await accessChanged({ workspaceId: viewer.workspaceId, memberIds: [viewer.id] }, transaction);
   });
 
-export const forgetIdleSessions = () => Session.destroy({ where: { usedAt: { [Op.lte]: idleLimit() } } });
+/** Each ends as if its member had signed out, so that no socket outlives it. */
+export async function forgetIdleSessions() {
+  const idle = await Session.findAll({ where: { usedAt: { [Op.lte]: idleLimit() } } });
+  for (const { id, memberId, workspaceId } of idle)
+    await endSession({ id: memberId, workspaceId, sessionId: id });
+}

@@ -9,20 +9,28 @@ import { Member } from './models.js';
 export const ACTIVE = { deactivatedAt: null };
 export const BY_NAME = ['sortName', 'ASC'];
 
+const SEARCHED = ['name', 'department'];
+
 export const presentPerson = ({ id, name, department }) => ({ id, name, department });
 
 /** The members whose records of `module` a viewer sees. */
 export function peopleIn(module) {
   const policy = definePolicy({ model: Member, module, owners: ['id'] });
   const attributes = ['id', 'name', 'sortName', 'department', 'deactivatedAt'];
+  const idsWhere = async (viewer, where) =>
+    (await policy.all(viewer, { attributes: ['id'], where })).map((member) => member.id);
   return {
     find: (viewer, id) => policy.find(viewer, id, { attributes }),
-    activeIds: async (viewer) =>
-      (await policy.all(viewer, { attributes: ['id'], where: ACTIVE })).map((member) => member.id),
+    activeIds: (viewer) => idsWhere(viewer, ACTIVE),
+    /** The condition that a record's `memberId` is someone whom a search finds. */
+    async searched(viewer, q) {
+      if (!q) return undefined;
+      return { memberId: await idsWhere(viewer, matching(q, SEARCHED)) };
+    },
     page: (viewer, query, ids) =>
       policy.page(viewer, query, {
         attributes,
-        where: allOf(ACTIVE, ids && { id: ids }, matching(query.q, ['name', 'department'])),
+        where: allOf(ACTIVE, ids && { id: ids }, matching(query.q, SEARCHED)),
         order: BY_NAME,
       }),
   };

@@ -36,4 +36,5 @@ export const ShiftChange = defineModel('shift_changes', {
 });
 
 onViolation('shifts_no_overlap', () => conflict('shift_overlap'));
+onViolation('shifts_single_day', () => conflict('single_day_shift'));
 onViolation('shifts_dates_in_order', () => invalid('validTo', 'invalid.lastBeforeFirst'));

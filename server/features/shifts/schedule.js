@@ -41,15 +41,16 @@ export async function layShifts(viewer, records, { keepOtherDays, ...pattern }, 
   const memberId = records.map((record) => record.memberId);
   const where = allOf({ memberId, oneDay: pattern.oneDay }, notEndedBefore(pattern.validFrom));
   const cut = (await Shift.findAll({ where, transaction }))
-    .map((shift) => ({ id: shift.id, remains: remainsOf(shift, pattern, { keepOtherDays }) }))
+    .map((shift) => ({ shift, remains: remainsOf(shift, pattern, { keepOtherDays }) }))
     .filter(({ remains }) => remains);
 
   // The first part that is left of a shift keeps its id.
   const kept = cut.flatMap(({ remains }) =>
     remains.map((part, index) => (index === 0 ? part : { ...part, ...newRecord(viewer) })),
   );
-  await Shift.destroy({ where: { id: cut.map(({ id }) => id) }, transaction });
+  await Shift.destroy({ where: { id: cut.map(({ shift }) => shift.id) }, transaction });
   await insertAll(Shift, kept, { transaction });
+  for (const { shift } of cut) shifts.announce(shift, transaction);
 
   const laid = await insertAll(
     Shift,

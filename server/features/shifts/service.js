@@ -2,6 +2,7 @@ import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
 import { allOf, filtersOf } from '../../core/database/lists.js';
 import { createOnce, indexBy, newRecord, pick, update } from '../../core/database/records.js';
+import { invalid } from '../../core/errors.js';
 import { demandColleagues, peopleIn, presentPerson } from '../members/people.js';
 import { todayFor } from '../workspace/service.js';
 import { Shift } from './models.js';
@@ -15,7 +16,11 @@ const presenter = (viewer) => (shift) => ({
 });
 
 export async function listShifts(viewer, query) {
-  const where = allOf(filtersOf(query, ['memberId']), query.from && notEndedBefore(query.from));
+  const where = allOf(
+    filtersOf(query, ['memberId']),
+    query.from && notEndedBefore(query.from),
+    await people.searched(viewer, query.q),
+  );
   const page = await shifts.page(viewer, query, { where, order: ['validFrom', 'DESC'] });
   return { ...page, items: page.items.map(presenter(viewer)) };
 }
@@ -34,7 +39,10 @@ export async function listRoster(viewer, query) {
 
 export const getShift = async (viewer, id) => presenter(viewer)(await shifts.find(viewer, id));
 
-const regular = (viewer, input) => ({ validFrom: todayFor(viewer), validTo: null, ...input, oneDay: false });
+function regular(viewer, { validFrom = todayFor(viewer), validTo = null, ...input }) {
+  if (validTo && validTo < validFrom) throw invalid('validTo', 'invalid.lastBeforeFirst');
+  return { ...input, validFrom, validTo, oneDay: false };
+}
 
 export async function createShift(viewer, { id, memberId, ...input }) {
   const shift = await createOnce(Shift, viewer, id, async (record, transaction) => {

@@ -35,9 +35,10 @@ export async function findWorkspaceNamed(name) {
   return workspace;
 }
 
-/** A workspace with each role's permissions, as viewers share it. */
+/** A workspace with each role's permissions, as viewers share it. After a restore it may be gone: null. */
 export async function loadWorkspace(id) {
   const workspace = await Workspace.findByPk(id);
+  if (!workspace) return null;
   const cells = await Permission.findAll({ where: { workspaceId: id }, order: ['module'] });
   return {
     ...workspace,
