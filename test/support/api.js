@@ -3,8 +3,9 @@ import * as z from 'zod';
 import { errorReply } from '../../server/core/http/replies.js';
 import { routes } from '../../server/features/index.js';
 
+const patterns = routes.map(({ name }) => new RegExp(`^${name.replace(/:\w+/g, '[^/]+')}$`));
 const routeFor = (method, { pathname }) =>
-  routes.find(({ name }) => new RegExp(`^${name.replace(/:\w+/g, '[^/]+')}$`).test(`${method} ${pathname}`));
+  routes.find((_, index) => patterns[index].test(`${method} ${pathname}`));
 
 function holdToDeclaration(method, url, { status, body }) {
   const answered = `${method} ${url.pathname} answered ${status} ${JSON.stringify(body)?.slice(0, 500)}`;
@@ -95,3 +96,11 @@ export async function refused(call, status, codeOrField) {
 }
 
 export const idsOf = ({ items }) => items.map(({ id }) => id);
+
+/** Reads a list page by page, and gives all its `{ items }`. */
+export async function everyItem(api, path, query) {
+  const { items, nextCursor: cursor } = await api.get(path, query);
+  if (!cursor) return { items };
+  assert.notEqual(cursor, query.cursor, `${path} gives the same page for ever`);
+  return { items: [...items, ...(await everyItem(api, path, { ...query, cursor })).items] };
+}

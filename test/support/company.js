@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { MODULES } from '@cadran/common/permissions.js';
 import { foundWorkspace } from '../../server/features/members/founding.js';
 import { apiClient } from './api.js';
 import { randomSecret } from './server.js';
@@ -58,3 +59,8 @@ export const giveShift = ({ admin }, member, start, end, pattern) =>
     validFrom: '2020-01-01',
     ...pattern,
   });
+
+/** Gives a role the same `{ scope, canEdit, canApprove }` in every module. */
+export async function grantEverywhere({ admin }, role, rights) {
+  for (const module of MODULES) await admin.api.put(`/permissions/${role}/${module}`, rights);
+}

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres.js';
+import { until } from './until.js';
 
-/** Runs `work(client)` on a connection of its own. */
-export async function connected(url, work) {
+async function connected(url, work) {
   const client = new pg.Client(url);
   await client.connect();
   try {
@@ -23,3 +23,25 @@ export async function scratchDatabase() {
     drop: () => dropDatabase(name),
   };
 }
+
+/** Runs `work` while whatever a server asks of one table has to wait. */
+export const whileLocked = ({ env }, table, work) =>
+  connected(env.DATABASE_URL, async (client) => {
+    await client.query(`BEGIN; LOCK TABLE ${table}`);
+    return work();
+  });
+
+const BLOCKED =
+  "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'";
+
+/** Waits until a query is held up by `whileLocked`, and gives its `{ pid }`. */
+export const blockedQuery = ({ sql }) => until(async () => (await sql(BLOCKED))[0], 'a query to be held up');
+
+/** Every row of every table, as text. */
+export const everyRow = ({ env }) =>
+  connected(env.DATABASE_URL, async (client) => {
+    const tables = await client.query("SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'");
+    const selects = tables.rows.map(({ name }) => `SELECT '${name} ' || to_json(t) AS row FROM "${name}" t`);
+    const { rows } = await client.query(selects.join(' UNION ALL '));
+    return rows.map(({ row }) => row).sort();
+  });

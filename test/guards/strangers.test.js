@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { allows } from '@cadran/common/permissions.js';
+import { routes } from '../../server/features/index.js';
+import { apiClient } from '../support/api.js';
+import { setClock } from '../support/clock.js';
+import { createCompany, grantEverywhere } from '../support/company.js';
+import { NOW, send } from '../support/inputs.js';
+import { serverForFile } from '../support/server.js';
+import { worldOf } from '../support/world.js';
+
+setClock(NOW);
+const server = await serverForFile();
+const company = await createCompany(server);
+const { admin, report, finance } = company;
+const world = worldOf(company);
+
+const former = await company.hire({ role: 'admin' });
+await admin.api.post(`/members/${former.id}/deactivate`);
+const forged = { accessToken: admin.api.tokens.accessToken.replace(/[^.]+$/, 'A'.repeat(43)) };
+const strangers = [{ api: apiClient(server) }, { api: apiClient(server, { tokens: forged }) }, former];
+
+await grantEverywhere(company, 'finance', { scope: 'all', canEdit: false, canApprove: false });
+const onlooker = { ...finance, ...(await finance.api.get('/me')) };
+
+const namesOf = (chosen) =>
+  routes
+    .filter(chosen)
+    .map(({ name }) => name)
+    .sort();
+
+test('only these routes are open to all', () => {
+  assert.deepEqual(
+    namesOf(({ open }) => open),
+    [
+      'GET /health',
+      'GET /openapi.json',
+      'GET /workspaces/check',
+      'POST /auth/login',
+      'POST /auth/otp',
+      'POST /auth/refresh',
+    ],
+  );
+});
+
+test("a write needs a right to edit or approve, unless it is to one's own account", () => {
+  const unguarded = ({ method, path, need = '' }) =>
+    method !== 'get' && !/^\/(auth|me)(\/|$)/.test(path) && !/\.(edit|approve)$/.test(need);
+  assert.deepEqual(namesOf(unguarded), []);
+});
+
+for (const route of routes) {
+  test(`${route.name} serves whom it is for, and nobody else`, async () => {
+    const input = await world.input(route, report);
+    for (const stranger of route.open ? [] : strangers)
+      assert.equal((await send(stranger, route, input)).status, 401);
+    for (const member of route.need ? [report, onlooker] : []) {
+      if (!allows(member.permissions, route.need))
+        assert.equal((await send(member, route, input)).status, 403);
+    }
+    await world.perform(route, report);
+  });
+}

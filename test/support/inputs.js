@@ -1,0 +1,87 @@
+// Makes up a valid request for any route, from its schemas. The guards try every route with these.
+import { randomUUID } from 'node:crypto';
+import { iso, MINUTE, ms } from '@cadran/common/time.js';
+import * as z from 'zod';
+
+export const TODAY = '2027-06-16';
+export const NOW = `${TODAY}T23:00:00+02:00`;
+
+/** What a route needs that its schema doesn't tell. `undefined` leaves a field out. */
+const EXAMPLES = {
+  'POST /attendance/clock-in': () => ({ offline: true }),
+  'POST /attendance/clock-out': () => ({ offline: true }),
+  'POST /auth/login': ({ credentials }) => credentials,
+  'POST /auth/otp': ({ credentials }) => ({ workspace: credentials.workspace, code: undefined }),
+  'POST /auth/refresh': ({ api }) => ({ refreshToken: api.tokens.refreshToken, sessionId: undefined }),
+  'PUT /me/password': ({ credentials: { password } }) => ({ password, currentPassword: password }),
+  'GET /workspaces/check': ({ workspace }) => ({ name: workspace.name }),
+  'PATCH /workspace': ({ workspace }) => ({ name: workspace.name }),
+  // A cell on which no other route's turn depends.
+  'PUT /permissions/:role/:module': () => ({ role: 'employee', module: 'invoices', canEdit: true }),
+};
+
+const minutesUsed = new Map();
+
+/** Each of a member's instants comes after the last, so that ends follow starts and nothing overlaps. */
+function nextInstant({ id }) {
+  minutesUsed.set(id, (minutesUsed.get(id) ?? 0) + 1);
+  return iso(ms(`${TODAY}T00:00:00+02:00`) + minutesUsed.get(id) * MINUTE);
+}
+
+/** A field's JSON Schema, apart from its being optional or null. */
+export function kindOf(field) {
+  const described = z.toJSONSchema(field, { io: 'input', unrepresentable: 'any' });
+  return described.anyOf?.[0] ?? described;
+}
+
+export const isId = (field) => (kindOf(field).items ?? kindOf(field)).format === 'uuid';
+
+/** A route's fields, each `{ place, name, field }`, where `place` is `params`, `query` or `body`. */
+export const fieldsOf = (route) =>
+  ['params', 'query', 'body'].flatMap((place) =>
+    Object.entries(route[place]?.shape ?? {}).map(([name, field]) => ({ place, name, field })),
+  );
+
+function plainValue(field, member) {
+  const { format, enum: choices = [] } = kindOf(field);
+  if (format === 'date-time') return nextInstant(member);
+  // Text holds its member's id, which shows whose it is wherever it turns up.
+  const texts = [
+    `Of ${member.id}`,
+    `${randomUUID()}@example.com`,
+    TODAY,
+    '09:00',
+    '1.00',
+    'CHF',
+    'Europe/Paris',
+  ];
+  return [...choices, ...texts, false, 1, [1, 2, 3]].find((value) => field.safeParse(value).success);
+}
+
+/** A request about a member, with every field but the optional filters. `idFor(slot)` gives its ids. */
+export async function inputFor(route, member, idFor) {
+  const example = EXAMPLES[route.name]?.(member) ?? {};
+  const input = { params: {}, query: {}, body: route.body && {} };
+  for (const slot of fieldsOf(route)) {
+    const { place, name, field } = slot;
+    if (name in example) input[place][name] = example[name];
+    else if (place === 'query' && field.safeParse(undefined).success) continue;
+    else input[place][name] = isId(field) ? await idFor(slot) : plainValue(field, member);
+  }
+  return input;
+}
+
+export const withValue = (input, { place, name }, value) => ({
+  ...input,
+  [place]: { ...input[place], [name]: value },
+});
+
+/** Sends a request as a member. One whom it signs out signs in again, for the routes that follow. */
+export async function send({ api, credentials }, route, { params, ...input }) {
+  const path = route.path.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(String(params[name]).toWellFormed()),
+  );
+  const answer = await api.request(route.method.toUpperCase(), path, input);
+  if (path === '/auth/logout' && answer.status < 400) await api.signIn(credentials);
+  return answer;
+}

@@ -1,0 +1,60 @@
+// Fills a company with records of every kind through the routes themselves, so new routes need nothing here.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { allows } from '@cadran/common/permissions.js';
+import { routes } from '../../server/features/index.js';
+import { inputFor, kindOf, send } from './inputs.js';
+
+/** The route that makes a record of a resource, where that isn't a POST to the resource. */
+const MAKERS = { '/attendance/entries': 'POST /attendance/clock-in' };
+
+/** What an id in a body or a query refers to: a resource, or the member whom the request is about. */
+const REFERENCES = {
+  actorId: 'member',
+  managerId: 'member',
+  memberId: 'member',
+  memberIds: 'member',
+  entryId: '/attendance/entries',
+  recordId: '/shifts',
+};
+
+export const closedRoutes = routes.filter((route) => !route.open);
+export const readingRoutes = closedRoutes.filter((route) => route.method === 'get');
+
+export function worldOf({ admin }) {
+  async function newRecordId(resource, member) {
+    const maker = routes.find(({ name }) => name === (MAKERS[resource] ?? `POST ${resource}`));
+    assert.ok(maker, `Name the route that makes a record of ${resource} in MAKERS, in test/support/world.js`);
+    return (await perform(maker, member)).id;
+  }
+
+  /** The value for a route's field of ids that points to the member, or to a new record of theirs. */
+  async function idFor(route, { place, name, field }, member) {
+    if (place === 'body' && name === 'id') return randomUUID();
+    const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : REFERENCES[name];
+    assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);
+    const id = target === 'member' ? member.id : await newRecordId(target, member);
+    return kindOf(field).type === 'array' ? [id] : id;
+  }
+
+  const input = (route, member) => inputFor(route, member, (slot) => idFor(route, slot, member));
+  const callerFor = ({ need }, member) => (!need || allows(member.permissions, need) ? member : admin);
+
+  /** Calls a route about a member, as them if they may and else as the administrator, and has it succeed. */
+  async function perform(route, member) {
+    const request = await input(route, member);
+    const { status, body } = await send(callerFor(route, member), route, request);
+    const advice = 'Add what it needs to EXAMPLES, in test/support/inputs.js';
+    assert.equal(status, route.status, `${route.name} refused ${JSON.stringify([request, body])}. ${advice}`);
+    return body;
+  }
+
+  /** Has every write done about a member, which leaves records of each kind and in each state. */
+  async function populate(member) {
+    for (const route of closedRoutes.filter(({ method, need }) => method !== 'get' && need)) {
+      if (!route.need.startsWith('workspace.')) await perform(route, member);
+    }
+  }
+
+  return { idFor, input, callerFor, perform, populate };
+}
