@@ -17,13 +17,13 @@ export async function isListening(port) {
   return answered;
 }
 
-/** Runs Node with `args` from the project's root, for a program that will listen on `port`. */
-export function launch(args, { port, ...options }) {
+/** Runs Node with `args` from the project's root. */
+export function launch(args, options) {
   const child = spawn(process.execPath, args, { cwd: ROOT, ...options });
   const exited = once(child, 'exit');
 
   /** Gives true once it listens, or false if it ends first. */
-  async function listens() {
+  async function listensOn(port) {
     while (child.exitCode === null && child.signalCode === null) {
       if (await isListening(port)) return true;
       await sleep(POLL_MS);
@@ -38,5 +38,5 @@ export function launch(args, { port, ...options }) {
     clearTimeout(timer);
   }
 
-  return { child, ready: listens(), exited, stop };
+  return { child, listensOn, exited, stop };
 }

@@ -12,15 +12,17 @@ export function runServer(ports, onDeath) {
   let stopped = false;
 
   function start({ afterChange }) {
-    server = launch(['dev/server.js'], { port: ports.api, stdio: ['ignore', 'inherit', 'inherit'] });
-    const { child, ready, exited } = server;
-    Promise.all([ready, exited]).then(([started]) => {
+    server = launch(['dev/server.js'], { stdio: ['ignore', 'inherit', 'inherit'] });
+    const { child, exited } = server;
+    const listening = server.listensOn(ports.api);
+    Promise.all([listening, exited]).then(([started]) => {
       if (child.killed) return;
       // A file that is saved half-written shouldn't cost the app its bundler.
       if (afterChange && !started)
         console.error('The server did not start. It tries again at the next change.');
       else onDeath();
     });
+    return listening;
   }
 
   async function restart(file) {
@@ -29,8 +31,8 @@ export function runServer(ports, onDeath) {
     if (!stopped) start({ afterChange: true });
   }
 
-  start({ afterChange: false });
-  let restarts = server.ready;
+  const ready = start({ afterChange: false });
+  let restarts = ready;
   const watcher = watch(['server', 'common'], { cwd: ROOT, ignored: /node_modules/, ignoreInitial: true });
   watcher.on('all', (event, file) => {
     clearTimeout(timer);
@@ -42,13 +44,12 @@ export function runServer(ports, onDeath) {
     return Promise.all([watcher.close(), server.stop()]);
   }
 
-  return { ready: server.ready, stop };
+  return { ready, stop };
 }
 
 export function runExpo(ports, onDeath) {
   const cli = fileURLToPath(import.meta.resolve('expo/bin/cli'));
   const expo = launch([cli, 'start', 'dev', '--port', ports.app], {
-    port: ports.app,
     // Given a terminal, Expo takes it over, and its menu pushes the test logins out of sight.
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
@@ -62,5 +63,9 @@ export function runExpo(ports, onDeath) {
   });
   expo.child.stdout.pipe(process.stdout);
   expo.exited.then(() => expo.child.killed || onDeath());
-  return expo;
+  // Its port is no sign: Expo opens it for a moment beforehand, to see whether it is free.
+  const ready = new Promise((resolve) => {
+    expo.child.stdout.on('data', (text) => text.includes(`:${ports.app}`) && resolve(true));
+  });
+  return { ready, stop: expo.stop };
 }

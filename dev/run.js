@@ -15,19 +15,27 @@ function readOptions() {
   }
 }
 
-async function demandFree({ api, app }) {
-  if (api === app) throw new StartError(`PORT and APP_PORT are both ${api}. Give each a port of its own.`);
-  for (const [setting, port] of Object.entries({ PORT: api, APP_PORT: app })) {
-    if (await isListening(port)) {
-      throw new StartError(
-        `Port ${port} is taken, perhaps by another "npm run dev". Stop that program, or use another port:\n\n` +
-          `  ${setting}=${port + 1} npm run dev`,
-      );
-    }
-  }
+const firstFree = async (port, not) =>
+  port === not || (await isListening(port)) ? firstFree(port + 1, not) : port;
+
+async function demandFree(ports) {
+  const api = await firstFree(ports.api);
+  const app = await firstFree(ports.app, api);
+  if (api === ports.api && app === ports.app) return;
+  throw new StartError(
+    `Port ${api === ports.api ? ports.app : ports.api} is taken, perhaps by another "npm run dev". ` +
+      `Stop that program, or type:\n\n  PORT=${api} APP_PORT=${app} npm run dev`,
+  );
+}
+
+// npm passes a signal on to the shell that it started, and Debian's dies without passing it further.
+function endWithNpm() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid === parent || process.kill(process.pid), 250).unref();
 }
 
 await runEntry(async () => {
+  if (process.env.npm_lifecycle_event) endWithNpm();
   const { reset } = readOptions();
   const ports = readPorts();
   await demandFree(ports);
