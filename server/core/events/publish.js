@@ -8,14 +8,19 @@ const BATCH_BYTES = 7500;
 let batch = [];
 let bytes = 0;
 let timer = null;
+let sending = Promise.resolve();
 
-export async function flushEvents() {
+// Events are hints: the app makes up for a lost one when it next refetches.
+const send = (events) =>
+  notify('changes', events).catch((error) => runtime.log.warn({ err: error }, 'could not send events'));
+
+/** Batches go one at a time, which keeps their order and leaves the pool to requests. */
+export function flushEvents() {
   clearTimeout(timer);
   const events = batch;
   [batch, bytes, timer] = [[], 0, null];
-  if (events.length === 0) return;
-  // Events are hints: the app makes up for a lost one when it next refetches.
-  await notify('changes', events).catch((error) => runtime.log.warn({ err: error }, 'could not send events'));
+  if (events.length > 0) sending = sending.then(() => send(events));
+  return sending;
 }
 
 function gather(event) {
