@@ -28,10 +28,13 @@ function nextInstant({ id }) {
   return iso(ms(`${TODAY}T00:00:00+02:00`) + minutesUsed.get(id) * MINUTE);
 }
 
+const described = new Map();
+
 /** A field's JSON Schema, apart from its being optional or null. */
 export function kindOf(field) {
-  const described = z.toJSONSchema(field, { io: 'input', unrepresentable: 'any' });
-  return described.anyOf?.[0] ?? described;
+  if (!described.has(field))
+    described.set(field, z.toJSONSchema(field, { io: 'input', unrepresentable: 'any' }));
+  return described.get(field).anyOf?.[0] ?? described.get(field);
 }
 
 export const isId = (field) => (kindOf(field).items ?? kindOf(field)).format === 'uuid';

@@ -5,11 +5,12 @@ import { until } from './until.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
-function launch(script, { args = [], env, input }) {
+function launch(script, { args = [], env, input, timeout }) {
   // Away from the root, and with no inherited environment, a developer's own settings can't reach it.
   const child = spawn(process.execPath, [path.join(ROOT, script), ...args], {
     cwd: import.meta.dirname,
     env,
+    timeout,
   });
   const output = { stdout: '', stderr: '' };
   for (const stream of Object.keys(output)) {
@@ -20,7 +21,7 @@ function launch(script, { args = [], env, input }) {
 }
 
 /** Runs one of the project's scripts with `{ args, env, input }`, and gives `{ code, stdout, stderr }`. */
-export const runScript = (script, options) => launch(script, options).ended;
+export const runScript = (script, options) => launch(script, { timeout: 60_000, ...options }).ended;
 
 /** The shipped server as a process of its own. A test server's `env` makes it a second one on that database. */
 export async function spawnServer(env) {
