@@ -30,17 +30,9 @@ function Guarded({ need, children }) {
   );
 }
 
-const memberScreens = [
-  <Stack.Screen key="Tabs" name="Tabs" component={Tabs} />,
-  ...SCREENS.map(({ name, component, need }) => (
-    <Stack.Screen
-      key={name}
-      name={name}
-      component={component}
-      layout={({ children }) => <Guarded need={need}>{children}</Guarded>}
-    />
-  )),
-];
+const memberScreens = [{ name: 'Tabs', component: Tabs }, ...SCREENS].map(({ name, component }) => (
+  <Stack.Screen key={name} name={name} component={component} />
+));
 
 const navigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
@@ -64,18 +56,27 @@ export function Navigator() {
   const session = useSelector((state) => state.session);
   const step = ENTRY_STEPS.find(({ isDue }) => isDue(session));
 
-  return (
+  // Around each screen, not above them all: one that slides away after a sign-out keeps its last layout.
+  const screenLayout = ({ route, children }) => (
     <MeContext value={session.me}>
-      <NavigationContainer
-        linking={linking}
-        theme={theme}
-        documentTitle={{ formatter: (options) => dotted(options?.title, t('common.appName')) }}
-      >
-        {/* A link that was opened before signing in is followed afterwards. */}
-        <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
-          {step ? <Stack.Screen name={step.name} component={step.component} /> : memberScreens}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <Guarded need={SCREENS.find(({ name }) => name === route.name)?.need}>{children}</Guarded>
     </MeContext>
+  );
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: (options) => dotted(options?.title, t('common.appName')) }}
+    >
+      {/* A link that was opened before signing in is followed afterwards. */}
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={screenLayout}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {step ? <Stack.Screen name={step.name} component={step.component} /> : memberScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }
