@@ -7,14 +7,13 @@ import { Dialog } from '../../components/Dialog.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 
-// The pickers deal in instants, and these values have no zone. A date stands at the device's noon and a time
-// on a day with no clock change, so that each comes back exactly as it was picked.
-const toPicker = (mode, value) => new Date(mode === 'date' ? `${value}T12:00:00` : `2001-01-15T${value}:00`);
+// The pickers deal in instants, and these values have no zone. They work in UTC, where no time is skipped
+// and on which the system and JavaScript agree even after the phone has changed zone.
+const ZONE = 'UTC';
 
-function fromPicker(mode, picked) {
-  const wallClock = iso(picked.getTime() - picked.getTimezoneOffset() * 60_000);
-  return mode === 'date' ? wallClock.slice(0, 10) : wallClock.slice(11, 16);
-}
+const toPicker = (mode, value) =>
+  new Date(mode === 'date' ? `${value}T12:00:00Z` : `2001-01-15T${value}:00Z`);
+const fromPicker = (mode, picked) => (mode === 'date' ? iso(picked).slice(0, 10) : iso(picked).slice(11, 16));
 
 export function MomentInput({ mode, label, value, shown, suggestion, onChange, children }) {
   const t = useT();
@@ -27,7 +26,13 @@ export function MomentInput({ mode, label, value, shown, suggestion, onChange, c
     const start = toPicker(mode, value || suggestion);
     if (Platform.OS === 'ios') return setTurning(start);
     const onValueChange = (_, picked) => onChange(fromPicker(mode, picked));
-    return DateTimePickerAndroid.open({ mode, value: start, is24Hour: true, onValueChange });
+    return DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      timeZoneName: ZONE,
+      is24Hour: true,
+      onValueChange,
+    });
   }
 
   function confirm() {
@@ -50,6 +55,7 @@ export function MomentInput({ mode, label, value, shown, suggestion, onChange, c
             mode={mode}
             display="spinner"
             value={turning}
+            timeZoneName={ZONE}
             locale={language === 'en' ? 'en-GB' : language}
             themeVariant={dark ? 'dark' : 'light'}
             onValueChange={(_, picked) => setTurning(picked)}
