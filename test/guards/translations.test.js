@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { invalid } from '@cadran/common/i18n/invalid.js';
+import { LOCALES } from '@cadran/common/i18n/translator.js';
+import { ROLES } from '@cadran/common/permissions.js';
+import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
+import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
+import { Linter } from 'eslint';
+import { catalogues as serverCatalogues } from '../../server/features/index.js';
+import { catalogues as appCatalogues } from '../../src/i18n/index.js';
+import { THEME_CHOICES } from '../../src/store/preferences.js';
+
+const ROOT = path.resolve(import.meta.dirname, '../..');
+
+const SELECTORS = {
+  strings:
+    ':not(Property[key.name="need"], CallExpression[callee.name="may"]) > Literal[value=/^\\w+\\.\\w/]',
+  calls: 'CallExpression[callee.name="t"]',
+  constants: 'VariableDeclarator[id.name=/^[A-Z_]+$/]',
+  errorCodes: `CallExpression[callee.name=/^(unauthenticated|forbidden|notFound|conflict)$/] > :nth-child(1),
+    NewExpression[callee.name="ApiError"] > :nth-child(2), :function > AssignmentPattern[left.name="code"] > .right`,
+  icons: `:matches(JSXAttribute[name.name="icon"], Property[key.name="icon"]) > .value,
+    JSXOpeningElement[name.name="Icon"] > [name.name="name"] > .value,
+    VariableDeclarator[id.name=/ICONS$/] Property > .value, CallExpression[callee.name="status"] > :nth-child(1)`,
+  tabIcons: 'VariableDeclarator[id.name="TABS"] Property[key.name="icon"] > .value',
+};
+
+/** The syntax nodes in a folder that match each of the selectors. */
+function nodesIn(folder) {
+  const found = Object.fromEntries(Object.keys(SELECTORS).map((name) => [name, []]));
+  const listeners = Object.entries(SELECTORS).map(([name, query]) => [
+    query.replace(/\s+/g, ' '),
+    (node) => found[name].push(node),
+  ]);
+  const config = {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { guard: { rules: { collect: { create: () => Object.fromEntries(listeners) } } } },
+    rules: { 'guard/collect': 'error' },
+  };
+  for (const file of readdirSync(path.join(ROOT, folder), { recursive: true })) {
+    if (!file.endsWith('.js') || file.includes('node_modules')) continue;
+    const problems = new Linter().verify(readFileSync(path.join(ROOT, folder, file), 'utf8'), config);
+    assert.ok(!problems.some(({ fatal }) => fatal), `${file} cannot be parsed`);
+  }
+  return found;
+}
+
+const [app, server, common] = ['src', 'server', 'common'].map(nodesIn);
+
+/** The strings that an expression can come to, as far as they are written in it. */
+function stringsOf(node) {
+  if (typeof node.value === 'string') return [node.value];
+  const { consequent, alternate, expression, left, right } = node;
+  return [consequent, alternate, expression, left, right].filter(Boolean).flatMap(stringsOf);
+}
+
+/** The items of a list, or the keys of a table, in a screen's file. */
+function constant(name) {
+  const { elements, properties } = app.constants.find(({ id }) => id.name === name).init;
+  return elements?.flatMap(stringsOf) ?? properties.map(({ key }) => key.name);
+}
+
+/** How each key that the app completes as it runs can end. */
+const ENDINGS = {
+  'approvals.emptyAction.': ['pending', 'decided'],
+  'approvals.emptyMessage.': ['pending', 'decided'],
+  'approvals.emptyTitle.': ['pending', 'decided'],
+  'approvals.filters.': REQUEST_STATUSES,
+  'members.roleHints.': ROLES,
+  'more.groups.': constant('GROUPS'),
+  'requests.decidedBy.': REQUEST_STATUSES.filter((status) => status !== 'pending'),
+  'requests.done.': ['approve', 'reject', 'withdraw'],
+  'roles.': ROLES,
+  'settings.themes.': THEME_CHOICES,
+  'shiftChange.kinds.': SHIFT_CHANGE_KINDS,
+  'shiftChange.titles.': SHIFT_CHANGE_KINDS,
+  'shifts.actions.': ['remove', 'end'],
+  'shifts.warnings.': ['remove', 'end'],
+  'team.groups.': constant('GROUP_TONES'),
+};
+
+/** Each `[key, text]` of a catalogue. The text of a plural is its forms. */
+const flatten = (words, prefix = '') =>
+  Object.entries(words).flatMap(([name, text]) =>
+    typeof text === 'string' || 'one' in text ? [[prefix + name, text]] : flatten(text, `${prefix}${name}.`),
+  );
+
+const textsOf = (catalogues, locale = 'en') => catalogues.flatMap((catalogue) => flatten(catalogue[locale]));
+const keysOf = (catalogues) => textsOf(catalogues).map(([key]) => key);
+const placeholdersIn = (text) => [...new Set(JSON.stringify(text).match(/(?<=%\{)\w+/g))].sort();
+const without = (items, others) => [...new Set(items)].filter((item) => !others.includes(item));
+
+function keysUsedIn({ strings, calls }, known, endings) {
+  const groups = known.map((key) => key.split('.')[0]);
+  const completed = ({ cooked: start }) => {
+    assert.ok(endings[start], `Say how ${start} can end, in test/guards/translations.test.js`);
+    return endings[start].map((end) => start + end);
+  };
+  return [
+    ...strings.flatMap(stringsOf).filter((text) => groups.includes(text.split('.')[0])),
+    ...calls.flatMap(({ arguments: [key] }) =>
+      key.quasis ? completed(key.quasis[0].value) : stringsOf(key),
+    ),
+  ];
+}
+
+const sides = [
+  ['the app', appCatalogues, app, ENDINGS],
+  ['the server', serverCatalogues, server, { 'errors.': server.errorCodes.flatMap(stringsOf) }],
+].map(([name, own, code, endings]) => {
+  const catalogues = [invalid, ...own];
+  const used = [
+    ...keysUsedIn(code, keysOf(catalogues), endings),
+    ...keysUsedIn(common, keysOf([invalid]), {}),
+  ];
+  return { name, own, catalogues, code, used };
+});
+
+for (const { name, own, catalogues, code, used } of sides) {
+  describe(`the words of ${name}`, () => {
+    test('have the same keys, plurals and placeholders in every language', () => {
+      const formsOf = (text) => (typeof text === 'string' ? Boolean(text) : Object.keys(text));
+      const outline = (locale) =>
+        textsOf(catalogues, locale).map(([key, text]) => `${key} ${formsOf(text)} ${placeholdersIn(text)}`);
+      for (const locale of LOCALES) assert.deepEqual(outline(locale).sort(), outline('en').sort());
+    });
+
+    test('define each key once', () => {
+      const repeated = keysOf(catalogues).filter((key, index, keys) => keys.indexOf(key) < index);
+      assert.deepEqual(repeated, []);
+    });
+
+    test('hold every key that is used', () => assert.deepEqual(without(used, keysOf(catalogues)), []));
+
+    test('hold no key that is not used', () => assert.deepEqual(without(keysOf(own), used), []));
+
+    test('are given a value for each placeholder, and a count for each plural', () => {
+      const texts = Object.fromEntries(textsOf(catalogues));
+      const lacking = code.calls.flatMap(({ arguments: [first, { properties } = { properties: [] }] }) => {
+        if (!properties?.every(({ key }) => key)) return [];
+        const given = properties.map(({ key }) => key.name);
+        const needed = (text = '') => [...placeholdersIn(text), ...(text.one ? ['count'] : [])];
+        return stringsOf(first).flatMap((key) =>
+          without(needed(texts[key]), given).map((each) => `${key} ${each}`),
+        );
+      });
+      assert.deepEqual(lacking, []);
+    });
+  });
+}
+
+test('each shared word is used by the app or by the server', () => {
+  const used = sides.flatMap((side) => side.used);
+  assert.deepEqual(without(keysOf([invalid]), used), []);
+});
+
+test('every icon is in the icon font', () => {
+  const glyphs = createRequire(import.meta.url)(
+    '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json',
+  );
+  const outlines = app.tabIcons.flatMap(stringsOf).map((icon) => `${icon}-outline`);
+  const icons = [...app.icons.flatMap(stringsOf), ...outlines];
+  assert.deepEqual(without(['arrow-left', 'plus', 'timer-sand', 'clock-outline', 'home-outline'], icons), []);
+  assert.deepEqual(without(icons, Object.keys(glyphs)), []);
+});
