@@ -1,0 +1,58 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import { company, launch, sees, seesHeading, signIn, tap, type } from './support/phone.js';
+
+test('a first start is in the first of the phone’s languages that Cadran speaks', async () => {
+  getLocales.mockReturnValueOnce(['br', 'fr', 'en'].map((languageCode) => ({ languageCode })));
+  launch();
+  await seesHeading('Bienvenue');
+});
+
+test('a link opens its screen while the app is running', async () => {
+  await signIn(company.manager);
+  const [, follow] = Linking.addEventListener.mock.lastCall;
+  act(() => follow({ url: 'cadran://team/missed' }));
+  await seesHeading('Missed clock-outs');
+  await sees(company.report.name);
+});
+
+test('a link to a screen that the role lacks shows nothing of it', async () => {
+  await signIn(company.report);
+  launch(company.screens.Members);
+  await sees('Your role does not include this screen.');
+});
+
+test('a list in a dialog picks a person for the form beneath', async () => {
+  await signIn(company.admin);
+  launch(company.screens.NewMember);
+  await tap('Reports to (optional)');
+  fireEvent.press(await screen.findByRole('checkbox', { name: company.manager.name }));
+  await screen.findByRole('button', { name: `Reports to (optional) · ${company.manager.name}` });
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
+});
+
+if (Platform.OS === 'android') {
+  /** Android gives the press to a dialog's own window if there is one. */
+  function pressBack() {
+    const dialog = screen.UNSAFE_queryByType(Modal);
+    act(() => void (dialog ? dialog.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
+  }
+
+  test('Back closes a dialog, then leaves a linked screen for Home, and keeps the draft', async () => {
+    await signIn(company.report);
+    launch(company.screens.ShiftChange);
+    await type('Reason', 'Dentist');
+    await tap('Cancel');
+    await sees('Discard your changes?');
+
+    pressBack();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+    await seesHeading('Shift change');
+    pressBack();
+    await seesHeading('Hello, Hélène');
+
+    launch(company.screens.ShiftChange);
+    await waitFor(() => expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Dentist'));
+  });
+}
