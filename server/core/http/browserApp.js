@@ -9,6 +9,8 @@ const HAS_CONTENT_HASH = /[-.][0-9a-f]{32}\b/;
 function setHeaders(res, file) {
   const forGood = HAS_CONTENT_HASH.test(path.basename(file));
   res.set('Cache-Control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
+  // Home's address is /app, with no slash, which lies outside a service worker's usual scope.
+  res.set('Service-Worker-Allowed', '/app');
 }
 
 /** Serves the browser build under /app/, if there is one. A screen's address gives the app's page. */

@@ -1,5 +1,9 @@
+import * as z from 'zod';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
+
+// The page's security policy forbids `eval`, which zod would otherwise try for speed.
+z.config({ jitless: true });
 
 const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
 
@@ -26,7 +30,8 @@ export const platform = {
   },
 
   // A private window may refuse. The app then needs the network to start, and works as usual after that.
-  keepForOffline: () => navigator.serviceWorker?.register('/app/offline.js').catch(() => null),
+  keepForOffline: () =>
+    navigator.serviceWorker?.register('/app/offline.js', { scope: '/app' }).catch(() => null),
 
   describePage({ language, dark }) {
     document.documentElement.lang = language;

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { formatsFor } from '../../src/i18n/formats.js';
+import { translators } from '../../src/i18n/index.js';
+import { instantsOf, valuesOf } from '../../src/screens/attendance/hoursValues.js';
+
+process.env.TZ = 'America/Toronto';
+
+const PARIS = 'Europe/Paris';
+const [en, fr] = ['en', 'fr'].map((language) => formatsFor(language, { timeZone: PARIS, firstWeekday: 1 }));
+const plain = (text) => text.replace(/\s/g, ' ');
+
+test("dates and times are the workspace's, in each language's own way", () => {
+  assert.deepEqual(
+    [en.longDay('2021-03-01'), fr.longDay('2021-03-01')],
+    ['Monday 1 March 2021', 'Lundi 1er mars 2021'],
+  );
+  assert.equal(fr.moment('2021-02-01T23:30:00Z'), '2 févr. 2021, 00:30');
+  assert.equal(plain(en.span('2021-03-01T17:30:00Z', '2021-03-02T06:10:00Z')), '18:30 – 07:10 (+1 d)');
+});
+
+test('numbers and plurals follow the language', () => {
+  assert.deepEqual([en.hours('1234.50'), fr.hours('1234.50')].map(plain), ['1,234.50 h', '1 234,50 h']);
+  const absences = (language) =>
+    [0, 1, 2].map((count) => translators[language]('attendance.absences', { count }));
+  assert.deepEqual(absences('en'), ['Absences', 'Absence', 'Absences']);
+  assert.deepEqual(absences('fr'), ['Absence', 'Absence', 'Absences']);
+});
+
+test("weekdays are listed from the workspace's first", () => {
+  const fromSunday = formatsFor('en', { timeZone: PARIS, firstWeekday: 7 });
+  assert.equal(fromSunday.weekdays([1, 2, 3, 4, 7]), 'Sun – Thu');
+  assert.equal(fr.weekdays([1, 2, 3, 4, 7]), 'Lun, Mar, Mer, Jeu, Dim');
+});
+
+test('a form keeps the exact instant of a time that was not touched, and puts an early end on the next day', () => {
+  const entry = { clockIn: '2027-03-27T21:00:42.500Z', clockOut: '2027-03-27T22:30:10.000Z' };
+  const values = valuesOf(entry, PARIS);
+  assert.deepEqual(values, { date: '2027-03-27', start: '22:00', end: '23:30' });
+  assert.deepEqual(instantsOf(values, PARIS, entry), entry);
+  assert.deepEqual(instantsOf({ ...values, end: '06:00' }, PARIS, entry), {
+    ...entry,
+    clockOut: '2027-03-28T04:00:00.000Z',
+  });
+});

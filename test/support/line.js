@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+/** The network between one device and the server, as a relay on loopback that can be cut and mended. */
+export async function openLine(server) {
+  const links = new Set();
+  let isCut = false;
+
+  const relay = createServer((near) => {
+    if (isCut) return near.destroy();
+    const far = connect(server.port, '127.0.0.1');
+    for (const [from, to] of [
+      [near, far],
+      [far, near],
+    ]) {
+      links.add(from);
+      from
+        .on('error', () => to.destroy())
+        .on('close', () => links.delete(from))
+        .pipe(to);
+    }
+    return undefined;
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+
+  function cut() {
+    isCut = true;
+    links.forEach((link) => link.destroy());
+  }
+
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    cut,
+    mend: () => (isCut = false),
+    close: () => relay.close() && cut(),
+  };
+}
