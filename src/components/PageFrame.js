@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
@@ -12,6 +12,8 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const ADD_BUTTON = 56;
+// With padding alone, iOS leaves a field of several lines under the keyboard.
+const SCROLLS_CLEAR_OF_KEYBOARD = Platform.OS === 'ios';
 
 /** The props of a page's scrolling part: its padding, clear of the add button, and pull to refresh. */
 export function useScrolling({ query, add }) {
@@ -24,6 +26,7 @@ export function useScrolling({ query, add }) {
   }
 
   return {
+    automaticallyAdjustKeyboardInsets: SCROLLS_CLEAR_OF_KEYBOARD,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.column,
@@ -46,7 +49,7 @@ export function PageFrame({ title, root, aside, add, children }) {
 
   return (
     <KeyboardAvoidingView
-      behavior="padding"
+      behavior={SCROLLS_CLEAR_OF_KEYBOARD ? undefined : 'padding'}
       style={[styles.page, clear, { backgroundColor: colors.background }]}
     >
       <View style={[styles.column, styles.header]}>
