@@ -2,7 +2,6 @@
 const UNCOMPILED = [
   '@?(react-native|expo|react-navigation)',
   'standard-navigation',
-  '@formatjs',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -1,6 +1,6 @@
 // Dates are `YYYY-MM-DD`, times `HH:mm`, and instants anything that `new Date` takes.
 // Nothing here reads the time zone of the device that it runs on.
-import { tzOffset } from '@date-fns/tz/tzOffset';
+import moment from 'moment-timezone';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -23,21 +23,12 @@ export function weekOf(date, firstWeekday) {
   return { from, to: addDays(from, 6) };
 }
 
-// Asking Intl is slow, above all on a phone, and the answer changes twice a year.
-const midnightOffsets = new Map();
+// Zones come from this package and not from Intl, whose edition differs between Node, browsers and phones.
+const offsetAt = (zone, time) => -moment.tz.zone(zone).utcOffset(time) * MINUTE;
 
-function offsetAtMidnight(zone, day) {
-  const key = `${zone} ${day}`;
-  if (!midnightOffsets.has(key)) midnightOffsets.set(key, tzOffset(zone, new Date(day * DAY)));
-  return midnightOffsets.get(key);
-}
-
-function offsetAt(zone, time) {
-  const day = Math.floor(time / DAY);
-  const offset = offsetAtMidnight(zone, day);
-  const steady = offset === offsetAtMidnight(zone, day + 1);
-  return (steady ? offset : tzOffset(zone, new Date(time))) * MINUTE;
-}
+/** A zone's name as it is properly written, or nothing if there is no such zone. */
+export const zoneNamed = (name) =>
+  moment.tz.names().find((zone) => zone.toLowerCase() === name.toLowerCase());
 
 const wallClock = (instant, zone) => iso(ms(instant) + offsetAt(zone, ms(instant)));
 

@@ -1,14 +1,7 @@
 import * as z from 'zod';
 import { MODULES, ROLES, SCOPES } from '../permissions.js';
+import { zoneNamed } from '../time.js';
 import { id, listOf, name, search, weekday } from './fields.js';
-
-function zoneNamed(value) {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: value }).resolvedOptions().timeZone;
-  } catch {
-    return undefined;
-  }
-}
 
 export const workspaceSettings = z.object({
   name: name.refine((value) => /[\p{L}\p{N}]/u.test(value), 'invalid.workspaceName'),

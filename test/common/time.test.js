@@ -105,3 +105,8 @@ test('a span that starts in a skipped hour does not end before it starts', () =>
     '2027-03-28T01:30:00.000Z',
   ]);
 });
+
+test('a zone follows its latest rules, however old the engine is', () => {
+  // British Columbia stopped putting its clocks back in 2026.
+  assert.equal(time.timeIn('2027-01-15T16:00:00Z', 'America/Vancouver'), '09:00');
+});

@@ -1,10 +1,9 @@
+import { dateIn, instantAt, timeIn } from '@cadran/common/time.js';
 import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import NativeTimePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { company, launch, outside, seesHeading, signIn, tap, type } from './support/phone.js';
-
-const { dateIn, instantAt, timeIn } = outside.time;
 
 /** Picks `{ date }` or `{ time }` as the system's picker would, and gives what it showed on opening. */
 async function pick(label, choice, systemZone) {

@@ -1,4 +1,3 @@
-import './intl.js';
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';

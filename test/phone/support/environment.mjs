@@ -22,8 +22,6 @@ export default class extends PhoneEnvironment {
       company: await createShowcase(this.server),
       fetch,
       WebSocket: PhoneSocket,
-      time: await import('@cadran/common/time.js'),
-      Intl,
       // Within a test, `process.env` is a copy.
       setDeviceZone: (zone) => (process.env.TZ = zone),
     };
