@@ -10,7 +10,25 @@ const folders = (...names) => ({
   message: 'Imports go one way: see docs/architecture.md.',
 });
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
-const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const INPUT_AND_OUTPUT = {
+  regex: '^(node:|react|expo)',
+  message: 'common/ runs in the app and on the server, and does no I/O.',
+};
+const OTHERS_TABLES = {
+  regex: '^\\.\\./\\w+/(models|policy)\\.js$',
+  message: "A feature calls another's service, never its tables.",
+};
+
+// The rule for imports reads neither `import()` nor `require()`.
+function loadedAtRunTime({ regex, message }) {
+  const source = `Literal[value=/${regex.replaceAll('/', '\\x2F')}/]`;
+  return { selector: `:matches(ImportExpression, CallExpression[callee.name=require]) > ${source}`, message };
+}
+
+const forbid = (imports, syntax = []) => ({
+  'no-restricted-imports': ['error', { patterns: imports }],
+  'no-restricted-syntax': ['error', ...imports.map(loadedAtRunTime), ...syntax],
+});
 
 const WORDS = '/[A-Za-zÀ-ÿ]/';
 const TEXT_PROPS =
@@ -52,27 +70,9 @@ export default defineConfig([
   { ignores: [...APP, 'common/**'], languageOptions: { globals: globals.node } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   { files: ['dev/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
-  {
-    files: APP,
-    rules: {
-      ...forbidImports(folders('server', ...TOOLING)),
-      'no-restricted-syntax': ['error', ...LITERAL_TEXT],
-    },
-  },
-  {
-    files: ['common/**'],
-    rules: forbidImports(folders('src', 'server', ...TOOLING), {
-      regex: '^(node:|react|expo)',
-      message: 'common/ runs in the app and on the server, and does no I/O.',
-    }),
-  },
-  { files: ['server/**'], rules: forbidImports(folders('src', ...TOOLING)) },
-  { files: ['server/core/**'], rules: forbidImports(folders('src', 'features', ...TOOLING)) },
-  {
-    files: ['server/features/**'],
-    rules: forbidImports(folders('src', ...TOOLING), {
-      regex: '^\\.\\./\\w+/(models|policy)\\.js$',
-      message: "A feature calls another's service, never its tables.",
-    }),
-  },
+  { files: APP, rules: forbid([folders('server', ...TOOLING)], LITERAL_TEXT) },
+  { files: ['common/**'], rules: forbid([folders('src', 'server', ...TOOLING), INPUT_AND_OUTPUT]) },
+  { files: ['server/**'], rules: forbid([folders('src', ...TOOLING)]) },
+  { files: ['server/core/**'], rules: forbid([folders('src', 'features', ...TOOLING)]) },
+  { files: ['server/features/**'], rules: forbid([folders('src', ...TOOLING), OTHERS_TABLES]) },
 ]);

@@ -50,6 +50,7 @@ CREATE TABLE shift_changes (
   FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId")
 );
 CREATE INDEX ON shift_changes ("workspaceId", status, "createdAt", id);
+CREATE INDEX ON shift_changes ("workspaceId", "createdAt", id);
 CREATE INDEX ON shift_changes ("memberId", "createdAt", id);
 
 CREATE TABLE attendance_entries (
@@ -113,4 +114,5 @@ CREATE TABLE attendance_corrections (
   FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId")
 );
 CREATE INDEX ON attendance_corrections ("workspaceId", status, "createdAt", id);
+CREATE INDEX ON attendance_corrections ("workspaceId", "createdAt", id);
 CREATE INDEX ON attendance_corrections ("memberId", "createdAt", id);

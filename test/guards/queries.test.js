@@ -13,7 +13,10 @@ const withinRequest = new AsyncLocalStorage();
 let latest;
 const noteQueries = (req, res, next) => withinRequest.run((latest = []), next);
 const server = await serverForFile({ mail: false, middleware: [noteQueries] });
-sequelize.addHook('beforeQuery', (query) => withinRequest.getStore()?.push(query));
+// A prepared statement passes only the second of these hooks.
+for (const hook of ['beforeQuery', 'beforePoolAcquire']) {
+  sequelize.addHook(hook, () => void withinRequest.getStore()?.push(hook));
+}
 
 const company = await createCompany(server);
 const { admin, manager, report } = company;

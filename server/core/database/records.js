@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
 import { sequelize, takeTurn, transact } from './connection.js';
+import { quoted, runPrepared } from './prepared.js';
 
 export const newRecord = (viewer, id = randomUUID()) => ({
   id,
@@ -9,7 +10,6 @@ export const newRecord = (viewer, id = randomUUID()) => ({
   createdAt: new Date(),
 });
 
-/** Gives the stored rows. With `ignoreDuplicates`, those that a constraint turned away are left out. */
 export async function insertAll(model, rows, options) {
   if (rows.length === 0) return [];
   return sequelize
@@ -17,8 +17,13 @@ export async function insertAll(model, rows, options) {
     .bulkInsert(model.tableName, rows, { ...options, returning: true }, model.getAttributes());
 }
 
-export async function insert(model, row, options) {
-  const [stored] = await insertAll(model, [row], options);
+/** Gives the stored row or, with `ignoreDuplicates`, null if a constraint turned it away. */
+export async function insert(model, row, { transaction, ignoreDuplicates } = {}) {
+  const columns = Object.keys(row);
+  const text = `INSERT INTO "${model.tableName}" (${quoted(columns)})
+    VALUES (${columns.map((_, index) => `$${index + 1}`)}) ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''}
+    RETURNING ${quoted(Object.keys(model.getAttributes()))}`;
+  const [stored] = await runPrepared(text, Object.values(row), transaction);
   return stored ?? null;
 }
 

@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { definePolicy } from '../../core/access/policy.js';
 import { takeTurn } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
+import { quoted, runPrepared } from '../../core/database/prepared.js';
 import { insertAll, newRecord, pick } from '../../core/database/records.js';
 import { recordAudit } from '../audit/service.js';
 import { Shift } from './models.js';
@@ -14,13 +15,12 @@ export const PATTERN = ['start', 'end', 'weekdays', 'validFrom', 'validTo', 'one
 
 export const notEndedBefore = (date) => ({ validTo: { [Op.or]: [null, { [Op.gte]: date }] } });
 
+const SHIFTS_BETWEEN = `SELECT "memberId", ${quoted(PATTERN)} FROM shifts
+  WHERE "memberId" = ANY($1) AND coalesce("validTo" >= $2, true) AND coalesce("validFrom" <= $3, true)`;
+
 /** The shifts of one or several members that apply on or after `from`, and by `to` if given. */
 export const shiftsOf = (memberId, { from, to }, transaction) =>
-  Shift.findAll({
-    attributes: ['memberId', ...PATTERN],
-    where: allOf({ memberId }, notEndedBefore(from), to && { validFrom: { [Op.lte]: to } }),
-    transaction,
-  });
+  runPrepared(SHIFTS_BETWEEN, [[memberId].flat(), from, to], transaction);
 
 export const takeShiftsTurn = (viewer, transaction) => takeTurn(`shifts ${viewer.workspaceId}`, transaction);
 
