@@ -8,7 +8,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export const ms = (instant) => new Date(instant).getTime();
+export const ms = (instant) => (typeof instant === 'number' ? instant : new Date(instant).getTime());
 export const iso = (instant) => new Date(instant).toISOString();
 
 export const addDays = (date, days) => iso(ms(date) + days * DAY).slice(0, 10);
@@ -24,7 +24,8 @@ export function weekOf(date, firstWeekday) {
 }
 
 // Zones come from this package and not from Intl, whose edition differs between Node, browsers and phones.
-const offsetAt = (zone, time) => -moment.tz.zone(zone).utcOffset(time) * MINUTE;
+const zones = {};
+const offsetAt = (zone, time) => -(zones[zone] ??= moment.tz.zone(zone)).utcOffset(time) * MINUTE;
 
 /** A zone's name as it is properly written, or nothing if there is no such zone. */
 export const zoneNamed = (name) =>

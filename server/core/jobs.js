@@ -1,5 +1,5 @@
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
-import { sequelize, takeTurn, transact } from './database/connection.js';
+import { runPrepared, takeTurn, transact } from './database/connection.js';
 import { runtime } from './runtime.js';
 
 const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -19,10 +19,11 @@ export const migrateJobs = () =>
 
 /** Queues a job, which is rolled back with the transaction. A job may run twice. */
 export const enqueue = (name, payload, transaction) =>
-  sequelize.query('SELECT FROM graphile_worker.add_job($1, $2::json)', {
-    bind: [name, JSON.stringify(payload)],
+  runPrepared(
+    'SELECT FROM graphile_worker.add_job($1, $2::json)',
+    [name, JSON.stringify(payload)],
     transaction,
-  });
+  );
 
 /** Runs jobs, each `{ name, run, schedule? }` with a cron schedule. Gives the function that stops them. */
 export async function startJobs(jobs) {

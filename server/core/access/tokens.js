@@ -18,7 +18,7 @@ let verify;
 export function prepareTokens() {
   const key = signature('access token');
   sign = createSigner({ key, algorithm: 'HS256', expiresIn: ACCESS_TOKEN_LIFE });
-  verify = createVerifier({ key, algorithms: ['HS256'] });
+  verify = createVerifier({ key, algorithms: ['HS256'], cache: 10_000 });
 }
 
 export const accessTokenFor = ({ workspaceId, memberId, sessionId }) =>

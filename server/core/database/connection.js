@@ -1,4 +1,5 @@
-import { ConnectionError, Model, Sequelize } from 'sequelize';
+import pg from 'pg';
+import { ConnectionError, DatabaseError, Model, Sequelize } from 'sequelize';
 import { StartError } from '../errors.js';
 
 const definitions = [];
@@ -13,12 +14,18 @@ export function defineModel(tableName, attributes) {
   return model;
 }
 
+// Rows hold instants as ISO strings, as replies and the app do. Going through Date is a tenth of a request.
+// Sequelize keeps connections in UTC, so PostgreSQL writes them as `2027-01-08 09:00:00.25+00`.
+const asIso = (text) =>
+  `${text.slice(0, 10)}T${text.slice(11, 19)}.${`${text.slice(20, -3)}000`.slice(0, 3)}Z`;
+
 export async function openDatabase(url) {
   sequelize = new Sequelize(url, {
     logging: false,
     // Rows are plain objects everywhere: building model instances doubles the cost of a list.
     query: { raw: true },
     define: { timestamps: false },
+    hooks: { afterConnect: (connection) => connection.setTypeParser(pg.types.builtins.TIMESTAMPTZ, asIso) },
     pool: { max: 10, acquire: 10_000, idle: 60_000 },
     dialectOptions: { application_name: 'cadran', keepAlive: true, connectionTimeoutMillis: 5000 },
   });
@@ -41,6 +48,27 @@ export const closeDatabase = () => sequelize.close();
 
 export const transact = (work) => sequelize.transaction(work);
 
+const statementNames = new Map();
+
+export const quoted = (columns) => columns.map((column) => `"${column}"`).join(', ');
+
+/**
+ * Runs a statement that PostgreSQL plans once for each connection, and gives its rows. Sequelize has no way
+ * to do this, and building and planning a short query costs more than running it. `text` holds no values.
+ */
+export async function runPrepared(text, values, transaction) {
+  if (!statementNames.has(text)) statementNames.set(text, `cadran_${statementNames.size}`);
+  const { connectionManager } = sequelize;
+  const connection = transaction?.connection ?? (await connectionManager.getConnection());
+  try {
+    return (await connection.query({ name: statementNames.get(text), text, values })).rows;
+  } catch (error) {
+    throw new DatabaseError(error);
+  } finally {
+    if (!transaction) connectionManager.releaseConnection(connection);
+  }
+}
+
 /** Makes transactions that name the same key take turns. */
 export const takeTurn = (key, transaction) =>
-  sequelize.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', { bind: [key], transaction });
+  runPrepared('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key], transaction);

@@ -1,4 +1,5 @@
 import * as fields from '@cadran/common/schemas/fields.js';
+import { ms } from '@cadran/common/time.js';
 import { literal, Op } from 'sequelize';
 import * as z from 'zod';
 import { invalid } from '../errors.js';
@@ -47,7 +48,9 @@ export async function findPage(model, { limit, cursor }, { where, order, attribu
 export function mergePages(pages, { limit }, [key, direction]) {
   const sign = direction === 'DESC' ? -1 : 1;
   const rows = pages.flatMap((page) => page.items);
-  const items = rows.sort((a, b) => sign * (a[key] - b[key] || (a.id < b.id ? -1 : 1))).slice(0, limit);
+  const items = rows
+    .sort((a, b) => sign * (ms(a[key]) - ms(b[key]) || (a.id < b.id ? -1 : 1)))
+    .slice(0, limit);
   const more = rows.length > limit || pages.some((page) => page.nextCursor);
   return { items, nextCursor: more ? cursorOf(items.at(-1), key) : null };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
-import { sequelize, takeTurn, transact } from './connection.js';
-import { quoted, runPrepared } from './prepared.js';
+import { quoted, runPrepared, takeTurn, transact } from './connection.js';
 
 export const newRecord = (viewer, id = randomUUID()) => ({
   id,
@@ -10,36 +9,46 @@ export const newRecord = (viewer, id = randomUUID()) => ({
   createdAt: new Date(),
 });
 
-export async function insertAll(model, rows, options) {
-  if (rows.length === 0) return [];
-  return sequelize
-    .getQueryInterface()
-    .bulkInsert(model.tableName, rows, { ...options, returning: true }, model.getAttributes());
+const columnLists = new Map();
+
+function columnsOf(model) {
+  if (!columnLists.has(model)) columnLists.set(model, quoted(Object.keys(model.getAttributes())));
+  return columnLists.get(model);
 }
 
-/** Gives the stored row or, with `ignoreDuplicates`, null if a constraint turned it away. */
-export async function insert(model, row, { transaction, ignoreDuplicates } = {}) {
-  const columns = Object.keys(row);
-  const text = `INSERT INTO "${model.tableName}" (${quoted(columns)})
-    VALUES (${columns.map((_, index) => `$${index + 1}`)}) ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''}
-    RETURNING ${quoted(Object.keys(model.getAttributes()))}`;
-  const [stored] = await runPrepared(text, Object.values(row), transaction);
-  return stored ?? null;
+// Rows travel as one JSON parameter, so a statement is the same however many there are.
+const givenRows = (model, columns) =>
+  `SELECT ${quoted(columns)} FROM json_populate_recordset(NULL::"${model.tableName}", $1)`;
+
+/** Inserts rows that have the same columns. `ignoreDuplicates` leaves out those that a constraint turns away. */
+export async function insertAll(model, rows, { transaction, ignoreDuplicates } = {}) {
+  if (rows.length === 0) return [];
+  const columns = Object.keys(rows[0]);
+  const text = `INSERT INTO "${model.tableName}" (${quoted(columns)}) ${givenRows(model, columns)}
+    ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''} RETURNING ${columnsOf(model)}`;
+  return runPrepared(text, [JSON.stringify(rows)], transaction);
 }
+
+export const insert = async (model, row, options) => (await insertAll(model, [row], options))[0] ?? null;
 
 export async function updateAll(model, where, changes, transaction) {
   const [, rows] = await model.update(changes, { where, transaction, returning: true, validate: false });
   return rows ?? [];
 }
 
+/** Gives the record as stored after the changes. An undefined change is none. */
 export async function update(model, record, changes, transaction) {
-  const [stored] = await updateAll(model, { id: record.id }, changes, transaction);
-  return stored ?? record;
+  const changed = Object.keys(changes).filter((column) => changes[column] !== undefined);
+  if (changed.length === 0) return record;
+  const text = `UPDATE "${model.tableName}" SET (${quoted(changed)}) = (${givenRows(model, changed)})
+    WHERE id = $2 RETURNING ${columnsOf(model)}`;
+  return (await runPrepared(text, [JSON.stringify([changes]), record.id], transaction))[0];
 }
 
 /** The record that this viewer already created under `id`, if any. Anyone else's is a conflict. */
 export async function findRepeat(model, viewer, id, transaction) {
-  const earlier = await model.findByPk(id, { transaction });
+  const text = `SELECT ${columnsOf(model)} FROM "${model.tableName}" WHERE id = $1`;
+  const [earlier = null] = id ? await runPrepared(text, [id], transaction) : [];
   if (earlier && earlier.createdById !== viewer.id) throw conflict('id_taken');
   return earlier;
 }
@@ -51,7 +60,11 @@ export const createOnce = (model, viewer, id, create) =>
     return (await findRepeat(model, viewer, id, transaction)) ?? create(newRecord(viewer, id), transaction);
   });
 
-export const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
+export function pick(record, fields) {
+  const picked = {};
+  for (const field of fields) picked[field] = record[field];
+  return picked;
+}
 
 /** Gives a function from a value of `field` to the rows that have it. */
 export function indexBy(rows, field) {

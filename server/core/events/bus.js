@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { SECOND } from '@cadran/common/time.js';
 import pg from 'pg';
-import { sequelize } from '../database/connection.js';
+import { runPrepared } from '../database/connection.js';
 import { runtime } from '../runtime.js';
 
 const CHANNEL = 'cadran';
@@ -20,10 +20,11 @@ export const isListening = () => listener !== null;
 
 /** A NOTIFY within a transaction makes commits queue, so pass one only where it can't be done without. */
 export const notify = (topic, data, transaction) =>
-  sequelize.query('SELECT pg_notify($1, $2)', {
-    bind: [CHANNEL, JSON.stringify({ topic, data, sender: SENDER })],
+  runPrepared(
+    'SELECT pg_notify($1, $2)',
+    [CHANNEL, JSON.stringify({ topic, data, sender: SENDER })],
     transaction,
-  });
+  );
 
 function lose(client, error) {
   if (listener === client) {

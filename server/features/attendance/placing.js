@@ -1,20 +1,24 @@
 import { placeEntry } from '@cadran/common/attendance/entries.js';
 import { addDays, dateIn } from '@cadran/common/time.js';
 import { takeTurn } from '../../core/database/connection.js';
-import { updateAll } from '../../core/database/records.js';
+import { indexBy, updateAll } from '../../core/database/records.js';
 import { shiftsOf } from '../shifts/schedule.js';
 import { Entry } from './models.js';
 import { entries, overdue } from './policy.js';
 
-/** The date, schedule and deadline of a member's entry that starts at `clockIn`. */
-export async function placeFor({ workspace }, memberId, clockIn, transaction) {
-  const shifts = await shiftsOf(
-    memberId,
-    { from: addDays(dateIn(clockIn, workspace.timeZone), -1) },
-    transaction,
+/** For each `{ memberId, clockIn, zone }`, the date, schedule and deadline of an entry that starts then. */
+export async function placeAll(arrivals, transaction) {
+  const [earliest] = arrivals.map(({ clockIn, zone }) => dateIn(clockIn, zone)).sort();
+  const memberIds = arrivals.map(({ memberId }) => memberId);
+  const shiftsFor = indexBy(
+    await shiftsOf(memberIds, { from: addDays(earliest, -1) }, transaction),
+    'memberId',
   );
-  return placeEntry(clockIn, shifts, workspace.timeZone);
+  return arrivals.map(({ memberId, clockIn, zone }) => placeEntry(clockIn, shiftsFor(memberId), zone));
 }
+
+export const placeFor = async ({ workspace }, memberId, clockIn, transaction) =>
+  (await placeAll([{ memberId, clockIn, zone: workspace.timeZone }], transaction))[0];
 
 /** Stores as missed the entries that already count as such, which frees the time that they held. */
 export async function markMissed(where, transaction) {

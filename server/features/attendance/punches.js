@@ -6,17 +6,24 @@ import {
   STILL_OPEN,
 } from '@cadran/common/attendance/entries.js';
 import { ms } from '@cadran/common/time.js';
+import { batched } from '../../core/database/batches.js';
 import { transact } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
-import { findRepeat, insert, newRecord, update } from '../../core/database/records.js';
+import { findRepeat, indexBy, insertAll, newRecord, update } from '../../core/database/records.js';
 import { conflict } from '../../core/errors.js';
 import { Entry } from './models.js';
-import { markMissed, placeFor } from './placing.js';
+import { markMissed, placeAll } from './placing.js';
 import { entries, touching } from './policy.js';
 import { attendanceAuthority, presentEntry } from './reading.js';
 
-// Simultaneous inserts deadlock on the exclusion constraint unless they are told to give way.
-const insertIfFree = (entry) => insert(Entry, entry, { ignoreDuplicates: true });
+const place = batched(placeAll);
+
+// Simultaneous inserts deadlock on the exclusion constraint, unless they give way and go in the same order.
+const insertIfFree = batched(async (rows) => {
+  const ordered = rows.toSorted((a, b) => (a.memberId < b.memberId ? -1 : 1));
+  const storedFor = indexBy(await insertAll(Entry, ordered, { ignoreDuplicates: true }), 'memberId');
+  return rows.map((row) => storedFor(row.memberId).find(({ id }) => id === row.id));
+});
 
 /** Finds out why a clock-in was turned away, and stores it after all where that is right. */
 async function reconsider(viewer, entry) {
@@ -30,7 +37,7 @@ async function reconsider(viewer, entry) {
   const obstacle = others.find(
     (other) =>
       !entry.clockInOffline ||
-      other.clockIn <= entry.clockIn ||
+      ms(other.clockIn) <= ms(entry.clockIn) ||
       (other.status === 'open' && other.date === entry.date),
   );
   // A punch that was held up while later ones arrived can't be the open entry. Its clock-out may yet close it.
@@ -50,7 +57,11 @@ export async function clockIn(viewer, punch) {
   const arrivedAt = record.createdAt;
   const entry = {
     ...record,
-    ...(await placeFor(viewer, viewer.id, punchTime(punch, arrivedAt))),
+    ...(await place({
+      memberId: viewer.id,
+      clockIn: punchTime(punch, arrivedAt),
+      zone: viewer.workspace.timeZone,
+    })),
     ...STILL_OPEN,
     memberId: viewer.id,
     lat: punch.lat,

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { MINUTE } from '@cadran/common/time.js';
+import { MINUTE, ms } from '@cadran/common/time.js';
 import { findAccount } from '../members/accounts.js';
 import { reportIdsOf } from '../members/hierarchy.js';
 import { profileOf } from '../members/service.js';
@@ -25,7 +25,7 @@ export async function loadViewer({ sessionId, memberId }, workspace) {
 
 /** A code that was just mailed, or a first password that was just typed, is proof enough. */
 export const needsCurrentPassword = ({ hasPassword, mustChangePassword, codeUsedAt }) =>
-  hasPassword && !mustChangePassword && !(codeUsedAt && Date.now() - codeUsedAt < CODE_VOUCHES_FOR);
+  hasPassword && !mustChangePassword && !(codeUsedAt && Date.now() - ms(codeUsedAt) < CODE_VOUCHES_FOR);
 
 export const presentMe = (viewer) => ({
   ...viewer.profile,

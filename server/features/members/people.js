@@ -1,7 +1,7 @@
 // What other features may know of members.
 import { allows, ROLES } from '@cadran/common/permissions.js';
-import { Op } from 'sequelize';
 import { definePolicy } from '../../core/access/policy.js';
+import { runPrepared } from '../../core/database/connection.js';
 import { allOf, matching } from '../../core/database/lists.js';
 import { invalid } from '../../core/errors.js';
 import { Member } from './models.js';
@@ -36,15 +36,15 @@ export function peopleIn(module) {
   };
 }
 
+const NAMES = 'SELECT id, name FROM members WHERE "workspaceId" = $1 AND id = ANY($2)';
+
 /** Gives a function from id to name, for the members that these columns of these records name. */
 export async function namesIn(viewer, records, columns) {
   const names = new Map([[viewer.id, viewer.name]]);
   const ids = new Set(records.flatMap((record) => columns.map((column) => record[column])));
   const unknown = [...ids].filter((id) => id && !names.has(id));
   if (unknown.length > 0) {
-    const where = { workspaceId: viewer.workspaceId, id: unknown };
-    for (const { id, name } of await Member.findAll({ attributes: ['id', 'name'], where }))
-      names.set(id, name);
+    for (const { id, name } of await runPrepared(NAMES, [viewer.workspaceId, unknown])) names.set(id, name);
   }
   return (id) => names.get(id) ?? null;
 }
@@ -58,6 +58,9 @@ export async function demandColleagues(viewer, ids, field, transaction) {
   if (found < new Set(ids).size) throw invalid(field, 'invalid.member');
 }
 
+const AN_APPROVER = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL
+  AND (role = ANY($3) OR (id = $4 AND role = ANY($5))) LIMIT 1`;
+
 /** Whether anyone else in the workspace may approve the viewer's records of `module`. */
 export async function hasApprover(viewer, module) {
   const { roles } = viewer.workspace;
@@ -66,9 +69,6 @@ export async function hasApprover(viewer, module) {
   // A workspace always has an active administrator.
   if (viewer.role !== 'admin' && approving('all').includes('admin')) return true;
 
-  const where = allOf(
-    { workspaceId: viewer.workspaceId, id: { [Op.ne]: viewer.id }, ...ACTIVE },
-    { [Op.or]: [{ role: approving('all') }, { id: viewer.managerId ?? [], role: approving('team') }] },
-  );
-  return Boolean(await Member.findOne({ attributes: ['id'], where }));
+  const values = [viewer.workspaceId, viewer.id, approving('all'), viewer.managerId, approving('team')];
+  return (await runPrepared(AN_APPROVER, values)).length > 0;
 }

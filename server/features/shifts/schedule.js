@@ -2,9 +2,8 @@
 import { remainsOf } from '@cadran/common/attendance/shifts.js';
 import { Op } from 'sequelize';
 import { definePolicy } from '../../core/access/policy.js';
-import { takeTurn } from '../../core/database/connection.js';
+import { quoted, runPrepared, takeTurn } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
-import { quoted, runPrepared } from '../../core/database/prepared.js';
 import { insertAll, newRecord, pick } from '../../core/database/records.js';
 import { recordAudit } from '../audit/service.js';
 import { Shift } from './models.js';
