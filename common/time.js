@@ -11,6 +11,9 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const ms = (instant) => (typeof instant === 'number' ? instant : new Date(instant).getTime());
 export const iso = (instant) => new Date(instant).toISOString();
 
+export const isDate = (text) =>
+  /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
+
 export const addDays = (date, days) => iso(ms(date) + days * DAY).slice(0, 10);
 export const daysBetween = (from, to) => (ms(to) - ms(from)) / DAY;
 export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;

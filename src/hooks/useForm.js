@@ -3,9 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
+import * as z from 'zod';
 import { draftDropped, draftKept } from '../store/drafts.js';
 import { describeError } from '../utils/errors.js';
 import { useT } from './useT.js';
+
+// A browser's security policy forbids `eval`, which zod would otherwise try for speed.
+z.config({ jitless: true });
 
 const isSecret = (field) => /password/i.test(field);
 

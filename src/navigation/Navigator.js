@@ -30,9 +30,9 @@ function Guarded({ need, children }) {
   );
 }
 
-const memberScreens = [{ name: 'Tabs', component: Tabs }, ...SCREENS].map(({ name, component }) => (
-  <Stack.Screen key={name} name={name} component={component} />
-));
+const memberScreens = [{ name: 'Tabs', getComponent: () => Tabs }, ...SCREENS].map(
+  ({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />,
+);
 
 const navigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
@@ -75,7 +75,7 @@ export function Navigator() {
         screenLayout={screenLayout}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {step ? <Stack.Screen name={step.name} component={step.component} /> : memberScreens}
+        {step ? <Stack.Screen name={step.name} getComponent={step.getComponent} /> : memberScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

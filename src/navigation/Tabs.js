@@ -7,8 +7,8 @@ import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 
 export const TABS = [
-  { name: 'Home', path: '', component: HomeScreen, icon: 'home', label: 'home.tab' },
-  { name: 'More', path: 'more', component: MoreScreen, icon: 'view-grid', label: 'more.title' },
+  { name: 'Home', path: '', getComponent: () => HomeScreen, icon: 'home', label: 'home.tab' },
+  { name: 'More', path: 'more', getComponent: () => MoreScreen, icon: 'view-grid', label: 'more.title' },
 ];
 
 const BAR_HEIGHT = 60;
@@ -28,11 +28,11 @@ export function Tabs() {
         tabBarLabelStyle: fonts.labelMedium,
       }}
     >
-      {TABS.map(({ name, component, icon, label }) => (
+      {TABS.map(({ name, getComponent, icon, label }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             tabBarLabel: t(label),
             tabBarAccessibilityLabel: t(label),

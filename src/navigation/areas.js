@@ -6,10 +6,11 @@ import * as shifts from '../screens/shifts/navigation.js';
 import * as team from '../screens/team/navigation.js';
 
 /**
- * The screens above the tabs. Each has a `name`, a `path` and a `component`, and may have:
+ * The screens above the tabs. Each has a `name`, a `path` and `getComponent`, which loads it when it is first
+ * opened. It may have:
  *
  * - `need`: the permission without which it is neither listed nor shown.
- * - `params`: a schema for each parameter of its address that it computes with. A bad value is left out.
+ * - `params`: a test for each parameter of its address that it computes with. A bad value is left out.
  * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it.
  */
 export const SCREENS = [attendance, approvals, team, members, shifts, settings].flatMap(

@@ -4,7 +4,7 @@ import { TABS } from './Tabs.js';
 
 const parsersOf = (params = {}) =>
   Object.fromEntries(
-    Object.entries(params).map(([name, schema]) => [name, (text) => schema.safeParse(text).data]),
+    Object.entries(params).map(([name, isValid]) => [name, (text) => (isValid(text) ? text : undefined)]),
   );
 
 const addressesOf = (screens) =>

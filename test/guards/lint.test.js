@@ -56,7 +56,7 @@ const IMPORTS = {
 for (const [file, { refused, allowed }] of Object.entries(IMPORTS)) {
   test(`ESLint holds the direction of imports in ${file}`, async () => {
     for (const source of [...refused, ...allowed]) {
-      for (const code of [`import '${source}';`, `export * from '${source}';`]) {
+      for (const code of [`import '${source}';`, `export * from '${source}';`, `import('${source}');`]) {
         assert.equal(await isRefused(file, code), refused.includes(source), code);
       }
     }

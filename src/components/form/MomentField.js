@@ -1,4 +1,4 @@
-import * as fields from '@cadran/common/schemas/fields.js';
+import { isDate } from '@cadran/common/time.js';
 import { useController } from 'react-hook-form';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow, useToday } from '../../hooks/useNow.js';
@@ -16,7 +16,7 @@ export function MomentField({ form, name, mode, label, hint, optional }) {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name });
-  const shown = mode === 'time' ? value : fields.date.safeParse(value).success ? format.longDay(value) : '';
+  const shown = mode === 'time' ? value : isDate(value) ? format.longDay(value) : '';
 
   return (
     <Labelled

@@ -1,9 +1,5 @@
-import * as z from 'zod';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
-
-// The page's security policy forbids `eval`, which zod would otherwise try for speed.
-z.config({ jitless: true });
 
 const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
 

@@ -5,14 +5,14 @@ export const screens = [
   {
     name: 'MyRequests',
     path: 'requests',
-    component: MyRequestsScreen,
+    getComponent: () => MyRequestsScreen,
     need: 'attendance.edit',
     menu: { group: 'mine', icon: 'send-clock-outline', label: 'requests.title' },
   },
   {
     name: 'Approvals',
     path: 'approvals',
-    component: ApprovalsScreen,
+    getComponent: () => ApprovalsScreen,
     need: 'attendance.approve',
     menu: {
       group: 'team',

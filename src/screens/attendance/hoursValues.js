@@ -1,6 +1,5 @@
 // An entry's hours as a form holds them, `{ date, start, end }`, and as the server does.
-import * as fields from '@cadran/common/schemas/fields.js';
-import { dateIn, instantAt, iso, spanOn, timeIn } from '@cadran/common/time.js';
+import { dateIn, instantAt, isDate, iso, spanOn, timeIn } from '@cadran/common/time.js';
 
 export const HOURS_FIELDS = { clockIn: 'start', clockOut: 'end' };
 
@@ -12,7 +11,7 @@ export const valuesOf = ({ clockIn, clockOut }, zone) => ({
 
 /** A time that was left as it stood in `before` keeps its exact instant, seconds and all. */
 export function instantsOf({ date, start, end }, zone, before) {
-  if (!fields.date.safeParse(date).success || !start) return { clockIn: '' };
+  if (!isDate(date) || !start) return { clockIn: '' };
   const was = before && valuesOf(before, zone);
   const sameDate = date === was?.date;
   const clockIn = sameDate && start === was.start ? before.clockIn : instantAt(date, start, zone);

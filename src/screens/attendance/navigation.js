@@ -1,4 +1,4 @@
-import { date } from '@cadran/common/schemas/fields.js';
+import { isDate } from '@cadran/common/time.js';
 import { AttendanceScreen } from './AttendanceScreen.js';
 import { CorrectionScreen } from './CorrectionScreen.js';
 import { EntryHoursScreen } from './EntryHoursScreen.js';
@@ -9,30 +9,30 @@ export const screens = [
   {
     name: 'Attendance',
     path: 'attendance',
-    component: AttendanceScreen,
+    getComponent: () => AttendanceScreen,
     need: 'attendance.read',
-    params: { date },
+    params: { date: isDate },
     menu: { group: 'mine', icon: 'calendar-clock-outline', label: 'attendance.title' },
   },
-  { name: 'Entry', path: 'attendance/entries/:id', component: EntryScreen, need: 'attendance.read' },
+  { name: 'Entry', path: 'attendance/entries/:id', getComponent: () => EntryScreen, need: 'attendance.read' },
   {
     name: 'EntryHours',
     path: 'attendance/entries/:id/hours',
-    component: EntryHoursScreen,
+    getComponent: () => EntryHoursScreen,
     need: 'attendance.approve',
   },
   {
     name: 'NewEntry',
     path: 'attendance/new-entry/:memberId',
-    component: NewEntryScreen,
+    getComponent: () => NewEntryScreen,
     need: 'attendance.approve',
-    params: { date },
+    params: { date: isDate },
   },
   {
     name: 'Correction',
     path: 'attendance/correction',
-    component: CorrectionScreen,
+    getComponent: () => CorrectionScreen,
     need: 'attendance.edit',
-    params: { date },
+    params: { date: isDate },
   },
 ];

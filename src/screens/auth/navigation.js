@@ -7,9 +7,14 @@ export const ENTRY_STEPS = [
   {
     name: 'Workspace',
     path: 'workspace',
-    component: WorkspaceScreen,
+    getComponent: () => WorkspaceScreen,
     isDue: (session) => !session.workspace,
   },
-  { name: 'SignIn', path: 'sign-in', component: SignInScreen, isDue: (session) => !session.me },
-  { name: 'Welcome', path: 'welcome', component: WelcomeScreen, isDue: (session) => session.offerPassword },
+  { name: 'SignIn', path: 'sign-in', getComponent: () => SignInScreen, isDue: (session) => !session.me },
+  {
+    name: 'Welcome',
+    path: 'welcome',
+    getComponent: () => WelcomeScreen,
+    isDue: (session) => session.offerPassword,
+  },
 ];

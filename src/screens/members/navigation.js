@@ -6,10 +6,10 @@ export const screens = [
   {
     name: 'Members',
     path: 'members',
-    component: MembersScreen,
+    getComponent: () => MembersScreen,
     need: 'members.read',
     menu: { group: 'administration', icon: 'account-multiple-outline', label: 'members.title' },
   },
-  { name: 'NewMember', path: 'members/new', component: NewMemberScreen, need: 'members.edit' },
-  { name: 'Member', path: 'members/:id', component: MemberScreen, need: 'members.edit' },
+  { name: 'NewMember', path: 'members/new', getComponent: () => NewMemberScreen, need: 'members.edit' },
+  { name: 'Member', path: 'members/:id', getComponent: () => MemberScreen, need: 'members.edit' },
 ];

@@ -5,8 +5,8 @@ export const screens = [
   {
     name: 'Settings',
     path: 'settings',
-    component: SettingsScreen,
+    getComponent: () => SettingsScreen,
     menu: { group: 'account', icon: 'cog-outline', label: 'settings.title' },
   },
-  { name: 'Password', path: 'settings/password', component: PasswordScreen },
+  { name: 'Password', path: 'settings/password', getComponent: () => PasswordScreen },
 ];

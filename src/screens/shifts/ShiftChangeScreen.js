@@ -1,7 +1,6 @@
 import { scheduleOn } from '@cadran/common/attendance/shifts.js';
-import * as fields from '@cadran/common/schemas/fields.js';
 import { SHIFT_CHANGE_KINDS, shiftChangeCreate } from '@cadran/common/schemas/shifts.js';
-import { addDays, datesBetween } from '@cadran/common/time.js';
+import { addDays, datesBetween, isDate } from '@cadran/common/time.js';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
@@ -23,7 +22,7 @@ export function ShiftChangeScreen() {
   const format = useFormat();
   const { timeZone } = useMe().workspace;
   const shifts = useOwnSheet().sheet?.shifts ?? [];
-  const scheduled = (date) => fields.date.safeParse(date).success && scheduleOn(shifts, date, timeZone);
+  const scheduled = (date) => isDate(date) && scheduleOn(shifts, date, timeZone);
   const tomorrow = addDays(useToday(), 1);
   const next = datesBetween(tomorrow, addDays(tomorrow, 6)).map(scheduled).find(Boolean);
 

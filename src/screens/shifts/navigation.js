@@ -7,16 +7,21 @@ export const screens = [
   {
     name: 'Shifts',
     path: 'shifts',
-    component: ShiftsScreen,
+    getComponent: () => ShiftsScreen,
     need: 'shifts.edit',
     menu: { group: 'administration', icon: 'timetable', label: 'shifts.title' },
   },
-  { name: 'SetShift', path: 'shifts/new', component: SetShiftScreen, need: 'shifts.edit' },
+  { name: 'SetShift', path: 'shifts/new', getComponent: () => SetShiftScreen, need: 'shifts.edit' },
   {
     name: 'MemberShifts',
     path: 'members/:memberId/shifts',
-    component: MemberShiftsScreen,
+    getComponent: () => MemberShiftsScreen,
     need: 'shifts.edit',
   },
-  { name: 'ShiftChange', path: 'shifts/change', component: ShiftChangeScreen, need: 'attendance.edit' },
+  {
+    name: 'ShiftChange',
+    path: 'shifts/change',
+    getComponent: () => ShiftChangeScreen,
+    need: 'attendance.edit',
+  },
 ];

@@ -1,4 +1,4 @@
-import { date } from '@cadran/common/schemas/fields.js';
+import { isDate } from '@cadran/common/time.js';
 import { MissedScreen } from './MissedScreen.js';
 import { TeamTodayScreen } from './TeamTodayScreen.js';
 import { TeamWeekScreen } from './TeamWeekScreen.js';
@@ -7,7 +7,7 @@ export const screens = [
   {
     name: 'Missed',
     path: 'team/missed',
-    component: MissedScreen,
+    getComponent: () => MissedScreen,
     need: 'attendance.approve',
     menu: {
       group: 'team',
@@ -19,16 +19,16 @@ export const screens = [
   {
     name: 'TeamToday',
     path: 'team',
-    component: TeamTodayScreen,
+    getComponent: () => TeamTodayScreen,
     need: 'attendance.oversee',
     menu: { group: 'team', icon: 'account-clock-outline', label: 'team.todayTitle' },
   },
   {
     name: 'TeamWeek',
     path: 'team/week',
-    component: TeamWeekScreen,
+    getComponent: () => TeamWeekScreen,
     need: 'attendance.oversee',
-    params: { date },
+    params: { date: isDate },
     menu: { group: 'team', icon: 'calendar-week-outline', label: 'team.weekTitle' },
   },
 ];
