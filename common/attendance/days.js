@@ -4,6 +4,7 @@ import { scheduleAround, scheduleOn } from './shifts.js';
 
 const LATE_AFTER_MINUTES = 5;
 const ABSENT_AFTER = 2 * HOUR;
+const DAY_LINGERS = 4 * HOUR;
 
 export const DAY_STATES = ['working', 'worked', 'missed', 'late', 'absent', 'expected', 'off'];
 
@@ -41,9 +42,17 @@ export function dayOf(sheet, date, zone, now) {
 export const daysOf = (sheet, { from, to }, zone, now) =>
   datesBetween(from, to).map((date) => dayOf(sheet, date, zone, now));
 
-/** The working day that a member is in. At 02:00 on a night shift, that is yesterday. */
+const justEnded = (entries, now) =>
+  entries
+    .filter(({ clockOut }) => clockOut && ms(now) - ms(clockOut) < DAY_LINGERS)
+    .sort((a, b) => ms(b.clockOut) - ms(a.clockOut))[0];
+
+/** The working day that a member is in. During a night shift, and just after it, that is yesterday. */
 export function currentDay(sheet, zone, now) {
-  const running = openEntryAt(sheet.entries, now) ?? scheduleAround(sheet.shifts, now, zone);
+  const running =
+    openEntryAt(sheet.entries, now) ??
+    scheduleAround(sheet.shifts, now, zone) ??
+    justEnded(sheet.entries, now);
   return dayOf(sheet, running?.date ?? dateIn(now, zone), zone, now);
 }
 

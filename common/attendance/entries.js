@@ -10,7 +10,7 @@ export const ENTRY_STATUSES = ['open', 'closed', 'missed', 'absent'];
 export const NO_HOURS = '0.00';
 
 export const hoursBetween = (start, end) =>
-  Big(ms(end) - ms(start))
+  Big(Math.max(0, ms(end) - ms(start)))
     .div(HOUR)
     .toFixed(2, Big.roundHalfUp);
 
@@ -46,10 +46,15 @@ export const closedAt = (entry, clockOut) => ({
 });
 
 /** What a clock-out changes: before the deadline it closes the entry, after it it is a suggestion. */
-export const afterClockOut = (entry, time) =>
-  ms(time) < ms(entry.deadline)
+export function afterClockOut(entry, punchedAt) {
+  const { clockIn, clockInDeviceTime } = entry;
+  // A slow device's time can fall before a clock-in that took the server's. It still knows how long it was.
+  const lags = ms(punchedAt) < ms(clockIn) && clockInDeviceTime;
+  const time = lags ? ms(clockIn) + ms(punchedAt) - ms(clockInDeviceTime) : ms(punchedAt);
+  return time < ms(entry.deadline)
     ? closedAt(entry, time)
     : { status: 'missed', suggestedClockOut: new Date(time) };
+}
 
 /** When a punch counts: by the server's clock if online, else by the device's, but never in the future. */
 export const punchTime = ({ offline, deviceTime }, arrivedAt) =>

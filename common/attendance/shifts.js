@@ -1,4 +1,4 @@
-import { addDays, dateIn, HOUR, ms, spanOn, weekdayOf } from '../time.js';
+import { addDays, dateIn, datesBetween, HOUR, ms, spanOn, weekdayOf, WEEKDAYS } from '../time.js';
 
 const EARLIEST_ARRIVAL = 4 * HOUR;
 const NO_END = '9999-12-31';
@@ -7,12 +7,12 @@ export const WORKING_WEEK = [1, 2, 3, 4, 5];
 
 const lastDay = (shift) => shift.validTo ?? NO_END;
 
+const appliesOn = (shift, date) =>
+  shift.validFrom <= date && date <= lastDay(shift) && shift.weekdays.includes(weekdayOf(date));
+
 /** What one member's shifts schedule on a date, or null. A single-day shift overrides the others. */
 export function scheduleOn(shifts, date, zone) {
-  const weekday = weekdayOf(date);
-  const applying = shifts.filter(
-    (shift) => shift.validFrom <= date && date <= lastDay(shift) && shift.weekdays.includes(weekday),
-  );
+  const applying = shifts.filter((shift) => appliesOn(shift, date));
   const shift = applying.find(({ oneDay }) => oneDay) ?? applying[0];
   if (!shift) return null;
   return { date, start: shift.start, end: shift.end, ...spanOn(date, shift.start, shift.end, zone) };
@@ -52,4 +52,47 @@ export function remainsOf(shift, next, { keepOtherDays }) {
   }
   if (endsAfter) remains.push({ ...shift, validFrom: addDays(next.validTo, 1) });
   return remains;
+}
+
+const regularFrom = (shifts, date) =>
+  shifts
+    .filter((shift) => !shift.oneDay && date <= lastDay(shift))
+    .sort((a, b) => ms(a.validFrom) - ms(b.validFrom));
+
+/** Of the regular shifts on any of these weekdays, the one worked most in the four weeks from a date. */
+export function usualShift(shifts, date, weekdays = WEEKDAYS) {
+  const dates = datesBetween(date, addDays(date, 27)).filter((day) => weekdays.includes(weekdayOf(day)));
+  const daysWorked = (shift) => dates.filter((day) => appliesOn(shift, day)).length;
+  return regularFrom(shifts, date)
+    .filter(daysWorked)
+    .sort((a, b) => daysWorked(b) - daysWorked(a))[0];
+}
+
+/**
+ * The days and dates that a permanent change gives new hours to. On each weekday it replaces the usual
+ * hours, wherever those are planned. Other plans, such as a month of nights, stand.
+ */
+export function retimed(shifts, date, weekdays) {
+  const coming = regularFrom(shifts, date);
+  const replacedOn = (weekday) => usualShift(coming, date, [weekday]);
+  const isReplaced = (shift, weekday) =>
+    shift.weekdays.includes(weekday) &&
+    shift.start === replacedOn(weekday)?.start &&
+    shift.end === replacedOn(weekday).end;
+
+  const worked = coming.map((shift) => ({
+    weekdays: weekdays.filter((weekday) => isReplaced(shift, weekday)),
+    validFrom: shift.validFrom > date ? shift.validFrom : date,
+    validTo: shift.validTo,
+  }));
+  const added = {
+    weekdays: weekdays.filter((weekday) => !replacedOn(weekday)),
+    validFrom: date,
+    validTo: null,
+  };
+  const aroundPlans = coming.reduce(
+    (parts, shift) => parts.flatMap((part) => remainsOf(part, shift, { keepOtherDays: true }) ?? [part]),
+    [added],
+  );
+  return [...worked, ...aroundPlans].filter((part) => part.weekdays.length > 0);
 }

@@ -34,6 +34,7 @@ export const shiftChangeCreate = z
     id: id.optional(),
     kind: z.enum(SHIFT_CHANGE_KINDS),
     date: date.nullish().describe('The day, or the first day. A permanent change may leave it out.'),
+    weekdays: weekdays.optional().describe('Of a permanent change. If left out, those of the usual shift.'),
     newStart: time,
     newEnd: time,
     reason: requiredText,

@@ -44,5 +44,8 @@ export async function startJobs(jobs) {
         })),
     ),
   });
-  return () => runner.stop();
+  // The worker doesn't await the query that ends a job, so a connection lost just then would end the process.
+  const logRejection = (error) => runtime.log.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+  return () => runner.stop().finally(() => process.off('unhandledRejection', logRejection));
 }

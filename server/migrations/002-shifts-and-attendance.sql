@@ -42,6 +42,7 @@ CREATE TABLE shift_changes (
   reason text NOT NULL,
   kind text NOT NULL CHECK (kind IN ('permanent', 'one_day')),
   date date CHECK (date IS NOT NULL OR kind = 'permanent'),
+  weekdays integer[] NOT NULL,
   "newStart" text NOT NULL,
   "newEnd" text NOT NULL,
   "previousStart" text,
@@ -104,15 +105,16 @@ CREATE TABLE attendance_corrections (
   "decidedAt" timestamptz,
   note text,
   reason text NOT NULL,
-  "entryId" uuid REFERENCES attendance_entries,
+  "entryId" uuid REFERENCES attendance_entries ON DELETE SET NULL,
   "clockIn" timestamptz,
   "clockOut" timestamptz,
   "previousClockIn" timestamptz,
   "previousClockOut" timestamptz,
-  CHECK ("clockIn" IS NOT NULL OR ("entryId" IS NOT NULL AND "clockOut" IS NOT NULL)),
+  CHECK ("clockIn" IS NOT NULL OR "clockOut" IS NOT NULL),
   CHECK ((status = 'pending') = ("decidedById" IS NULL)),
   FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId")
 );
 CREATE INDEX ON attendance_corrections ("workspaceId", status, "createdAt", id);
 CREATE INDEX ON attendance_corrections ("workspaceId", "createdAt", id);
 CREATE INDEX ON attendance_corrections ("memberId", "createdAt", id);
+CREATE INDEX ON attendance_corrections ("entryId");

@@ -71,3 +71,10 @@ test('days hold each entry once, add up to the total, and each fall in a group o
     }
   });
 });
+
+test('a night that has just ended is still the working day for a few hours', () => {
+  const shifts = [shift('22:00', '06:00')];
+  const entries = [entry(shifts, PARIS, march(1, '22:00'), march(2, '06:10'))];
+  assertHas(currentDay({ shifts, entries }, PARIS, march(2, '06:11')), { date: '2027-03-01', hours: '8.17' });
+  assertHas(currentDay({ shifts, entries }, PARIS, march(2, '12:00')), { date: '2027-03-02', hours: '0.00' });
+});

@@ -108,3 +108,44 @@ test('one forgotten clock-in, asked for several times and approved all at once, 
   const requests = await Promise.all(times(6, () => ask({ clockIn: march(2, '09:00') })));
   assert.deepEqual(await outcomesOf(requests.map(approve)), { ok: 1, already_recorded: 5 });
 });
+
+test('forgotten hours that reach into a running entry move its start, and leave it running', async () => {
+  const running = await clockInAt(member, march(4, '12:58'));
+  setClock(march(4, '16:30'));
+  assertHas(await corrected({ clockIn: march(4, '09:00'), clockOut: march(4, '13:00') }), { status: 'open' });
+  assert.equal((await clockOutAt(member, running, march(4, '17:00'))).hours, '8.00');
+});
+
+test('a forgotten break is asked for in one go, as two requests', async () => {
+  const morning = await ask({ entryId: monday.id, clockOut: march(1, '12:00') });
+  const afternoon = await ask({ clockIn: march(1, '13:00'), clockOut: march(1, '17:00') });
+  for (const request of [morning, afternoon]) await approve(request);
+  assert.equal((await member.api.get('/attendance/entries')).totalHours, '6.00');
+});
+
+test('a day punched on two devices is corrected into one entry', async () => {
+  await member.api.post('/attendance/clock-in', { offline: true, deviceTime: march(1, '09:55') });
+  await corrected({ clockIn: march(1, '09:55'), clockOut: march(1, '17:10') });
+  const { items } = await member.api.get('/attendance/entries');
+  assert.deepEqual(
+    items.map(({ id, hours }) => [id, hours]),
+    [[monday.id, '7.25']],
+  );
+});
+
+test('an entry that a correction has reopened can be clocked out of again', async () => {
+  const entry = await work(member, march(4, '09:00'), march(4, '09:01'));
+  await manager.api.patch(`/attendance/entries/${entry.id}`, { absent: true });
+  await corrected({ entryId: entry.id, clockIn: march(4, '08:30') });
+  assertHas(await clockOutAt(member, entry, march(4, '17:00')), { status: 'closed', hours: '8.50' });
+});
+
+test('a manager deletes a stray punch, of which the audit log keeps the times', async () => {
+  const request = await ask({ entryId: monday.id, clockOut: march(1, '12:00') });
+  await refused(member.api.delete(`/attendance/entries/${monday.id}`), 403);
+  await manager.api.delete(`/attendance/entries/${monday.id}`);
+  assert.deepEqual((await member.api.get('/attendance/entries')).items, []);
+  const [event] = (await admin.api.get('/audit', { recordId: monday.id })).items;
+  assert.deepEqual([event.action, event.details.before.hours], ['entry.deleted', '7.00']);
+  await refused(approve(request), 409, 'entry_deleted');
+});

@@ -91,7 +91,12 @@ test('only an administrator changes or removes a shift, never onto another, and 
   await admin.api.delete(path);
   await refused(admin.api.get(path), 404);
   const { items } = await admin.api.get('/audit', { recordId: shift.id });
-  assert.deepEqual(items.map(({ action }) => action).sort(), ['shift.changed', 'shift.deleted', 'shift.set']);
+  assert.deepEqual(items.map(({ action }) => action).sort(), [
+    'shift.changed',
+    'shift.deleted',
+    'shift.replaced',
+    'shift.set',
+  ]);
 });
 
 test('an approved permanent change ends the old shift the day before, and keeps its weekdays', async () => {

@@ -107,3 +107,12 @@ test('a timesheet covers at most 62 days, in order', async () => {
   assert.match((await refused(until('2027-05-02'), 422)).fields.to, /62/);
   await refused(until('2027-02-28'), 422, 'to');
 });
+
+test('someone who has left stays in the team weeks that they worked, and in no later one', async () => {
+  const { admin, manager, report } = await companyOnThursday();
+  await admin.api.post(`/members/${report.id}/deactivate`);
+  const rowOn = async (date) =>
+    (await manager.api.get('/attendance/team', { date })).items.find(({ id }) => id === report.id);
+  assertHas(await rowOn(WEEK.from), { totalHours: '8.33' });
+  assert.equal(await rowOn('2027-03-08'), undefined);
+});

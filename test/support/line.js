@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-/** The network between one device and the server, as a relay on loopback that can be cut and mended. */
-export async function openLine(server) {
+/** The network on the way to a server, as a relay on loopback that can be cut and mended. */
+export async function openLine({ port, host = '127.0.0.1' }) {
   const links = new Set();
   let isCut = false;
 
   const relay = createServer((near) => {
     if (isCut) return near.destroy();
-    const far = connect(server.port, '127.0.0.1');
+    const far = connect(port, host);
     for (const [from, to] of [
       [near, far],
       [far, near],

@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { ConnectionError, DatabaseError } from 'sequelize';
 import { ApiError } from '../errors.js';
 
@@ -11,7 +12,11 @@ const DOWN = /^(08|53|57)/;
 
 /** The refusal that a database error stands for, if it stands for one. */
 export function refusalFor(error) {
-  const { constraint, code = '', severity } = error.parent ?? {};
+  const {
+    constraint,
+    code = '',
+    severity,
+  } = error.parent ?? (error instanceof pg.DatabaseError ? error : {});
   const neverAnswered = error instanceof DatabaseError && !severity;
   if (error instanceof ConnectionError || neverAnswered || DOWN.test(code))
     return new ApiError(503, 'unavailable');

@@ -1,4 +1,6 @@
+import { statusAt } from '@cadran/common/attendance/entries.js';
 import { ms } from '@cadran/common/time.js';
+import { Op } from 'sequelize';
 import { allOf } from '../../core/database/lists.js';
 import { newRecord } from '../../core/database/records.js';
 import { conflict } from '../../core/errors.js';
@@ -13,15 +15,18 @@ import { entries, touching } from './policy.js';
 async function entryUnder(viewer, { memberId, clockIn, clockOut }, transaction) {
   const end = clockOut ?? (await placeFor(viewer, memberId, clockIn, transaction)).scheduledEnd;
   const where = allOf({ memberId }, touching(new Date(clockIn), new Date(end)));
-  const [first, second] = await entries.all(viewer, { where, order: ['clockIn'], limit: 2, transaction });
+  const found = await entries.all(viewer, { where, order: ['clockIn'], transaction });
+  const [first, second] = found.filter((entry) => !clockOut || statusAt(entry, Date.now()) !== 'missed');
   if (second && clockOut) throw conflict('entry_overlap');
-  return first?.id;
+  return (first ?? found[0])?.id;
 }
 
 /** Times that name no entry report work that is missing. So they widen the entry under them, and never cut it. */
 function widening(entry, asked) {
   const clockIn = ms(asked.clockIn) < ms(entry.clockIn) ? asked.clockIn : null;
-  const endsLater = asked.clockOut && (!entry.clockOut || ms(asked.clockOut) > ms(entry.clockOut));
+  const isRunning = statusAt(entry, Date.now()) === 'open';
+  const endsLater =
+    asked.clockOut && !isRunning && (!entry.clockOut || ms(asked.clockOut) > ms(entry.clockOut));
   if (!clockIn && !endsLater) throw conflict('already_recorded');
   return { clockIn, clockOut: endsLater ? asked.clockOut : null };
 }
@@ -36,8 +41,19 @@ async function resolve(viewer, correction, transaction) {
   return { entry, columns: { entryId, clockIn, clockOut, ...previous } };
 }
 
+/** Whether these hours fall on an entry that is about to end before them, as when a day is split around a break. */
+async function followsAnother(viewer, correction, transaction) {
+  const entryId =
+    !correction.entryId && correction.clockOut && (await entryUnder(viewer, correction, transaction));
+  const where = { entryId, status: 'pending', clockOut: { [Op.lte]: correction.clockIn } };
+  return Boolean(entryId) && (await Correction.count({ where, transaction })) > 0;
+}
+
 async function prepare(viewer, asked, transaction) {
-  const { entry, columns } = await resolve(viewer, { ...asked, memberId: viewer.id }, transaction);
+  const correction = { ...asked, memberId: viewer.id };
+  const { entry, columns } = (await followsAnother(viewer, correction, transaction))
+    ? { columns: asked }
+    : await resolve(viewer, correction, transaction);
   timesFor(entry, columns);
   if (asked.entryId) return columns;
   // The entry may grow while the request waits, so the approval looks for it again, and again only widens it.
@@ -45,6 +61,7 @@ async function prepare(viewer, asked, transaction) {
 }
 
 async function apply(authority, correction, transaction) {
+  if (!correction.entryId && !correction.clockIn) throw conflict('entry_deleted');
   await takeHoursTurn(correction.memberId, transaction);
   const { entry, columns } = await resolve(authority.viewer, correction, transaction);
   const target = entry ?? { ...newRecord(authority.viewer), memberId: correction.memberId };

@@ -4,7 +4,7 @@ import { holds } from '@cadran/common/attendance/shifts.js';
 import { ms } from '@cadran/common/time.js';
 import { transact } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
-import { createOnce, insert, update } from '../../core/database/records.js';
+import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { difference } from '../audit/service.js';
 import { peopleIn } from '../members/people.js';
@@ -15,6 +15,7 @@ import { attendanceAuthority, presentEntry } from './reading.js';
 
 const people = peopleIn('attendance');
 
+const AUDITED = ['status', 'clockIn', 'clockOut', 'hours'];
 const ABSENT = { status: 'absent', clockOut: null, hours: NO_HOURS };
 
 /** The entry's times with those asked for laid over them, if that makes sense. */
@@ -35,11 +36,26 @@ function keepsItsPlace(entry, clockIn) {
   return ms(entry.clockIn) === ms(clockIn) || (entry.scheduledStart && holds(schedule, clockIn));
 }
 
-/** The constraint on overlaps leaves out missed entries, which have no end. */
-async function demandNoMissedWithin(viewer, { memberId, clockIn, clockOut }, transaction) {
+async function remove(authority, entry, transaction) {
+  const { id, memberId } = entry;
+  await Entry.destroy({ where: { id }, transaction });
+  await authority.log(
+    { action: 'entry.deleted', recordId: id, memberId, details: { before: pick(entry, AUDITED) } },
+    transaction,
+  );
+  entries.announce(entry, transaction);
+}
+
+/**
+ * The constraint on overlaps leaves out missed entries, which have no end. One of the same day was a second
+ * clock-in, and these hours take its place. One of another day means that they run on by mistake.
+ */
+async function absorbMissed(authority, { memberId, date, clockIn, clockOut }, transaction) {
   const where = allOf({ memberId, status: 'missed' }, touching(clockIn, clockOut));
-  const within = await entries.all(viewer, { attributes: ['id'], where, transaction });
-  if (within.length > 0) throw conflict('entry_overlap');
+  for (const missed of await entries.all(authority.viewer, { where, transaction })) {
+    if (missed.date !== date) throw conflict('entry_overlap');
+    await remove(authority, missed, transaction);
+  }
 }
 
 /**
@@ -64,10 +80,10 @@ export async function setHours(authority, entry, asked, transaction) {
   const stored = isNew
     ? await insert(Entry, { ...entry, ...changes }, { transaction })
     : await update(Entry, entry, changes, transaction);
-  if (stored.clockOut) await demandNoMissedWithin(viewer, stored, transaction);
+  if (stored.clockOut) await absorbMissed(authority, stored, transaction);
 
   const details = {
-    ...difference(entry, stored, ['status', 'clockIn', 'clockOut', 'hours']),
+    ...difference(entry, stored, AUDITED),
     reason: stored.reason,
   };
   await authority.log(
@@ -89,15 +105,26 @@ export async function addEntry(viewer, { id, memberId, ...asked }) {
   return presentEntry(authority, entry);
 }
 
+async function withEntry(authority, id, work) {
+  const { memberId } = await entries.find(authority.viewer, id, { attributes: ['memberId'] });
+  authority.demand(memberId);
+  return transact(async (transaction) => {
+    await takeHoursTurn(memberId, transaction);
+    return work(await entries.find(authority.viewer, id, { transaction }), transaction);
+  });
+}
+
 /** With `awaitingReview`, an entry that has been settled meanwhile is refused, not overwritten. */
 export async function changeEntry(viewer, id, asked, { awaitingReview = false } = {}) {
   const authority = await attendanceAuthority(viewer);
-  const { memberId } = await entries.find(viewer, id, { attributes: ['memberId'] });
-  const stored = await transact(async (transaction) => {
-    await takeHoursTurn(memberId, transaction);
-    const entry = await entries.find(viewer, id, { transaction });
+  const stored = await withEntry(authority, id, (entry, transaction) => {
     if (awaitingReview && isSettled(entry)) throw conflict('entry_settled');
     return setHours(authority, entry, asked, transaction);
   });
   return presentEntry(authority, stored);
+}
+
+export async function deleteEntry(viewer, id) {
+  const authority = await attendanceAuthority(viewer);
+  await withEntry(authority, id, (entry, transaction) => remove(authority, entry, transaction));
 }

@@ -78,7 +78,7 @@ export async function clockIn(viewer, punch) {
 
 /** Whether the entry already has all that this clock-out could tell it. */
 function hasHeard(entry, punch, outcome) {
-  if (!entry.clockOutReceivedAt) return false;
+  if (!entry.clockOutReceivedAt || entry.status === 'open') return false;
   const samePunch = punch.deviceTime && ms(punch.deviceTime) === ms(entry.clockOutDeviceTime);
   return samePunch || !punch.offline || (entry.status === 'missed' && outcome.status === 'missed');
 }

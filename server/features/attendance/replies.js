@@ -64,6 +64,7 @@ export const day = shape({
   hours: decimal,
   shift: shape({ start: time, end: time }).nullable(),
   clockIn: instant.nullable(),
+  clockOut: instant.nullable(),
   offline: boolean(),
   clockSkewed: boolean(),
 });

@@ -4,7 +4,7 @@ import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
 import { requestRoutes } from '../approvals/routes.js';
 import { corrections } from './corrections.js';
-import { addEntry, changeEntry } from './hours.js';
+import { addEntry, changeEntry, deleteEntry } from './hours.js';
 import { clockIn, clockOut } from './punches.js';
 import { getEntry, listEntries, listMissed } from './reading.js';
 import { entry, entryPage, presencePage, teamPage, timesheet } from './replies.js';
@@ -53,6 +53,11 @@ export const routes = [
     body: schemas.entryReview,
     reply: entry,
     handle: ({ viewer, params, body }) => changeEntry(viewer, params.id, body),
+  }),
+  route('DELETE /attendance/entries/:id', {
+    summary: 'Delete a punch that was made by mistake. The audit log keeps its times',
+    need: 'attendance.approve',
+    handle: ({ viewer, params }) => deleteEntry(viewer, params.id),
   }),
   route('POST /attendance/entries/:id/review', {
     summary: 'Give a missed clock-out its end time, or mark it absent',

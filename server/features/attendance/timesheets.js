@@ -1,6 +1,6 @@
 import { currentDay, daysOf, PRESENCE_GROUPS } from '@cadran/common/attendance/days.js';
 import { totalHours } from '@cadran/common/attendance/entries.js';
-import { addDays, dateIn, weekOf } from '@cadran/common/time.js';
+import { addDays, dateIn, instantAt, weekOf } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
 import { allOf } from '../../core/database/lists.js';
 import { indexBy } from '../../core/database/records.js';
@@ -18,6 +18,7 @@ const BRIEF = [
   'date',
   'status',
   'clockIn',
+  'clockOut',
   'hours',
   'scheduledStart',
   'deadline',
@@ -48,6 +49,7 @@ const summaryOf = ({ date, state, lateMinutes, hours, shift, entries: held }) =>
   hours,
   shift: shift && { start: shift.start, end: shift.end },
   clockIn: held[0]?.clockIn ?? null,
+  clockOut: held.at(-1)?.clockOut ?? null,
   offline: held.some((entry) => entry.clockInOffline || entry.clockOutOffline),
   clockSkewed: held.some((entry) => entry.clockSkewed),
 });
@@ -67,12 +69,13 @@ export async function attendanceAtHome(viewer) {
 }
 
 /** Nobody is absent once they have left. */
-function untilLeaving(shifts, { deactivatedAt }, zone) {
-  if (!deactivatedAt) return shifts;
+function untilLeaving(sheet, { deactivatedAt }, zone) {
+  if (!deactivatedAt) return sheet;
   const last = addDays(dateIn(deactivatedAt, zone), -1);
-  return shifts
+  const shifts = sheet.shifts
     .filter((shift) => shift.validFrom <= last)
     .map((shift) => (shift.validTo && shift.validTo < last ? shift : { ...shift, validTo: last }));
+  return { ...sheet, shifts };
 }
 
 export async function getTimesheet(viewer, { memberId = viewer.id, ...dates }) {
@@ -82,8 +85,7 @@ export async function getTimesheet(viewer, { memberId = viewer.id, ...dates }) {
   const sheet = await fullSheet(authority, memberId, dates);
   return {
     member: presentPerson(member),
-    entries: sheet.entries,
-    shifts: untilLeaving(sheet.shifts, member, viewer.workspace.timeZone),
+    ...untilLeaving(sheet, member, viewer.workspace.timeZone),
     totalHours: totalHours(sheet.entries),
     can: { addEntry: authority.covers(memberId), ask: own && may(viewer, 'attendance.edit') },
   };
@@ -92,7 +94,7 @@ export async function getTimesheet(viewer, { memberId = viewer.id, ...dates }) {
 export async function listTeamWeeks(viewer, query) {
   const { firstWeekday, timeZone } = viewer.workspace;
   const week = weekOf(query.date ?? todayFor(viewer), firstWeekday);
-  const page = await people.page(viewer, query);
+  const page = await people.page(viewer, query, { since: instantAt(week.from, '00:00', timeZone) });
   const sheetOf = await loadSheets(
     viewer,
     page.items.map(({ id }) => id),
@@ -102,7 +104,7 @@ export async function listTeamWeeks(viewer, query) {
   const now = Date.now();
   const items = page.items.map((member) => ({
     ...presentPerson(member),
-    days: daysOf(sheetOf(member.id), week, timeZone, now).map(summaryOf),
+    days: daysOf(untilLeaving(sheetOf(member.id), member, timeZone), week, timeZone, now).map(summaryOf),
     totalHours: totalHours(sheetOf(member.id).entries),
   }));
   return { ...page, items };
@@ -117,7 +119,7 @@ export async function listPresence(viewer, query) {
   const days = new Map(ids.map((id) => [id, currentDay(sheetOf(id), viewer.workspace.timeZone, now)]));
   const idsIn = (group) => ids.filter((id) => PRESENCE_GROUPS[group](days.get(id)));
 
-  const page = await people.page(viewer, query, query.group ? idsIn(query.group) : ids);
+  const page = await people.page(viewer, query, { ids: query.group ? idsIn(query.group) : ids });
   return {
     ...page,
     items: page.items.map((member) => ({ ...presentPerson(member), day: summaryOf(days.get(member.id)) })),

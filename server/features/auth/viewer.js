@@ -23,7 +23,7 @@ export async function loadViewer({ sessionId, memberId }, workspace) {
   return { ...(await viewerOf(member, workspace)), sessionId, codeUsedAt: session.codeUsedAt };
 }
 
-/** A code that was just mailed, or a first password that was just typed, is proof enough. */
+/** A code that was just mailed is proof enough, and a first password is no secret of the member's. */
 export const needsCurrentPassword = ({ hasPassword, mustChangePassword, codeUsedAt }) =>
   hasPassword && !mustChangePassword && !(codeUsedAt && Date.now() - ms(codeUsedAt) < CODE_VOUCHES_FOR);
 

@@ -1,5 +1,6 @@
 // What other features may know of members.
 import { allows, ROLES } from '@cadran/common/permissions.js';
+import { Op } from 'sequelize';
 import { definePolicy } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
 import { allOf, matching } from '../../core/database/lists.js';
@@ -27,10 +28,15 @@ export function peopleIn(module) {
       if (!q) return undefined;
       return { memberId: await idsWhere(viewer, matching(q, SEARCHED)) };
     },
-    page: (viewer, query, ids) =>
+    /** Active members, among `ids` if given. With `since`, also those who left after that. */
+    page: (viewer, query, { ids, since } = {}) =>
       policy.page(viewer, query, {
         attributes,
-        where: allOf(ACTIVE, ids && { id: ids }, matching(query.q, SEARCHED)),
+        where: allOf(
+          since ? { deactivatedAt: { [Op.or]: [null, { [Op.gte]: since }] } } : ACTIVE,
+          ids && { id: ids },
+          matching(query.q, SEARCHED),
+        ),
         order: BY_NAME,
       }),
   };

@@ -1,4 +1,4 @@
-import { scheduleOn, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
+import { retimed, scheduleOn, usualShift, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { addDays, weekdayOf } from '@cadran/common/time.js';
 import { newRecord } from '../../core/database/records.js';
@@ -7,10 +7,7 @@ import * as reply from '../../core/http/replies.js';
 import { defineRequestType } from '../approvals/types.js';
 import { todayFor } from '../workspace/service.js';
 import { ShiftChange } from './models.js';
-import { layShifts, shiftsOf } from './schedule.js';
-
-const shiftsOn = (memberId, date, transaction) => shiftsOf(memberId, { from: date, to: date }, transaction);
-const isRegular = (shift) => !shift.oneDay;
+import { layShifts, shiftsOf, takeShiftsTurn } from './schedule.js';
 
 /** A permanent change starts on the day asked for. With none, or once that has passed, it starts tomorrow. */
 function firstDayOf({ kind, date }, today) {
@@ -21,27 +18,35 @@ async function prepare(viewer, change, transaction) {
   const today = todayFor(viewer);
   if (change.date && change.date < today) throw invalid('date', 'invalid.past');
   const date = firstDayOf(change, today);
-  const current = await shiftsOn(viewer.id, date, transaction);
-  const previous =
-    change.kind === 'one_day'
-      ? scheduleOn(current, date, viewer.workspace.timeZone)
-      : current.find(isRegular);
-  return { ...change, previousStart: previous?.start, previousEnd: previous?.end };
-}
+  const shifts = await shiftsOf(viewer.id, { from: date }, transaction);
 
-async function daysCovered({ kind, memberId }, date, transaction) {
-  if (kind === 'one_day') return { oneDay: true, weekdays: [weekdayOf(date)], validTo: date };
-  const worked = (await shiftsOn(memberId, date, transaction))
-    .filter(isRegular)
-    .flatMap((shift) => shift.weekdays);
-  return { oneDay: false, weekdays: worked.length > 0 ? worked.sort() : WORKING_WEEK, validTo: null };
+  const oneDay = change.kind === 'one_day';
+  const previous = oneDay
+    ? scheduleOn(shifts, date, viewer.workspace.timeZone)
+    : usualShift(shifts, date, change.weekdays);
+  const weekdays = oneDay ? [weekdayOf(date)] : (change.weekdays ?? previous?.weekdays ?? WORKING_WEEK);
+  return { ...change, weekdays, previousStart: previous?.start, previousEnd: previous?.end };
 }
 
 async function apply({ viewer }, change, transaction) {
+  const { memberId, weekdays } = change;
   const date = firstDayOf(change, todayFor(viewer));
-  const days = await daysCovered(change, date, transaction);
-  const pattern = { ...days, validFrom: date, start: change.newStart, end: change.newEnd };
-  await layShifts(viewer, [{ ...newRecord(viewer), memberId: change.memberId }], pattern, transaction);
+  await takeShiftsTurn(viewer, transaction);
+  const parts =
+    change.kind === 'one_day'
+      ? [{ oneDay: true, weekdays, validFrom: date, validTo: date }]
+      : retimed(await shiftsOf(memberId, { from: date }, transaction), date, weekdays);
+
+  for (const part of parts) {
+    const pattern = {
+      oneDay: false,
+      ...part,
+      start: change.newStart,
+      end: change.newEnd,
+      keepOtherDays: true,
+    };
+    await layShifts(viewer, [{ ...newRecord(viewer), memberId }], pattern, transaction);
+  }
   return { date };
 }
 
@@ -52,6 +57,7 @@ export const shiftChanges = defineRequestType({
   fields: {
     kind: reply.oneOf(SHIFT_CHANGE_KINDS),
     date: reply.date.nullable(),
+    weekdays: reply.count.array(),
     newStart: reply.time,
     newEnd: reply.time,
     previousStart: reply.time.nullable(),

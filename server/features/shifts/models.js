@@ -29,6 +29,7 @@ export const ShiftChange = defineModel('shift_changes', {
   ...requestColumns(),
   kind: required(TEXT),
   date: optional(DATEONLY),
+  weekdays: required(ARRAY(INTEGER)),
   newStart: required(TEXT),
   newEnd: required(TEXT),
   previousStart: optional(TEXT),

@@ -49,7 +49,12 @@ export async function layShifts(viewer, records, { keepOtherDays, ...pattern }, 
   );
   await Shift.destroy({ where: { id: cut.map(({ shift }) => shift.id) }, transaction });
   await insertAll(Shift, kept, { transaction });
-  for (const { shift } of cut) shifts.announce(shift, transaction);
+  await logShifts(
+    viewer,
+    'shift.replaced',
+    cut.map(({ shift }) => shift),
+    transaction,
+  );
 
   const laid = await insertAll(
     Shift,

@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { test } from 'node:test';
+import { blockedQuery, scratchDatabase, whileLocked } from '../support/database.js';
+import { openLine } from '../support/line.js';
+import { spawnServer } from '../support/process.js';
+import { randomSecret } from '../support/server.js';
+import { until } from '../support/until.js';
+
+async function serverBehindLine(t) {
+  const database = await scratchDatabase();
+  const address = new URL(database.url);
+  const line = await openLine({ host: address.hostname, port: address.port || 5432 });
+  address.host = new URL(line.url).host;
+  const server = await spawnServer({ DATABASE_URL: address.href, SECRET_KEY: randomSecret() });
+  t.after(() => server.stop('SIGKILL').then(line.close).then(database.drop));
+  return { database, line, server, health: async () => (await fetch(`${server.url}/health`)).status };
+}
+
+test('the server outlives a database that goes away in the middle of a job', async (t) => {
+  const { database, line, server, health } = await serverBehindLine(t);
+  await whileLocked({ env: { DATABASE_URL: database.url } }, 'sessions', async () => {
+    await database.sql("SELECT graphile_worker.add_job('forgetIdleSessions')");
+    await blockedQuery(database);
+    line.cut();
+  });
+  assert.equal(await health(), 503);
+  await until(() => server.output.stdout.includes('unhandled rejection'));
+  line.mend();
+  await until(async () => (await health()) === 200);
+});
+
+test('a request that offers an upgrade to HTTP/2 is answered as usual', async (t) => {
+  const { server } = await serverBehindLine(t);
+  const [response] = await once(
+    get(`${server.url}/health`, { headers: { connection: 'Upgrade', upgrade: 'h2c' } }),
+    'response',
+  );
+  assert.equal(response.resume().statusCode, 200);
+});
