@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Shell } from './src/navigation/Shell.js';
 import { PlatformContext } from './src/platform/context.js';
-import { closeAccount, restore } from './src/store/account.js';
+import { closeAccount, followOtherTab, restore } from './src/store/account.js';
 import { createStore } from './src/store/index.js';
 
 SplashScreen.preventAutoHideAsync();
@@ -28,6 +28,11 @@ export function App({ platform, WebSocket = globalThis.WebSocket, adapter }) {
     store.dispatch(restore());
     return () => store.dispatch(closeAccount());
   }, [store]);
+
+  useEffect(
+    () => platform.onOtherTab?.((key, value) => store.dispatch(followOtherTab(key, value))),
+    [platform, store],
+  );
 
   return (
     <PlatformContext value={platform}>

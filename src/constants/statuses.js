@@ -24,6 +24,7 @@ export const STATUSES = {
   },
   mark: {
     waiting: status('cloud-upload-outline', 'orange', 'status.waiting'),
+    correctionAsked: status('timer-sand', 'orange', 'status.correctionAsked'),
     offline: status('cloud-off-outline', 'grey', 'status.offline'),
     clockSkewed: status('clock-alert-outline', 'red', 'status.clockSkewed'),
   },

@@ -1,17 +1,13 @@
 import { check, translateFields } from '@cadran/common/i18n/fieldErrors.js';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
-import { useStore } from 'react-redux';
 import * as z from 'zod';
-import { draftDropped, draftKept } from '../store/drafts.js';
 import { describeError } from '../utils/errors.js';
+import { useDraft } from './useDraft.js';
 import { useT } from './useT.js';
 
 // A browser's security policy forbids `eval`, which zod would otherwise try for speed.
 z.config({ jitless: true });
-
-const isSecret = (field) => /password/i.test(field);
 
 /** The fields of `values` that differ from `original`. */
 export const changesIn = (values, original) =>
@@ -21,72 +17,67 @@ export const changesIn = (values, original) =>
     ),
   );
 
+const differs = (values, original) => Object.keys(changesIn(values, original)).length > 0;
+
 /**
  * A form that is checked with the server's own `schema`.
  *
  * - `toInput(values)` makes the request's body, and `fieldOf` maps its fields to the form's where they differ.
- * - `submit(input, { id, original })` saves. The `id` is for a new record, and stays the same across tries.
- * - With a `draft` key, what was typed is kept on the device, passwords aside, until it is saved or discarded.
+ * - `submit(input, { id, original })` saves. The `id` is for a new record.
+ * - With a `draft` key, what was typed is kept on the device until it is saved or discarded.
+ * - When `editing` a record, the fields that weren't touched follow `defaults` as the record changes.
+ *   Otherwise all fields stay as they are from the first touch, so that "today" doesn't move at midnight.
  */
 export function useForm({
   draft: key,
   schema,
   defaults,
+  editing,
   toInput = (values) => values,
   fieldOf = {},
   submit,
 }) {
   const t = useT();
-  const store = useStore();
+  const draft = useDraft(key);
   const asText = JSON.stringify(defaults);
   const original = useMemo(() => JSON.parse(asText), [asText]);
-  const [{ id, kept }] = useState(() => {
-    const draft = store.getState().drafts[key];
-    return { id: draft?.id ?? randomUUID(), kept: draft?.values };
-  });
+  const [restored, setRestored] = useState(Boolean(draft.restored));
   const [failure, setFailure] = useState(null);
 
   const placed = (fields) =>
     Object.entries(fields).map(([field, message]) => [fieldOf[field] ?? field, { message }]);
 
   const form = useHookForm({
-    defaultValues: { ...original, ...kept },
+    defaultValues: { ...original, ...draft.restored },
     resolver(values) {
       const { data, fields } = check(schema, toInput(values));
       return { values: data ?? {}, errors: Object.fromEntries(placed(translateFields(fields ?? {}, t))) };
     },
   });
-  const { subscribe, getValues, setValue } = form;
+  const { control, subscribe, getValues, setValue, trigger, formState } = form;
 
   useEffect(() => {
-    if (!key) return undefined;
-    return subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const typed = Object.entries(changesIn(values, original)).filter(([field]) => !isSecret(field));
-        const draft = { id, values: structuredClone(Object.fromEntries(typed)) };
-        store.dispatch(typed.length > 0 ? draftKept({ key, draft }) : draftDropped(key));
-      },
-    });
-  }, [subscribe, store, key, id, original]);
+    function callback({ values }) {
+      if (differs(values, original)) draft.keep(editing ? changesIn(values, original) : values);
+      else draft.drop();
+    }
+    return subscribe({ formState: { values: true }, callback });
+  }, [subscribe, draft, original, editing]);
 
-  // A form may open on a saved copy of its record. The fields that weren't touched follow the fresh one.
   const followed = useRef(original);
   useEffect(() => {
-    const touched = changesIn(getValues(), followed.current);
+    const touched = Object.keys(changesIn(getValues(), followed.current));
     for (const [field, value] of Object.entries(changesIn(original, followed.current))) {
-      if (!(field in touched)) setValue(field, value);
+      if (editing ? !touched.includes(field) : touched.length === 0) setValue(field, value);
     }
     followed.current = original;
-  }, [original, getValues, setValue]);
-
-  const discard = () => key && store.dispatch(draftDropped(key));
+  }, [original, editing, getValues, setValue]);
 
   async function save(input) {
     setFailure(null);
     try {
-      await submit(input, { id, original });
-      discard();
+      await submit(input, { id: draft.idFor(input), original });
+      draft.drop();
     } catch (error) {
       const beside = placed(error.fields ?? {}).filter(([field]) => field in original);
       for (const [field, problem] of beside) form.setError(field, problem, { shouldFocus: true });
@@ -94,15 +85,17 @@ export function useForm({
     }
   }
 
+  function discard() {
+    form.reset(original);
+    draft.drop();
+    setRestored(false);
+  }
+
   return {
-    control: form.control,
-    getValues,
-    setValue,
-    trigger: form.trigger,
-    failure,
-    busy: form.formState.isSubmitting,
+    ...{ control, getValues, setValue, trigger, failure, restored, discard },
+    busy: formState.isSubmitting,
+    hasErrors: Object.keys(formState.errors).length > 0,
     save: form.handleSubmit(save),
-    discard,
-    isChanged: () => Object.keys(changesIn(form.getValues(), original)).length > 0,
+    isChanged: () => differs(getValues(), original),
   };
 }

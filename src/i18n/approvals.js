@@ -80,7 +80,7 @@ export const approvals = {
       send: 'Envoyer',
       sent: 'Demande envoyée.',
       change: '%{when} : %{after} au lieu de %{before}',
-      askedOn: 'Demandé le %{moment}',
+      askedOn: 'Demandée le %{moment}',
       decidedBy: {
         approved: 'Acceptée par %{name} le %{moment}',
         rejected: 'Refusée par %{name} le %{moment}',

@@ -48,6 +48,9 @@ export const attendance = {
       markAbsentTitle: 'Mark as an absence?',
       markAbsentMessage: 'The entry of %{name} on %{date} will count no hours.',
       markedAbsent: 'Marked as an absence.',
+      delete: 'Delete this entry',
+      deleteMessage: 'Delete it only if it was punched by mistake. The audit log keeps its times.',
+      deleted: 'Entry deleted.',
     },
     correction: {
       title: 'Punch correction',
@@ -63,6 +66,7 @@ export const attendance = {
       outAt: 'Out on %{moment}',
       sendRefused: 'Send as a correction',
       refusedReason: 'My punch was refused: “%{why}”',
+      nothingLost: 'Another entry already covers this time, so nothing is lost.',
     },
     invalid: {
       unchanged: 'Change at least one of the times.',
@@ -110,15 +114,19 @@ export const attendance = {
       skewExplanation:
         'L’horloge de l’appareil était décalée de plus de 2 minutes lors de l’envoi d’un pointage.',
       add: 'Ajouter un pointage',
-      setEnd: 'Fixer la fin',
+      setEnd: 'Saisir le départ',
       changeHours: 'Modifier les heures',
-      comesTo: 'Cela fait %{hours}.',
-      comesToOvernight: 'Cela fait %{hours}, jusqu’au %{moment}.',
+      comesTo: 'Soit %{hours}.',
+      comesToOvernight: 'Soit %{hours}, jusqu’au %{moment}.',
       saved: 'Heures enregistrées.',
       markAbsent: 'Noter l’absence',
       markAbsentTitle: 'Noter une absence ?',
       markAbsentMessage: 'Le pointage du %{date} ne comptera aucune heure pour %{name}.',
       markedAbsent: 'Absence enregistrée.',
+      delete: 'Supprimer ce pointage',
+      deleteMessage:
+        'Ne le supprimez que s’il a été fait par erreur. Le journal d’audit en garde les heures.',
+      deleted: 'Pointage supprimé.',
     },
     correction: {
       title: 'Correction de pointage',
@@ -128,13 +136,14 @@ export const attendance = {
       rightHours: 'Les heures travaillées',
       recorded: 'Actuellement : %{span}',
       explanation:
-        'Elles compteront une fois validées. Pour rectifier une heure fausse, ouvrez plutôt son pointage.',
+        'Elles compteront une fois validées. Pour rectifier une heure erronée, ouvrez plutôt son pointage.',
       stillWorking: 'Vide si en cours',
       refusedTitle: 'Un pointage n’a pas été enregistré',
       inAt: 'Arrivée le %{moment}',
       outAt: 'Départ le %{moment}',
       sendRefused: 'Demander la correction',
       refusedReason: 'Mon pointage a été refusé : « %{why} »',
+      nothingLost: 'Un autre pointage couvre déjà ce moment : rien n’est perdu.',
     },
     invalid: {
       unchanged: 'Modifiez au moins une des heures.',

@@ -46,7 +46,8 @@ export const auth = {
       forgot: 'Mot de passe oublié ?',
       forgotWithoutMail: 'Mot de passe oublié ? Votre administrateur peut vous en donner un nouveau.',
       code: 'Code à 6 chiffres',
-      codeSent: 'Si %{email} est l’adresse d’un membre, un code est en route. Il est valable 10 minutes.',
+      codeSent:
+        'Si %{email} est l’adresse d’un membre, un code vient d’y être envoyé. Il est valable 10 minutes.',
       resend: 'Renvoyer un code',
       codeResent: 'Un nouveau code est en route.',
       expired:

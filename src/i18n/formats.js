@@ -41,7 +41,7 @@ export function formatsFor(language, { timeZone, firstWeekday }) {
     weekOrder,
     longDay,
     dayOf: (instant) => longDay(dateIn(instant, timeZone)),
-    moment: (instant) => `${date(dateIn(instant, timeZone))}, ${time(instant)}`,
+    moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
     dates: (from, to) => range(date(from), date(to)),
     hours: (hours) => t('common.hours', { hours: twoDecimals.format(hours) }),
     shift: ({ start, end }) => range(start, end, end <= start ? 1 : 0),

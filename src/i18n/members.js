@@ -34,6 +34,7 @@ export const members = {
       wasDeactivated: '%{name} was deactivated.',
       isDeactivated: 'This member is deactivated and cannot sign in.',
       reactivate: 'Reactivate',
+      replacementPassword: 'New temporary password (optional)',
     },
   },
   fr: {
@@ -46,7 +47,7 @@ export const members = {
       emptyMessage: 'Les personnes parties apparaissent ici, avec leur historique.',
       seeActive: 'Voir les membres actifs',
       identity: 'Compte',
-      position: 'Place dans l’entreprise',
+      position: 'Poste et rattachement',
       name: 'Nom complet',
       role: 'Rôle',
       roleHints: {
@@ -68,10 +69,11 @@ export const members = {
       deactivate: 'Désactiver',
       deactivateTitle: 'Désactiver %{name} ?',
       deactivateMessage:
-        'Ses sessions prennent fin aussitôt et la connexion lui est fermée. Son historique est conservé.',
+        'Ses sessions prennent fin aussitôt et ce membre ne pourra plus se connecter. Son historique est conservé.',
       wasDeactivated: '%{name} n’a plus accès.',
       isDeactivated: 'Ce membre est désactivé et ne peut pas se connecter.',
       reactivate: 'Réactiver',
+      replacementPassword: 'Nouveau mot de passe provisoire (facultatif)',
     },
   },
 };

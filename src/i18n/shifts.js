@@ -7,8 +7,8 @@ export const shifts = {
       nextDay: 'On the next day',
       days: 'Days',
       otherDays: 'The other days',
-      otherDaysOff: 'Are days off',
-      otherDaysKept: 'Keep their shift',
+      otherDaysOff: 'Days off',
+      otherDaysKept: 'Unchanged',
       period: 'Period',
       firstDay: 'First day',
       firstDayHint: 'It replaces their shift from this day on.',
@@ -59,8 +59,8 @@ export const shifts = {
       nextDay: 'Le lendemain',
       days: 'Jours',
       otherDays: 'Les autres jours',
-      otherDaysOff: 'Sont de repos',
-      otherDaysKept: 'Restent inchangés',
+      otherDaysOff: 'Jours de repos',
+      otherDaysKept: 'Inchangés',
       period: 'Période',
       firstDay: 'Premier jour',
       firstDayHint: 'Il remplace leur horaire à partir de ce jour.',
@@ -74,7 +74,7 @@ export const shifts = {
       },
       actions: {
         remove: 'Supprimer',
-        end: 'Finir aujourd’hui',
+        end: 'Arrêter ce soir',
       },
       warnings: {
         remove:
@@ -94,7 +94,7 @@ export const shifts = {
         permanent: 'Permanent',
       },
       titles: {
-        one_day: 'Horaire d’un jour',
+        one_day: 'Changement ponctuel',
         permanent: 'Nouvel horaire permanent',
       },
       onceApproved: 'Dès le lendemain de l’accord',

@@ -11,6 +11,8 @@ export const team = {
         absent: 'Absent',
         out: 'Out or off',
       },
+      outAt: 'Out at %{time}',
+      asOf: 'This is how things stood on %{moment}.',
     },
     missed: {
       title: 'Missed clock-outs',
@@ -27,9 +29,11 @@ export const team = {
       groups: {
         in: 'En poste',
         late: 'En retard',
-        absent: 'Absents',
+        absent: 'En absence',
         out: 'Pas en poste',
       },
+      outAt: 'Départ à %{time}',
+      asOf: 'Situation du %{moment}.',
     },
     missed: {
       title: 'Départs oubliés',

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
@@ -15,12 +17,20 @@ const BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator();
 
+// In a browser the other tabs' controls would stay within reach of the keyboard.
+function OnlyInFront({ children }) {
+  return <View style={{ flex: 1, visibility: useIsFocused() ? 'visible' : 'hidden' }}>{children}</View>;
+}
+
+const screenLayout = ({ children }) => <OnlyInFront>{children}</OnlyInFront>;
+
 export function Tabs() {
   const t = useT();
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

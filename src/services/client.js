@@ -34,13 +34,16 @@ export function createClient({ http, credentials, memberId, accessToken = null, 
     return usable ? current.token : (renewing ??= refresh());
   }
 
-  async function request(config) {
+  /** `stamp()` adds to the body at the moment that it leaves, which may be long after this call. */
+  async function request({ stamp, ...config }) {
+    const attempt = (withToken) =>
+      http({ ...config, ...(stamp && { data: { ...config.data, ...stamp() } }), token: withToken });
     const first = await token();
     try {
-      return await http({ ...config, token: first });
+      return await attempt(first);
     } catch (error) {
       if (error.status !== 401) throw error;
-      return http({ ...config, token: await token(first) });
+      return attempt(await token(first));
     }
   }
 

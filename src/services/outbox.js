@@ -12,12 +12,12 @@ const isRefusal = ({ status }) => status >= 400 && status < 500 && !NOT_REFUSALS
 const ageOf = (item) => Math.abs(Date.now() - ms(item.deviceTime));
 
 function requestFor(item) {
-  const stamps = {
+  const stamp = () => ({
     deviceTime: item.deviceTime,
     sentAt: iso(Date.now()),
     offline: ageOf(item) > OFFLINE_AFTER,
-  };
-  return { method: item.method, url: item.url, data: { ...item.data, ...stamps } };
+  });
+  return { method: item.method, url: item.url, data: item.data, stamp };
 }
 
 /**
@@ -32,8 +32,8 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
   let lastEdit = Promise.resolve();
   let closed = false;
 
-  /** A number above every one given so far, whatever the device's clock does. */
-  const mark = () => (lastMark = Math.max(Date.now(), lastMark + 1));
+  /** A number above every one given so far, and above `earlier`, whatever the device's clock does. */
+  const mark = (earlier = 0) => (lastMark = Math.max(Date.now(), lastMark + 1, earlier + 1));
 
   /** Changes run one at a time. Each gives the new items once storage has them. */
   function edit(change) {
@@ -58,7 +58,10 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
   const amend = (id, changesTo) =>
     edit(async () => {
       const item = items.find((each) => each.id === id);
-      return item ? withStored({ ...item, ...changesTo(item) }) : [...items];
+      if (!item) return [...items];
+      // On a full device the stored item stays as it was, and is at worst sent again.
+      const amended = { ...item, ...changesTo(item) };
+      return withStored(amended).catch(() => [...without(id), amended]);
     });
 
   const remove = (id) => edit(() => shelf.remove(keyOf(id)).then(() => without(id)));
@@ -104,8 +107,9 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
       return edit(() => withStored(item));
     },
 
-    /** Ends an item's hold, adding to its data. */
-    release: (id, data) => amend(id, (item) => ({ holdFor: 0, data: { ...item.data, ...data } })),
+    /** Ends an item's hold, adding to its data unless the hold has already run out. */
+    release: (id, data) =>
+      amend(id, (item) => ({ holdFor: 0, data: { ...item.data, ...(ageOf(item) <= item.holdFor && data) } })),
 
     /** Reads storage, which another tab may have changed, and sends what waits without further delay. */
     resume: () =>

@@ -1,6 +1,15 @@
 // The number is the format's version. Changing what is stored takes a new one, and a migration from this one.
 const ROOT = 'cadran/1';
 
+// A damaged value must not keep the app from starting.
+function parsed(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 /** A named part of the device's storage, holding JSON. `storage` has AsyncStorage's interface. */
 function openShelf(storage, name) {
   const path = (key) => `${ROOT}/${name}/${key}`;
@@ -8,13 +17,13 @@ function openShelf(storage, name) {
     (await storage.getAllKeys()).filter((key) => key.startsWith(path(folder)));
 
   return {
-    read: async (key) => JSON.parse(await storage.getItem(path(key))),
+    read: async (key) => parsed(await storage.getItem(path(key))),
     write: (key, value) => storage.setItem(path(key), JSON.stringify(value)),
     remove: (key) => storage.removeItem(path(key)),
 
     async readAll(folder) {
       const values = await Promise.all((await keysUnder(folder)).map((key) => storage.getItem(key)));
-      return values.filter(Boolean).map((value) => JSON.parse(value));
+      return values.map(parsed).filter(Boolean);
     },
 
     clear: async () => Promise.all((await keysUnder('')).map((key) => storage.removeItem(key))),
@@ -23,18 +32,19 @@ function openShelf(storage, name) {
 
 export const deviceShelf = (storage) => openShelf(storage, 'device');
 
-const CACHE = 'cache';
+// In the order in which they give way. Home goes last, because the clock button is on it.
+const CACHES = ['cache/others', 'cache/home'];
 
-/** One member's shelf. When the device is full, their cache gives way to what can't be fetched again. */
+/** One member's shelf. When the device is full, their caches give way to what can't be fetched again. */
 export function accountShelf(storage, server, memberId) {
   const shelf = openShelf(storage, `accounts/${encodeURIComponent(server)}/${memberId}`);
-  const dropCache = () => shelf.remove(CACHE);
-  return {
-    ...shelf,
-    dropCache,
-    readCache: () => shelf.read(CACHE).catch(() => null),
-    writeCache: (value) => shelf.write(CACHE, value).catch(dropCache),
-    write: (key, value) =>
-      shelf.write(key, value).catch(() => dropCache().then(() => shelf.write(key, value))),
-  };
+
+  const write = (key, value, [expendable, ...rest] = CACHES) =>
+    shelf.write(key, value).catch(async (error) => {
+      if (!expendable) throw error;
+      await shelf.remove(expendable);
+      return expendable === key ? undefined : write(key, value, rest);
+    });
+
+  return { ...shelf, write, dropCaches: () => Promise.all(CACHES.map(shelf.remove)) };
 }

@@ -13,7 +13,7 @@ import { outboxChanged } from './outbox.js';
 import { preferencesRestored } from './preferences.js';
 import { savedRestored } from './saved.js';
 import { sessionRestored, signedOut } from './session.js';
-import { becameReady, contactMade } from './status.js';
+import { contactMade, readinessChanged } from './status.js';
 
 export const httpTo =
   (server) =>
@@ -41,7 +41,7 @@ export const leaveAccount =
     const { shelf, memberId } = account.current;
     dispatch(closeAccount());
     dispatch(signedOut({ expired }));
-    await Promise.all([platform.credentials.remove(memberId), expired ? shelf.dropCache() : shelf.clear()]);
+    await Promise.all([platform.credentials.remove(memberId), expired ? shelf.dropCaches() : shelf.clear()]);
   };
 
 /** Loads what the device holds for a member, then dispatches `arrival`, the action that shows their screens. */
@@ -63,9 +63,12 @@ export const openAccount =
       onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
     });
 
-    const [cache, drafts] = await Promise.all([shelf.readCache(), shelf.read('drafts'), outbox.resume()]);
+    const [caches, drafts] = await Promise.all([shelf.readAll('cache/'), shelf.readAll('drafts/')]);
+    const replies = caches.flat();
+    for (const { data } of replies) outbox.mark(data.asOf);
+    await outbox.resume();
     dispatch(closeAccount());
-    dispatch(savedRestored(cache));
+    dispatch(savedRestored(replies));
     dispatch(draftsRestored(drafts));
 
     const stops = [client.close, outbox.close, stayLive({ server, client, outbox }, dispatch, extra)];
@@ -88,5 +91,18 @@ export const restore =
     await dispatch(
       session?.me ? openAccount({ server: session.server, memberId: session.me.id }, arrival) : arrival,
     );
-    dispatch(becameReady());
+    dispatch(readinessChanged(true));
+  };
+
+/** Follows what another tab has stored: a change to the outbox, or someone signing in or out. */
+export const followOtherTab =
+  (key, value) =>
+  async (dispatch, getState, { account }) => {
+    if (key.includes('/outbox/')) await account.current?.outbox.resume();
+    if (!key.endsWith('/device/session') || JSON.parse(value)?.me?.id === getState().session.me?.id) return;
+    // While the store isn't ready it writes nothing back.
+    dispatch(readinessChanged(false));
+    dispatch(closeAccount());
+    dispatch(signedOut({ expired: false }));
+    await dispatch(restore());
   };

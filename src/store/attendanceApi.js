@@ -11,6 +11,7 @@ export const attendanceApi = addEndpoints(['attendance', 'shifts', 'members'], (
   teamWeeks: list('/attendance/team'),
   addEntry: write('post', '/attendance/entries'),
   changeEntry: write('patch', entry),
+  deleteEntry: write('delete', entry),
   reviewEntry: write('post', (id) => `${entry(id)}/review`),
 }));
 

@@ -5,7 +5,7 @@ export const drafts = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    draftsRestored: (state, { payload }) => payload ?? {},
+    draftsRestored: (state, { payload }) => Object.fromEntries(payload.map(({ key, draft }) => [key, draft])),
     draftKept: (state, { payload }) => void (state[payload.key] = payload.draft),
     draftDropped: (state, { payload }) => void delete state[payload],
   },

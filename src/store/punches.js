@@ -1,6 +1,6 @@
 // Punches as items of the outbox, and what they add to the entries that the server knows of.
 import { afterClockOut, isSettled, placeEntry, STILL_OPEN } from '@cadran/common/attendance/entries.js';
-import { SECOND } from '@cadran/common/time.js';
+import { ms, SECOND } from '@cadran/common/time.js';
 import { aheadOf, queue, release } from './outbox.js';
 
 const LOCATION_PATIENCE = 3 * SECOND;
@@ -54,17 +54,35 @@ export function withPunches(sheet, items, zone) {
   return { ...sheet, entries: [...entries.values()] };
 }
 
-/** Refused punches, a clock-in together with its clock-out, each with the correction that would ask for it. */
-export function refusedPunches(items) {
+/** The correction that would count these punches, or null if the member's `entries` already do. */
+function correctionFor({ entryId, clockIn, clockOut, error }, entries) {
+  if (!clockIn) {
+    // Hours that run into another entry name none, and so widen that one.
+    const start = error.code === 'entry_overlap' && entries.find(({ id }) => id === entryId)?.clockIn;
+    return start ? { clockIn: start, clockOut } : { entryId, clockOut };
+  }
+  const under = entries.find(
+    (entry) =>
+      entry.status !== 'absent' &&
+      ms(entry.clockIn) <= ms(clockIn) &&
+      ms(clockIn) < ms(entry.clockOut ?? entry.deadline),
+  );
+  if (!under) return { clockIn, clockOut };
+  const endsLater = clockOut && (!under.clockOut || ms(clockOut) > ms(under.clockOut));
+  return endsLater ? { entryId: under.id, clockOut } : null;
+}
+
+/** Refused punches, a clock-in together with its clock-out. */
+export function refusedPunches(items, entries = []) {
   const refused = items.filter((item) => isPunch(item) && item.state === 'failed');
   return [...new Set(refused.map(entryIdOf))].map((entryId) => {
     const punches = refused.filter((item) => entryIdOf(item) === entryId);
     const timeOf = (kind) => punches.find((item) => item.kind === kind)?.deviceTime;
-    const times = { clockIn: timeOf('clock-in'), clockOut: timeOf('clock-out') };
+    const facts = { clockIn: timeOf('clock-in'), clockOut: timeOf('clock-out'), error: punches[0].error };
     return {
-      itemIds: punches.map((item) => item.id),
-      error: punches[0].error,
-      correction: { id: punches[0].id, entryId: times.clockIn ? undefined : entryId, ...times },
+      ...facts,
+      itemIds: punches.map(({ id }) => id),
+      correction: correctionFor({ ...facts, entryId }, entries),
     };
   });
 }

@@ -2,9 +2,10 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { deviceShelf } from '../services/storage.js';
 import { api, TAGS } from './api.js';
+import { draftDropped, draftKept } from './drafts.js';
 import { homeApi } from './homeApi.js';
 import { languageChosen, serverHasLanguage } from './preferences.js';
-import { accessChanged } from './saved.js';
+import { accessChanged, HOME_KEY } from './saved.js';
 import { meChanged } from './session.js';
 
 const SAVE_CACHE_AFTER_MS = 200;
@@ -16,18 +17,32 @@ const keepOnDevice = (slice) => ({
   effect: (action, { getState, extra }) => deviceShelf(extra.storage).write(slice, getState()[slice]),
 });
 
-const keepDrafts = {
-  predicate: changed('drafts'),
-  effect: (action, { getState, extra }) => extra.account.current?.shelf.write('drafts', getState().drafts),
+// Each has its own key, so that two tabs don't overwrite each other's.
+const keepDraft = {
+  actionCreator: draftKept,
+  effect: ({ payload }, { extra }) => extra.account.current?.shelf.write(`drafts/${payload.key}`, payload),
+};
+
+const dropDraft = {
+  actionCreator: draftDropped,
+  effect: ({ payload }, { extra }) => extra.account.current?.shelf.remove(`drafts/${payload}`),
+};
+
+const isHome = ({ key }) => key === HOME_KEY;
+
+const keepHome = {
+  matcher: homeApi.home.matchFulfilled,
+  effect: (action, { getState, extra }) =>
+    extra.account.current?.shelf.write('cache/home', getState().saved.filter(isHome)),
 };
 
 const keepReplies = {
   predicate: changed('saved'),
   async effect(action, { getState, extra, cancelActiveListeners, delay }) {
     cancelActiveListeners();
-    // Home is what a start with no network opens on, so it doesn't wait.
-    if (!homeApi.home.matchFulfilled(action)) await delay(SAVE_CACHE_AFTER_MS);
-    await extra.account.current?.shelf.writeCache(getState().saved);
+    await delay(SAVE_CACHE_AFTER_MS);
+    const others = getState().saved.filter((reply) => !isHome(reply));
+    await extra.account.current?.shelf.write('cache/others', others);
   },
 };
 
@@ -62,7 +77,9 @@ export function createReactions(extra) {
   const reactions = [
     keepOnDevice('session'),
     keepOnDevice('preferences'),
-    keepDrafts,
+    keepDraft,
+    dropDraft,
+    keepHome,
     keepReplies,
     followMe,
     sendLanguage,

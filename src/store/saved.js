@@ -24,7 +24,7 @@ export const saved = createSlice({
   name: 'saved',
   initialState: [],
   reducers: {
-    savedRestored: (state, { payload }) => payload ?? [],
+    savedRestored: (state, { payload }) => payload,
     accessChanged: (state) => state.filter((reply) => reply.key === HOME_KEY),
   },
   extraReducers: (builder) =>

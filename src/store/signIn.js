@@ -1,10 +1,7 @@
-import { SECOND } from '@cadran/common/time.js';
 import { credentialIn } from '../services/client.js';
 import { httpTo, leaveAccount, openAccount } from './account.js';
 import { serverHasLanguage } from './preferences.js';
 import { signedIn, workspaceChosen } from './session.js';
-
-const GOODBYE_PATIENCE = 3 * SECOND;
 
 export const chooseWorkspace =
   ({ server, name }) =>
@@ -41,12 +38,6 @@ export const signIn =
 export const signOut =
   () =>
   async (dispatch, getState, { account }) => {
-    const { client, close } = account.current;
-    close();
-    await new Promise((done) => {
-      const timer = setTimeout(done, GOODBYE_PATIENCE);
-      const told = () => done(clearTimeout(timer));
-      client.request({ method: 'post', url: '/auth/logout' }).then(told, told);
-    });
+    account.current.client.request({ method: 'post', url: '/auth/logout' }).catch(() => null);
     await dispatch(leaveAccount({ expired: false }));
   };

@@ -4,9 +4,9 @@ export const status = createSlice({
   name: 'status',
   initialState: { ready: false, online: true },
   reducers: {
-    becameReady: (state) => void (state.ready = true),
+    readinessChanged: (state, { payload }) => void (state.ready = payload),
     contactMade: (state, { payload }) => void (state.online = payload),
   },
 });
 
-export const { becameReady, contactMade } = status.actions;
+export const { readinessChanged, contactMade } = status.actions;

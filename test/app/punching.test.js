@@ -162,7 +162,7 @@ test('refused punches are kept, hold up no others, and make a correction that re
   await phone.drained();
   await phone.restart();
 
-  const [{ error, correction }, ...others] = refusedPunches(phone.state().outbox);
+  const [{ error, correction }, ...others] = refusedPunches(phone.state().outbox, await stored());
   assert.deepEqual([error.code, others], ['already_clocked_in', []]);
   const request = await member.api.post('/attendance/corrections', { ...correction, reason: error.message });
   await company.manager.api.post(`/attendance/corrections/${request.id}/approve`);
@@ -176,7 +176,6 @@ test('on a full device the cache makes room for a punch, and one that cannot be 
   await phone.tap();
   assert.equal([...phone.stored.keys()].filter((key) => key.includes('/outbox/')).length, 1);
 
-  await until(() => phone.state().outbox[0].holdFor === 0);
   phone.room = 0;
   await assert.rejects(phone.tap(), /full/);
   assert.equal(phone.entries()[0].status, 'open');
@@ -194,4 +193,61 @@ test('punches keep their order when the clock is set back between them', async (
     phone.state().outbox.map(({ kind }) => kind),
     ['clock-in', 'clock-out'],
   );
+});
+
+test('a punch that waits hours for a token still counts at the time of the tap', async (t) => {
+  const { phone, tapAt, stored } = await employeeWithPhone(t);
+  await phone.tap();
+  await phone.drained();
+  phone.intercept = async (config, pass) => {
+    const reply = await pass();
+    if (config.url === '/auth/refresh') setClock(march(1, '19:30'));
+    return reply;
+  };
+  await tapAt(march(1, '17:00'));
+  await phone.drained();
+  assertHas((await stored())[0], { hours: '8.00', clockOutOffline: true, clockSkewed: false });
+});
+
+test('a place that is found after the punch has stopped waiting is not added to it', async (t) => {
+  const { phone, stored } = await employeeWithPhone(t);
+  let found;
+  phone.line.cut();
+  await phone.tap(() => new Promise((resolve) => (found = resolve)));
+  setClock(march(1, '12:00'));
+  found({ lat: 1, lng: 2 });
+  phone.reconnect();
+  await phone.drained();
+  assert.equal((await stored())[0].lat, null);
+});
+
+test('a device with no room to note what was sent still sends what follows', async (t) => {
+  const { phone, stored } = await employeeWithPhone(t);
+  phone.line.cut();
+  await phone.tap();
+  await phone.tap();
+  phone.room = 0;
+  phone.reconnect();
+  assert.ok(await until(async () => (await stored())[0]?.status === 'closed'));
+});
+
+test('a damaged draft or cache costs nothing else', async (t) => {
+  const { phone } = await employeeWithPhone(t);
+  phone.line.cut();
+  await phone.tap();
+  for (const key of phone.stored.keys()) if (!/outbox|session/.test(key)) phone.stored.set(key, '{"cut');
+  await phone.restart();
+  assert.deepEqual([phone.state().status.ready, countWaiting(phone.state())], [true, 1]);
+});
+
+test('a slow device that clocks out offline just after clocking in gets the time that it measured', async (t) => {
+  const { member } = await employeeWithPhone(t);
+  const { id: entryId } = await member.api.post('/attendance/clock-in', { deviceTime: march(1, '08:50') });
+  setClock(march(1, '10:00'));
+  const entry = await member.api.post('/attendance/clock-out', {
+    entryId,
+    offline: true,
+    deviceTime: march(1, '08:56'),
+  });
+  assertHas(entry, { clockOut: march(1, '09:06'), hours: '0.10' });
 });

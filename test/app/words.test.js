@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { formatsFor } from '../../src/i18n/formats.js';
 import { translators } from '../../src/i18n/index.js';
 import { instantsOf, valuesOf } from '../../src/screens/attendance/hoursValues.js';
+import { readTime } from '../../src/utils/typedTime.js';
 
 process.env.TZ = 'America/Toronto';
 
@@ -15,7 +16,7 @@ test("dates and times are the workspace's, in each language's own way", () => {
     [en.longDay('2021-03-01'), fr.longDay('2021-03-01')],
     ['Monday 1 March 2021', 'Lundi 1er mars 2021'],
   );
-  assert.equal(fr.moment('2021-02-01T23:30:00Z'), '2 févr. 2021, 00:30');
+  assert.equal(plain(fr.moment('2021-02-01T23:30:00Z')), '2 févr. 2021 à 00:30');
   assert.equal(plain(en.span('2021-03-01T17:30:00Z', '2021-03-02T06:10:00Z')), '18:30 – 07:10 (+1 d)');
 });
 
@@ -37,9 +38,32 @@ test('a form keeps the exact instant of a time that was not touched, and puts an
   const entry = { clockIn: '2027-03-27T21:00:42.500Z', clockOut: '2027-03-27T22:30:10.000Z' };
   const values = valuesOf(entry, PARIS);
   assert.deepEqual(values, { date: '2027-03-27', start: '22:00', end: '23:30' });
-  assert.deepEqual(instantsOf(values, PARIS, entry), entry);
-  assert.deepEqual(instantsOf({ ...values, end: '06:00' }, PARIS, entry), {
+  assert.deepEqual(instantsOf(values, PARIS, { before: entry }), entry);
+  assert.deepEqual(instantsOf({ ...values, end: '06:00' }, PARIS, { before: entry }), {
     ...entry,
     clockOut: '2027-03-28T04:00:00.000Z',
   });
+});
+
+test("hours that start in a night shift's small hours are after its midnight", () => {
+  const shift = { date: '2027-03-03', start: '22:00', end: '06:00' };
+  assert.deepEqual(instantsOf({ date: shift.date, start: '00:30', end: '06:00' }, PARIS, { shift }), {
+    clockIn: '2027-03-03T23:30:00.000Z',
+    clockOut: '2027-03-04T05:00:00.000Z',
+  });
+});
+
+test('a time is read as people type it, and anything else is no time', () => {
+  const typed = {
+    830: '08:30',
+    2200: '22:00',
+    '8:30': '08:30',
+    '8 h 30': '08:30',
+    '17h': '17:00',
+    9: '09:00',
+    '5.15 PM': '17:15',
+    '12am': '00:00',
+  };
+  for (const [text, time] of Object.entries(typed)) assert.equal(readTime(text), time);
+  for (const text of ['', '24:00', '8:3', '860', '13pm', 'noon']) assert.equal(readTime(text), null);
 });

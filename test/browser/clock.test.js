@@ -24,6 +24,8 @@ test('one tap clocks in and history shows the entry open; another closes it with
   const geolocation = { latitude: 45.76, longitude: 4.84 };
   const { app, stored } = await employeeAtHome(t, { geolocation, permissions: ['geolocation'] });
   await app.sees('09:00 – 17:00');
+  // However busy the machine, the place is then found in time and the punch leaves as an online one.
+  await app.page.clock.setFixedTime(Date.now());
   await app.tap('Clock in');
   await app.sees('Clock out');
   await app.choose('More', 'tab');

@@ -84,12 +84,12 @@ test('a wrong punch and a forgotten day are corrected through requests', async (
   await app.sees('Change at least one of the times.');
   await app.fill({ 'Start time': '09:00', Reason: 'Delivery first' });
   await app.tap('Send request');
-  await app.sees('09:00 – 17:00');
+  await app.sees('09:00 – 17:00 · 8.00 h');
   await app.tap('New request');
   await app.tap('Forgotten punch');
   await app.fill({ Date: day(-3), 'Start time': '18:30', 'End time': '07:10', Reason: 'Phone at home' });
   await app.tap('Send request');
-  await app.sees('18:30 – 07:10 (+1 d)');
+  await app.sees('18:30 – 07:10 (+1 d) · 12.67 h');
 
   for (const { id } of (await manager.api.get('/approvals')).items)
     await manager.api.post(`/attendance/corrections/${id}/approve`);

@@ -44,6 +44,8 @@ test('an invited member signs in with a mailed code, chooses a password and late
   await app.enterWorkspace(workspace);
   await app.fill({ 'E-mail address': email });
   await app.tap('E-mail me a code');
+  await app.sees('6-digit code');
+  await app.page.reload();
   await app.fill({ '6-digit code': await server.mailbox.nextCode(email) });
   await app.tap('Sign in');
   await app.fill({ 'New password': 'short' });

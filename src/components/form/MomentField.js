@@ -2,20 +2,26 @@ import { isDate } from '@cadran/common/time.js';
 import { useController } from 'react-hook-form';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow, useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
+import { isTime } from '../../utils/typedTime.js';
 import { Labelled, PickedValue } from './Labelled.js';
 
+const MALFORMED = { date: 'invalid.typedDate', time: 'invalid.typedTime' };
 const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
 
 /** Picks a `date` (YYYY-MM-DD) or a `time` (HH:mm), as `mode` says. Empty is ''. */
 export function MomentField({ form, name, mode, label, hint, optional }) {
   const { MomentInput } = usePlatform();
+  const t = useT();
   const format = useFormat();
   const suggestions = { date: useToday(), time: format.time(useNow()) };
   const {
     field: { value, onChange },
-    fieldState: { error },
+    fieldState,
   } = useController({ control: form.control, name });
+  const malformed = value && !(mode === 'time' ? isTime : isDate)(value);
+  const error = fieldState.error && malformed ? { message: t(MALFORMED[mode]) } : fieldState.error;
   const shown = mode === 'time' ? value : isDate(value) ? format.longDay(value) : '';
 
   return (

@@ -1,24 +1,79 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/themes.js';
+import { readTime } from '../../utils/typedTime.js';
 
-const BOUNDS = { date: { min: '2000-01-01', max: '2099-12-31' } };
+const HALF_HOURS = Array.from({ length: 48 }, (_, index) =>
+  readTime(`${index >> 1}:${index % 2 ? '30' : '00'}`),
+);
 
-// The browser writes dates in its own language, not the app's. So its input shows only while it is in use.
+function DateInput({ value, onChange, onBlur, ...props }) {
+  // A half-typed date reads as empty, which an optional field would accept.
+  function leave(event) {
+    if (event.target.validity.badInput) onChange('?');
+    onBlur();
+  }
+  return (
+    <input
+      {...props}
+      type="date"
+      min="2000-01-01"
+      max="2099-12-31"
+      value={value === '?' ? '' : value}
+      onChange={(event) => onChange(event.target.value)}
+      onClick={(event) => event.target.showPicker()}
+      onBlur={leave}
+    />
+  );
+}
+
+// The browser's own time input may run on 12 hours while the app shows 24. This one is picked from a list or
+// typed. It starts empty, since a list only offers what matches the text.
+function TimeInput({ value, onChange, onFocus, onBlur, ...props }) {
+  const list = useId();
+  const [typed, setTyped] = useState(null);
+
+  function type({ target }) {
+    setTyped(target.value);
+    onChange(readTime(target.value) ?? target.value);
+  }
+
+  return (
+    <>
+      <input
+        {...props}
+        list={list}
+        inputMode="numeric"
+        autoComplete="off"
+        maxLength={10}
+        placeholder={value}
+        value={typed ?? value}
+        onChange={type}
+        onFocus={() => onFocus(setTyped(''))}
+        onBlur={() => onBlur(setTyped(null))}
+      />
+      <datalist id={list}>
+        {HALF_HOURS.map((time) => (
+          <option key={time} value={time} />
+        ))}
+      </datalist>
+    </>
+  );
+}
+
+// The browser writes dates in its own language, not the app's. So the input shows only while it is in use.
 export function MomentInput({ mode, label, value, onChange, children }) {
   const { colors, fonts } = useTheme();
   const [editing, setEditing] = useState(false);
+  const Input = mode === 'date' ? DateInput : TimeInput;
   return (
     <View>
       <View aria-hidden>{children}</View>
-      <input
-        type={mode}
+      <Input
         aria-label={label}
         value={value}
-        {...BOUNDS[mode]}
-        onChange={(event) => onChange(event.target.value)}
-        onClick={(event) => editing && mode === 'date' && event.target.showPicker()}
+        onChange={onChange}
         onFocus={() => setEditing(true)}
         onBlur={() => setEditing(false)}
         style={{

@@ -25,6 +25,12 @@ export const platform = {
     return () => watching.abort();
   },
 
+  onOtherTab(listener) {
+    const hear = ({ key, newValue }) => key && listener(key, newValue);
+    window.addEventListener('storage', hear);
+    return () => window.removeEventListener('storage', hear);
+  },
+
   // A private window may refuse. The app then needs the network to start, and works as usual after that.
   keepForOffline: () =>
     navigator.serviceWorker?.register('/app/offline.js', { scope: '/app' }).catch(() => null),

@@ -48,7 +48,7 @@ function RejectDialog({ request, onClose }) {
   );
 }
 
-export function Decision({ request }) {
+export function Decision({ request, resting }) {
   const t = useT();
   const approve = useAction(useVerb('approve', request));
   const [rejecting, setRejecting] = useState(false);
@@ -56,7 +56,7 @@ export function Decision({ request }) {
     <>
       <ButtonPair
         secondary={{ label: t('approvals.reject'), tone: 'red', onPress: () => setRejecting(true) }}
-        primary={{ label: t('approvals.approve'), ...approve }}
+        primary={{ label: t('approvals.approve'), ...approve, disabled: resting || approve.busy }}
       />
       {rejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
     </>

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar.js';
 import { StatusBadge } from '../../components/Badge.js';
+import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Row.js';
@@ -32,8 +34,22 @@ function Change({ when, before, after }) {
   );
 }
 
+const FOLD_AFTER = 280;
+
+function Folded({ text }) {
+  const t = useT();
+  const [whole, setWhole] = useState(text.length <= FOLD_AFTER);
+  if (whole) return <Text>{text}</Text>;
+  return (
+    <>
+      <Text numberOfLines={4}>{text}</Text>
+      <Button look="plain" label={t('common.readMore')} onPress={() => setWhole(true)} />
+    </>
+  );
+}
+
 /** A request of any type. It is headed by its author, or by its type in the list of one's `own`. */
-export function RequestCard({ request, own }) {
+export function RequestCard({ request, own, resting }) {
   const t = useT();
   const format = useFormat();
   const { memberName, status, decidedByName, decidedAt, note, can } = request;
@@ -48,20 +64,20 @@ export function RequestCard({ request, own }) {
       <Row flush {...head} trailing={(own || !can.decide) && <StatusBadge of="request" status={status} />} />
       <Change {...change} />
       <View>
-        <Text>{request.reason}</Text>
+        <Folded text={request.reason} />
         <Text variant="bodySmall" tone="grey">
           {t('requests.askedOn', { moment: format.moment(request.createdAt) })}
         </Text>
       </View>
       {decidedAt && (
         <View>
-          {note && <Text>{note}</Text>}
+          {note && <Folded text={note} />}
           <Text variant="bodySmall" tone="grey">
             {t(`requests.decidedBy.${status}`, { name: decidedByName, moment: format.moment(decidedAt) })}
           </Text>
         </View>
       )}
-      {can.decide && <Decision request={request} />}
+      {can.decide && <Decision request={request} resting={resting} />}
       {own && can.withdraw && <Withdrawal request={request} />}
     </Card>
   );

@@ -1,14 +1,17 @@
+import { hoursBetween } from '@cadran/common/attendance/entries.js';
+import { dotted } from '../../utils/text.js';
+
 /** For each type of request: the `screen` that asks for it, and how to `describe` one in a card. */
 export const REQUEST_TYPES = {
   shift_change: {
     icon: 'swap-horizontal',
     screen: 'ShiftChange',
     askLabel: 'shiftChange.ask',
-    describe({ kind, date, newStart, newEnd, previousStart, previousEnd }, t, format) {
+    describe({ kind, date, weekdays, newStart, newEnd, previousStart, previousEnd }, t, format) {
       const from = date ? t('shifts.from', { date: format.date(date) }) : t('shiftChange.onceApproved');
       return {
         title: t(`shiftChange.titles.${kind}`),
-        when: kind === 'one_day' ? format.longDay(date) : from,
+        when: kind === 'one_day' ? format.longDay(date) : dotted(format.weekdays(weekdays), from),
         before: previousStart ? format.shift({ start: previousStart, end: previousEnd }) : t('status.off'),
         after: format.shift({ start: newStart, end: newEnd }),
       };
@@ -20,12 +23,12 @@ export const REQUEST_TYPES = {
     screen: 'Correction',
     askLabel: 'correction.askForgotten',
     describe({ clockIn, clockOut, previousClockIn, previousClockOut }, t, format) {
-      const start = clockIn ?? previousClockIn;
+      const [start, end] = [clockIn ?? previousClockIn, clockOut ?? previousClockOut];
       return {
         title: t(previousClockIn ? 'correction.title' : 'correction.forgottenTitle'),
         when: format.dayOf(start),
         before: previousClockIn ? format.span(previousClockIn, previousClockOut) : t('entry.noPunch'),
-        after: format.span(start, clockOut ?? previousClockOut),
+        after: dotted(format.span(start, end), end && format.hours(hoursBetween(start, end))),
       };
     },
   },

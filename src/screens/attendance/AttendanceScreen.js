@@ -1,17 +1,18 @@
 import { daysOf } from '@cadran/common/attendance/days.js';
-import { totalHours } from '@cadran/common/attendance/entries.js';
-import { ButtonPair } from '../../components/Button.js';
+import { placeEntry, totalHours } from '@cadran/common/attendance/entries.js';
+import { ButtonPair, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Figures } from '../../components/Figures.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Page } from '../../components/Page.js';
 import { WeekBanner } from '../../components/WeekBanner.js';
-import { useData } from '../../hooks/useData.js';
+import { useData, useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { useWeek } from '../../hooks/useWeek.js';
+import { approvalsApi } from '../../store/approvalsApi.js';
 import { homeApi } from '../../store/homeApi.js';
 import { DayList } from './DayList.js';
 import { useWeekSheet } from './useSheet.js';
@@ -68,6 +69,7 @@ export function AttendanceScreen({ navigation, route }) {
   const memberId = route.params?.memberId ?? me.id;
   const own = memberId === me.id;
   const query = useWeekSheet(memberId, week);
+  const pending = useList(approvalsApi.requests, { memberId, status: 'pending' }).items;
 
   const addEntry =
     query.data?.can?.addEntry && ((date) => navigation.navigate('NewEntry', { memberId, date }));
@@ -78,10 +80,20 @@ export function AttendanceScreen({ navigation, route }) {
       title={(!own && query.data?.member.name) || t('attendance.title')}
       query={query}
       header={<WeekBanner week={week} />}
-      add={addEntry && { label: t('entry.add'), onPress: addEntry }}
+      aside={addEntry && <IconButton icon="plus" tone="blue" label={t('entry.add')} onPress={addEntry} />}
     >
       {(sheet) => {
-        const days = daysOf(sheet, week, me.workspace.timeZone, now);
+        const { timeZone } = me.workspace;
+        const corrected = pending
+          .filter(({ requestType }) => requestType === 'correction')
+          .map(
+            ({ clockIn, previousClockIn }) =>
+              placeEntry(clockIn ?? previousClockIn, sheet.shifts, timeZone).date,
+          );
+        const days = daysOf(sheet, week, timeZone, now).map((day) => ({
+          ...day,
+          correctionAsked: corrected.includes(day.date),
+        }));
         return (
           <>
             <WeekFigures days={days} />

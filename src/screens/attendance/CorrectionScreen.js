@@ -1,7 +1,8 @@
+import { scheduleOn } from '@cadran/common/attendance/shifts.js';
 import { correctionCreate } from '@cadran/common/schemas/attendance.js';
 import { on } from '@cadran/common/schemas/fields.js';
 import { Card } from '../../components/Card.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
 import { Text } from '../../components/Text.js';
@@ -10,10 +11,11 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
+import { useWeek } from '../../hooks/useWeek.js';
 import { useAsk } from '../approvals/useAsk.js';
 import { HoursFields } from './HoursFields.js';
 import { HOURS_FIELDS, instantsOf, valuesOf } from './hoursValues.js';
-import { useEntry } from './useSheet.js';
+import { useEntry, useWeekSheet } from './useSheet.js';
 
 const differsFrom = (entry) =>
   correctionCreate.refine(
@@ -26,7 +28,12 @@ function CorrectionForm({ entry, date }) {
   const t = useT();
   const format = useFormat();
   const ask = useAsk('correction');
-  const { timeZone } = useMe().workspace;
+  const {
+    id,
+    workspace: { timeZone },
+  } = useMe();
+  const { data: sheet } = useWeekSheet(id, useWeek());
+  const basis = { before: entry, shift: date && sheet && scheduleOn(sheet.shifts, date, timeZone) };
 
   const form = useForm({
     draft: `correction ${entry?.id ?? date ?? ''}`,
@@ -39,10 +46,11 @@ function CorrectionForm({ entry, date }) {
       ...(entry ? valuesOf(entry, timeZone) : date && { date }),
     },
     toInput: (values) => ({
-      ...instantsOf(values, timeZone, entry),
+      ...instantsOf(values, timeZone, basis),
       entryId: entry?.id,
       reason: values.reason,
     }),
+    editing: Boolean(entry),
     fieldOf: HOURS_FIELDS,
     // A time that isn't asked for stays whatever it is when the request is approved.
     submit: (input, record) =>
@@ -50,7 +58,7 @@ function CorrectionForm({ entry, date }) {
   });
 
   return (
-    <>
+    <Form form={form} label={t('requests.send')}>
       <Card title={t('correction.rightHours')}>
         <Text tone="grey">
           {entry
@@ -59,13 +67,12 @@ function CorrectionForm({ entry, date }) {
         </Text>
         <HoursFields
           form={form}
-          before={entry}
+          basis={basis}
           endHint={!entry || entry.status === 'open' ? t('correction.stillWorking') : undefined}
         />
         <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
       </Card>
-      <FormActions form={form} label={t('requests.send')} />
-    </>
+    </Form>
   );
 }
 

@@ -36,7 +36,10 @@ function Day({ day, onFill }) {
   const t = useT();
   const format = useFormat();
   const blank = day.entries.length === 0;
-  const fill = onFill && blank && ['absent', 'late'].includes(day.state) ? () => onFill(day.date) : undefined;
+  const fill =
+    onFill && blank && !day.correctionAsked && ['absent', 'late'].includes(day.state)
+      ? () => onFill(day.date)
+      : undefined;
   return (
     <View>
       <Touchable onPress={fill} style={[styles.head, blank && styles.alone]}>
@@ -51,6 +54,7 @@ function Day({ day, onFill }) {
               day.entries.length > 1 && t('attendance.dayTotal', { hours: format.hours(day.hours) }),
             )}
           </Text>
+          <Marks on={day} />
           {fill && (
             <Text variant="labelMedium" tone="blue">
               {t('attendance.fillIn')}

@@ -1,8 +1,8 @@
 import { entryReview } from '@cadran/common/schemas/attendance.js';
-import { ms } from '@cadran/common/time.js';
+import { DAY, ms } from '@cadran/common/time.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
@@ -35,8 +35,13 @@ function HoursForm({ entry }) {
   const form = useForm({
     draft: `hours ${entry.id}`,
     schema: entryReview,
+    editing: true,
     defaults: { ...valuesOf(before, timeZone), reason: '' },
-    toInput: (values) => ({ clockOut: '', ...instantsOf(values, timeZone, before), reason: values.reason }),
+    toInput: (values) => ({
+      clockOut: '',
+      ...instantsOf(values, timeZone, { before }),
+      reason: values.reason,
+    }),
     fieldOf: HOURS_FIELDS,
     async submit(input) {
       await send(hoursEndpointFor(entry), { ...input, id: entry.id });
@@ -45,22 +50,23 @@ function HoursForm({ entry }) {
   });
 
   return (
-    <>
+    <Form form={form}>
       {entry.suggestedClockOut && !entry.clockOut && (
         <Notice message={t('entry.suggestion', { moment: format.moment(entry.suggestedClockOut) })}>
-          <Button
-            look="outlined"
-            label={t('entry.useSuggestion')}
-            onPress={() => form.setValue('end', format.time(entry.suggestedClockOut))}
-          />
+          {ms(entry.suggestedClockOut) - ms(entry.clockIn) < DAY && (
+            <Button
+              look="outlined"
+              label={t('entry.useSuggestion')}
+              onPress={() => form.setValue('end', format.time(entry.suggestedClockOut))}
+            />
+          )}
         </Notice>
       )}
       <Card title={entry.memberName}>
-        <HoursFields form={form} before={before} />
+        <HoursFields form={form} basis={{ before }} />
         <TextField form={form} name="reason" kind="long" label={t('common.optionalNote')} />
       </Card>
-      <FormActions form={form} />
-    </>
+    </Form>
   );
 }
 

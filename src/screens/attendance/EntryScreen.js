@@ -8,6 +8,7 @@ import { Row } from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
+import { DeleteEntry } from './DeleteEntry.js';
 import { ReviewButtons } from './ReviewButtons.js';
 import { useEntry } from './useSheet.js';
 
@@ -79,6 +80,7 @@ export function EntryScreen({ navigation, route }) {
           {entry.clockSkewed && <Notice tone="orange" message={t('entry.skewExplanation')} />}
           <Facts entry={entry} />
           {entry.can.setHours && <ReviewButtons entry={entry} />}
+          {entry.can.setHours && <DeleteEntry id={entry.id} />}
           {entry.can.correct && !entry.can.setHours && (
             <Button
               icon="clock-edit-outline"

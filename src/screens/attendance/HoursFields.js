@@ -8,16 +8,13 @@ import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { instantsOf } from './hoursValues.js';
 
-/** A date, a start and an end, with the hours that they come to. `before` is as `instantsOf` takes it. */
-export function HoursFields({ form, before, endHint }) {
+/** A date, a start and an end, with the hours that they come to. `basis` is as `instantsOf` takes it. */
+export function HoursFields({ form, basis, endHint }) {
   const t = useT();
   const format = useFormat();
-  const { clockIn, clockOut } = instantsOf(
-    useWatch({ control: form.control }),
-    useMe().workspace.timeZone,
-    before,
-  );
-  const overnight = clockOut && format.dayOf(clockIn) !== format.dayOf(clockOut);
+  const values = useWatch({ control: form.control });
+  const { clockIn, clockOut } = instantsOf(values, useMe().workspace.timeZone, basis);
+  const overnight = clockOut && format.longDay(values.date) !== format.dayOf(clockOut);
 
   return (
     <>

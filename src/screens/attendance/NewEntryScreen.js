@@ -1,7 +1,7 @@
 import { scheduleOn } from '@cadran/common/attendance/shifts.js';
 import { entryCreate } from '@cadran/common/schemas/attendance.js';
 import { Card } from '../../components/Card.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
 import { useSend } from '../../hooks/useData.js';
@@ -21,13 +21,17 @@ function NewEntryForm({ member, date, shifts }) {
   const send = useSend();
   const goBack = useGoBack();
   const { timeZone } = useMe().workspace;
-  const { start = '', end = '' } = scheduleOn(shifts, date, timeZone) ?? {};
+  const shift = scheduleOn(shifts, date, timeZone);
 
   const form = useForm({
     draft: `new entry ${member.id} ${date}`,
     schema: entryCreate,
-    defaults: { date, start, end, reason: '' },
-    toInput: (values) => ({ ...instantsOf(values, timeZone), memberId: member.id, reason: values.reason }),
+    defaults: { date, start: shift?.start ?? '', end: shift?.end ?? '', reason: '' },
+    toInput: (values) => ({
+      ...instantsOf(values, timeZone, { shift }),
+      memberId: member.id,
+      reason: values.reason,
+    }),
     fieldOf: HOURS_FIELDS,
     async submit(input, { id }) {
       await send(attendanceApi.addEntry, { ...input, id });
@@ -36,13 +40,12 @@ function NewEntryForm({ member, date, shifts }) {
   });
 
   return (
-    <>
+    <Form form={form}>
       <Card title={member.name}>
-        <HoursFields form={form} />
+        <HoursFields form={form} basis={{ shift }} />
         <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
       </Card>
-      <FormActions form={form} />
-    </>
+    </Form>
   );
 }
 

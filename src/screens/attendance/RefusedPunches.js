@@ -12,40 +12,39 @@ import { refusedPunches } from '../../store/punches.js';
 import { describeError } from '../../utils/errors.js';
 import { dotted } from '../../utils/text.js';
 
-function Refused({ itemIds, error, correction }) {
+function Refused({ itemIds, error, clockIn, clockOut, correction }) {
   const t = useT();
   const format = useFormat();
   const dispatch = useDispatch();
   const send = useSend();
-  const why = describeError(error, t);
+  const why = correction ? describeError(error, t) : t('correction.nothingLost');
+  const tone = correction ? 'red' : 'blue';
 
   const forget = () => Promise.all(itemIds.map((id) => dispatch(discard(id))));
   const dismiss = useAction(forget);
   const ask = useAction(async () => {
-    await send(requestEndpoint('ask', 'correction'), {
-      ...correction,
-      reason: t('correction.refusedReason', { why }),
-    });
+    const reason = t('correction.refusedReason', { why });
+    await send(requestEndpoint('ask', 'correction'), { ...correction, id: itemIds[0], reason });
     await forget();
     showToast(t('requests.sent'));
   });
 
   const punches = dotted(
-    correction.clockIn && t('correction.inAt', { moment: format.moment(correction.clockIn) }),
-    correction.clockOut && t('correction.outAt', { moment: format.moment(correction.clockOut) }),
+    clockIn && t('correction.inAt', { moment: format.moment(clockIn) }),
+    clockOut && t('correction.outAt', { moment: format.moment(clockOut) }),
   );
   return (
-    <Notice tone="red" title={t('correction.refusedTitle')} message={`${punches}\n${why}`}>
+    <Notice tone={tone} title={t('correction.refusedTitle')} message={`${punches}\n${why}`}>
       <ButtonPair
-        secondary={{ label: t('common.discard'), tone: 'red', ...dismiss }}
-        primary={{ label: t('correction.sendRefused'), tone: 'red', ...ask }}
+        secondary={{ label: t(correction ? 'common.discard' : 'common.done'), tone, ...dismiss }}
+        primary={correction && { label: t('correction.sendRefused'), tone, ...ask }}
       />
     </Notice>
   );
 }
 
 /** Queued punches that the server refused stay here until they are sent as a correction or discarded. */
-export function RefusedPunches() {
+export function RefusedPunches({ entries }) {
   const items = useSelector((state) => state.outbox);
-  return refusedPunches(items).map((refused) => <Refused key={refused.correction.id} {...refused} />);
+  return refusedPunches(items, entries).map((refused) => <Refused key={refused.itemIds[0]} {...refused} />);
 }

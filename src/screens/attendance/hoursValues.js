@@ -1,5 +1,6 @@
 // An entry's hours as a form holds them, `{ date, start, end }`, and as the server does.
-import { dateIn, instantAt, isDate, iso, spanOn, timeIn } from '@cadran/common/time.js';
+import { addDays, dateIn, instantAt, isDate, iso, spanOn, timeIn } from '@cadran/common/time.js';
+import { isTime } from '../../utils/typedTime.js';
 
 export const HOURS_FIELDS = { clockIn: 'start', clockOut: 'end' };
 
@@ -9,17 +10,19 @@ export const valuesOf = ({ clockIn, clockOut }, zone) => ({
   end: clockOut ? timeIn(clockOut, zone) : '',
 });
 
-/** A time that was left as it stood in `before` keeps its exact instant, seconds and all. */
-export function instantsOf({ date, start, end }, zone, before) {
-  if (!isDate(date) || !start) return { clockIn: '' };
+/**
+ * A time that was left as it stood in the entry `before` keeps its exact instant, seconds and all.
+ * On the date of an overnight `shift`, a start in its small hours is after midnight.
+ */
+export function instantsOf({ date: picked, start, end }, zone, { before, shift } = {}) {
+  if (!isDate(picked) || !isTime(start)) return { clockIn: '' };
+  const inSmallHours = picked === shift?.date && shift.end <= shift.start && start < shift.end;
+  const date = inSmallHours ? addDays(picked, 1) : picked;
   const was = before && valuesOf(before, zone);
   const sameDate = date === was?.date;
-  const clockIn = sameDate && start === was.start ? before.clockIn : instantAt(date, start, zone);
-  if (!end) return { clockIn: iso(clockIn) };
+  const clockIn = iso(sameDate && start === was.start ? before.clockIn : instantAt(date, start, zone));
+  if (!isTime(end)) return end ? { clockIn, clockOut: '' } : { clockIn };
 
   const endStands = sameDate && end === was.end && end < start === was.end < was.start;
-  return {
-    clockIn: iso(clockIn),
-    clockOut: iso(endStands ? before.clockOut : spanOn(date, start, end, zone).endsAt),
-  };
+  return { clockIn, clockOut: iso(endStands ? before.clockOut : spanOn(date, start, end, zone).endsAt) };
 }

@@ -1,7 +1,7 @@
 import { passwordSignIn } from '@cadran/common/schemas/auth.js';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
-import { Submit } from '../../components/form/FormActions.js';
+import { Submit } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Text } from '../../components/Text.js';
 import { useAction } from '../../hooks/useAction.js';

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { useT } from '../../hooks/useT.js';
-import { workspaceChosen } from '../../store/session.js';
+import { codeRequestChanged, workspaceChosen } from '../../store/session.js';
 import { CodeForm } from './CodeForm.js';
 import { EntryPage } from './EntryPage.js';
 import { SignInForm } from './SignInForm.js';
@@ -15,8 +15,14 @@ export function SignInScreen() {
   const session = useSelector((state) => state.session);
   // The screen is still drawn while it slides away, after the workspace has been forgotten.
   const [workspace] = useState(session.workspace);
-  const [{ email, codeSent, forgotPassword }, setAttempt] = useState({ email: session.expiredEmail ?? '' });
+  const { codeRequest } = session;
+  const [email, setEmail] = useState(session.expiredEmail ?? '');
   const change = () => dispatch(workspaceChosen({ workspace: null }));
+
+  function leaveCode() {
+    setEmail(codeRequest.email);
+    dispatch(codeRequestChanged(null));
+  }
 
   return (
     <EntryPage title={t('auth.signInTitle')}>
@@ -25,13 +31,13 @@ export function SignInScreen() {
         title={workspace.name}
         aside={<Button look="plain" label={t('auth.changeWorkspace')} onPress={change} />}
       >
-        {codeSent ? (
-          <CodeForm email={email} forgotPassword={forgotPassword} onBack={() => setAttempt({ email })} />
+        {codeRequest ? (
+          <CodeForm {...codeRequest} onBack={leaveCode} />
         ) : (
           <SignInForm
             email={email}
             sendsMail={workspace.sendsMail}
-            onCodeSent={(attempt) => setAttempt({ ...attempt, codeSent: true })}
+            onCodeSent={(request) => dispatch(codeRequestChanged(request))}
           />
         )}
       </Card>

@@ -2,7 +2,7 @@ import { workspaceCheck } from '@cadran/common/schemas/auth.js';
 import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod';
 import { Card } from '../../components/Card.js';
-import { Submit } from '../../components/form/FormActions.js';
+import { Submit } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Notice } from '../../components/Notice.js';
 import { useForm } from '../../hooks/useForm.js';

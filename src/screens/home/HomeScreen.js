@@ -52,7 +52,7 @@ export function HomeScreen({ navigation }) {
           ) : (
             <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
           )}
-          <RefusedPunches />
+          <RefusedPunches entries={sheet?.entries} />
           {may('attendance.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}
           {me.mustChangePassword && (

@@ -80,7 +80,7 @@ export function Today({ sheet }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
   fact: { flexGrow: 1 },
   centred: { alignItems: 'center' },
   clock: { gap: SPACE.md, paddingTop: SPACE.sm },

@@ -33,7 +33,7 @@ export const memberForm = ({
 });
 
 /** With no `passwordHint` there is no password field. */
-export function MemberFields({ form, passwordHint }) {
+export function MemberFields({ form, passwordLabel, passwordHint }) {
   const t = useT();
   const role = useWatch({ control: form.control, name: 'role' });
   const roles = ROLES.map((value) => ({ value, label: t(`roles.${value}`) }));
@@ -48,7 +48,7 @@ export function MemberFields({ form, passwordHint }) {
             form={form}
             name="password"
             kind="newPassword"
-            label={t('members.firstPassword')}
+            label={passwordLabel}
             hint={passwordHint}
           />
         )}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
@@ -27,6 +27,7 @@ function EditForm({ member }) {
     ...shape,
     draft: `member ${member.id}`,
     schema: memberUpdate,
+    editing: true,
     // Only what changed is sent, so two administrators who edit different fields both keep their change.
     async submit(input, { original }) {
       await send(membersApi.changeMember, { ...changesIn(input, shape.toInput(original)), id: member.id });
@@ -35,10 +36,13 @@ function EditForm({ member }) {
   });
 
   return (
-    <>
-      <MemberFields form={form} passwordHint={member.can.setPassword && t('members.passwordReplaces')} />
-      <FormActions form={form} />
-    </>
+    <Form form={form}>
+      <MemberFields
+        form={form}
+        passwordLabel={t('members.replacementPassword')}
+        passwordHint={member.can.setPassword && t('members.passwordReplaces')}
+      />
+    </Form>
   );
 }
 

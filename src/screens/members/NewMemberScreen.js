@@ -1,5 +1,5 @@
 import { memberCreate } from '@cadran/common/schemas/members.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { Page } from '../../components/Page.js';
 import { useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -27,11 +27,13 @@ export function NewMemberScreen() {
 
   return (
     <Page title={t('members.add')}>
-      <MemberFields
-        form={form}
-        passwordHint={t(sendsMail ? 'members.passwordOrInvite' : 'members.passwordNeeded')}
-      />
-      <FormActions form={form} />
+      <Form form={form}>
+        <MemberFields
+          form={form}
+          passwordLabel={t('members.firstPassword')}
+          passwordHint={t(sendsMail ? 'members.passwordOrInvite' : 'members.passwordNeeded')}
+        />
+      </Form>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { passwordChange } from '@cadran/common/schemas/auth.js';
 import { Card } from '../../components/Card.js';
-import { Submit } from '../../components/form/FormActions.js';
+import { Submit } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/Toasts.js';

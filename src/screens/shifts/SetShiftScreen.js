@@ -2,23 +2,21 @@ import { WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
 import { shiftAssign } from '@cadran/common/schemas/shifts.js';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { PeopleField } from '../../components/form/PeopleField.js';
 import { Page } from '../../components/Page.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useFormat } from '../../hooks/useFormat.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
 import { shiftsApi } from '../../store/shiftsApi.js';
-import { ShiftTimes } from './ShiftTimes.js';
+import { ShiftTimes, WeekdaysField } from './ShiftFields.js';
 
 export function SetShiftScreen({ route }) {
   const t = useT();
-  const format = useFormat();
   const send = useSend();
   const goBack = useGoBack();
   const id = route.params?.memberId;
@@ -48,7 +46,6 @@ export function SetShiftScreen({ route }) {
     },
   });
 
-  const weekdays = format.weekOrder.map((value) => ({ value, label: format.weekday(value) }));
   const otherDays = [
     { value: false, label: t('shifts.otherDaysOff') },
     { value: true, label: t('shifts.otherDaysKept') },
@@ -56,38 +53,39 @@ export function SetShiftScreen({ route }) {
 
   return (
     <Page title={t('shifts.set')}>
-      <Card>
-        <PeopleField
-          several
-          form={form}
-          name="members"
-          label={t('members.title')}
-          endpoint={shiftsApi.roster}
-        />
-      </Card>
-      <Card title={t('shifts.hours')}>
-        <ShiftTimes form={form} names={['start', 'end']} />
-        <ChipsField form={form} name="weekdays" label={t('shifts.days')} options={weekdays} />
-        <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
-      </Card>
-      <Card title={t('shifts.period')}>
-        <MomentField
-          form={form}
-          name="validFrom"
-          mode="date"
-          label={t('shifts.firstDay')}
-          hint={t('shifts.firstDayHint')}
-        />
-        <MomentField
-          optional
-          form={form}
-          name="validTo"
-          mode="date"
-          label={t('shifts.lastDay')}
-          hint={t('shifts.lastDayHint')}
-        />
-      </Card>
-      <FormActions form={form} />
+      <Form form={form}>
+        <Card>
+          <PeopleField
+            several
+            form={form}
+            name="members"
+            label={t('members.title')}
+            endpoint={shiftsApi.roster}
+          />
+        </Card>
+        <Card title={t('shifts.hours')}>
+          <ShiftTimes form={form} names={['start', 'end']} />
+          <WeekdaysField form={form} />
+          <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
+        </Card>
+        <Card title={t('shifts.period')}>
+          <MomentField
+            form={form}
+            name="validFrom"
+            mode="date"
+            label={t('shifts.firstDay')}
+            hint={t('shifts.firstDayHint')}
+          />
+          <MomentField
+            optional
+            form={form}
+            name="validTo"
+            mode="date"
+            label={t('shifts.lastDay')}
+            hint={t('shifts.lastDayHint')}
+          />
+        </Card>
+      </Form>
     </Page>
   );
 }

@@ -1,10 +1,11 @@
-import { scheduleOn } from '@cadran/common/attendance/shifts.js';
+import { scheduleOn, usualShift, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
+import { on } from '@cadran/common/schemas/fields.js';
 import { SHIFT_CHANGE_KINDS, shiftChangeCreate } from '@cadran/common/schemas/shifts.js';
 import { addDays, datesBetween, isDate } from '@cadran/common/time.js';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
-import { FormActions } from '../../components/form/FormActions.js';
+import { Form } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
@@ -15,7 +16,7 @@ import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { useAsk } from '../approvals/useAsk.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
-import { ShiftTimes } from './ShiftTimes.js';
+import { ShiftTimes, WeekdaysField } from './ShiftFields.js';
 
 export function ShiftChangeScreen() {
   const t = useT();
@@ -26,12 +27,17 @@ export function ShiftChangeScreen() {
   const tomorrow = addDays(useToday(), 1);
   const next = datesBetween(tomorrow, addDays(tomorrow, 6)).map(scheduled).find(Boolean);
 
+  const changesSomething = ({ kind, date, newStart, newEnd }) =>
+    kind === 'permanent' || newStart !== scheduled(date)?.start || newEnd !== scheduled(date).end;
+
   const form = useForm({
     draft: 'shift change',
-    schema: shiftChangeCreate,
+    schema: shiftChangeCreate.refine(changesSomething, on('newStart', 'invalid.unchanged')),
+    toInput: (values) => (values.kind === 'one_day' ? { ...values, weekdays: undefined } : values),
     defaults: {
       kind: 'one_day',
       date: next?.date ?? tomorrow,
+      weekdays: usualShift(shifts, tomorrow)?.weekdays ?? WORKING_WEEK,
       newStart: next?.start ?? '',
       newEnd: next?.end ?? '',
       reason: '',
@@ -45,23 +51,27 @@ export function ShiftChangeScreen() {
 
   return (
     <Page title={t('shiftChange.title')}>
-      <Card title={t('shiftChange.when')}>
-        <ChipsField form={form} name="kind" label={t('shiftChange.kind')} options={kinds} />
-        <MomentField
-          form={form}
-          name="date"
-          mode="date"
-          label={t(kind === 'one_day' ? 'common.date' : 'shifts.firstDay')}
-          hint={
-            current ? t('shiftChange.current', { shift: format.shift(current) }) : t('shiftChange.noCurrent')
-          }
-        />
-      </Card>
-      <Card title={t('shiftChange.newShift')}>
-        <ShiftTimes form={form} names={['newStart', 'newEnd']} />
-        <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
-      </Card>
-      <FormActions form={form} label={t('requests.send')} />
+      <Form form={form} label={t('requests.send')}>
+        <Card title={t('shiftChange.when')}>
+          <ChipsField form={form} name="kind" label={t('shiftChange.kind')} options={kinds} />
+          <MomentField
+            form={form}
+            name="date"
+            mode="date"
+            label={t(kind === 'one_day' ? 'common.date' : 'shifts.firstDay')}
+            hint={
+              current
+                ? t('shiftChange.current', { shift: format.shift(current) })
+                : t('shiftChange.noCurrent')
+            }
+          />
+        </Card>
+        <Card title={t('shiftChange.newShift')}>
+          <ShiftTimes form={form} names={['newStart', 'newEnd']} />
+          {kind === 'permanent' && <WeekdaysField form={form} />}
+          <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
+        </Card>
+      </Form>
     </Page>
   );
 }

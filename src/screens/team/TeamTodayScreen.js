@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar.js';
 import { Marks, StatusBadge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Figures } from '../../components/Figures.js';
+import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -16,6 +18,7 @@ const GROUP_TONES = { in: 'blue', late: 'orange', absent: 'red', out: 'grey' };
 export function TeamTodayScreen({ navigation }) {
   const t = useT();
   const format = useFormat();
+  const offline = useSelector((state) => !state.status.online);
   const [q, setQ] = useState();
   const [group, setGroup] = useState();
   const list = useList(attendanceApi.presence, { q, group });
@@ -37,7 +40,9 @@ export function TeamTodayScreen({ navigation }) {
         title={name}
         lines={[
           day.shift && format.shift(day.shift),
-          day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
+          day.clockOut
+            ? t('team.outAt', { time: format.time(day.clockOut) })
+            : day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
           day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
         ]}
         trailing={<StatusBadge of="day" status={day.state} />}
@@ -56,6 +61,9 @@ export function TeamTodayScreen({ navigation }) {
       renderItem={renderMember}
       header={
         <>
+          {offline && list.data && (
+            <Notice tone="orange" message={t('team.asOf', { moment: format.moment(list.data.asOf) })} />
+          )}
           <Figures figures={figures} />
           <SearchField label={t('common.searchPeople')} onSearch={setQ} />
         </>

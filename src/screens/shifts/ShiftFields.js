@@ -1,6 +1,8 @@
 import { useWatch } from 'react-hook-form';
+import { ChipsField } from '../../components/form/ChipsField.js';
 import { Pair } from '../../components/form/Labelled.js';
 import { MomentField } from '../../components/form/MomentField.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 
 /** A shift's start and end, under the two field `names` given. */
@@ -20,4 +22,11 @@ export function ShiftTimes({ form, names }) {
       />
     </Pair>
   );
+}
+
+export function WeekdaysField({ form }) {
+  const t = useT();
+  const format = useFormat();
+  const options = format.weekOrder.map((value) => ({ value, label: format.weekday(value) }));
+  return <ChipsField form={form} name="weekdays" label={t('shifts.days')} options={options} />;
 }

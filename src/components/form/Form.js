@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useT } from '../../hooks/useT.js';
-import { ButtonPair } from '../Button.js';
+import { Button, ButtonPair } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { Notice } from '../Notice.js';
 
@@ -15,8 +15,8 @@ export function Submit({ form, label, secondary }) {
   );
 }
 
-/** The end of a form screen. Going back keeps the draft; Cancel asks, then throws it away. */
-export function FormActions({ form, label }) {
+/** A form screen's cards, and its buttons. Going back keeps the draft; Cancel asks, then throws it away. */
+export function Form({ form, label, children }) {
   const t = useT();
   const goBack = useGoBack();
   const [asking, setAsking] = useState(false);
@@ -32,6 +32,13 @@ export function FormActions({ form, label }) {
 
   return (
     <>
+      {form.restored && (
+        <Notice tone="orange" message={t('common.draftRestored')}>
+          <Button look="outlined" tone="orange" label={t('common.startOver')} onPress={form.discard} />
+        </Notice>
+      )}
+      {children}
+      {form.hasErrors && <Notice tone="red" message={t('common.fixAbove')} />}
       <Submit form={form} label={label ?? t('common.save')} secondary={cancel} />
       {asking && (
         <ConfirmDialog

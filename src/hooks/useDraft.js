@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { draftDropped, draftKept } from '../store/drafts.js';
+
+const withoutSecrets = (fields) =>
+  JSON.stringify(Object.fromEntries(Object.entries(fields).filter(([field]) => !/password/i.test(field))));
+
+function openDraft(store, key) {
+  const found = store.getState().drafts[key];
+  let draft = { ...found };
+
+  function change(changes) {
+    draft = { ...draft, ...changes };
+    if (key) store.dispatch(draft.values ? draftKept({ key, draft }) : draftDropped(key));
+  }
+
+  return {
+    restored: found?.values,
+    keep: (values) => change({ values: JSON.parse(withoutSecrets(values)) }),
+    drop: () => change({ values: undefined }),
+
+    /** The same input gets the same id, so a repeat makes no second record. Other input is another record. */
+    idFor(input) {
+      const sent = withoutSecrets(input);
+      if (sent !== draft.sent) change({ sent, id: randomUUID() });
+      return draft.id;
+    },
+  };
+}
+
+/** What the device keeps of a form under `key`, passwords aside. With no key, nothing is kept. */
+export function useDraft(key) {
+  const store = useStore();
+  return useState(() => openDraft(store, key))[0];
+}
