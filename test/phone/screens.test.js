@@ -35,10 +35,10 @@ test('the showcase has an address for every screen', () => {
 
 test.each(MEMBER_SCREENS)(
   '$name opens by its address, and leaves with the sign-in',
-  async ({ name, component }) => {
+  async ({ name, getComponent }) => {
     await signIn(company.admin);
     launch(company.screens[name]);
-    await showsContent(component);
+    await showsContent(getComponent());
 
     await screen.UNSAFE_getByType(Provider).props.store.dispatch(leaveAccount({ expired: true }));
     await seesHeading('Sign in');
@@ -62,9 +62,9 @@ test('a newcomer who opens a link is shown every step of the entry, and then tha
 
   const settings = SCREENS.find(({ name }) => name === 'Settings');
   launch(settings.path);
-  for (const { name, component } of ENTRY_STEPS) {
-    await showsContent(component);
+  for (const { name, getComponent } of ENTRY_STEPS) {
+    await showsContent(getComponent());
     await waysPast[name]();
   }
-  await showsContent(settings.component);
+  await showsContent(settings.getComponent());
 });
