@@ -9,4 +9,5 @@ export const LIMITS = {
   membersAtOnce: 1000,
   timesheetDays: 62,
   codeDigits: 6,
+  codeMinutes: 10,
 };

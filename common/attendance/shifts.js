@@ -54,18 +54,23 @@ export function remainsOf(shift, next, { keepOtherDays }) {
   return remains;
 }
 
+export const sameHours = (shift, other) => shift.start === other?.start && shift.end === other.end;
+
 const regularFrom = (shifts, date) =>
   shifts
     .filter((shift) => !shift.oneDay && date <= lastDay(shift))
     .sort((a, b) => ms(a.validFrom) - ms(b.validFrom));
 
-/** Of the regular shifts on any of these weekdays, the one worked most in the four weeks from a date. */
+/**
+ * Of the regular shifts worked on these weekdays in the four weeks from a date, the one whose hours go on
+ * for good, or else the one worked most.
+ */
 export function usualShift(shifts, date, weekdays = WEEKDAYS) {
+  const coming = regularFrom(shifts, date);
   const dates = datesBetween(date, addDays(date, 27)).filter((day) => weekdays.includes(weekdayOf(day)));
   const daysWorked = (shift) => dates.filter((day) => appliesOn(shift, day)).length;
-  return regularFrom(shifts, date)
-    .filter(daysWorked)
-    .sort((a, b) => daysWorked(b) - daysWorked(a))[0];
+  const lasts = (shift) => coming.some((other) => !other.validTo && sameHours(other, shift));
+  return coming.filter(daysWorked).sort((a, b) => lasts(b) - lasts(a) || daysWorked(b) - daysWorked(a))[0];
 }
 
 /**
@@ -76,9 +81,7 @@ export function retimed(shifts, date, weekdays) {
   const coming = regularFrom(shifts, date);
   const replacedOn = (weekday) => usualShift(coming, date, [weekday]);
   const isReplaced = (shift, weekday) =>
-    shift.weekdays.includes(weekday) &&
-    shift.start === replacedOn(weekday)?.start &&
-    shift.end === replacedOn(weekday).end;
+    shift.weekdays.includes(weekday) && sameHours(shift, replacedOn(weekday));
 
   const worked = coming.map((shift) => ({
     weekdays: weekdays.filter((weekday) => isReplaced(shift, weekday)),

@@ -9,6 +9,8 @@ const withoutSecrets = (fields) =>
 function openDraft(store, key) {
   const found = store.getState().drafts[key];
   let draft = { ...found };
+  // The whole input, secrets included, is only ever held here.
+  let lastSent = draft.sent;
 
   function change(changes) {
     draft = { ...draft, ...changes };
@@ -22,8 +24,8 @@ function openDraft(store, key) {
 
     /** The same input gets the same id, so a repeat makes no second record. Other input is another record. */
     idFor(input) {
-      const sent = withoutSecrets(input);
-      if (sent !== draft.sent) change({ sent, id: randomUUID() });
+      if (JSON.stringify(input) !== lastSent) change({ sent: withoutSecrets(input), id: randomUUID() });
+      lastSent = JSON.stringify(input);
       return draft.id;
     },
   };

@@ -22,7 +22,7 @@ const differs = (values, original) => Object.keys(changesIn(values, original)).l
 /**
  * A form that is checked with the server's own `schema`.
  *
- * - `toInput(values)` makes the request's body, and `fieldOf` maps its fields to the form's where they differ.
+ * - `toInput(values)` makes the request's body, and `fieldOf(values)` maps its fields to the form's.
  * - `submit(input, { id, original })` saves. The `id` is for a new record.
  * - With a `draft` key, what was typed is kept on the device until it is saved or discarded.
  * - When `editing` a record, the fields that weren't touched follow `defaults` as the record changes.
@@ -34,7 +34,7 @@ export function useForm({
   defaults,
   editing,
   toInput = (values) => values,
-  fieldOf = {},
+  fieldOf = () => ({}),
   submit,
 }) {
   const t = useT();
@@ -44,14 +44,17 @@ export function useForm({
   const [restored, setRestored] = useState(Boolean(draft.restored));
   const [failure, setFailure] = useState(null);
 
-  const placed = (fields) =>
-    Object.entries(fields).map(([field, message]) => [fieldOf[field] ?? field, { message }]);
+  const placed = (fields, values) =>
+    Object.entries(fields).map(([field, message]) => [fieldOf(values)[field] ?? field, { message }]);
 
   const form = useHookForm({
     defaultValues: { ...original, ...draft.restored },
     resolver(values) {
       const { data, fields } = check(schema, toInput(values));
-      return { values: data ?? {}, errors: Object.fromEntries(placed(translateFields(fields ?? {}, t))) };
+      return {
+        values: data ?? {},
+        errors: Object.fromEntries(placed(translateFields(fields ?? {}, t), values)),
+      };
     },
   });
   const { control, subscribe, getValues, setValue, trigger, formState } = form;
@@ -79,7 +82,7 @@ export function useForm({
       await submit(input, { id: draft.idFor(input), original });
       draft.drop();
     } catch (error) {
-      const beside = placed(error.fields ?? {}).filter(([field]) => field in original);
+      const beside = placed(error.fields ?? {}, getValues()).filter(([field]) => field in original);
       for (const [field, problem] of beside) form.setError(field, problem, { shouldFocus: true });
       if (beside.length === 0) setFailure(describeError(error, t));
     }

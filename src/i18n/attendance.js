@@ -67,6 +67,7 @@ export const attendance = {
       sendRefused: 'Send as a correction',
       refusedReason: 'My punch was refused: “%{why}”',
       nothingLost: 'Another entry already covers this time, so nothing is lost.',
+      entryIsGone: 'Its entry has been deleted. If you worked these hours, report them as a forgotten punch.',
     },
     invalid: {
       unchanged: 'Change at least one of the times.',
@@ -144,6 +145,7 @@ export const attendance = {
       sendRefused: 'Demander la correction',
       refusedReason: 'Mon pointage a été refusé : « %{why} »',
       nothingLost: 'Un autre pointage couvre déjà ce moment : rien n’est perdu.',
+      entryIsGone: 'Son pointage a été supprimé. Si vous avez travaillé ces heures, signalez un oubli.',
     },
     invalid: {
       unchanged: 'Modifiez au moins une des heures.',

@@ -49,6 +49,8 @@ export const shifts = {
       current: 'Your shift that day: %{shift}',
       noCurrent: 'You have no shift that day.',
       newShift: 'New shift',
+      days: 'Days that take these hours',
+      daysHint: 'Your other days stay as they are.',
     },
   },
   fr: {
@@ -101,6 +103,8 @@ export const shifts = {
       current: 'Votre horaire ce jour-là : %{shift}',
       noCurrent: 'Vous n’avez pas d’horaire ce jour-là.',
       newShift: 'Nouvel horaire',
+      days: 'Jours concernés',
+      daysHint: 'Vos autres jours restent inchangés.',
     },
   },
 };

@@ -1,6 +1,8 @@
 // An account is one member on one server: their client, their shelf of storage and their outbox.
 // They are made together and closed together, so nothing of one member is ever sent as another.
 import { DEFAULT_LOCALE, LOCALES } from '@cadran/common/i18n/translator.js';
+import { LIMITS } from '@cadran/common/limits.js';
+import { MINUTE } from '@cadran/common/time.js';
 import { createClient } from '../services/client.js';
 import { createHttp } from '../services/http.js';
 import { createOutbox } from '../services/outbox.js';
@@ -87,19 +89,24 @@ export const restore =
     const language = deviceLanguages.find((code) => LOCALES.includes(code)) ?? DEFAULT_LOCALE;
     dispatch(preferencesRestored({ language, ...preferences }));
 
-    const arrival = sessionRestored(session);
+    const codeIsLive = Date.now() - session?.codeRequest?.sentAt < LIMITS.codeMinutes * MINUTE;
+    const arrival = sessionRestored({ ...session, ...(!codeIsLive && { codeRequest: null }) });
     await dispatch(
       session?.me ? openAccount({ server: session.server, memberId: session.me.id }, arrival) : arrival,
     );
     dispatch(readinessChanged(true));
   };
 
-/** Follows what another tab has stored: a change to the outbox, or someone signing in or out. */
+/** Follows what another tab has stored: a change to the outbox or a draft, or someone signing in or out. */
 export const followOtherTab =
   (key, value) =>
   async (dispatch, getState, { account }) => {
     if (key.includes('/outbox/')) await account.current?.outbox.resume();
-    if (!key.endsWith('/device/session') || JSON.parse(value)?.me?.id === getState().session.me?.id) return;
+    if (key.includes('/drafts/') && account.current)
+      dispatch(draftsRestored(await account.current.shelf.readAll('drafts/')));
+    if (!key.endsWith('/device/session')) return;
+    const [theirs, ours] = [JSON.parse(value), getState().session];
+    if (theirs?.me?.id === ours.me?.id && theirs?.offerPassword === ours.offerPassword) return;
     // While the store isn't ready it writes nothing back.
     dispatch(readinessChanged(false));
     dispatch(closeAccount());

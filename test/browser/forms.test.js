@@ -42,7 +42,8 @@ test('times are typed on the 24-hour clock in any browser, and a half-typed one 
   await app.fill({ Reason: 'Night work' });
   await app.tap('Send request');
   await app.sees('Enter a time, such as 17:30.');
-  await app.field('End time').pressSequentially('600');
+  await app.field('End time').click();
+  await app.page.keyboard.type('600');
   await app.tap('Send request');
   await app.sees('22:00 – 06:00 (+1 d) · 8.00 h');
   assert.equal(await app.text('Pending').count(), 1);

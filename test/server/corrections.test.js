@@ -143,9 +143,24 @@ test('an entry that a correction has reopened can be clocked out of again', asyn
 test('a manager deletes a stray punch, of which the audit log keeps the times', async () => {
   const request = await ask({ entryId: monday.id, clockOut: march(1, '12:00') });
   await refused(member.api.delete(`/attendance/entries/${monday.id}`), 403);
+  await refused(manager.api.delete(`/attendance/entries/${monday.id}`), 409, 'correction_pending');
+  await manager.api.post(`/attendance/corrections/${request.id}/reject`);
   await manager.api.delete(`/attendance/entries/${monday.id}`);
   assert.deepEqual((await member.api.get('/attendance/entries')).items, []);
   const [event] = (await admin.api.get('/audit', { recordId: monday.id })).items;
   assert.deepEqual([event.action, event.details.before.hours], ['entry.deleted', '7.00']);
-  await refused(approve(request), 409, 'entry_deleted');
 });
+
+for (const [state, askedAt] of [
+  ['running', march(4, '18:00')],
+  ['missed', march(5, '08:00')],
+]) {
+  test(`a whole day reported over a ${state} entry gives that entry its end`, async () => {
+    const { id } = await clockInAt(member, march(4, '08:55'));
+    setClock(askedAt);
+    assertHas(await corrected({ clockIn: march(4, '09:00'), clockOut: march(4, '17:00') }), {
+      id,
+      hours: '8.08',
+    });
+  });
+}

@@ -57,3 +57,8 @@ test('only the weekdays asked for change, and a day off among them becomes a wor
     { '03-09': '09:00', '03-10': '10:00', '03-13': '10:00', '06-05': '22:00', '07-03': '10:00' },
   );
 });
+
+test('four weeks of nights that are about to start are not taken for the usual shift', async () => {
+  await giveShift(company, member, '22:00', '06:00', { validFrom: '2027-03-15', validTo: '2027-04-11' });
+  await assertStartsAfter({}, { '03-08': '10:00', '03-15': '22:00', '04-12': '10:00' });
+});

@@ -1,5 +1,5 @@
 import { statusAt } from '@cadran/common/attendance/entries.js';
-import { ms } from '@cadran/common/time.js';
+import { HOUR, ms } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
 import { allOf } from '../../core/database/lists.js';
 import { newRecord } from '../../core/database/records.js';
@@ -9,12 +9,19 @@ import { defineRequestType } from '../approvals/types.js';
 import { setHours, timesFor } from './hours.js';
 import { Correction } from './models.js';
 import { placeFor, takeHoursTurn } from './placing.js';
-import { entries, touching } from './policy.js';
+import { entries, touching, withStatus } from './policy.js';
+
+// People round their arrival: one at 09:00 is the one that they punched at 08:55 and never closed.
+const missedJustBefore = (start) =>
+  allOf(withStatus('missed'), { clockIn: { [Op.between]: [new Date(ms(start) - HOUR), new Date(start)] } });
 
 /** The entry that times without an `entryId` fall on. A lone clock-in runs up to the first that it meets. */
 async function entryUnder(viewer, { memberId, clockIn, clockOut }, transaction) {
   const end = clockOut ?? (await placeFor(viewer, memberId, clockIn, transaction)).scheduledEnd;
-  const where = allOf({ memberId }, touching(new Date(clockIn), new Date(end)));
+  const where = allOf(
+    { memberId },
+    { [Op.or]: [touching(new Date(clockIn), new Date(end)), missedJustBefore(clockIn)] },
+  );
   const found = await entries.all(viewer, { where, order: ['clockIn'], transaction });
   const [first, second] = found.filter((entry) => !clockOut || statusAt(entry, Date.now()) !== 'missed');
   if (second && clockOut) throw conflict('entry_overlap');
@@ -24,9 +31,10 @@ async function entryUnder(viewer, { memberId, clockIn, clockOut }, transaction) 
 /** Times that name no entry report work that is missing. So they widen the entry under them, and never cut it. */
 function widening(entry, asked) {
   const clockIn = ms(asked.clockIn) < ms(entry.clockIn) ? asked.clockIn : null;
-  const isRunning = statusAt(entry, Date.now()) === 'open';
-  const endsLater =
-    asked.clockOut && !isRunning && (!entry.clockOut || ms(asked.clockOut) > ms(entry.clockOut));
+  // Hours that mostly come before an entry with no end lead up to it. Hours that mostly lie in it give its end.
+  const from = ms(entry.clockIn);
+  const mostlyWithin = asked.clockOut && ms(asked.clockOut) - from > from - ms(asked.clockIn);
+  const endsLater = entry.clockOut ? asked.clockOut && ms(asked.clockOut) > ms(entry.clockOut) : mostlyWithin;
   if (!clockIn && !endsLater) throw conflict('already_recorded');
   return { clockIn, clockOut: endsLater ? asked.clockOut : null };
 }
@@ -43,8 +51,7 @@ async function resolve(viewer, correction, transaction) {
 
 /** Whether these hours fall on an entry that is about to end before them, as when a day is split around a break. */
 async function followsAnother(viewer, correction, transaction) {
-  const entryId =
-    !correction.entryId && correction.clockOut && (await entryUnder(viewer, correction, transaction));
+  const entryId = !correction.entryId && (await entryUnder(viewer, correction, transaction));
   const where = { entryId, status: 'pending', clockOut: { [Op.lte]: correction.clockIn } };
   return Boolean(entryId) && (await Correction.count({ where, transaction })) > 0;
 }
@@ -61,7 +68,6 @@ async function prepare(viewer, asked, transaction) {
 }
 
 async function apply(authority, correction, transaction) {
-  if (!correction.entryId && !correction.clockIn) throw conflict('entry_deleted');
   await takeHoursTurn(correction.memberId, transaction);
   const { entry, columns } = await resolve(authority.viewer, correction, transaction);
   const target = entry ?? { ...newRecord(authority.viewer), memberId: correction.memberId };

@@ -8,7 +8,7 @@ import { createOnce, insert, pick, update } from '../../core/database/records.js
 import { conflict, invalid } from '../../core/errors.js';
 import { difference } from '../audit/service.js';
 import { peopleIn } from '../members/people.js';
-import { Entry } from './models.js';
+import { Correction, Entry } from './models.js';
 import { placeFor, takeHoursTurn } from './placing.js';
 import { entries, touching } from './policy.js';
 import { attendanceAuthority, presentEntry } from './reading.js';
@@ -38,6 +38,8 @@ function keepsItsPlace(entry, clockIn) {
 
 async function remove(authority, entry, transaction) {
   const { id, memberId } = entry;
+  const awaited = await Correction.count({ where: { entryId: id, status: 'pending' }, transaction });
+  if (awaited > 0) throw conflict('correction_pending');
   await Entry.destroy({ where: { id }, transaction });
   await authority.log(
     { action: 'entry.deleted', recordId: id, memberId, details: { before: pick(entry, AUDITED) } },
@@ -47,13 +49,13 @@ async function remove(authority, entry, transaction) {
 }
 
 /**
- * The constraint on overlaps leaves out missed entries, which have no end. One of the same day was a second
- * clock-in, and these hours take its place. One of another day means that they run on by mistake.
+ * The constraint on overlaps leaves out missed entries, which have no end. One that starts with these hours is
+ * the same punch, and they take its place. Any other is for the approver to settle first.
  */
-async function absorbMissed(authority, { memberId, date, clockIn, clockOut }, transaction) {
+async function absorbMissed(authority, { memberId, clockIn, clockOut }, transaction) {
   const where = allOf({ memberId, status: 'missed' }, touching(clockIn, clockOut));
   for (const missed of await entries.all(authority.viewer, { where, transaction })) {
-    if (missed.date !== date) throw conflict('entry_overlap');
+    if (missed.clockIn !== clockIn) throw conflict('entry_overlap');
     await remove(authority, missed, transaction);
   }
 }

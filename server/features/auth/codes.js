@@ -7,7 +7,7 @@ import { runtime } from '../../core/runtime.js';
 import { findAccount } from '../members/accounts.js';
 import { SignInCode } from './models.js';
 
-const LIFE = 10 * MINUTE;
+const LIFE = LIMITS.codeMinutes * MINUTE;
 const TRIES = 5;
 
 // The seed is random. With the address and the epoch in it, a code dies when either changes.

@@ -28,8 +28,7 @@ function DateInput({ value, onChange, onBlur, ...props }) {
   );
 }
 
-// The browser's own time input may run on 12 hours while the app shows 24. This one is picked from a list or
-// typed. It starts empty, since a list only offers what matches the text.
+// The browser's own time input may run on 12 hours while the app shows 24. This one is typed or picked.
 function TimeInput({ value, onChange, onFocus, onBlur, ...props }) {
   const list = useId();
   const [typed, setTyped] = useState(null);
@@ -47,10 +46,9 @@ function TimeInput({ value, onChange, onFocus, onBlur, ...props }) {
         inputMode="numeric"
         autoComplete="off"
         maxLength={10}
-        placeholder={value}
         value={typed ?? value}
         onChange={type}
-        onFocus={() => onFocus(setTyped(''))}
+        onFocus={({ target }) => onFocus(target.select())}
         onBlur={() => onBlur(setTyped(null))}
       />
       <datalist id={list}>

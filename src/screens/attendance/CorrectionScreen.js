@@ -1,4 +1,3 @@
-import { scheduleOn } from '@cadran/common/attendance/shifts.js';
 import { correctionCreate } from '@cadran/common/schemas/attendance.js';
 import { on } from '@cadran/common/schemas/fields.js';
 import { Card } from '../../components/Card.js';
@@ -14,7 +13,7 @@ import { useT } from '../../hooks/useT.js';
 import { useWeek } from '../../hooks/useWeek.js';
 import { useAsk } from '../approvals/useAsk.js';
 import { HoursFields } from './HoursFields.js';
-import { HOURS_FIELDS, instantsOf, valuesOf } from './hoursValues.js';
+import { hoursFieldOf, instantsOf, valuesOf } from './hoursValues.js';
 import { useEntry, useWeekSheet } from './useSheet.js';
 
 const differsFrom = (entry) =>
@@ -33,7 +32,7 @@ function CorrectionForm({ entry, date }) {
     workspace: { timeZone },
   } = useMe();
   const { data: sheet } = useWeekSheet(id, useWeek());
-  const basis = { before: entry, shift: date && sheet && scheduleOn(sheet.shifts, date, timeZone) };
+  const basis = { before: entry, shifts: sheet?.shifts };
 
   const form = useForm({
     draft: `correction ${entry?.id ?? date ?? ''}`,
@@ -51,7 +50,7 @@ function CorrectionForm({ entry, date }) {
       reason: values.reason,
     }),
     editing: Boolean(entry),
-    fieldOf: HOURS_FIELDS,
+    fieldOf: hoursFieldOf,
     // A time that isn't asked for stays whatever it is when the request is approved.
     submit: (input, record) =>
       ask(changesIn(input, { clockIn: entry?.clockIn, clockOut: entry?.clockOut }), record),

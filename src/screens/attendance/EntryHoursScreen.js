@@ -15,13 +15,13 @@ import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { hoursEndpointFor } from '../../store/attendanceApi.js';
 import { HoursFields } from './HoursFields.js';
-import { HOURS_FIELDS, instantsOf, valuesOf } from './hoursValues.js';
+import { hoursFieldOf, instantsOf, valuesOf } from './hoursValues.js';
 import { useEntry } from './useSheet.js';
 
 /** An entry with no end starts from its shift's, once that has passed. */
-function proposalFor({ clockIn, clockOut, scheduledStart, scheduledEnd }, now) {
-  const shiftEnd = scheduledStart && ms(scheduledEnd) < now ? scheduledEnd : null;
-  return { clockIn, clockOut: clockOut ?? shiftEnd };
+function proposalFor(entry, now) {
+  const shiftEnd = entry.scheduledStart && ms(entry.scheduledEnd) < now ? entry.scheduledEnd : null;
+  return { ...entry, clockOut: entry.clockOut ?? shiftEnd };
 }
 
 function HoursForm({ entry }) {
@@ -42,7 +42,7 @@ function HoursForm({ entry }) {
       ...instantsOf(values, timeZone, { before }),
       reason: values.reason,
     }),
-    fieldOf: HOURS_FIELDS,
+    fieldOf: hoursFieldOf,
     async submit(input) {
       await send(hoursEndpointFor(entry), { ...input, id: entry.id });
       goBack(t('entry.saved'));

@@ -35,7 +35,11 @@ function Facts({ entry }) {
   return (
     <Card rows>
       <Row icon="login" title={t('entry.clockIn')} lines={punchLines('clockIn')} />
-      <Row icon="logout" title={t('entry.clockOut')} lines={[...punchLines('clockOut'), suggestion]} />
+      <Row
+        icon="logout"
+        title={t('entry.clockOut')}
+        lines={suggestion ? [suggestion] : punchLines('clockOut')}
+      />
       <Row icon="timer-outline" title={t('entry.hours')} lines={[format.hours(entry.hours)]} />
       <Row
         icon="calendar-clock-outline"

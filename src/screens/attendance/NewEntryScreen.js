@@ -13,7 +13,7 @@ import { useT } from '../../hooks/useT.js';
 import { useWeek } from '../../hooks/useWeek.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
 import { HoursFields } from './HoursFields.js';
-import { HOURS_FIELDS, instantsOf } from './hoursValues.js';
+import { hoursFieldOf, instantsOf } from './hoursValues.js';
 import { useWeekSheet } from './useSheet.js';
 
 function NewEntryForm({ member, date, shifts }) {
@@ -28,11 +28,11 @@ function NewEntryForm({ member, date, shifts }) {
     schema: entryCreate,
     defaults: { date, start: shift?.start ?? '', end: shift?.end ?? '', reason: '' },
     toInput: (values) => ({
-      ...instantsOf(values, timeZone, { shift }),
+      ...instantsOf(values, timeZone, { shifts }),
       memberId: member.id,
       reason: values.reason,
     }),
-    fieldOf: HOURS_FIELDS,
+    fieldOf: hoursFieldOf,
     async submit(input, { id }) {
       await send(attendanceApi.addEntry, { ...input, id });
       goBack(t('entry.saved'));
@@ -42,7 +42,7 @@ function NewEntryForm({ member, date, shifts }) {
   return (
     <Form form={form}>
       <Card title={member.name}>
-        <HoursFields form={form} basis={{ shift }} />
+        <HoursFields form={form} basis={{ shifts }} />
         <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
       </Card>
     </Form>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ButtonPair } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
@@ -17,7 +18,11 @@ function Refused({ itemIds, error, clockIn, clockOut, correction }) {
   const format = useFormat();
   const dispatch = useDispatch();
   const send = useSend();
-  const why = correction ? describeError(error, t) : t('correction.nothingLost');
+  const navigation = useNavigation();
+  // A lone clock-out whose entry is gone has no start to ask for. The member has to supply one.
+  const entryIsGone = error.status === 404 && !clockIn;
+  const refusal = entryIsGone ? t('correction.entryIsGone') : describeError(error, t);
+  const why = correction ? refusal : t('correction.nothingLost');
   const tone = correction ? 'red' : 'blue';
 
   const forget = () => Promise.all(itemIds.map((id) => dispatch(discard(id))));
@@ -37,7 +42,11 @@ function Refused({ itemIds, error, clockIn, clockOut, correction }) {
     <Notice tone={tone} title={t('correction.refusedTitle')} message={`${punches}\n${why}`}>
       <ButtonPair
         secondary={{ label: t(correction ? 'common.discard' : 'common.done'), tone, ...dismiss }}
-        primary={correction && { label: t('correction.sendRefused'), tone, ...ask }}
+        primary={
+          entryIsGone
+            ? { label: t('correction.askForgotten'), tone, onPress: () => navigation.navigate('Correction') }
+            : correction && { label: t('correction.sendRefused'), tone, ...ask }
+        }
       />
     </Notice>
   );

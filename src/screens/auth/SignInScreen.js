@@ -37,7 +37,7 @@ export function SignInScreen() {
           <SignInForm
             email={email}
             sendsMail={workspace.sendsMail}
-            onCodeSent={(request) => dispatch(codeRequestChanged(request))}
+            onCodeSent={(request) => dispatch(codeRequestChanged({ ...request, sentAt: Date.now() }))}
           />
         )}
       </Card>

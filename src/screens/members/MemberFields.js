@@ -29,7 +29,7 @@ export const memberForm = ({
     managerId: manager[0]?.id ?? null,
     password: password || undefined,
   }),
-  fieldOf: { managerId: 'manager' },
+  fieldOf: () => ({ managerId: 'manager' }),
 });
 
 /** With no `passwordHint` there is no password field. */

@@ -39,7 +39,7 @@ export function SetShiftScreen({ route }) {
       memberIds: members.map((each) => each.id),
       validTo: validTo || null,
     }),
-    fieldOf: { memberIds: 'members' },
+    fieldOf: () => ({ memberIds: 'members' }),
     async submit(input) {
       const { items } = await send(shiftsApi.assignShifts, input);
       goBack(t('shifts.saved', { count: items.length }));
@@ -65,7 +65,7 @@ export function SetShiftScreen({ route }) {
         </Card>
         <Card title={t('shifts.hours')}>
           <ShiftTimes form={form} names={['start', 'end']} />
-          <WeekdaysField form={form} />
+          <WeekdaysField form={form} label={t('shifts.days')} />
           <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
         </Card>
         <Card title={t('shifts.period')}>

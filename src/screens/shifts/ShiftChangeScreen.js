@@ -1,4 +1,4 @@
-import { scheduleOn, usualShift, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
+import { sameHours, scheduleOn, usualShift, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
 import { on } from '@cadran/common/schemas/fields.js';
 import { SHIFT_CHANGE_KINDS, shiftChangeCreate } from '@cadran/common/schemas/shifts.js';
 import { addDays, datesBetween, isDate } from '@cadran/common/time.js';
@@ -27,8 +27,11 @@ export function ShiftChangeScreen() {
   const tomorrow = addDays(useToday(), 1);
   const next = datesBetween(tomorrow, addDays(tomorrow, 6)).map(scheduled).find(Boolean);
 
-  const changesSomething = ({ kind, date, newStart, newEnd }) =>
-    kind === 'permanent' || newStart !== scheduled(date)?.start || newEnd !== scheduled(date).end;
+  function changesSomething({ date, weekdays, newStart: start, newEnd: end }) {
+    if (!isDate(date)) return true;
+    const present = weekdays?.map((weekday) => usualShift(shifts, date, [weekday])) ?? [scheduled(date)];
+    return present.length === 0 || !present.every((shift) => sameHours({ start, end }, shift));
+  }
 
   const form = useForm({
     draft: 'shift change',
@@ -68,7 +71,9 @@ export function ShiftChangeScreen() {
         </Card>
         <Card title={t('shiftChange.newShift')}>
           <ShiftTimes form={form} names={['newStart', 'newEnd']} />
-          {kind === 'permanent' && <WeekdaysField form={form} />}
+          {kind === 'permanent' && (
+            <WeekdaysField form={form} label={t('shiftChange.days')} hint={t('shiftChange.daysHint')} />
+          )}
           <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
         </Card>
       </Form>

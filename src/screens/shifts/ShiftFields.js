@@ -24,9 +24,8 @@ export function ShiftTimes({ form, names }) {
   );
 }
 
-export function WeekdaysField({ form }) {
-  const t = useT();
+export function WeekdaysField(props) {
   const format = useFormat();
   const options = format.weekOrder.map((value) => ({ value, label: format.weekday(value) }));
-  return <ChipsField form={form} name="weekdays" label={t('shifts.days')} options={options} />;
+  return <ChipsField {...props} name="weekdays" options={options} />;
 }
