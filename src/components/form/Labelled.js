@@ -38,7 +38,7 @@ export function PickedValue({ icon, text, error }) {
         { backgroundColor: colors.surface, borderColor: error ? colors.error : colors.outline },
       ]}
     >
-      <Icon name={icon} size={20} />
+      {icon && <Icon name={icon} size={20} />}
       <Text variant="bodyLarge" tone={text ? undefined : 'grey'} style={styles.fill}>
         {text || t('common.choose')}
       </Text>

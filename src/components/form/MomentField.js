@@ -32,7 +32,12 @@ export function MomentField({ form, name, mode, label, hint, optional }) {
       onClear={optional && value ? () => onChange('') : undefined}
     >
       <MomentInput {...{ mode, label, value, shown, onChange }} suggestion={suggestions[mode]}>
-        <PickedValue icon={ICONS[mode]} text={shown} error={error} />
+        {/* Half a narrow row has no room for both the icon and the button that clears. */}
+        <PickedValue
+          icon={optional && value && mode === 'time' ? null : ICONS[mode]}
+          text={shown}
+          error={error}
+        />
       </MomentInput>
     </Labelled>
   );
