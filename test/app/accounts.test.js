@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { attendanceApi } from '../../src/store/attendanceApi.js';
 import { draftKept } from '../../src/store/drafts.js';
 import { languageChosen } from '../../src/store/preferences.js';
+import { codeRequestChanged } from '../../src/store/session.js';
 import { signOut } from '../../src/store/signIn.js';
 import { times } from '../support/assertions.js';
 import { march } from '../support/attendance.js';
@@ -176,4 +177,17 @@ test("the app starts in the device's language, and a choice made offline reaches
   phone.reconnect();
   await until(async () => (await member.api.get('/me')).locale === 'fr');
   assert.equal(phone.state().preferences.language, 'fr');
+});
+
+test('the step that asks for a mailed code survives a restart, for as long as the code does', async (t) => {
+  setClock(march(1, '09:00'));
+  const phone = await openDevice(t, server);
+  phone.dispatch(codeRequestChanged({ email: 'ines@example.com', sentAt: Date.now() }));
+  const askedOf = [];
+  for (const time of ['09:09', '09:11']) {
+    setClock(march(1, time));
+    await phone.restart();
+    askedOf.push(phone.state().session.codeRequest?.email);
+  }
+  assert.deepEqual(askedOf, ['ines@example.com', undefined]);
 });
