@@ -39,3 +39,10 @@ test('a request that offers an upgrade to HTTP/2 is answered as usual', async (t
   );
   assert.equal(response.resume().statusCode, 200);
 });
+
+test('a notification that the server cannot read is logged, and stops nothing', async (t) => {
+  const { database, server, health } = await serverBehindLine(t);
+  await database.sql('NOTIFY cadran');
+  await until(() => server.output.stdout.includes('could not handle an event'));
+  assert.equal(await health(), 200);
+});

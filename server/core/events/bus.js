@@ -35,6 +35,16 @@ function lose(client, error) {
   return client.end();
 }
 
+// Any client of the database can notify the channel, and an error here would end the process.
+function hear({ payload }) {
+  try {
+    const { topic, data, sender } = JSON.parse(payload);
+    bus.emit(topic, data, { ours: sender === SENDER });
+  } catch (error) {
+    runtime.log.error({ err: error }, 'could not handle an event');
+  }
+}
+
 async function connect() {
   const client = new pg.Client({
     connectionString: runtime.config.databaseUrl,
@@ -43,10 +53,7 @@ async function connect() {
     query_timeout: PATIENCE,
   });
   client.on('error', (error) => lose(client, error));
-  client.on('notification', ({ payload }) => {
-    const { topic, data, sender } = JSON.parse(payload);
-    bus.emit(topic, data, { ours: sender === SENDER });
-  });
+  client.on('notification', hear);
   try {
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);
