@@ -14,7 +14,8 @@ const CURSORS = {
 
 const cursorOf = (row, key) => Buffer.from(JSON.stringify([row[key], row.id])).toString('base64url');
 
-function readCursor(cursor, type) {
+/** The `[key, id]` of the last row of the page before. */
+export function readCursor(cursor, type) {
   try {
     return CURSORS[type].parse(JSON.parse(Buffer.from(cursor, 'base64url')));
   } catch {
@@ -31,6 +32,12 @@ function after(model, cursor, [key, direction]) {
 /** Joins conditions, skipping those that don't apply: `allOf(from && { date: from })`. */
 export const allOf = (...conditions) => ({ [Op.and]: conditions.filter(Boolean) });
 
+/** A page out of rows that were read with a limit of one more. */
+export function pageFrom(rows, limit, key) {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? cursorOf(items.at(-1), key) : null };
+}
+
 /** One page, in the order of `[key, direction]` and then of id. */
 export async function findPage(model, { limit, cursor }, { where, order, attributes }) {
   const [key, direction] = order;
@@ -40,8 +47,7 @@ export async function findPage(model, { limit, cursor }, { where, order, attribu
     order: [order, ['id', direction]],
     limit: limit + 1,
   });
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? cursorOf(items.at(-1), key) : null };
+  return pageFrom(rows, limit, key);
 }
 
 /** One page out of pages of several tables, each read from the same cursor, in the order of an instant. */

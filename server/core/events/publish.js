@@ -4,6 +4,7 @@ import { notify } from './bus.js';
 const GATHER_MS = 25;
 // A NOTIFY holds under 8,000 bytes, envelope included.
 const BATCH_BYTES = 7500;
+const OWNERS_AT_ONCE = 150;
 
 let batch = [];
 let bytes = 0;
@@ -23,7 +24,9 @@ export function flushEvents() {
   return sending;
 }
 
-function gather(event) {
+function gather({ ownerIds, ...about }) {
+  if (ownerIds.length > OWNERS_AT_ONCE) gather({ ...about, ownerIds: ownerIds.slice(OWNERS_AT_ONCE) });
+  const event = { ...about, ownerIds: ownerIds.slice(0, OWNERS_AT_ONCE) };
   const size = Buffer.byteLength(JSON.stringify(event)) + 1;
   if (bytes + size > BATCH_BYTES) flushEvents();
   batch.push(event);

@@ -1,5 +1,5 @@
 import { literal, Op } from 'sequelize';
-import { may, sees } from '../../core/access/policy.js';
+import { may, reaches } from '../../core/access/policy.js';
 import { forbidden } from '../../core/errors.js';
 import { recordAudit } from '../audit/service.js';
 import { hasApprover } from '../members/people.js';
@@ -12,9 +12,7 @@ export async function authorityOf(viewer, module) {
   const approves = may(viewer, `${module}.approve`);
   const alone = approves && !(await hasApprover(viewer, module));
   const covers = (memberId) =>
-    memberId === viewer.id
-      ? alone
-      : approves && sees(viewer, { workspaceId: viewer.workspaceId, module, ownerIds: [memberId] });
+    memberId === viewer.id ? alone : approves && reaches(viewer, module, memberId);
 
   return {
     viewer,

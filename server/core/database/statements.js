@@ -1,0 +1,9 @@
+// For the reads that Sequelize can't express. The `sql` tag keeps values apart from the statement's text.
+import sql, { join } from 'sql-template-tag';
+import { runPrepared } from './connection.js';
+
+/** Joins conditions, skipping those that don't apply, as `allOf` does for Sequelize. */
+export const every = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
+export const anyOf = (...conditions) => join([sql`false`, ...conditions.filter(Boolean)], ' OR ', '(', ')');
+
+export const rowsOf = ({ text, values }, transaction) => runPrepared(text, values, transaction);
