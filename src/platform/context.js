@@ -8,6 +8,8 @@ import { createContext, use } from 'react';
  * - `links`: the `prefixes` and the base `path` of screens' addresses.
  * - `onWake(listener)`: calls it when the app comes to the front or the network changes. Gives the undo.
  * - `MomentInput`: makes its children pick a date or a time.
+ * - `Pager`: fills its parent with one keyed child at a time, the one at `index`. A swipe calls `onIndex(index)`;
+ *   a change of `index` calls nothing.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

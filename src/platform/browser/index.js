@@ -1,5 +1,6 @@
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
+import { Pager } from './Pager.js';
 
 const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
 
@@ -7,6 +8,7 @@ export const platform = {
   server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
   links: { prefixes: [], path: 'app' },
   MomentInput,
+  Pager,
 
   // This only names the sign-in. Its secret is an HttpOnly cookie.
   credentials: {

@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
+import { Pager } from './Pager.js';
 
 // Left on, NetInfo tests the connection against an outside host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -15,6 +16,7 @@ export const platform = {
   server: { address: null, changeable: true, accepts: isPrivateLine },
   links: { prefixes: ['cadran://'] },
   MomentInput,
+  Pager,
 
   credentials: {
     inCookie: false,
