@@ -37,6 +37,7 @@ export const Entry = defineModel('attendance_entries', {
   clockOutDeviceTime: optional(DATE),
   clockOutReceivedAt: optional(DATE),
   clockSkewed: required(BOOLEAN),
+  missReported: required(BOOLEAN),
   reviewedById: optional(UUID),
   reviewedAt: optional(DATE),
   reason: optional(TEXT),

@@ -3,7 +3,7 @@ import { allows, ROLES } from '@cadran/common/permissions.js';
 import { Op } from 'sequelize';
 import { definePolicy } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
-import { allOf, matching } from '../../core/database/lists.js';
+import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 
@@ -11,17 +11,17 @@ export const ACTIVE = { deactivatedAt: null };
 export const BY_NAME = ['sortName', 'ASC'];
 
 const SEARCHED = ['name', 'department'];
+const LISTED = ['id', 'name', 'sortName', 'department', 'deactivatedAt'];
 
 export const presentPerson = ({ id, name, department }) => ({ id, name, department });
 
 /** The members whose records of `module` a viewer sees. */
 export function peopleIn(module) {
   const policy = definePolicy({ model: Member, module, owners: ['id'] });
-  const attributes = ['id', 'name', 'sortName', 'department', 'deactivatedAt'];
   const idsWhere = async (viewer, where) =>
     (await policy.all(viewer, { attributes: ['id'], where })).map((member) => member.id);
   return {
-    find: (viewer, id) => policy.find(viewer, id, { attributes }),
+    find: (viewer, id) => policy.find(viewer, id, { attributes: LISTED }),
     activeIds: (viewer) => idsWhere(viewer, ACTIVE),
     /** The condition that a record's `memberId` is someone whom a search finds. */
     async searched(viewer, q) {
@@ -31,7 +31,7 @@ export function peopleIn(module) {
     /** Active members, among `ids` if given. With `since`, also those who left after that. */
     page: (viewer, query, { ids, since } = {}) =>
       policy.page(viewer, query, {
-        attributes,
+        attributes: LISTED,
         where: allOf(
           since ? { deactivatedAt: { [Op.or]: [null, { [Op.gte]: since }] } } : ACTIVE,
           ids && { id: ids },
@@ -40,6 +40,13 @@ export function peopleIn(module) {
         order: BY_NAME,
       }),
   };
+}
+
+/** Active members by name: those with these `ids`, or all. The caller has worked out who may be shown. */
+export async function listColleagues({ workspaceId }, query, ids) {
+  const where = allOf({ workspaceId }, ACTIVE, ids && { id: ids }, matching(query.q, SEARCHED));
+  const page = await findPage(Member, query, { where, attributes: LISTED, order: BY_NAME });
+  return { ...page, items: page.items.map(presentPerson) };
 }
 
 const NAMES = 'SELECT id, name FROM members WHERE "workspaceId" = $1 AND id = ANY($2)';
@@ -62,6 +69,16 @@ export async function demandColleagues(viewer, ids, field, transaction) {
     transaction,
   });
   if (found < new Set(ids).size) throw invalid(field, 'invalid.member');
+}
+
+const ACCESS = `SELECT id, "workspaceId", role,
+    ARRAY(SELECT id FROM members AS reports WHERE reports."managerId" = members.id) AS "reportIds"
+  FROM members WHERE "workspaceId" = $1 AND id = ANY($2) AND "deactivatedAt" IS NULL`;
+
+/** The active members among `ids`, each with as much of a viewer as `sees` asks for. */
+export async function accessOf(workspace, ids, transaction) {
+  const members = await runPrepared(ACCESS, [workspace.id, ids], transaction);
+  return members.map((member) => ({ ...member, permissions: workspace.roles[member.role] }));
 }
 
 const AN_APPROVER = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL

@@ -36,10 +36,10 @@ export async function findWorkspaceNamed(name) {
 }
 
 /** A workspace with each role's permissions, as viewers share it. After a restore it may be gone: null. */
-export async function loadWorkspace(id) {
-  const workspace = await Workspace.findByPk(id);
+export async function loadWorkspace(id, transaction) {
+  const workspace = await Workspace.findByPk(id, { transaction });
   if (!workspace) return null;
-  const cells = await Permission.findAll({ where: { workspaceId: id }, order: ['module'] });
+  const cells = await Permission.findAll({ where: { workspaceId: id }, order: ['module'], transaction });
   return {
     ...workspace,
     roles: Object.fromEntries(ROLES.map((role) => [role, permissionsOfRole(role, cells)])),

@@ -1,0 +1,3 @@
+import './models.js';
+
+export const routes = [];
