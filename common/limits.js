@@ -8,6 +8,8 @@ export const LIMITS = {
   pageMax: 200,
   membersAtOnce: 1000,
   timesheetDays: 62,
+  timeEntryMinutes: 24 * 60,
+  unreadCounted: 100,
   codeDigits: 6,
   codeMinutes: 10,
 };

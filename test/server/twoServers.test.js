@@ -29,7 +29,7 @@ test('a change on one server reaches a socket on the other', async () => {
   const [here, there] = [await openSocket(manager.api), await openSocket(onSecond(manager))];
   await there.hears('attendance', (await askForShift(report)).id);
   await here.hears('attendance', (await askForShift({ api: onSecond(report) })).id);
-  assert.equal(here.frames.length, 2);
+  assert.equal(here.frames.filter(({ type }) => type === 'record.changed').length, 2);
 });
 
 test('clock-ins that reach both servers together make one entry', async () => {

@@ -13,6 +13,7 @@ const EXAMPLES = {
   'POST /auth/login': ({ credentials }) => credentials,
   'POST /auth/otp': ({ credentials }) => ({ workspace: credentials.workspace, code: undefined }),
   'POST /auth/refresh': ({ api }) => ({ refreshToken: api.tokens.refreshToken, sessionId: undefined }),
+  'POST /notifications/read': () => ({ recordId: undefined }),
   'PUT /me/password': ({ credentials: { password } }) => ({ password, currentPassword: password }),
   'GET /workspaces/check': ({ workspace }) => ({ name: workspace.name }),
   'PATCH /workspace': ({ workspace }) => ({ name: workspace.name }),

@@ -22,7 +22,17 @@ export const closedRoutes = routes.filter((route) => !route.open);
 export const readingRoutes = closedRoutes.filter((route) => route.method === 'get');
 
 export function worldOf({ admin }) {
+  /** No route makes a notification, but a decision causes one. */
+  async function newNotificationId(member) {
+    await perform(
+      routes.find(({ name }) => name === 'POST /shift-changes/:id/reject'),
+      member,
+    );
+    return (await member.api.get('/notifications')).items[0].id;
+  }
+
   async function newRecordId(resource, member) {
+    if (resource === '/notifications') return newNotificationId(member);
     const maker = routes.find(({ name }) => name === (MAKERS[resource] ?? `POST ${resource}`));
     assert.ok(maker, `Name the route that makes a record of ${resource} in MAKERS, in test/support/world.js`);
     return (await perform(maker, member)).id;

@@ -34,7 +34,10 @@ function gather({ ownerIds, ...about }) {
   timer ??= setTimeout(flushEvents, GATHER_MS);
 }
 
-/** Sends `{ workspaceId, module, id, ownerIds }` to every server, after the commit if there is to be one. */
+/**
+ * Sends an event to every server, after the commit if there is to be one. It is a change,
+ * `{ workspaceId, module, id, ownerIds }`, or one of frames.js, `{ frame, id, ownerIds }`.
+ */
 export function publish(event, transaction) {
   if (transaction) transaction.afterCommit(() => gather(event));
   else gather(event);

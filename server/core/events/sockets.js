@@ -7,6 +7,7 @@ import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
 import { createAudience } from './audience.js';
 import { bus, isListening } from './bus.js';
+import { createCourier } from './frames.js';
 
 const HEARTBEAT = 30 * SECOND;
 const GOING_AWAY = 1001;
@@ -28,6 +29,7 @@ function verifyClient({ req }, answer) {
 /** Serves `/ws?token=`. Gives the function that closes every socket. */
 export function serveSockets(server) {
   const audience = createAudience();
+  const courier = createCourier();
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/ws',
@@ -66,10 +68,13 @@ export function serveSockets(server) {
     socket.on('pong', () => (socket.answered = true));
     socket.on('close', () => audience.leave(socket));
     socket.on('error', (error) => runtime.log.debug({ err: error }, 'socket failed'));
+    courier.join(socket);
     admit(socket);
   }
 
-  function deliver(events) {
+  function deliver(batch) {
+    batch.filter((event) => event.frame).forEach(courier.deliver);
+    const events = batch.filter((event) => !event.frame);
     for (const batches of held.values()) batches.push(events);
     for (const event of events) {
       const frame = changed(event.module, event.id);

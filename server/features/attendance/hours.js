@@ -8,6 +8,7 @@ import { createOnce, insert, pick, update } from '../../core/database/records.js
 import { conflict, invalid } from '../../core/errors.js';
 import { difference } from '../audit/service.js';
 import { peopleIn } from '../members/people.js';
+import { settleMissed, takeBackMissed } from './missed.js';
 import { Correction, Entry } from './models.js';
 import { placeFor, takeHoursTurn } from './placing.js';
 import { entries, touching } from './policy.js';
@@ -41,6 +42,7 @@ async function remove(authority, entry, transaction) {
   const awaited = await Correction.count({ where: { entryId: id, status: 'pending' }, transaction });
   if (awaited > 0) throw conflict('correction_pending');
   await Entry.destroy({ where: { id }, transaction });
+  await takeBackMissed(entry, transaction);
   await authority.log(
     { action: 'entry.deleted', recordId: id, memberId, details: { before: pick(entry, AUDITED) } },
     transaction,
@@ -83,6 +85,7 @@ export async function setHours(authority, entry, asked, transaction) {
     ? await insert(Entry, { ...entry, ...changes }, { transaction })
     : await update(Entry, entry, changes, transaction);
   if (stored.clockOut) await absorbMissed(authority, stored, transaction);
+  if (stored.status !== 'missed') await settleMissed(stored, transaction);
 
   const details = {
     ...difference(entry, stored, AUDITED),

@@ -1,4 +1,7 @@
+import { reportMissed } from './missed.js';
 import { markMissed } from './placing.js';
 
-// No answer depends on this job. It is what makes a missed clock-out appear on a screen that is open.
-export const jobs = [{ name: 'markMissedEntries', schedule: '* * * * *', run: () => markMissed({}) }];
+// No entry's status depends on this job. It brings a missed clock-out to open screens, and notifies of it.
+export const jobs = [
+  { name: 'markMissedEntries', schedule: '* * * * *', run: () => markMissed({}).then(reportMissed) },
+];

@@ -1,5 +1,18 @@
 export const messages = {
   en: {
+    notifications: {
+      clock_out_missed: {
+        title: 'You did not clock out',
+        body: 'Your hours of %{date} do not count until they have an end time.',
+      },
+      clock_out_to_review: {
+        title: '%{name} did not clock out',
+        body: 'The entry of %{date} is waiting for your review.',
+      },
+      correction_requested: { title: '%{actor} asks for a correction', body: '%{reason}' },
+      correction_approved: { title: '%{actor} approved your correction', body: 'You wrote: %{reason}' },
+      correction_rejected: { title: '%{actor} rejected your correction', body: 'You wrote: %{reason}' },
+    },
     errors: {
       already_clocked_in: 'You were already clocked in.',
       already_clocked_out: 'You had already clocked out, at another time.',
@@ -11,6 +24,19 @@ export const messages = {
     },
   },
   fr: {
+    notifications: {
+      clock_out_missed: {
+        title: 'Vous n’avez pas pointé votre départ',
+        body: 'Vos heures du %{date} ne comptent pas tant qu’il manque l’heure de fin.',
+      },
+      clock_out_to_review: {
+        title: '%{name} n’a pas pointé son départ',
+        body: 'Le pointage du %{date} attend votre vérification.',
+      },
+      correction_requested: { title: '%{actor} demande une correction', body: '%{reason}' },
+      correction_approved: { title: '%{actor} a accepté votre correction', body: 'Votre motif : %{reason}' },
+      correction_rejected: { title: '%{actor} a refusé votre correction', body: 'Votre motif : %{reason}' },
+    },
     errors: {
       already_clocked_in: 'Votre arrivée était déjà pointée.',
       already_clocked_out: 'Votre départ était déjà pointé, à une autre heure.',

@@ -11,6 +11,7 @@ import { transact } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
 import { findRepeat, indexBy, insertAll, newRecord, update } from '../../core/database/records.js';
 import { conflict } from '../../core/errors.js';
+import { takeBackMissed } from './missed.js';
 import { Entry } from './models.js';
 import { markMissed, placeAll } from './placing.js';
 import { entries, touching } from './policy.js';
@@ -100,6 +101,7 @@ export async function clockOut(viewer, punch) {
       clockOutReceivedAt: arrivedAt,
       clockSkewed: entry.clockSkewed || isClockOff(punch, arrivedAt),
     };
+    if (outcome.status === 'closed') await takeBackMissed(entry, transaction);
     entries.announce(entry, transaction);
     return update(Entry, entry, { ...outcome, ...trace }, transaction);
   });

@@ -81,17 +81,24 @@ export async function accessOf(workspace, ids, transaction) {
   return members.map((member) => ({ ...member, permissions: workspace.roles[member.role] }));
 }
 
-const AN_APPROVER = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL
-  AND (role = ANY($3) OR (id = $4 AND role = ANY($5))) LIMIT 1`;
+const APPROVERS = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL
+  AND (role = ANY($3) OR (id = $4 AND role = ANY($5)))`;
+
+const rolesApproving = ({ roles }, module, scope) =>
+  ROLES.filter((role) => roles[role][module].scope === scope && allows(roles[role], `${module}.approve`));
+
+/** Who is to decide on a member's records of `module`: their manager if allowed to, else all others who are. */
+export async function approversOf({ id, managerId, workspace }, module, transaction) {
+  const [overAll, overTeam] = ['all', 'team'].map((scope) => rolesApproving(workspace, module, scope));
+  const found = await runPrepared(APPROVERS, [workspace.id, id, overAll, managerId, overTeam], transaction);
+  const ids = found.map((approver) => approver.id);
+  return ids.includes(managerId) ? [managerId] : ids;
+}
 
 /** Whether anyone else in the workspace may approve the viewer's records of `module`. */
 export async function hasApprover(viewer, module) {
-  const { roles } = viewer.workspace;
-  const approving = (scope) =>
-    ROLES.filter((role) => roles[role][module].scope === scope && allows(roles[role], `${module}.approve`));
   // A workspace always has an active administrator.
-  if (viewer.role !== 'admin' && approving('all').includes('admin')) return true;
-
-  const values = [viewer.workspaceId, viewer.id, approving('all'), viewer.managerId, approving('team')];
-  return (await runPrepared(AN_APPROVER, values)).length > 0;
+  if (viewer.role !== 'admin' && rolesApproving(viewer.workspace, module, 'all').includes('admin'))
+    return true;
+  return (await approversOf(viewer, module)).length > 0;
 }

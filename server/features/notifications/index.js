@@ -1,3 +1,3 @@
-import './models.js';
-
-export const routes = [];
+export { jobs } from './jobs.js';
+export { messages } from './messages.js';
+export { routes } from './routes.js';

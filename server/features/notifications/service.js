@@ -4,6 +4,9 @@ import { sees } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { accessOf } from '../members/people.js';
 import { loadWorkspace } from '../workspace/service.js';
+import { announce, sendNotification } from './frames.js';
+import { markRead } from './inbox.js';
+import { leftOn } from './toggles.js';
 import { notificationTypes } from './types.js';
 
 // Past a title's length, which is kept whole. A cut between code points leaves text that can be stored.
@@ -28,25 +31,29 @@ export async function notify(actor, { type, record, to, params = {}, once = null
   const about = { workspaceId, module: policy.module, ownerIds: policy.ownersOf(record) };
   const readers = (await accessOf(workspace, others, transaction)).filter((member) => sees(member, about));
 
-  await rowsOf(
+  const stored = await rowsOf(
     sql`INSERT INTO notifications
         (id, "workspaceId", "memberId", "actorId", type, "recordId", params, once, "createdAt")
       SELECT gen_random_uuid(), ${workspaceId}, reader, ${actor?.id ?? null}, ${type}, ${record.id},
         ${JSON.stringify(params, excerpt)}, ${once}, ${new Date()}
       FROM unnest(${readers.map(({ id }) => id)}::uuid[]) AS reader
-      WHERE NOT EXISTS
-        (SELECT FROM notification_toggles WHERE "memberId" = reader AND name = ${kind} AND NOT enabled)
+      WHERE ${leftOn(sql`reader`, kind)}
       ON CONFLICT DO NOTHING RETURNING id, "memberId"`,
     transaction,
   );
+  for (const { id, memberId } of stored) sendNotification([memberId], id, transaction);
 }
-
-const saidOf = (recordIds, once) => every(sql`"recordId" = ANY(${recordIds})`, once && sql`once = ${once}`);
 
 /** Removes what was said of these records, or only what was sent with this `once`. */
 export async function retract(recordIds, transaction, once) {
-  await rowsOf(
-    sql`DELETE FROM notifications WHERE ${saidOf(recordIds, once)} RETURNING "memberId"`,
+  const said = every(sql`"recordId" = ANY(${recordIds})`, once && sql`once = ${once}`);
+  const removed = await rowsOf(
+    sql`DELETE FROM notifications WHERE ${said} RETURNING "memberId"`,
     transaction,
   );
+  announce(removed, transaction);
 }
+
+/** Marks as read, for all who got one, the notifications that asked for what has now been done. */
+export const settle = (type, record, transaction) =>
+  markRead(sql`"recordId" = ${record.id} AND type = ${type}`, transaction);
