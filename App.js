@@ -12,13 +12,17 @@ import { createStore } from './src/store/index.js';
 
 SplashScreen.preventAutoHideAsync();
 
-/** An entry hands in the `platform` adapters and, if it has its own, a `WebSocket` and an axios `adapter`. */
-export function App({ platform, WebSocket = globalThis.WebSocket, adapter }) {
+/**
+ * An entry hands in the `platform` adapters and, if it has its own, a `WebSocket`, an axios `adapter` and
+ * `openPushChannel` (see src/services/pushChannel.js).
+ */
+export function App({ platform, WebSocket = globalThis.WebSocket, adapter, openPushChannel }) {
   const [store] = useState(() =>
     createStore({
       platform,
       WebSocket,
       adapter,
+      openPushChannel,
       storage: AsyncStorage,
       deviceLanguages: getLocales().map((locale) => locale.languageCode),
     }),

@@ -2,8 +2,12 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { App } from '../App.js';
 import { withPlatform } from '../src/platform/index.js';
+import { localPushChannel } from './pushChannel.js';
+
+const openPushChannel = localPushChannel(Platform.OS);
 
 function forDevelopment(platform) {
   const loadedFrom = platform.server.address ?? `http://${Constants.expoConfig.hostUri}`;
@@ -17,7 +21,9 @@ function forDevelopment(platform) {
 }
 
 function DevApp({ platform }) {
-  return <App platform={useMemo(() => forDevelopment(platform), [platform])} />;
+  return (
+    <App platform={useMemo(() => forDevelopment(platform), [platform])} openPushChannel={openPushChannel} />
+  );
 }
 
 registerRootComponent(withPlatform(DevApp));

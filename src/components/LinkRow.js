@@ -9,7 +9,7 @@ export function LinkRow({ to, params, count, ...row }) {
   const navigation = useNavigation();
   const trailing = (
     <View style={styles.trailing}>
-      {count > 0 && <Badge tone="orange" text={count} />}
+      {Boolean(count) && <Badge tone="orange" text={count} />}
       <Icon name="chevron-right" />
     </View>
   );

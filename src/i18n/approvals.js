@@ -27,6 +27,7 @@ export const approvals = {
     },
     requests: {
       title: 'My requests',
+      single: 'Request',
       new: 'New request',
       send: 'Send request',
       sent: 'Request sent.',
@@ -76,6 +77,7 @@ export const approvals = {
     },
     requests: {
       title: 'Mes demandes',
+      single: 'Demande',
       new: 'Nouvelle demande',
       send: 'Envoyer',
       sent: 'Demande envoyée.',

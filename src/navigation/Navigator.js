@@ -9,6 +9,7 @@ import { MeContext, useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { usePlatform } from '../platform/context.js';
 import { ENTRY_STEPS } from '../screens/auth/navigation.js';
+import { Banners } from '../screens/notifications/Banners.js';
 import { dotted } from '../utils/text.js';
 import { SCREENS } from './areas.js';
 import { linkingFor } from './linking.js';
@@ -77,6 +78,7 @@ export function Navigator() {
       >
         {step ? <Stack.Screen name={step.name} getComponent={step.getComponent} /> : memberScreens}
       </Stack.Navigator>
+      {!step && <Banners />}
     </NavigationContainer>
   );
 }

@@ -3,7 +3,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { UNREACHABLE } from '../services/http.js';
 
 /** A query is tagged with the modules that it shows, as `record.changed` names them. */
-export const TAGS = [...MODULES, 'members', 'shifts', 'me'];
+export const TAGS = [...MODULES, 'members', 'shifts', 'notifications', 'me'];
 
 async function baseQuery(request, { extra }) {
   const account = extra.account.current;

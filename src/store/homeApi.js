@@ -1,6 +1,6 @@
 import { addEndpoints } from './api.js';
 
-export const homeApi = addEndpoints(['me', 'attendance', 'shifts'], ({ read, write }) => ({
+export const homeApi = addEndpoints(['me', 'notifications', 'attendance', 'shifts'], ({ read, write }) => ({
   home: read('/home'),
   changePassword: write('put', '/me/password'),
 }));

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api.js';
+import { banners } from './banners.js';
 import { drafts } from './drafts.js';
 import { outbox } from './outbox.js';
 import { preferences } from './preferences.js';
@@ -9,13 +10,13 @@ import { session } from './session.js';
 import { status } from './status.js';
 
 /**
- * Takes `platform`, `storage`, `WebSocket`, `adapter` and `deviceLanguages`.
+ * Takes `platform`, `storage`, `WebSocket`, `adapter`, `openPushChannel` and `deviceLanguages`.
  * Nothing under store/ imports React Native, so the same store runs in Node.
  */
 export function createStore(handed) {
   const extra = { ...handed, account: { current: null } };
   return configureStore({
-    reducer: combineSlices(status, session, preferences, drafts, outbox, saved, api),
+    reducer: combineSlices(status, session, preferences, drafts, outbox, saved, banners, api),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
         .prepend(createReactions(extra))

@@ -1,15 +1,18 @@
 import { MINUTE, SECOND } from '@cadran/common/time.js';
+import { followPushChannel } from '../services/pushChannel.js';
 import { openSocket } from '../services/socket.js';
 import { api, TAGS } from './api.js';
+import { notificationPushed } from './banners.js';
 
 const REFETCH_EVERY = 2 * MINUTE;
 // An administrator hears of every punch in the company.
 const BETWEEN_HINTS = SECOND;
 
 /** Keeps what is on screen fresh and the outbox moving. Gives the function that stops it. */
-export function stayLive({ server, client, outbox }, dispatch, { platform, WebSocket }) {
+export function stayLive({ server, client, outbox }, dispatch, { platform, WebSocket, openPushChannel }) {
   const refetch = (tags) => dispatch(api.util.invalidateTags(tags));
   const hinted = new Set();
+  const frameListeners = new Set();
   let resting = null;
 
   function followHints() {
@@ -19,12 +22,20 @@ export function stayLive({ server, client, outbox }, dispatch, { platform, WebSo
   }
 
   function onFrame({ type, data }) {
-    if (type !== 'record.changed') return;
-    hinted.add(data.module);
+    frameListeners.forEach((listener) => listener({ type, data }));
+    if (type === 'record.changed') hinted.add(data.module);
+    if (type === 'notification') hinted.add('notifications');
     if (!resting) followHints();
   }
 
+  const channel = openPushChannel?.({
+    request: client.request,
+    onFrame: (listener) => frameListeners.add(listener) && (() => frameListeners.delete(listener)),
+  });
+  const push = channel && followPushChannel(channel, (pushed) => dispatch(notificationPushed(pushed)));
+
   function catchUp() {
+    push?.retry();
     outbox.resume();
     refetch(TAGS);
   }
@@ -38,6 +49,7 @@ export function stayLive({ server, client, outbox }, dispatch, { platform, WebSo
 
   return () => {
     socket.close();
+    push?.close();
     clearInterval(timer);
     clearTimeout(resting);
     stopWatching();

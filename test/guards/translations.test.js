@@ -6,10 +6,12 @@ import { describe, test } from 'node:test';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { ROLES } from '@cadran/common/permissions.js';
+import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { Linter } from 'eslint';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
+import { notificationTypes } from '../../server/features/notifications/types.js';
 import { catalogues as appCatalogues } from '../../src/i18n/index.js';
 import { THEME_CHOICES } from '../../src/store/preferences.js';
 
@@ -71,6 +73,7 @@ const ENDINGS = {
   'approvals.filters.': REQUEST_STATUSES,
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
+  'notifications.toggles.': TOGGLES,
   'requests.decidedBy.': REQUEST_STATUSES.filter((status) => status !== 'pending'),
   'requests.done.': ['approve', 'reject', 'withdraw'],
   'roles.': ROLES,
@@ -80,6 +83,11 @@ const ENDINGS = {
   'shifts.actions.': ['remove', 'end'],
   'shifts.warnings.': ['remove', 'end'],
   'team.groups.': constant('GROUP_TONES'),
+};
+
+const SERVER_ENDINGS = {
+  'errors.': server.errorCodes.flatMap(stringsOf),
+  'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
 };
 
 /** Each `[key, text]` of a catalogue. The text of a plural is its forms. */
@@ -109,7 +117,7 @@ function keysUsedIn({ strings, calls }, known, endings) {
 
 const sides = [
   ['the app', appCatalogues, app, ENDINGS],
-  ['the server', serverCatalogues, server, { 'errors.': server.errorCodes.flatMap(stringsOf) }],
+  ['the server', serverCatalogues, server, SERVER_ENDINGS],
 ].map(([name, own, code, endings]) => {
   const catalogues = [invalid, ...own];
   const used = [

@@ -35,12 +35,20 @@ function memoryStorage(values, limits) {
  * The app's real store, with no screens, on a device that lasts for the test `t`.
  * Set `room` to fill its disk, and `intercept(config, pass)` to stand between it and the network.
  */
-export async function openDevice(t, server, { languages = ['en'] } = {}) {
+export async function openDevice(t, server, { languages = ['en'], reminders, openPushChannel } = {}) {
   const line = await openLine(server);
   const [stored, secrets, wakers] = [new Map(), new Map(), new Set()];
   let store;
+  let socket;
+
+  class OwnSocket extends WebSocket {
+    constructor(url) {
+      socket = super(url);
+    }
+  }
 
   const platform = {
+    reminders,
     credentials: {
       read: async (id) => secrets.get(id),
       write: async (id, credential) => void secrets.set(id, credential),
@@ -66,13 +74,15 @@ export async function openDevice(t, server, { languages = ['en'] } = {}) {
     watch: (look) => store.subscribe(() => look(store.getState())),
     wake: () => wakers.forEach((listener) => listener()),
     home: () => device.state().saved.find(({ key }) => key === HOME_KEY)?.data,
+    connected: () => until(() => socket?.readyState === WebSocket.OPEN, 'the socket to open'),
     drained: () => until(() => countWaiting(device.state()) === 0, 'the outbox to empty'),
 
     async restart() {
       store?.dispatch(closeAccount());
       store = createStore({
         platform,
-        WebSocket,
+        WebSocket: OwnSocket,
+        openPushChannel,
         adapter,
         storage: memoryStorage(stored, device),
         deviceLanguages: languages,

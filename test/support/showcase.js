@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { addDays, dateIn, instantAt, iso } from '@cadran/common/time.js';
+import { askForShift } from './attendance.js';
 import { createCompany, giveShift } from './company.js';
 
 const SOURCE = path.resolve(import.meta.dirname, '../../src');
@@ -36,13 +37,13 @@ async function giveRecords(company, member) {
     clockOut: daysAgo(2, '17:00'),
     reason: 'Flat battery',
   });
-  await api.post('/shift-changes', {
+  const request = await api.post('/shift-changes', {
     kind: 'permanent',
     newStart: '10:00',
     newEnd: '18:00',
     reason: 'School run',
   });
-  return { missed };
+  return { missed, request };
 }
 
 function addressOf(pattern, values) {
@@ -61,9 +62,17 @@ export async function createShowcase(server) {
   const company = await createCompany(server);
   const { admin, report } = company;
   await giveRecords(company, admin);
-  const { missed } = await giveRecords(company, report);
+  const { missed, request } = await giveRecords(company, report);
+  // With no manager to ask, this goes to the administrator's inbox.
+  await admin.api.post(`/shift-changes/${(await askForShift(company.finance)).id}/reject`);
 
-  const values = { ':memberId': report.id, 'members/:id': report.id, 'attendance/entries/:id': missed.id };
+  const values = {
+    ':requestType': request.requestType,
+    'requests/:requestType/:id': request.id,
+    ':memberId': report.id,
+    'members/:id': report.id,
+    'attendance/entries/:id': missed.id,
+  };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
   return { ...company, screens: Object.fromEntries(addresses) };
 }

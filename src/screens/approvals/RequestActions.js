@@ -63,7 +63,7 @@ export function Decision({ request, resting }) {
   );
 }
 
-export function Withdrawal({ request }) {
+export function Withdrawal({ request, onWithdrawn }) {
   const t = useT();
   const withdraw = useVerb('withdraw', request);
   const [asking, setAsking] = useState(false);
@@ -75,7 +75,7 @@ export function Withdrawal({ request }) {
           title={t('requests.withdrawTitle')}
           message={t('requests.withdrawMessage')}
           confirmLabel={t('requests.withdraw')}
-          onConfirm={withdraw}
+          onConfirm={() => withdraw().then(onWithdrawn)}
           onClose={() => setAsking(false)}
         />
       )}

@@ -49,7 +49,7 @@ function Folded({ text }) {
 }
 
 /** A request of any type. It is headed by its author, or by its type in the list of one's `own`. */
-export function RequestCard({ request, own, resting }) {
+export function RequestCard({ request, own, resting, onWithdrawn }) {
   const t = useT();
   const format = useFormat();
   const { memberName, status, decidedByName, decidedAt, note, can } = request;
@@ -78,7 +78,7 @@ export function RequestCard({ request, own, resting }) {
         </View>
       )}
       {can.decide && <Decision request={request} resting={resting} />}
-      {own && can.withdraw && <Withdrawal request={request} />}
+      {own && can.withdraw && <Withdrawal request={request} onWithdrawn={onWithdrawn} />}
     </Card>
   );
 }

@@ -1,5 +1,7 @@
 import { ApprovalsScreen } from './ApprovalsScreen.js';
 import { MyRequestsScreen } from './MyRequestsScreen.js';
+import { RequestScreen } from './RequestScreen.js';
+import { REQUEST_TYPES } from './requestTypes.js';
 
 export const screens = [
   {
@@ -8,6 +10,12 @@ export const screens = [
     getComponent: () => MyRequestsScreen,
     need: 'attendance.edit',
     menu: { group: 'mine', icon: 'send-clock-outline', label: 'requests.title' },
+  },
+  {
+    name: 'Request',
+    path: 'requests/:requestType/:id',
+    getComponent: () => RequestScreen,
+    params: { requestType: (name) => Object.keys(REQUEST_TYPES).includes(name) },
   },
   {
     name: 'Approvals',

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
+import { useSeen } from '../notifications/useSeen.js';
 import { DeleteEntry } from './DeleteEntry.js';
 import { ReviewButtons } from './ReviewButtons.js';
 import { useEntry } from './useSheet.js';
@@ -64,6 +65,7 @@ export function EntryScreen({ navigation, route }) {
   const t = useT();
   const format = useFormat();
   const now = useNow();
+  useSeen(route.params.id);
 
   return (
     <Page title={t('entry.title')} query={useEntry(route.params.id)}>

@@ -8,6 +8,7 @@ import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { RefusedPunches } from '../attendance/RefusedPunches.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
+import { Bell } from '../notifications/Bell.js';
 import { Appear } from './Appear.js';
 import { Today } from './Today.js';
 import { WeekCard } from './WeekCard.js';
@@ -44,7 +45,7 @@ export function HomeScreen({ navigation }) {
   const { home, sheet } = useOwnSheet();
 
   return (
-    <Page root title={t('home.greeting', { name: me.name.split(' ')[0] })} query={home}>
+    <Page root title={t('home.greeting', { name: me.name.split(' ')[0] })} aside={<Bell />} query={home}>
       {(data) => (
         <Appear>
           {sheet ? (

@@ -15,6 +15,7 @@ import { useT } from '../../hooks/useT.js';
 import { countUnsent } from '../../store/outbox.js';
 import { THEME_CHOICES, themeChosen } from '../../store/preferences.js';
 import { signOut } from '../../store/signIn.js';
+import { TogglesCard } from '../notifications/TogglesCard.js';
 import { LanguageChips } from './LanguageChips.js';
 
 function SignOutButton() {
@@ -62,6 +63,7 @@ export function SettingsScreen({ navigation }) {
           <LanguageChips />
         </View>
       </Card>
+      <TogglesCard />
       <Card rows title={t('settings.account')}>
         <Row icon="account-outline" title={me.name} lines={[me.email]} />
         <Row

@@ -1,0 +1,46 @@
+export const notifications = {
+  en: {
+    notifications: {
+      title: 'Notifications',
+      bell: { one: '%{number} unread notification', other: '%{number} unread notifications' },
+      unread: 'Unread',
+      readAll: 'Mark all as read',
+      dismiss: 'Dismiss notification',
+      emptyTitle: 'No notifications',
+      emptyMessage: 'What concerns your tasks, your hours and your requests shows here.',
+      choose: 'Choose what to be told',
+      toggles: {
+        assignments: 'Tasks and projects',
+        comments: 'Comments',
+        due_dates: 'Due dates',
+        missed_clock_outs: 'Missed clock-outs',
+        requests: 'Requests to decide',
+        decisions: 'Answers to my requests',
+        digest: 'E-mail digest',
+      },
+      digestHint: 'Once a day, if something has stayed unread',
+    },
+  },
+  fr: {
+    notifications: {
+      title: 'Notifications',
+      bell: { one: '%{number} notification non lue', other: '%{number} notifications non lues' },
+      unread: 'Non lue',
+      readAll: 'Tout marquer comme lu',
+      dismiss: 'Fermer la notification',
+      emptyTitle: 'Aucune notification',
+      emptyMessage: 'Ce qui concerne vos tâches, vos heures et vos demandes s’affiche ici.',
+      choose: 'Choisir mes notifications',
+      toggles: {
+        assignments: 'Tâches et projets',
+        comments: 'Commentaires',
+        due_dates: 'Échéances',
+        missed_clock_outs: 'Départs oubliés',
+        requests: 'Demandes à valider',
+        decisions: 'Réponses à mes demandes',
+        digest: 'Résumé par e-mail',
+      },
+      digestHint: 'Une fois par jour, s’il reste des notifications non lues',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import { REQUEST_TYPES } from '../approvals/requestTypes.js';
+
+const aboutRequests = Object.entries(REQUEST_TYPES).flatMap(([requestType, { icon }]) =>
+  Object.entries({ requested: 'orange', approved: 'green', rejected: 'red' }).map(([event, tone]) => [
+    `${requestType}_${event}`,
+    { icon, tone, screen: 'Request', params: { requestType } },
+  ]),
+);
+
+/** For each type: its look, and the `screen` that opens with its record's `id` and any other `params`. */
+export const NOTIFICATION_TYPES = {
+  task_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Task' },
+  task_completed: { icon: 'check-circle-outline', tone: 'green', screen: 'Task' },
+  task_commented: { icon: 'comment-text-outline', tone: 'blue', screen: 'Task' },
+  task_due: { icon: 'calendar-today', tone: 'orange', screen: 'Task' },
+  task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
+  project_joined: { icon: 'folder-account-outline', tone: 'blue', screen: 'Project' },
+  clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
+  clock_out_to_review: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
+  ...Object.fromEntries(aboutRequests),
+};
+
+// The server may be of a later version than the app on a phone.
+const UNKNOWN = { icon: 'bell-outline', tone: 'blue', screen: 'Inbox' };
+
+export const typeOf = ({ type }) => NOTIFICATION_TYPES[type] ?? UNKNOWN;

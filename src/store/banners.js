@@ -1,0 +1,47 @@
+// The notifications that wait to show as a banner. Each does once, whoever brings it first.
+import { createSlice } from '@reduxjs/toolkit';
+import { api } from './api.js';
+import { homeApi } from './homeApi.js';
+import { notificationsApi } from './notificationsApi.js';
+
+// Behind the one that is showing. Of a longer burst the badge tells the rest.
+const MOST_WAITING = 2;
+
+// `since` is the server's time at the first reply. What is older was there before the app opened.
+const initialState = { since: null, known: {}, queue: [] };
+
+function add(state, notifications) {
+  const fresh = notifications.filter(({ id, readAt }) => !readAt && !state.known[id]);
+  if (fresh.length === 0) return;
+  for (const { id } of fresh) state.known[id] = true;
+  const [showing, ...waiting] = [...state.queue, ...fresh];
+  state.queue = [showing, ...waiting.slice(-MOST_WAITING)];
+}
+
+function addFetched(state, newestFirst) {
+  if (state.since) add(state, newestFirst.filter(({ createdAt }) => createdAt >= state.since).reverse());
+}
+
+export const banners = createSlice({
+  name: 'banners',
+  initialState,
+  reducers: {
+    notificationPushed: (state, { payload }) => add(state, [payload]),
+    /** Takes the id of a notification, or of a record for all of its own. */
+    bannersDismissed(state, { payload }) {
+      state.queue = state.queue.filter(({ id, recordId }) => id !== payload && recordId !== payload);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(api.util.resetApiState, () => initialState)
+      .addMatcher(homeApi.home.matchFulfilled, (state, { payload }) => {
+        state.since ??= payload.notifications.checkedAt;
+        addFetched(state, payload.notifications.newest);
+      })
+      .addMatcher(notificationsApi.inbox.matchFulfilled, (state, { payload }) =>
+        addFetched(state, payload.pages[0].items),
+      ),
+});
+
+export const { notificationPushed, bannersDismissed } = banners.actions;
