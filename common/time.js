@@ -54,3 +54,9 @@ export function spanOn(date, start, end, zone) {
   // A start that a clock change skips can move past the end.
   return { startsAt, endsAt: endsAt < startsAt ? startsAt : endsAt };
 }
+
+/** When a queued tap was made, by the server's clock: a device whose clock is off still knows how long ago. */
+export function tappedAt({ deviceTime, sentAt, offline }, now = Date.now()) {
+  if (!deviceTime || !(sentAt || offline)) return iso(now);
+  return iso(now - Math.max(0, ms(sentAt ?? now) - ms(deviceTime)));
+}

@@ -3,25 +3,15 @@ import { PRESENCE_GROUPS } from '../attendance/days.js';
 import { ENTRY_STATUSES } from '../attendance/entries.js';
 import { LIMITS } from '../limits.js';
 import { daysBetween, ms } from '../time.js';
-import { date, id, instant, listOf, on, requiredText, text } from './fields.js';
+import { date, id, instant, listOf, on, queued, requiredText, text } from './fields.js';
 
-const punch = (fields) =>
-  z
-    .object({
-      ...fields,
-      offline: z.boolean().optional(),
-      deviceTime: instant.optional().describe("The device's clock at the tap."),
-      sentAt: instant.optional().describe("The device's clock when this request left."),
-    })
-    .refine(({ offline, deviceTime }) => !offline || deviceTime, on('deviceTime', 'invalid.required'));
-
-export const clockIn = punch({
+export const clockIn = queued({
   id: id.optional(),
   lat: z.number().min(-90).max(90).nullish(),
   lng: z.number().min(-180).max(180).nullish(),
 }).refine(({ lat, lng }) => Number.isFinite(lat) === Number.isFinite(lng), on('lng', 'invalid.coordinates'));
 
-export const clockOut = punch({ entryId: id });
+export const clockOut = queued({ entryId: id });
 
 const endsAfterStart = (schema) =>
   schema.refine(

@@ -34,6 +34,22 @@ export const weekdays = z
   .max(7)
   .overwrite((days) => [...new Set(days)].sort());
 
+export const amount = z
+  .string('invalid.amount')
+  .regex(/^\d+(\.\d{1,6})?$/, { error: 'invalid.amount', abort: true })
+  .regex(/^\d{1,12}\b/, 'invalid.amountTooBig');
+
+/** A filter that takes one of these values, or several with commas between them. Gives an array. */
+export const someOf = (values) =>
+  z
+    .string()
+    .describe(`Any of ${values.join(', ')}, with commas between them.`)
+    .refine((given) => given.split(',').every((value) => values.includes(value)), {
+      error: 'invalid.oneOf',
+      params: { values: values.join(', ') },
+    })
+    .transform((given) => values.filter((value) => given.split(',').includes(value)));
+
 export const byId = z.object({ id });
 
 /** A list's query: paging, a search, and its own filters, all optional. */
@@ -45,3 +61,14 @@ export const listOf = (filters = {}) =>
 
 /** The options of a `refine` that reports `message` on one field. */
 export const on = (field, message, params) => ({ path: [field], error: message, params });
+
+/** The body of a write that may have waited on a device. */
+export const queued = (fields) =>
+  z
+    .object({
+      ...fields,
+      offline: z.boolean().optional(),
+      deviceTime: instant.optional().describe("The device's clock at the tap."),
+      sentAt: instant.optional().describe("The device's clock when this request left."),
+    })
+    .refine(({ offline, deviceTime }) => !offline || deviceTime, on('deviceTime', 'invalid.required'));

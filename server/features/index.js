@@ -13,7 +13,19 @@ import * as work from './work/index.js';
 import * as workspace from './workspace/index.js';
 
 // Each has `routes`, and may have `jobs` and `messages`.
-const features = [home, attendance, shifts, approvals, work, comments, notifications, auth, members, workspace, audit];
+const features = [
+  home,
+  attendance,
+  shifts,
+  approvals,
+  work,
+  comments,
+  notifications,
+  auth,
+  members,
+  workspace,
+  audit,
+];
 
 export const routes = [...features.flatMap((feature) => feature.routes), ...systemRoutes(() => routes)];
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -14,8 +14,8 @@ export function demand(viewer, need) {
 
 const EVERYONE = null;
 
-/** Whose records of a module the viewer sees. Queries and events both follow from this. */
-function reach(viewer, module) {
+/** Whose records of a module the viewer sees: ids, or null for everyone's. Queries and events follow from this. */
+export function reach(viewer, module) {
   switch (viewer.permissions[module].scope) {
     case 'all':
       return EVERYONE;
@@ -27,8 +27,6 @@ function reach(viewer, module) {
       return [];
   }
 }
-
-export const seesAll = (viewer, module) => reach(viewer, module) === EVERYONE;
 
 export function sees(viewer, { workspaceId, module, ownerIds }) {
   const ids = reach(viewer, module);
@@ -92,15 +90,10 @@ export function definePolicy({ model, module, owners }) {
   return {
     ...{ model, module, where, shows, byOwner, ownersOf },
 
-    /** One record, or 404. Within a transaction it stays locked until the end. */
-    async find(viewer, id, { where: condition, transaction, attributes } = {}) {
-      const lock = transaction?.LOCK.NO_KEY_UPDATE;
-      const record = await model.findOne({
-        where: where(viewer, { id }, condition),
-        attributes,
-        transaction,
-        lock,
-      });
+    /** One record, or 404. Within a transaction it stays locked until the end, unless `lock` says otherwise. */
+    async find(viewer, id, options = {}) {
+      const lock = options.transaction?.LOCK.NO_KEY_UPDATE;
+      const record = await model.findOne({ lock, ...options, where: where(viewer, { id }, options.where) });
       if (!record) throw notFound();
       return record;
     },

@@ -1,6 +1,19 @@
 import { DataTypes } from 'sequelize';
 
-export const { ARRAY, BOOLEAN, DATE, DATEONLY, DECIMAL, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+export const {
+  ARRAY,
+  BIGINT,
+  BOOLEAN,
+  DATE,
+  DATEONLY,
+  DECIMAL,
+  DOUBLE,
+  INTEGER,
+  JSONB,
+  TEXT,
+  TSVECTOR,
+  UUID,
+} = DataTypes;
 
 export const key = (type) => ({ type, primaryKey: true, allowNull: false });
 export const required = (type) => ({ type, allowNull: false });

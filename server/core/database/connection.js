@@ -48,20 +48,30 @@ export const closeDatabase = () => sequelize.close();
 
 export const transact = (work) => sequelize.transaction(work);
 
-const statementNames = new Map();
+const STATEMENTS_A_CONNECTION = 300;
+const statementNames = new WeakMap();
+
+// Filters combine into thousands of statements, and each that is kept costs PostgreSQL memory.
+function nameOn(connection, text) {
+  if (!statementNames.has(connection)) statementNames.set(connection, new Map());
+  const names = statementNames.get(connection);
+  if (!names.has(text) && names.size < STATEMENTS_A_CONNECTION) names.set(text, `cadran_${names.size}`);
+  return names.get(text);
+}
 
 export const quoted = (columns) => columns.map((column) => `"${column}"`).join(', ');
 
 /**
  * Runs a statement that PostgreSQL plans once for each connection, and gives its rows. Sequelize has no way
  * to do this, and building and planning a short query costs more than running it. `text` holds no values.
+ * `planAnew` is for one whose best plan depends on its values, such as a search.
  */
-export async function runPrepared(text, values, transaction) {
-  if (!statementNames.has(text)) statementNames.set(text, `cadran_${statementNames.size}`);
+export async function runPrepared(text, values, transaction, { planAnew } = {}) {
   const { connectionManager } = sequelize;
   const connection = transaction?.connection ?? (await connectionManager.getConnection());
   try {
-    return (await connection.query({ name: statementNames.get(text), text, values })).rows;
+    return (await connection.query({ name: planAnew ? undefined : nameOn(connection, text), text, values }))
+      .rows;
   } catch (error) {
     throw new DatabaseError(error);
   } finally {

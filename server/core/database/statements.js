@@ -6,4 +6,5 @@ import { runPrepared } from './connection.js';
 export const every = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
 export const anyOf = (...conditions) => join([sql`false`, ...conditions.filter(Boolean)], ' OR ', '(', ')');
 
-export const rowsOf = ({ text, values }, transaction) => runPrepared(text, values, transaction);
+export const rowsOf = ({ text, values }, transaction, options) =>
+  runPrepared(text, values, transaction, options);

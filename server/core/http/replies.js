@@ -8,6 +8,7 @@ export const count = z.int();
 export const date = z.iso.date();
 export const instant = z.iso.datetime();
 export const decimal = z.string().regex(/^-?\d+\.\d+$/);
+export const amount = z.string().regex(/^-?\d+(\.\d+)?$/);
 export const oneOf = z.enum;
 
 export const abilities = (...names) => shape(Object.fromEntries(names.map((name) => [name, boolean()])));

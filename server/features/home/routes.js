@@ -5,19 +5,27 @@ import { day, sheet } from '../attendance/replies.js';
 import { attendanceAtHome } from '../attendance/timesheets.js';
 import { me } from '../auth/replies.js';
 import { presentMe } from '../auth/viewer.js';
+import { unreadAtHome } from '../notifications/reading.js';
+import { unread } from '../notifications/replies.js';
+import { workAtHome } from '../work/atHome.js';
+import { atHome as workReply } from '../work/replies.js';
 
 const home = shape({
   me,
   attendance: sheet.extend({ today: day, missedCount: count }).nullable(),
+  work: workReply.nullable(),
   pendingApprovals: count,
+  notifications: unread,
 });
 
 async function homeOf(viewer) {
-  const [attendance, pendingApprovals] = await Promise.all([
+  const [attendance, work, pendingApprovals, notifications] = await Promise.all([
     attendanceAtHome(viewer),
+    workAtHome(viewer),
     countApprovals(viewer),
+    unreadAtHome(viewer),
   ]);
-  return { me: presentMe(viewer), attendance, pendingApprovals };
+  return { me: presentMe(viewer), attendance, work, pendingApprovals, notifications };
 }
 
 export const routes = [

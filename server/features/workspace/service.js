@@ -29,6 +29,9 @@ export const presentWorkspace = (workspace) => ({
 
 export const todayFor = (viewer) => dateIn(Date.now(), viewer.workspace.timeZone);
 
+/** For jobs that run at each workspace's own hour. */
+export const allWorkspaces = () => Workspace.findAll();
+
 export async function findWorkspaceNamed(name) {
   const workspace = await Workspace.findOne({ where: { slug: slugOf(name) } });
   if (!workspace) throw notFound('workspace_not_found');

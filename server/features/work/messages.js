@@ -1,0 +1,56 @@
+const onTask = (title) => ({ title, body: '%{title}' });
+
+export const messages = {
+  en: {
+    errors: {
+      given_task: 'This task was given to you. Ask whoever gave it to delete it.',
+      no_timer: 'You have no timer on this task.',
+      project_has_tasks: 'This project has tasks. Mark it as done instead, or move its tasks first.',
+    },
+    invalid: {
+      assignee: 'You cannot give a task to this person.',
+      project: 'This project does not exist, or is not yours to see.',
+      task: 'This task does not exist, or is not yours to see.',
+      oneLevel: 'A subtask cannot have subtasks of its own.',
+      fixedParent: 'A task cannot be moved under another, or out from under one.',
+      subtaskProject: 'A subtask stays in the project of its parent task.',
+      minutes: 'The minutes do not match the start and the end.',
+      overADay: 'One entry covers at most 24 hours.',
+    },
+    notifications: {
+      task_assigned: onTask('%{actor} assigned you a task'),
+      task_completed: onTask('%{actor} completed a task'),
+      task_rescheduled: onTask('%{actor} changed a due date'),
+      task_due: onTask('A task is due on %{dueDate}'),
+      task_overdue: onTask('A task is overdue'),
+      task_commented: { title: '%{actor} commented on “%{title}”', body: '%{excerpt}' },
+      project_joined: { title: '%{actor} added you to a project', body: '%{name}' },
+    },
+  },
+  fr: {
+    errors: {
+      given_task: 'Cette tâche vous a été confiée. Demandez à son auteur de la supprimer.',
+      no_timer: 'Vous n’avez pas de chrono sur cette tâche.',
+      project_has_tasks: 'Ce projet contient des tâches. Marquez-le comme terminé, ou déplacez-les d’abord.',
+    },
+    invalid: {
+      assignee: 'Vous ne pouvez pas confier de tâche à cette personne.',
+      project: 'Ce projet n’existe pas, ou vous n’y avez pas accès.',
+      task: 'Cette tâche n’existe pas, ou vous n’y avez pas accès.',
+      oneLevel: 'Une sous-tâche ne peut pas avoir ses propres sous-tâches.',
+      fixedParent: 'Une tâche ne peut pas changer de tâche parente.',
+      subtaskProject: 'Une sous-tâche reste dans le projet de sa tâche parente.',
+      minutes: 'Les minutes ne correspondent pas au début et à la fin.',
+      overADay: 'Une saisie couvre au plus 24 heures.',
+    },
+    notifications: {
+      task_assigned: onTask('%{actor} vous a confié une tâche'),
+      task_completed: onTask('%{actor} a terminé une tâche'),
+      task_rescheduled: onTask('%{actor} a modifié une échéance'),
+      task_due: onTask('Une tâche est à terminer le %{dueDate}'),
+      task_overdue: onTask('Une tâche est en retard'),
+      task_commented: { title: '%{actor} a commenté « %{title} »', body: '%{excerpt}' },
+      project_joined: { title: '%{actor} vous associe à un projet', body: '%{name}' },
+    },
+  },
+};

@@ -1,0 +1,16 @@
+import { definePolicy, may, reaches } from '../../core/access/policy.js';
+import { Project, Task } from './models.js';
+
+export const projects = definePolicy({
+  model: Project,
+  module: 'projects',
+  owners: ['createdById', 'memberIds'],
+});
+export const tasks = definePolicy({ model: Task, module: 'tasks', owners: ['assigneeId', 'createdById'] });
+
+/** Nobody gets rid of work by deleting it: a task given from outside one's scope is its giver's to delete. */
+export const mayDelete = (viewer, task) =>
+  may(viewer, 'tasks.edit') && (task.assigneeId !== viewer.id || reaches(viewer, 'tasks', task.createdById));
+
+export const mayCorrect = (viewer, timeEntry) =>
+  may(viewer, 'tasks.edit') && reaches(viewer, 'tasks', timeEntry.memberId);

@@ -1,0 +1,104 @@
+import { fitsCurrency, inCurrency, percentage } from '@cadran/common/money.js';
+import { may, reaches } from '../../core/access/policy.js';
+import { transact } from '../../core/database/connection.js';
+import { allOf, filtersOf, matching } from '../../core/database/lists.js';
+import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { conflict, invalid } from '../../core/errors.js';
+import { demandColleagues, namesIn } from '../members/people.js';
+import { notify, retract } from '../notifications/service.js';
+import { Project } from './models.js';
+import { joined } from './news.js';
+import { projects } from './policy.js';
+import { totalsOf } from './tallies.js';
+
+const FIELDS = ['id', 'name', 'description', 'status', 'memberIds', 'createdById', 'createdAt'];
+
+async function present(viewer, rows) {
+  const { currency } = viewer.workspace;
+  const totalsFor = await totalsOf(rows.map(({ id }) => id));
+  const edit = may(viewer, 'projects.edit');
+  return rows.map(({ budget, spent, ...project }) => {
+    const totals = totalsFor(project.id);
+    return {
+      ...pick(project, FIELDS),
+      ...totals,
+      budget: budget && inCurrency(budget, currency),
+      spent: inCurrency(spent, currency),
+      budgetUse: budget > 0 ? percentage(spent, budget) : null,
+      progress: percentage(totals.tasksDone, totals.taskCount),
+      can: { edit, delete: edit && totals.taskCount === 0 },
+    };
+  });
+}
+
+async function presentInFull(viewer, project) {
+  const people = project.memberIds.map((id) => ({ id }));
+  const [[presented], nameOf] = await Promise.all([
+    present(viewer, [project]),
+    namesIn(viewer, people, ['id']),
+  ]);
+  return { ...presented, members: people.map(({ id }) => ({ id, name: nameOf(id) })) };
+}
+
+export async function listProjects(viewer, query) {
+  const where = allOf(filtersOf(query, ['status']), matching(query.q, ['name']));
+  const page = await projects.page(viewer, query, { where, order: ['sortName', 'ASC'] });
+  return { ...page, items: await present(viewer, page.items) };
+}
+
+export const getProject = async (viewer, id) => presentInFull(viewer, await projects.find(viewer, id));
+
+/** A project's figures count tasks that its members may not see, so they hear of it apart. */
+export async function announceProjects(tasks, transaction) {
+  const id = tasks.map((task) => task.projectId).filter(Boolean);
+  if (id.length === 0) return;
+  const attributes = ['id', 'workspaceId', 'createdById', 'memberIds'];
+  for (const project of await Project.findAll({ where: { id }, attributes, transaction }))
+    projects.announce(project, transaction);
+}
+
+/** Checks the input, has `write` store it, and tells those who joined. */
+async function save(viewer, before, input, write, transaction) {
+  for (const field of ['budget', 'spent']) {
+    if (input[field] && !fitsCurrency(input[field], viewer.workspace.currency))
+      throw invalid(field, 'invalid.decimals');
+  }
+  const joining = (input.memberIds ?? []).filter((id) => id !== viewer.id && !before?.memberIds.includes(id));
+  if (!joining.every((id) => reaches(viewer, 'directory', id))) throw invalid('memberIds', 'invalid.member');
+  if (joining.length > 0) await demandColleagues(viewer, joining, 'memberIds', transaction);
+
+  const project = await write();
+  await notify(
+    viewer,
+    { type: joined, record: project, to: joining, params: { name: project.name } },
+    transaction,
+  );
+  projects.announce(project, transaction, before);
+  return project;
+}
+
+export async function createProject(viewer, { id, ...input }) {
+  const project = await createOnce(Project, viewer, id, (record, transaction) => {
+    const write = () => insert(Project, { ...record, memberIds: [viewer.id], ...input }, { transaction });
+    return save(viewer, undefined, input, write, transaction);
+  });
+  return presentInFull(viewer, project);
+}
+
+export async function updateProject(viewer, id, input) {
+  const project = await transact(async (transaction) => {
+    const before = await projects.find(viewer, id, { transaction });
+    return save(viewer, before, input, () => update(Project, before, input, transaction), transaction);
+  });
+  return presentInFull(viewer, project);
+}
+
+/** Only one with no tasks. A project that has been worked on is marked done, and keeps its history. */
+export const deleteProject = (viewer, id) =>
+  transact(async (transaction) => {
+    const project = await projects.find(viewer, id, { transaction, lock: true });
+    if ((await totalsOf([id], transaction))(id).taskCount > 0) throw conflict('project_has_tasks');
+    await Project.destroy({ where: { id }, transaction });
+    await retract([id], transaction);
+    projects.announce(project, transaction);
+  });

@@ -1,0 +1,43 @@
+// Totals over more tasks than a request has time to count. The migration says how they are kept.
+import sql from 'sql-template-tag';
+import { takeTurn, transact } from '../../core/database/connection.js';
+import { rowsOf } from '../../core/database/statements.js';
+
+/** Rows of `{ status, count }` for the whole workspace. The condition may test priority and due date. */
+export const tallyByStatus = ({ workspaceId }, condition) =>
+  rowsOf(sql`
+    SELECT status, sum(count)::integer AS count FROM task_tallies
+    WHERE "withinId" = ${workspaceId} AND ${condition} GROUP BY status`);
+
+const NO_TASKS = { taskCount: 0, tasksDone: 0, minutes: 0 };
+
+/** Gives a function from the id of one of these projects to its totals. */
+export async function totalsOf(projectIds, transaction) {
+  const rows = await rowsOf(
+    sql`
+      SELECT "withinId", sum(count)::integer AS "taskCount", sum(minutes)::float8 AS minutes,
+        sum(CASE WHEN status = 'done' THEN count ELSE 0 END)::integer AS "tasksDone"
+      FROM task_tallies WHERE "withinId" = ANY(${projectIds}) GROUP BY "withinId"`,
+    transaction,
+  );
+  const totals = new Map(rows.map(({ withinId, ...figures }) => [withinId, figures]));
+  return (id) => totals.get(id) ?? NO_TASKS;
+}
+
+const MERGE = sql`
+  WITH merged AS (
+    DELETE FROM task_tallies WHERE id IN (
+      SELECT unnest(array_agg(id)) FROM task_tallies
+      GROUP BY "withinId", status, priority, "dueDate" HAVING count(*) > 1
+    ) RETURNING *
+  )
+  INSERT INTO task_tallies ("withinId", status, priority, "dueDate", count, minutes)
+  SELECT "withinId", status, priority, "dueDate", sum(count), sum(minutes) FROM merged
+  GROUP BY "withinId", status, priority, "dueDate" HAVING sum(count) <> 0 OR sum(minutes) <> 0`;
+
+/** Changes no total. It keeps the rows that make one up few. */
+export const mergeTallies = () =>
+  transact(async (transaction) => {
+    await takeTurn('task tallies', transaction);
+    await rowsOf(MERGE, transaction);
+  });

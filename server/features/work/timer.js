@@ -1,0 +1,68 @@
+// A timer is a time entry with no end. Its taps may have waited on a device, and count from when they were made.
+import { tappedAt } from '@cadran/common/time.js';
+import sql from 'sql-template-tag';
+import { transact } from '../../core/database/connection.js';
+import { createOnce, insert, update } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
+import { conflict, notFound } from '../../core/errors.js';
+import { TimeEntry } from './models.js';
+import { tasks } from './policy.js';
+import { announceTime, demandTask, presentTimeEntry, takeTimeTurn } from './timeEntries.js';
+
+export async function runningTimer(viewer, transaction) {
+  const [timer = null] = await rowsOf(
+    sql`
+      SELECT id, "taskId", start,
+        (SELECT title FROM tasks WHERE id = "taskId" AND ${tasks.shows(viewer, 'tasks')}) AS "taskTitle"
+      FROM time_entries WHERE "memberId" = ${viewer.id} AND "end" IS NULL`,
+    transaction,
+  );
+  return timer;
+}
+
+async function end(timer, time, transaction) {
+  const entry = await update(TimeEntry, timer, { end: time > timer.start ? time : timer.start }, transaction);
+  if (entry) await announceTime(entry, transaction);
+  return entry;
+}
+
+/** Starting a timer stops the one that runs. If that one was started later, on another device, it goes on. */
+export async function startTimer(viewer, taskId, { id, ...tap }) {
+  const start = tappedAt(tap);
+  await demandTask(viewer, taskId);
+  const entry = await createOnce(TimeEntry, viewer, id, async (record, transaction) => {
+    await takeTimeTurn(viewer.id, transaction);
+    const running = await runningTimer(viewer, transaction);
+    if (running?.taskId === taskId && !id) return TimeEntry.findByPk(running.id, { transaction });
+    const isOvertaken = tap.offline && running?.start > start;
+    if (running && !isOvertaken) await end(running, start, transaction);
+
+    const row = { ...record, taskId, memberId: viewer.id, start, end: isOvertaken ? running.start : null };
+    const started = await insert(TimeEntry, row, { transaction });
+    await announceTime(started, transaction);
+    return started;
+  });
+  return presentTimeEntry(viewer, entry);
+}
+
+/** Works on a task that the viewer no longer sees. Of two stops, the one that was tapped first counts. */
+export async function stopTimer(viewer, taskId, { timeEntryId, ...tap }) {
+  const time = tappedAt(tap);
+  const entry = await transact(async (transaction) => {
+    await takeTimeTurn(viewer.id, transaction);
+    const where = { taskId, memberId: viewer.id, ...(timeEntryId && { id: timeEntryId }) };
+    const latest = await TimeEntry.findOne({ where, order: [['end', 'DESC NULLS FIRST']], transaction });
+    const stops = latest && (!latest.end || (timeEntryId && tap.offline && time < latest.end));
+    return stops ? end(latest, time, transaction) : latest;
+  });
+  if (entry) return presentTimeEntry(viewer, entry);
+  await demandTask(viewer, taskId);
+  throw timeEntryId ? notFound() : conflict('no_timer');
+}
+
+/** Completing a task stops one's timer on it. */
+export async function stopTimerOn(viewer, taskId, time) {
+  const running = await runningTimer(viewer);
+  if (running?.taskId !== taskId || running.start > time) return;
+  await stopTimer(viewer, taskId, { timeEntryId: running.id, offline: true, deviceTime: time });
+}
