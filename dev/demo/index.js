@@ -4,9 +4,10 @@ import { members } from './members.js';
 import { routine } from './routine.js';
 import { shifts } from './shifts.js';
 import { createTimeline } from './timeline.js';
+import { work } from './work.js';
 
 // Each puts its scenes on the timeline.
-const AREAS = [members, shifts, routine, attendance, corrections];
+const AREAS = [members, shifts, routine, attendance, corrections, work];
 
 /** Fills an empty database with the demo company as it stands at `now`. */
 export async function seedDemo(now = Date.now()) {

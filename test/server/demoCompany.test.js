@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
+import { PROJECT_STATUSES } from '@cadran/common/work/tasks.js';
 import { withServices } from '../../dev/database.js';
 import { COMPANY, emailOf, LOGINS, PASSWORD } from '../../dev/demo/company.js';
 import { seedDemo } from '../../dev/demo/index.js';
@@ -9,19 +10,57 @@ import { scratchDatabase } from '../support/database.js';
 import { spawnServer } from '../support/process.js';
 import { randomSecret } from '../support/server.js';
 
-test('the demo company has a login for each role, and something for its approvers to do', async (t) => {
-  const database = await scratchDatabase();
-  const env = { DATABASE_URL: database.url, SECRET_KEY: randomSecret() };
-  await withServices(readConfig(env), () => seedDemo(Date.parse('2026-11-04T10:00:00Z')));
-  const server = await spawnServer(env);
-  t.after(() => server.stop().then(database.drop));
+const SEEDED_ON = '2026-11-04';
+const database = await scratchDatabase();
+const env = { DATABASE_URL: database.url, SECRET_KEY: randomSecret() };
+await withServices(readConfig(env), () => seedDemo(Date.parse(`${SEEDED_ON}T10:00:00Z`)));
+const server = await spawnServer(env);
+after(() => server.stop().then(database.drop));
 
-  const hasWork = {};
-  for (const who of LOGINS) {
-    const api = apiClient(server);
-    await api.signIn({ workspace: COMPANY.name, email: emailOf(who), password: PASSWORD });
-    const { me, attendance, pendingApprovals } = await api.get('/home');
-    hasWork[me.role] = pendingApprovals > 0 && attendance.missedCount > 0;
+const logins = {};
+for (const who of LOGINS) {
+  const api = apiClient(server);
+  const { id, role } = await api.signIn({ workspace: COMPANY.name, email: emailOf(who), password: PASSWORD });
+  logins[role] = { id, api, home: await api.get('/home') };
+}
+
+const rolesWhose = (isSo) => Object.keys(logins).filter((role) => isSo(logins[role].home));
+
+test('the demo company has a login for each role, and something for its approvers to do', () => {
+  assert.deepEqual(Object.keys(logins), ['employee', 'manager', 'finance', 'admin']);
+  assert.deepEqual(
+    rolesWhose(({ attendance, pendingApprovals }) => pendingApprovals > 0 && attendance.missedCount > 0),
+    ['manager', 'admin'],
+  );
+});
+
+test('each login has tasks overdue, due today and due this week, and the manager a running timer', async () => {
+  for (const [role, { id, api }] of Object.entries(logins)) {
+    const { items } = await api.get('/tasks', { assigneeId: id, status: 'todo,in_progress' });
+    const has = (from, to) => items.some(({ dueDate }) => dueDate >= from && dueDate <= to);
+    const spread = [
+      has('2026-10-01', '2026-11-03'),
+      has(SEEDED_ON, SEEDED_ON),
+      has('2026-11-05', '2026-11-10'),
+    ];
+    assert.deepEqual(spread, [true, true, true], role);
   }
-  assert.deepEqual(hasWork, { employee: false, manager: true, finance: false, admin: true });
+  assert.deepEqual(
+    rolesWhose(({ work }) => work.timer),
+    ['manager'],
+  );
+});
+
+test('its projects are in every status, with one over budget, one with no budget and one finished', async () => {
+  const { items } = await logins.admin.api.get('/projects');
+  const count = (isSo) => items.filter(isSo).length;
+  assert.deepEqual(new Set(items.map(({ status }) => status)), new Set(PROJECT_STATUSES));
+  assert.deepEqual(
+    [
+      count(({ budgetUse }) => budgetUse > 100),
+      count(({ budget }) => budget === null),
+      count(({ status, progress }) => status === 'done' && progress === 100),
+    ],
+    [1, 1, 1],
+  );
 });

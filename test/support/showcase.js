@@ -46,6 +46,27 @@ async function giveRecords(company, member) {
   return { missed, request };
 }
 
+/** Gives the administrator a project, and in it a task due today with a subtask, a comment and some time. */
+async function giveWork({ admin: { api, id }, report, workspace }) {
+  const project = await api.post('/projects', {
+    name: 'Hotel lobby',
+    budget: '12000',
+    spent: '4500.50',
+    memberIds: [id, report.id],
+  });
+  const task = await api.post('/tasks', {
+    title: 'Hang the chandelier',
+    description: 'The ceiling is 5 m high.',
+    priority: 'high',
+    dueDate: dateIn(Date.now(), workspace.timeZone),
+    projectId: project.id,
+  });
+  await api.post('/tasks', { title: 'Hire a scaffold', parentId: task.id });
+  await api.post(`/tasks/${task.id}/comments`, { body: 'The lobby is free until noon.' });
+  await api.post(`/tasks/${task.id}/time-entries`, { minutes: 45 });
+  return { project, task };
+}
+
 function addressOf(pattern, values) {
   return pattern.replace(/:\w+/g, (parameter, position) => {
     const key = parameter === ':id' ? pattern.slice(0, position) + parameter : parameter;
@@ -65,6 +86,7 @@ export async function createShowcase(server) {
   const { missed, request } = await giveRecords(company, report);
   // With no manager to ask, this goes to the administrator's inbox.
   await admin.api.post(`/shift-changes/${(await askForShift(company.finance)).id}/reject`);
+  const { project, task } = await giveWork(company);
 
   const values = {
     ':requestType': request.requestType,
@@ -72,6 +94,8 @@ export async function createShowcase(server) {
     ':memberId': report.id,
     'members/:id': report.id,
     'attendance/entries/:id': missed.id,
+    'tasks/:id': task.id,
+    'projects/:id': project.id,
   };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
   return { ...company, screens: Object.fromEntries(addresses) };

@@ -11,6 +11,8 @@ import { board, task, taskInFull } from './replies.js';
 import { getBoard, getTask, listTasks } from './taskReading.js';
 import { createTask, deleteTask, updateTask } from './tasks.js';
 
+export const commentTarget = { name: 'task', path: '/tasks', policy: tasks, notification: commented };
+
 export const taskRoutes = [
   route('GET /tasks', {
     summary: 'Tasks and subtasks by status: open ones by due date and priority, done ones latest first',
@@ -59,5 +61,5 @@ export const taskRoutes = [
     need: 'tasks.edit',
     handle: ({ viewer, params }) => deleteTask(viewer, params.id),
   }),
-  ...commentRoutes({ name: 'task', path: '/tasks', policy: tasks, notification: commented }),
+  ...commentRoutes(commentTarget),
 ];
