@@ -6,17 +6,28 @@ import { routes } from '../../server/features/index.js';
 import { inputFor, kindOf, send } from './inputs.js';
 
 /** The route that makes a record of a resource, where that isn't a POST to the resource. */
-const MAKERS = { '/attendance/entries': 'POST /attendance/clock-in' };
+const MAKERS = {
+  '/attendance/entries': 'POST /attendance/clock-in',
+  '/comments': 'POST /tasks/:id/comments',
+  '/time-entries': 'POST /tasks/:id/time-entries',
+};
 
 /** What an id in a body or a query refers to: a resource, or the member whom the request is about. */
 const REFERENCES = {
   actorId: 'member',
+  assigneeId: 'member',
   managerId: 'member',
   memberId: 'member',
   memberIds: 'member',
   entryId: '/attendance/entries',
+  parentId: '/tasks',
+  projectId: '/projects',
   recordId: '/shifts',
+  timeEntryId: '/tasks/:id/timer/start',
 };
+
+/** Resources whose records hold others. A member keeps one for all that goes under it, so its lists grow. */
+const HOLDERS = ['/tasks'];
 
 export const closedRoutes = routes.filter((route) => !route.open);
 export const readingRoutes = closedRoutes.filter((route) => route.method === 'get');
@@ -38,11 +49,15 @@ export function worldOf({ admin }) {
     return (await perform(maker, member)).id;
   }
 
+  const holders = {};
+  const holderId = (resource, member) => (holders[resource + member.id] ??= newRecordId(resource, member));
+
   /** The value for a route's field of ids that points to the member, or to a new record of theirs. */
   async function idFor(route, { place, name, field }, member) {
     if (place === 'body' && name === 'id') return randomUUID();
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : REFERENCES[name];
     assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);
+    if (HOLDERS.includes(target) && route.path.startsWith(`${target}/:id/`)) return holderId(target, member);
     const id = target === 'member' ? member.id : await newRecordId(target, member);
     return kindOf(field).type === 'array' ? [id] : id;
   }
