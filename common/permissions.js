@@ -49,6 +49,7 @@ export function permissionsOfRole(role, cells) {
     workspace: administered('none'),
     audit: administered('none'),
     shifts: administered(permissions.attendance.scope),
+    notifications: { scope: 'own', canEdit: true, canApprove: false },
   };
 }
 

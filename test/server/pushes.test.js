@@ -46,7 +46,7 @@ test("a notification reaches its member's sockets on every server, in their lang
 test('a frame and its audience may each be larger than a NOTIFY holds', async () => {
   const { manager, report } = await createCompany(server);
   const sockets = await Promise.all([manager.api, report.api].map(openSocket));
-  const send = defineFrame({ name: 'long', read: (viewers) => viewers.map(({ name }) => name.repeat(2000)) });
+  const send = defineFrame('long', (viewers) => viewers.map(({ name }) => name.repeat(2000)));
   send([manager.id, ...times(500, () => randomUUID()), report.id], randomUUID());
   await until(() => sockets.every(({ frames }) => frames.length > 0));
   assert.deepEqual(

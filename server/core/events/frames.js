@@ -5,24 +5,23 @@ import { viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
 import { publish } from './publish.js';
 
-const definitions = new Map();
+const readers = new Map();
 
 /**
  * Gives `send(memberIds, id, transaction)`, which sends `{ type, data }` to those members after the commit.
  * `read(viewers, id)` gives the `data` for each viewer, or nothing for one who is not to have it.
  */
-export function defineFrame({ name, type = name, read }) {
-  definitions.set(name, { type, read });
-  return (memberIds, id, transaction) => publish({ frame: name, id, ownerIds: memberIds }, transaction);
+export function defineFrame(type, read) {
+  readers.set(type, read);
+  return (memberIds, id, transaction) => publish({ frame: type, id, ownerIds: memberIds }, transaction);
 }
 
-async function send({ frame, id }, sockets) {
-  const { type, read } = definitions.get(frame);
+async function send({ frame: type, id }, sockets) {
   const open = sockets.filter((socket) => socket.readyState === WebSocket.OPEN);
   const viewers = await Promise.all(open.map((socket) => viewerFor(socket.claims)));
   const signedIn = open.filter((_, index) => viewers[index]);
   if (signedIn.length === 0) return;
-  const contents = await read(viewers.filter(Boolean), id);
+  const contents = await readers.get(type)(viewers.filter(Boolean), id);
   contents.forEach((data, index) => data && signedIn[index].send(JSON.stringify({ type, data })));
 }
 

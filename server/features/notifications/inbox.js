@@ -1,13 +1,13 @@
 import sql from 'sql-template-tag';
 import { rowsOf } from '../../core/database/statements.js';
 import { notFound } from '../../core/errors.js';
-import { announce } from './frames.js';
-import { shownTo } from './policy.js';
+import { announce, shownTo } from './policy.js';
 import { findNotification, UNREAD } from './reading.js';
 
 export async function markRead(condition, transaction) {
   const marked = await rowsOf(
-    sql`UPDATE notifications SET "readAt" = ${new Date()} WHERE ${condition} AND ${UNREAD} RETURNING "memberId"`,
+    sql`UPDATE notifications SET "readAt" = ${new Date()} WHERE ${condition} AND ${UNREAD}
+      RETURNING "workspaceId", "memberId"`,
     transaction,
   );
   announce(marked, transaction);

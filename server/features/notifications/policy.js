@@ -1,5 +1,6 @@
 import sql, { join, raw } from 'sql-template-tag';
 import { indexBy } from '../../core/database/records.js';
+import { publish } from '../../core/events/publish.js';
 import { notificationTypes } from './types.js';
 
 /** The condition that a row of `notifications` is the viewer's, and about a record that they see now. */
@@ -13,4 +14,11 @@ export function shownTo(viewer) {
       WHERE subject.id = notifications."recordId")`,
   );
   return sql`"memberId" = ${viewer.id} AND CASE ${join(cases, ' ')} END`;
+}
+
+/** Has the devices of these rows' members look at their inbox again. */
+export function announce(rows, transaction) {
+  for (const id of new Set(rows.map(({ memberId }) => memberId))) {
+    publish({ workspaceId: rows[0].workspaceId, module: 'notifications', id, ownerIds: [id] }, transaction);
+  }
 }

@@ -2,10 +2,12 @@
 import sql from 'sql-template-tag';
 import { sees } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
+import { defineFrame } from '../../core/events/frames.js';
 import { accessOf } from '../members/people.js';
 import { loadWorkspace } from '../workspace/service.js';
-import { announce, sendNotification } from './frames.js';
 import { markRead } from './inbox.js';
+import { announce } from './policy.js';
+import { findNotification } from './reading.js';
 import { leftOn } from './toggles.js';
 import { notificationTypes } from './types.js';
 
@@ -13,6 +15,10 @@ import { notificationTypes } from './types.js';
 const TOO_LONG = /^(.{255}).+$/su;
 
 const excerpt = (key, value) => (typeof value === 'string' ? value.replace(TOO_LONG, '$1…') : value);
+
+const sendNotification = defineFrame('notification', (viewers, id) =>
+  Promise.all(viewers.map((viewer) => findNotification(viewer, sql`id = ${id}`))),
+);
 
 /**
  * Tells the members in `to` about a record, but for the `actor` (a viewer, or null for a job), those who have
@@ -48,7 +54,7 @@ export async function notify(actor, { type, record, to, params = {}, once = null
 export async function retract(recordIds, transaction, once) {
   const said = every(sql`"recordId" = ANY(${recordIds})`, once && sql`once = ${once}`);
   const removed = await rowsOf(
-    sql`DELETE FROM notifications WHERE ${said} RETURNING "memberId"`,
+    sql`DELETE FROM notifications WHERE ${said} RETURNING "workspaceId", "memberId"`,
     transaction,
   );
   announce(removed, transaction);
