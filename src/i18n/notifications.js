@@ -8,7 +8,7 @@ export const notifications = {
       dismiss: 'Dismiss notification',
       emptyTitle: 'No notifications',
       emptyMessage: 'What concerns your tasks, your hours and your requests shows here.',
-      choose: 'Choose what to be told',
+      choose: 'Choose my notifications',
       toggles: {
         assignments: 'Tasks and projects',
         comments: 'Comments',

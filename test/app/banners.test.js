@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { localPushChannel } from '../../dev/pushChannel.js';
+import { notificationTypes } from '../../server/features/notifications/types.js';
+import { NOTIFICATION_TYPES } from '../../src/screens/notifications/notificationTypes.js';
 import { bannersDismissed } from '../../src/store/banners.js';
 import { notificationsApi } from '../../src/store/notificationsApi.js';
 import { signOut } from '../../src/store/signIn.js';
@@ -25,6 +27,10 @@ async function managerAtWork(t, openPushChannel) {
   await device.connected();
   return { ...company, device, ask: (reason) => askForShift(company.report, { reason }) };
 }
+
+test('the app can open every type of notification that the server sends', () => {
+  assert.deepEqual(Object.keys(NOTIFICATION_TYPES).sort(), [...notificationTypes.keys()].sort());
+});
 
 test('with no PushChannel, the badge and a banner follow by themselves', async (t) => {
   const { device, manager, ask } = await managerAtWork(t);

@@ -34,8 +34,8 @@ export function Bell() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: SPACE.xs,
-    right: 2,
+    top: 2,
+    right: -2,
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     paddingVertical: 1,
