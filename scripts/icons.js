@@ -8,6 +8,8 @@ const ICONS = {
   // Android crops both of these to a circle.
   'adaptive-icon': { size: 1024, share: 0.46 },
   'splash-icon': { size: 512, share: 0.8 },
+  // Android's status bar takes a white shape on nothing.
+  'notification-icon': { size: 96, share: 0.92, white: true },
 };
 
 const ground = ({ size, cornerRadius }) => `
@@ -19,6 +21,7 @@ const ground = ({ size, cornerRadius }) => `
 for (const [name, icon] of Object.entries(ICONS)) {
   const mark = await sharp('assets/mark.svg')
     .resize(Math.round(icon.size * icon.share))
+    .linear(1, icon.white ? 255 : 0)
     .toBuffer();
   await sharp(Buffer.from(ground(icon)))
     .composite([{ input: mark }])
