@@ -10,6 +10,10 @@ import { createContext, use } from 'react';
  * - `MomentInput`: makes its children pick a date or a time.
  * - `Pager`: fills its parent with one keyed child at a time, the one at `index`. A swipe calls `onIndex(index)`;
  *   a change of `index` calls nothing.
+ * - `reminders`, only on a phone: `add({ id, at, title, body })`, `list()` of the ids waiting or delivered,
+ *   `remove(id)`, and `name(text)` for the system's settings. `permission()` gives granted, askable or denied.
+ *   `ask()`, `openSettings()` and, if they `mayBeLate`, `openAlarmSettings()` resolve once the member is back.
+ *   `onTap(listener)` gives its undo.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

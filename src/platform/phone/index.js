@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
+import { reminders } from './reminders.js';
 
 // Left on, NetInfo tests the connection against an outside host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -17,6 +18,7 @@ export const platform = {
   links: { prefixes: ['cadran://'] },
   MomentInput,
   Pager,
+  reminders,
 
   credentials: {
     inCookie: false,

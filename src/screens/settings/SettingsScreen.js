@@ -16,6 +16,7 @@ import { countUnsent } from '../../store/outbox.js';
 import { THEME_CHOICES, themeChosen } from '../../store/preferences.js';
 import { signOut } from '../../store/signIn.js';
 import { TogglesCard } from '../notifications/TogglesCard.js';
+import { ReminderSettings } from '../reminders/ReminderSettings.js';
 import { LanguageChips } from './LanguageChips.js';
 
 function SignOutButton() {
@@ -64,6 +65,7 @@ export function SettingsScreen({ navigation }) {
         </View>
       </Card>
       <TogglesCard />
+      <ReminderSettings />
       <Card rows title={t('settings.account')}>
         <Row icon="account-outline" title={me.name} lines={[me.email]} />
         <Row

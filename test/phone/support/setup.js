@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import { complaints } from './complaints.js';
 import { keychain } from './keychain.js';
+import { resetNotifier } from './notifier.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -23,6 +24,19 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./keychain.js').nativeModule);
+jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./notifier.js').nativeModule);
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./notifier.js').nativeModule,
+);
+jest.mock(
+  'expo-notifications/build/NotificationPresenterModule',
+  () => require('./notifier.js').nativeModule,
+);
+jest.mock('expo-notifications/build/NotificationScheduler', () => require('./notifier.js').nativeModule);
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+// jest-expo passes for Expo Go, and these tests are of the built app.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 
@@ -38,6 +52,7 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   globalThis.outside.setDeviceZone('Pacific/Kiritimati');
   keychain.clear();
+  resetNotifier();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
