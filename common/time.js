@@ -16,6 +16,7 @@ export const isDate = (text) =>
 
 export const addDays = (date, days) => iso(ms(date) + days * DAY).slice(0, 10);
 export const daysBetween = (from, to) => (ms(to) - ms(from)) / DAY;
+export const minutesBetween = (start, end) => Math.round((ms(end) - ms(start)) / MINUTE);
 export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 
 export const datesBetween = (from, to) =>

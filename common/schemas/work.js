@@ -25,7 +25,9 @@ export const taskList = listOf({
   parentId: id,
   status: someOf(TASK_STATUSES),
   priority: someOf(PRIORITIES),
-  due: z.enum(Object.keys(DUE_FILTERS)).describe('`week` is today and the six days after it.'),
+  due: z
+    .enum(Object.keys(DUE_FILTERS))
+    .describe('`by_today` is open and due today or earlier. `week` is today and the next six days.'),
   dueDate: date,
 });
 

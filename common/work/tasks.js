@@ -12,12 +12,21 @@ export const UNDATED = '9999-12-31';
 /** The first and the last due date that each filter lets through. */
 export const DUE_FILTERS = {
   overdue: (today) => [LONG_AGO, addDays(today, -1)],
+  by_today: (today) => [LONG_AGO, today],
   today: (today) => [today, today],
   week: (today) => [today, addDays(today, 6)],
   none: () => [UNDATED, UNDATED],
 };
 
-export const isOverdue = ({ status, dueDate }, today) => status !== 'done' && (dueDate ?? UNDATED) < today;
+/** A task that is done is no longer late, so the filters that look back leave it out. */
+export const statusesWhenDue = (due) =>
+  due === 'overdue' || due === 'by_today' ? OPEN_STATUSES : TASK_STATUSES;
+
+export function isDue(task, due, today) {
+  const [from, to] = DUE_FILTERS[due](today);
+  const date = task.dueDate ?? UNDATED;
+  return from <= date && date <= to && statusesWhenDue(due).includes(task.status);
+}
 
 /** What moving a task to a status changes. A task that is already done keeps its time. */
 export const movedTo = (task, status, time) => ({

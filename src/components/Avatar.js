@@ -4,11 +4,11 @@ import { RADIUS } from '../constants/themes.js';
 import { initialsOf } from '../utils/text.js';
 import { Text } from './Text.js';
 
-export function Avatar({ name }) {
+export function Avatar({ name, small }) {
   const { tones } = useTheme();
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: tones.blue.tint }]}>
-      <Text variant="labelLarge" tone="blue" bold allowFontScaling={false}>
+    <View aria-hidden style={[styles.circle, small && styles.small, { backgroundColor: tones.blue.tint }]}>
+      <Text variant={small ? 'labelSmall' : 'labelLarge'} tone="blue" bold allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
     </View>
@@ -23,4 +23,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  small: { width: 28, height: 28 },
 });

@@ -5,9 +5,16 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+export const chipLook = ({ colors, tones }, chosen) => [
+  styles.chip,
+  chosen
+    ? { backgroundColor: tones.blue.tint, borderColor: tones.blue.color }
+    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+];
+
 /** Picks among `options`, each `{ value, label }`: one of them, or several if `value` is an array. */
 export function Chips({ label, options, value, onChange }) {
-  const { colors, tones } = useTheme();
+  const theme = useTheme();
   const several = Array.isArray(value);
   const toggled = (option) =>
     value.includes(option) ? value.filter((each) => each !== option) : [...value, option];
@@ -16,16 +23,13 @@ export function Chips({ label, options, value, onChange }) {
     <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
       {options.map((option) => {
         const chosen = several ? value.includes(option.value) : value === option.value;
-        const look = chosen
-          ? { backgroundColor: tones.blue.tint, borderColor: tones.blue.color }
-          : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
         return (
           <Touchable
             key={option.value}
             role={several ? 'checkbox' : 'radio'}
             aria-checked={chosen}
             onPress={() => onChange(several ? toggled(option.value) : option.value)}
-            style={[styles.chip, look]}
+            style={chipLook(theme, chosen)}
           >
             {chosen && <Icon name="check" tone="blue" size={16} />}
             <Text variant="labelLarge" tone={chosen ? 'blue' : undefined}>

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     maxHeight: 640,
+    flexShrink: 1,
     padding: SPACE.md,
     gap: SPACE.md,
     borderRadius: RADIUS.md,

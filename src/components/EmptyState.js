@@ -11,9 +11,11 @@ export function EmptyState({ icon, title, message, action }) {
       <Text variant="titleMedium" bold centred>
         {title}
       </Text>
-      <Text tone="grey" centred>
-        {message}
-      </Text>
+      {Boolean(message) && (
+        <Text tone="grey" centred>
+          {message}
+        </Text>
+      )}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

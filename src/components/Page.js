@@ -21,10 +21,15 @@ export function Page({ query, header, children, ...frame }) {
   );
 }
 
-/** The rows of a `useList`, virtualised. While `filtered`, no rows means no match, not nothing yet. */
-export function PagedList({ list, renderItem, empty, filtered, ...props }) {
+/** The rows of a `useList`, virtualised. While `filtered`, no rows means no match, with `unfilter` as its action. */
+export function PagedList({ list, renderItem, empty, filtered, unfilter, ...props }) {
   const t = useT();
-  const noMatch = { icon: 'magnify', title: t('common.noMatch'), message: t('common.noMatchHint') };
+  const noMatch = {
+    icon: 'magnify',
+    title: t('common.noMatch'),
+    message: t('common.noMatchHint'),
+    action: unfilter,
+  };
   return (
     <FlatList
       data={list.items}
@@ -41,14 +46,16 @@ export function PagedList({ list, renderItem, empty, filtered, ...props }) {
 
 const Gap = () => <View style={styles.gap} />;
 
-export function ListPage({ list, header, renderItem, empty, filtered, ...frame }) {
-  const scrolling = useScrolling({ query: list, ...frame });
+/** A `PagedList` of cards that fills a page, and scrolls clear of its `add` button. */
+export function CardList({ add, ...props }) {
+  return <PagedList {...props} {...useScrolling({ query: props.list, add })} ItemSeparatorComponent={Gap} />;
+}
+
+export function ListPage({ title, root, aside, header, ...props }) {
   return (
-    <PageFrame {...frame}>
-      <PagedList
-        {...{ list, renderItem, empty, filtered }}
-        {...scrolling}
-        ItemSeparatorComponent={Gap}
+    <PageFrame {...{ title, root, aside }} add={props.add}>
+      <CardList
+        {...props}
         ListHeaderComponent={header && <View style={[styles.stack, styles.header]}>{header}</View>}
       />
     </PageFrame>

@@ -2,18 +2,25 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { RADIUS, SHADOW, SPACE, TOUCH } from '../constants/themes.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
-const ABOVE_TAB_BAR = 84;
+const ABOVE_ADD_BUTTON = 140;
 
-export function showToast(message, type = 'success') {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6000 : 3000 });
+let showing = null;
+
+/** An `action`, `{ label, onPress }`, is a button on it. Gives the function that hides it, if it still shows. */
+export function showToast(message, type = 'success', action) {
+  const toast = { type, text1: message, props: { action }, autoHide: !action };
+  Toast.show({ ...toast, visibilityTime: type === 'error' ? 6000 : 3000 });
   AccessibilityInfo.announceForAccessibility(message);
+  showing = toast;
+  return () => void (showing === toast && Toast.hide());
 }
 
-function Snackbar({ type, text1, isVisible }) {
+function Snackbar({ type, text1, isVisible, props: { action } }) {
   const { colors } = useTheme();
   return (
     <View
@@ -26,7 +33,16 @@ function Snackbar({ type, text1, isVisible }) {
         size={20}
         color={colors.inverseOnSurface}
       />
-      <Text style={[styles.words, { color: colors.inverseOnSurface }]}>{text1}</Text>
+      <Text numberOfLines={action && 2} style={[styles.words, { color: colors.inverseOnSurface }]}>
+        {text1}
+      </Text>
+      {action && isVisible && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="labelLarge" bold style={{ color: colors.inversePrimary }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -35,7 +51,9 @@ const render = (toast) => (toast.text1 ? <Snackbar {...toast} /> : null);
 const LOOKS = { success: render, error: render };
 
 export function Toasts() {
-  return <Toast config={LOOKS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR} />;
+  return (
+    <Toast config={LOOKS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_ADD_BUTTON} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -45,9 +63,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
-    paddingVertical: 12,
     borderRadius: RADIUS.sm,
     boxShadow: SHADOW.raised,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, marginVertical: 12 },
+  action: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.md, marginRight: -SPACE.md },
 });

@@ -22,6 +22,23 @@ export const STATUSES = {
     approved: status('check-circle', 'green', 'status.approved'),
     rejected: status('close-circle', 'red', 'status.rejected'),
   },
+  task: {
+    todo: status('circle-outline', 'grey', 'tasks.statuses.todo'),
+    in_progress: status('progress-clock', 'blue', 'tasks.statuses.in_progress'),
+    done: status('check-circle', 'green', 'tasks.statuses.done'),
+  },
+  priority: {
+    low: status('chevron-down', 'grey', 'tasks.priorities.low'),
+    medium: status('equal', 'blue', 'tasks.priorities.medium'),
+    high: status('chevron-up', 'orange', 'tasks.priorities.high'),
+    urgent: status('chevron-double-up', 'red', 'tasks.priorities.urgent'),
+  },
+  project: {
+    planned: status('calendar-outline', 'grey', 'projects.statuses.planned'),
+    active: status('progress-clock', 'blue', 'projects.statuses.active'),
+    on_hold: status('pause-circle', 'orange', 'projects.statuses.on_hold'),
+    done: status('check-circle', 'green', 'projects.statuses.done'),
+  },
   mark: {
     waiting: status('cloud-upload-outline', 'orange', 'status.waiting'),
     correctionAsked: status('timer-sand', 'orange', 'status.correctionAsked'),
@@ -29,3 +46,7 @@ export const STATUSES = {
     clockSkewed: status('clock-alert-outline', 'red', 'status.clockSkewed'),
   },
 };
+
+/** A table's statuses as the options of `Chips`. */
+export const optionsOf = (table, t) =>
+  Object.entries(STATUSES[table]).map(([value, { label }]) => ({ value, label: t(label) }));

@@ -8,10 +8,10 @@ export function useAction(act, showFailure = (message) => showToast(message, 'er
   const t = useT();
   const [busy, setBusy] = useState(false);
 
-  async function onPress() {
+  async function onPress(input) {
     setBusy(true);
     try {
-      await act();
+      await act(input);
     } catch (error) {
       showFailure(describeError(error, t));
     } finally {

@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isDenial, savedKey } from '../store/saved.js';
 
-function useWithSaved(endpoint, arg, { currentData, error, isFetching, isUninitialized, refetch }) {
+function useWithSaved(endpoint, arg, { data, currentData, error, isFetching, isUninitialized, refetch }) {
+  // While someone types, the last matches stay in place of a skeleton.
+  const fetched = arg?.q && isFetching ? data : currentData;
   const key = savedKey(endpoint.name, arg);
   const saved = useSelector((state) => state.saved.find((reply) => reply.key === key)?.data);
   return {
-    data: isDenial(error) ? undefined : (currentData ?? saved),
+    data: isDenial(error) ? undefined : (fetched ?? saved),
     error: isFetching ? undefined : error,
     refetch: async () => isUninitialized || refetch(),
   };
@@ -20,11 +22,9 @@ export const useData = (endpoint, arg, { skip } = {}) =>
 const itemsIn = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 /** The same for a paged list, with its `items` so far, `loadMore` and `loadAll`. */
-export function useList(endpoint, arg = {}) {
-  const query = endpoint.useInfiniteQuery(arg);
-  // While someone types, the last matches stay in place of a skeleton.
-  const currentData = arg.q && query.isFetching ? query.data : query.currentData;
-  const { data, ...rest } = useWithSaved(endpoint, arg, { ...query, currentData });
+export function useList(endpoint, arg = {}, { skip } = {}) {
+  const query = endpoint.useInfiniteQuery(skip ? skipToken : arg);
+  const { data, ...rest } = useWithSaved(endpoint, arg, query);
   const items = useMemo(() => itemsIn(data), [data]);
   const loadMore = () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage();
 
@@ -35,7 +35,7 @@ export function useList(endpoint, arg = {}) {
     return loaded.isError ? [] : itemsIn(loaded.data);
   }
 
-  return { ...rest, data: data?.pages[0], items, loadMore, loadAll };
+  return { ...rest, data: data?.pages[0], items, hasMore: query.hasNextPage, loadMore, loadAll };
 }
 
 /** Gives `send(endpoint, arg)`, which resolves to the saved record or throws the server's error. */

@@ -22,6 +22,12 @@ function openDraft(store, key) {
     keep: (values) => change({ values: JSON.parse(withoutSecrets(values)) }),
     drop: () => change({ values: undefined }),
 
+    /** For a field that stays after sending, where the same words again are a new record. */
+    forgetSent() {
+      lastSent = undefined;
+      change({ sent: undefined });
+    },
+
     /** The same input gets the same id, so a repeat makes no second record. Other input is another record. */
     idFor(input) {
       if (JSON.stringify(input) !== lastSent) change({ sent: withoutSecrets(input), id: randomUUID() });

@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { formatsFor } from '../i18n/formats.js';
 import { useMe } from './useMe.js';
 import { useLanguage } from './useT.js';
 
-export function useFormat() {
-  const language = useLanguage();
-  const { timeZone, firstWeekday } = useMe().workspace;
-  return useMemo(() => formatsFor(language, { timeZone, firstWeekday }), [language, timeZone, firstWeekday]);
-}
+// Every row of a list asks, and number formats are slow to make.
+const shared = lruMemoize(formatsFor);
+
+export const useFormat = () => shared(useLanguage(), useMe().workspace);

@@ -51,6 +51,9 @@ export const common = {
       draftRestored: 'This is a draft from earlier. It has not been saved.',
       startOver: 'Discard the draft',
       fixAbove: 'Something above needs fixing.',
+      percent: '%{count}%',
+      minutes: '%{minutes} min',
+      nothingToChoose: 'Nothing to choose from yet',
     },
     errors: {
       unreachable: 'The server cannot be reached. Check your connection and try again.',
@@ -88,6 +91,8 @@ export const common = {
     invalid: {
       typedTime: 'Enter a time, such as 17:30.',
       typedDate: 'Enter a whole date.',
+      typedAmount: 'Enter an amount, such as 1250.50.',
+      twoAmounts: 'This could mean two amounts. Type %{first} or %{second}.',
     },
   },
   fr: {
@@ -142,6 +147,9 @@ export const common = {
       draftRestored: 'Ceci est un brouillon. Il n’a pas encore été enregistré.',
       startOver: 'Supprimer le brouillon',
       fixAbove: 'Un champ est à corriger ci-dessus.',
+      percent: '%{count} %',
+      minutes: '%{minutes} min',
+      nothingToChoose: 'Aucun choix pour le moment',
     },
     errors: {
       unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
@@ -179,6 +187,8 @@ export const common = {
     invalid: {
       typedTime: 'Saisissez une heure, comme 17:30.',
       typedDate: 'Saisissez une date complète.',
+      typedAmount: 'Saisissez un montant, comme 1250,50.',
+      twoAmounts: 'Ce nombre peut se lire de deux façons. Saisissez %{first} ou %{second}.',
     },
   },
 };

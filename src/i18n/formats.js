@@ -9,7 +9,7 @@ const DATE_LOCALES = { en: enGB, fr };
 const A_SUNDAY = '2023-12-31';
 
 /** Dates, times and amounts in a language, and in the workspace's time zone. */
-export function formatsFor(language, { timeZone, firstWeekday }) {
+export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   const t = translators[language];
   const twoDecimals = new Intl.NumberFormat(language, { minimumFractionDigits: 2 });
 
@@ -44,12 +44,23 @@ export function formatsFor(language, { timeZone, firstWeekday }) {
     moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
     dates: (from, to) => range(date(from), date(to)),
     hours: (hours) => t('common.hours', { hours: twoDecimals.format(hours) }),
+    money: (amount) => new Intl.NumberFormat(language, { style: 'currency', currency }).format(amount),
+    percent: (count) => t('common.percent', { count }),
     shift: ({ start, end }) => range(start, end, end <= start ? 1 : 0),
 
     span: (start, end) =>
       end
         ? range(time(start), time(end), daysBetween(dateIn(start, timeZone), dateIn(end, timeZone)))
         : range(time(start), '…'),
+
+    minutes(total) {
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      const parts = [
+        hours > 0 && t('common.hours', { hours }),
+        (minutes > 0 || !hours) && t('common.minutes', { minutes }),
+      ];
+      return parts.filter(Boolean).join('\u00a0');
+    },
 
     stopwatch: (elapsed) => `${Math.floor(elapsed / HOUR)}${iso(elapsed).slice(13, 19)}`,
 

@@ -13,7 +13,10 @@ export const home = {
       notClockedIn: 'Not clocked in yet',
       approvals: 'Pending approvals',
       nothingWaiting: 'Nothing is waiting',
-      noClock: 'Your role does not clock in. Everything else is under More.',
+      noClock: 'Your role does not clock in.',
+      dueToday: 'Due today and overdue',
+      nothingDue: 'Nothing is due today',
+      seeAll: 'See all (%{count})',
     },
   },
   fr: {
@@ -30,7 +33,10 @@ export const home = {
       notClockedIn: 'Pas encore de pointage',
       approvals: 'Demandes à valider',
       nothingWaiting: 'Rien en attente',
-      noClock: 'Votre rôle n’utilise pas le pointage. Tout le reste se trouve dans Plus.',
+      noClock: 'Votre rôle n’utilise pas le pointage.',
+      dueToday: 'Pour aujourd’hui et en retard',
+      nothingDue: 'Rien à terminer aujourd’hui',
+      seeAll: 'Tout voir (%{count})',
     },
   },
 };

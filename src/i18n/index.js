@@ -2,13 +2,35 @@ import { createTranslators } from '@cadran/common/i18n/translator.js';
 import { approvals } from './approvals.js';
 import { attendance } from './attendance.js';
 import { auth } from './auth.js';
+import { comments } from './comments.js';
 import { common } from './common.js';
 import { home } from './home.js';
 import { members } from './members.js';
+import { notifications } from './notifications.js';
+import { projects } from './projects.js';
+import { reminders } from './reminders.js';
 import { settings } from './settings.js';
 import { shifts } from './shifts.js';
+import { tasks } from './tasks.js';
 import { team } from './team.js';
+import { time } from './time.js';
 
-export const catalogues = [approvals, attendance, auth, common, home, members, settings, shifts, team];
+export const catalogues = [
+  approvals,
+  attendance,
+  auth,
+  comments,
+  common,
+  projects,
+  tasks,
+  time,
+  home,
+  members,
+  notifications,
+  reminders,
+  settings,
+  shifts,
+  team,
+];
 
 export const translators = createTranslators(catalogues);

@@ -31,8 +31,13 @@ function Guarded({ need, children }) {
   );
 }
 
+// Another record opens a screen of its own, and doesn't take over the drafts of the one that is showing.
+const recordIn = ({ params }) => params?.id;
+
 const memberScreens = [{ name: 'Tabs', getComponent: () => Tabs }, ...SCREENS].map(
-  ({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />,
+  ({ name, getComponent }) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} getId={recordIn} />
+  ),
 );
 
 const navigationTheme = ({ dark, colors }) => ({

@@ -10,6 +10,7 @@ import { Icon } from '../components/Icon.js';
 import { Toasts } from '../components/Toasts.js';
 import { THEMES } from '../constants/themes.js';
 import { usePlatform } from '../platform/context.js';
+import { UndoOffer } from '../screens/tasks/UndoOffer.js';
 import { Navigator } from './Navigator.js';
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
@@ -42,6 +43,7 @@ export function Shell() {
         <Navigator />
       </CrashGuard>
       <Toasts />
+      <UndoOffer />
     </PaperProvider>
   );
 }

@@ -4,12 +4,22 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
+import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
+import { TasksScreen } from '../screens/tasks/TasksScreen.js';
 
 export const TABS = [
   { name: 'Home', path: '', getComponent: () => HomeScreen, icon: 'home', label: 'home.tab' },
+  {
+    name: 'Tasks',
+    path: 'tasks',
+    getComponent: () => TasksScreen,
+    icon: 'checkbox-marked-circle',
+    label: 'tasks.title',
+    need: 'tasks.read',
+  },
   { name: 'More', path: 'more', getComponent: () => MoreScreen, icon: 'view-grid', label: 'more.title' },
 ];
 
@@ -26,6 +36,7 @@ const screenLayout = ({ children }) => <OnlyInFront>{children}</OnlyInFront>;
 
 export function Tabs() {
   const t = useT();
+  const may = useMay();
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -38,7 +49,7 @@ export function Tabs() {
         tabBarLabelStyle: fonts.labelMedium,
       }}
     >
-      {TABS.map(({ name, getComponent, icon, label }) => (
+      {TABS.filter(({ need }) => may(need)).map(({ name, getComponent, icon, label }) => (
         <Tab.Screen
           key={name}
           name={name}

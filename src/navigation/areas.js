@@ -2,8 +2,10 @@ import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
 import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
+import * as projects from '../screens/projects/navigation.js';
 import * as settings from '../screens/settings/navigation.js';
 import * as shifts from '../screens/shifts/navigation.js';
+import * as tasks from '../screens/tasks/navigation.js';
 import * as team from '../screens/team/navigation.js';
 
 /**
@@ -14,6 +16,14 @@ import * as team from '../screens/team/navigation.js';
  * - `params`: a test for each parameter of its address that it computes with. A bad value is left out.
  * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it.
  */
-export const SCREENS = [notifications, attendance, approvals, team, members, shifts, settings].flatMap(
-  (area) => area.screens,
-);
+export const SCREENS = [
+  notifications,
+  attendance,
+  tasks,
+  projects,
+  approvals,
+  team,
+  members,
+  shifts,
+  settings,
+].flatMap((area) => area.screens);

@@ -11,6 +11,8 @@ const isRefusal = ({ status }) => status >= 400 && status < 500 && !NOT_REFUSALS
 // Someone may have set the clock back meanwhile.
 const ageOf = (item) => Math.abs(Date.now() - ms(item.deviceTime));
 
+export const isHeld = (item) => item.state === 'pending' && item.holdFor > 0;
+
 function requestFor(item) {
   const stamp = () => ({
     deviceTime: item.deviceTime,
@@ -30,6 +32,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
   let items = [];
   let lastMark = 0;
   let lastEdit = Promise.resolve();
+  let holdTimer = null;
   let closed = false;
 
   /** A number above every one given so far, and above `earlier`, whatever the device's clock does. */
@@ -42,6 +45,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
       items = (await change()).sort((a, b) => a.order - b.order);
       if (closed) return;
       onChange(items);
+      awaitNextHold();
       for (const lane of new Set(items.map((item) => item.lane))) advance(lane);
     });
     lastEdit = done.catch(() => null);
@@ -66,6 +70,14 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
 
   const remove = (id) => edit(() => shelf.remove(keyOf(id)).then(() => without(id)));
 
+  function awaitNextHold() {
+    const timeLeft = (item) => item.holdFor - ageOf(item);
+    const [next] = items.filter(isHeld).sort((a, b) => timeLeft(a) - timeLeft(b));
+    clearTimeout(holdTimer);
+    if (next)
+      holdTimer = setTimeout(() => amend(next.id, () => ({ holdFor: 0 })), Math.max(0, timeLeft(next)));
+  }
+
   async function deliver(item) {
     const outcome = await send(requestFor(item)).then(
       (result) => ({ state: 'sent', result }),
@@ -73,28 +85,24 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     );
     await amend(item.id, () => ({ ...outcome, settled: mark() }));
     if (!closed) onSettled(item);
-    for (const old of items.filter(({ state }) => state === 'sent').slice(0, -SENT_ITEMS_KEPT))
-      await remove(old.id);
+    const sent = items.filter(({ state, module }) => state === 'sent' && module === item.module);
+    for (const old of sent.slice(0, -SENT_ITEMS_KEPT)) await remove(old.id);
   }
 
   async function advance(name) {
     if (!lanes.has(name)) lanes.set(name, { failures: 0 });
     const lane = lanes.get(name);
     const item = items.find((each) => each.lane === name && each.state === 'pending');
-    if (closed || lane.busy || !item) return;
+    if (closed || lane.busy || !item || isHeld(item)) return;
 
     clearTimeout(lane.timer);
-    let wait = item.holdFor - ageOf(item);
-    if (wait <= 0) {
-      lane.busy = true;
-      lane.failures = await deliver(item).then(
-        () => 0,
-        () => lane.failures + 1,
-      );
-      lane.busy = false;
-      wait = lane.failures && backoff(lane.failures);
-    }
-    if (!closed) lane.timer = setTimeout(() => advance(name), wait);
+    lane.busy = true;
+    lane.failures = await deliver(item).then(
+      () => 0,
+      () => lane.failures + 1,
+    );
+    lane.busy = false;
+    if (!closed) lane.timer = setTimeout(() => advance(name), lane.failures && backoff(lane.failures));
   }
 
   return {
@@ -111,6 +119,16 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     release: (id, data) =>
       amend(id, (item) => ({ holdFor: 0, data: { ...item.data, ...(ageOf(item) <= item.holdFor && data) } })),
 
+    /** Takes an item back if it is still held, and so cannot have left. Gives whether it was. */
+    async withdraw(id) {
+      let held = false;
+      await edit(async () => {
+        held = items.some((item) => item.id === id && isHeld(item));
+        return held ? shelf.remove(keyOf(id)).then(() => without(id)) : [...items];
+      });
+      return held;
+    },
+
     /** Reads storage, which another tab may have changed, and sends what waits without further delay. */
     resume: () =>
       edit(async () => {
@@ -121,6 +139,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
 
     close() {
       closed = true;
+      clearTimeout(holdTimer);
       for (const lane of lanes.values()) clearTimeout(lane.timer);
     },
   };

@@ -21,10 +21,15 @@ async function baseQuery(request, { extra }) {
 /** Each area adds its endpoints, from its own file. */
 export const api = createApi({ baseQuery, tagTypes: TAGS, endpoints: () => ({}) });
 
-/** Shorthands for an area's endpoints. A `url` is a string, or a function of the argument's `id`. */
+/**
+ * Shorthands for an area's endpoints. A `url` is a string, or a function of the argument's `id`.
+ * A record that is created beneath another has its own id in `newId`.
+ */
 function endpointsFor(build, tags) {
-  const target = (url, { id, ...rest } = {}) =>
-    typeof url === 'function' ? [url(encodeURIComponent(id)), rest] : [url, { id, ...rest }];
+  const target = (url, { id, newId, ...rest } = {}) =>
+    typeof url === 'function'
+      ? [url(encodeURIComponent(id)), { id: newId, ...rest }]
+      : [url, { id, ...rest }];
   const get = (url, arg, cursor) => {
     const [address, params] = target(url, arg);
     return { url: address, params: { ...params, cursor } };

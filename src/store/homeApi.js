@@ -1,6 +1,9 @@
 import { addEndpoints } from './api.js';
 
-export const homeApi = addEndpoints(['me', 'notifications', 'attendance', 'shifts'], ({ read, write }) => ({
-  home: read('/home'),
-  changePassword: write('put', '/me/password'),
-}));
+export const homeApi = addEndpoints(
+  ['me', 'notifications', 'attendance', 'shifts', 'tasks'],
+  ({ read, write }) => ({
+    home: read('/home'),
+    changePassword: write('put', '/me/password'),
+  }),
+);

@@ -5,7 +5,9 @@ import { api, TAGS } from './api.js';
 import { draftDropped, draftKept } from './drafts.js';
 import { homeApi } from './homeApi.js';
 import { languageChosen, serverHasLanguage } from './preferences.js';
+import { keepReminders } from './reminders.js';
 import { accessChanged, HOME_KEY } from './saved.js';
+import { keepTasks } from './savedTasks.js';
 import { meChanged } from './session.js';
 
 const SAVE_CACHE_AFTER_MS = 200;
@@ -82,8 +84,10 @@ export function createReactions(extra) {
     keepHome,
     keepReplies,
     followMe,
+    keepTasks,
     sendLanguage,
   ];
+  if (extra.platform.reminders) reactions.push(keepReminders(extra.platform.reminders));
   reactions.forEach((reaction) => startListening(reaction));
   return middleware;
 }

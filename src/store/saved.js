@@ -17,7 +17,7 @@ const keyOf = ({ meta }) => savedKey(meta.arg.endpointName, meta.arg.originalArg
 /** Home, then the latest replies for as long as they fit. */
 function withinBudget(replies) {
   let room = BUDGET;
-  return replies.filter((reply) => reply.key === HOME_KEY || (room -= reply.size) >= 0);
+  return replies.filter(({ key, size }) => key === HOME_KEY || (size <= room && (room -= size) >= 0));
 }
 
 export const saved = createSlice({

@@ -9,6 +9,7 @@ import { ROLES } from '@cadran/common/permissions.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
+import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import { Linter } from 'eslint';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
@@ -19,7 +20,7 @@ const ROOT = path.resolve(import.meta.dirname, '../..');
 
 const SELECTORS = {
   strings:
-    ':not(Property[key.name="need"], CallExpression[callee.name="may"]) > Literal[value=/^\\w+\\.\\w/]',
+    ':not(Property[key.name="need"], CallExpression[callee.name=/^(may|allows)$/]) > Literal[value=/^\\w+\\.\\w/]',
   calls: 'CallExpression[callee.name="t"]',
   constants: 'VariableDeclarator[id.name=/^[A-Z_]+$/]',
   errorCodes: `CallExpression[callee.name=/^(unauthenticated|forbidden|notFound|conflict)$/] > :nth-child(1),
@@ -82,6 +83,8 @@ const ENDINGS = {
   'shiftChange.titles.': SHIFT_CHANGE_KINDS,
   'shifts.actions.': ['remove', 'end'],
   'shifts.warnings.': ['remove', 'end'],
+  'tasks.columns.': TASK_STATUSES,
+  'tasks.dueFilters.': Object.keys(DUE_FILTERS),
   'team.groups.': constant('GROUP_TONES'),
 };
 

@@ -1,5 +1,5 @@
 // A task list's query as SQL conditions.
-import { DUE_FILTERS, OPEN_STATUSES, rankPrefix, TASK_STATUSES, UNDATED } from '@cadran/common/work/tasks.js';
+import { DUE_FILTERS, rankPrefix, statusesWhenDue, UNDATED } from '@cadran/common/work/tasks.js';
 import sql from 'sql-template-tag';
 import { every } from '../../core/database/statements.js';
 import { todayFor } from '../workspace/service.js';
@@ -25,7 +25,6 @@ const ranked = (first, last = first) => sql`rank >= ${first} AND rank < ${`${las
 export function filtersFor(viewer, query) {
   const { assigneeId, projectId, parentId, priority, q } = query;
   const dates = datesOf(viewer, query);
-  const possible = query.due === 'overdue' ? OPEN_STATUSES : TASK_STATUSES;
 
   return {
     matches: every(
@@ -36,7 +35,7 @@ export function filtersFor(viewer, query) {
       q && sql`words @@ starts_of(${q})`,
     ),
     isDue: dates && dueBetween(dates),
-    statuses: possible.filter((status) => !query.status || query.status.includes(status)),
+    statuses: statusesWhenDue(query.due).filter((status) => !query.status || query.status.includes(status)),
 
     within(status) {
       if (!dates) return ranked(rankPrefix(status));

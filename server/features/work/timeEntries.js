@@ -1,5 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { iso, MINUTE, ms } from '@cadran/common/time.js';
+import { iso, MINUTE, minutesBetween, ms } from '@cadran/common/time.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { findPage } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
@@ -46,8 +46,7 @@ export async function listTimeEntries(viewer, taskId, query) {
 function spanOf({ start, end, minutes }, entry = {}) {
   const length = minutes * MINUTE;
   if (!minutes) return { start: start ?? entry.start, end: end ?? entry.end };
-  if (start && end && Math.round((ms(end) - ms(start)) / MINUTE) !== minutes)
-    throw invalid('minutes', 'invalid.minutes');
+  if (start && end && minutesBetween(start, end) !== minutes) throw invalid('minutes', 'invalid.minutes');
   const from = start ?? (end || !entry.start ? iso(ms(end ?? Date.now()) - length) : entry.start);
   return { start: from, end: end ?? iso(ms(from) + length) };
 }

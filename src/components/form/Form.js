@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useT } from '../../hooks/useT.js';
 import { Button, ButtonPair } from '../Button.js';
-import { ConfirmDialog } from '../Dialog.js';
+import { ConfirmDialog, Dialog } from '../Dialog.js';
 import { Notice } from '../Notice.js';
 
 /** Why the last try failed, over the button that saves and an optional other one. */
@@ -12,6 +13,30 @@ export function Submit({ form, label, secondary }) {
       {form.failure && <Notice tone="red" message={form.failure} />}
       <ButtonPair secondary={secondary} primary={{ label, busy: form.busy, onPress: form.save }} />
     </>
+  );
+}
+
+function RestoredDraft({ form }) {
+  const t = useT();
+  if (!form.restored) return null;
+  return (
+    <Notice tone="orange" message={t('common.draftRestored')}>
+      <Button look="outlined" tone="orange" label={t('common.startOver')} onPress={form.discard} />
+    </Notice>
+  );
+}
+
+/** A short form in a dialog. Closing it keeps the draft. `action` changes the button that saves. */
+export function FormDialog({ form, action, children, ...dialog }) {
+  const t = useT();
+  return (
+    <Dialog {...dialog} action={{ label: t('common.save'), ...action, busy: form.busy, onPress: form.save }}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <RestoredDraft form={form} />
+        {children}
+      </ScrollView>
+      {form.failure && <Notice tone="red" message={form.failure} />}
+    </Dialog>
   );
 }
 
@@ -32,11 +57,7 @@ export function Form({ form, label, children }) {
 
   return (
     <>
-      {form.restored && (
-        <Notice tone="orange" message={t('common.draftRestored')}>
-          <Button look="outlined" tone="orange" label={t('common.startOver')} onPress={form.discard} />
-        </Notice>
-      )}
+      <RestoredDraft form={form} />
       {children}
       {form.hasErrors && <Notice tone="red" message={t('common.fixAbove')} />}
       <Submit form={form} label={label ?? t('common.save')} secondary={cancel} />
@@ -53,3 +74,5 @@ export function Form({ form, label, children }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: 12 } });

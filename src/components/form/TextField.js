@@ -11,6 +11,7 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   long: { multiline: true, numberOfLines: 3 },
+  amount: { ...VERBATIM, inputMode: 'decimal' },
   email: { ...VERBATIM, inputMode: 'email' },
   address: { ...VERBATIM, inputMode: 'url' },
   code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code' },
@@ -18,10 +19,25 @@ const KINDS = {
   newPassword: { ...VERBATIM, autoComplete: 'new-password' },
 };
 
-/** `kind` picks the keyboard. On the `last` field of a form, its Enter key saves. */
-export function TextField({ form, name, label, hint, kind, last, ...props }) {
-  const t = useT();
+/** The outlined box that text is typed in. `kind` picks the keyboard. */
+export function Input({ label, kind, ...props }) {
   const { colors } = useTheme();
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={label}
+      outlineStyle={styles.outline}
+      style={[kind !== 'long' && styles.line, { backgroundColor: colors.surface }]}
+      contentStyle={kind === 'long' ? styles.long : undefined}
+      {...KINDS[kind]}
+      {...props}
+    />
+  );
+}
+
+/** On the `last` field of a form, the Enter key saves. A `problem` is better words for an error, if there is one. */
+export function TextField({ form, name, label, hint, kind, last, problem, ...props }) {
+  const t = useT();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -40,22 +56,14 @@ export function TextField({ form, name, label, hint, kind, last, ...props }) {
   );
 
   return (
-    <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        ref={ref}
-        mode="outlined"
-        aria-label={label}
-        value={value}
+    <Labelled label={label} hint={hint} error={error && problem ? { message: problem } : error}>
+      <Input
+        {...{ ref, label, kind, value, onBlur }}
         onChangeText={onChange}
-        onBlur={onBlur}
         error={Boolean(error)}
         secureTextEntry={secret && !revealed}
         right={secret ? eye : undefined}
-        outlineStyle={styles.outline}
-        style={[kind !== 'long' && styles.line, { backgroundColor: colors.surface }]}
-        contentStyle={kind === 'long' ? styles.long : undefined}
         {...(last && { enterKeyHint: 'go', onSubmitEditing: () => form.busy || form.save() })}
-        {...KINDS[kind]}
         {...props}
       />
     </Labelled>

@@ -1,9 +1,9 @@
 import { decision } from '@cadran/common/schemas/requests.js';
 import { useState } from 'react';
 import { Button, ButtonPair } from '../../components/Button.js';
-import { ConfirmDialog, Dialog } from '../../components/Dialog.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
+import { FormDialog } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
-import { Notice } from '../../components/Notice.js';
 import { showToast } from '../../components/Toasts.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSend } from '../../hooks/useData.js';
@@ -31,10 +31,11 @@ function RejectDialog({ request, onClose }) {
     submit: (input) => reject(input).then(onClose),
   });
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t('approvals.rejectTitle')}
       onClose={onClose}
-      action={{ label: t('approvals.reject'), tone: 'red', busy: form.busy, onPress: form.save }}
+      action={{ label: t('approvals.reject'), tone: 'red' }}
     >
       <TextField
         form={form}
@@ -43,8 +44,7 @@ function RejectDialog({ request, onClose }) {
         label={t('common.optionalNote')}
         hint={t('approvals.noteHint', { name: request.memberName })}
       />
-      {form.failure && <Notice tone="red" message={form.failure} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 

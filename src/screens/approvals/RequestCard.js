@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar.js';
 import { StatusBadge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Folded } from '../../components/Folded.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
@@ -31,20 +30,6 @@ function Change({ when, before, after }) {
         </Text>
       </View>
     </View>
-  );
-}
-
-const FOLD_AFTER = 280;
-
-function Folded({ text }) {
-  const t = useT();
-  const [whole, setWhole] = useState(text.length <= FOLD_AFTER);
-  if (whole) return <Text>{text}</Text>;
-  return (
-    <>
-      <Text numberOfLines={4}>{text}</Text>
-      <Button look="plain" label={t('common.readMore')} onPress={() => setWhole(true)} />
-    </>
   );
 }
 

@@ -2,14 +2,15 @@ import { statusAt } from '@cadran/common/attendance/entries.js';
 import { Marks, StatusBadge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
+import { attendanceApi } from '../../store/attendanceApi.js';
 import { useSeen } from '../notifications/useSeen.js';
-import { DeleteEntry } from './DeleteEntry.js';
 import { ReviewButtons } from './ReviewButtons.js';
 import { useEntry } from './useSheet.js';
 
@@ -86,7 +87,15 @@ export function EntryScreen({ navigation, route }) {
           {entry.clockSkewed && <Notice tone="orange" message={t('entry.skewExplanation')} />}
           <Facts entry={entry} />
           {entry.can.setHours && <ReviewButtons entry={entry} />}
-          {entry.can.setHours && <DeleteEntry id={entry.id} />}
+          {entry.can.setHours && (
+            <DeleteButton
+              id={entry.id}
+              endpoint={attendanceApi.deleteEntry}
+              label={t('entry.delete')}
+              message={t('entry.deleteMessage')}
+              done={t('entry.deleted')}
+            />
+          )}
           {entry.can.correct && !entry.can.setHours && (
             <Button
               icon="clock-edit-outline"

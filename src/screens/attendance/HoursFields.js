@@ -1,4 +1,5 @@
 import { hoursBetween } from '@cadran/common/attendance/entries.js';
+import { minutesBetween } from '@cadran/common/time.js';
 import { useWatch } from 'react-hook-form';
 import { Pair } from '../../components/form/Labelled.js';
 import { MomentField } from '../../components/form/MomentField.js';
@@ -9,7 +10,7 @@ import { useT } from '../../hooks/useT.js';
 import { instantsOf } from './hoursValues.js';
 
 /** A date, a start and an end, with the hours that they come to. `basis` is as `instantsOf` takes it. */
-export function HoursFields({ form, basis, endHint }) {
+export function HoursFields({ form, basis, endHint, inMinutes }) {
   const t = useT();
   const format = useFormat();
   const values = useWatch({ control: form.control });
@@ -34,7 +35,9 @@ export function HoursFields({ form, basis, endHint }) {
         <Notice
           tone={overnight ? 'orange' : 'blue'}
           message={t(overnight ? 'entry.comesToOvernight' : 'entry.comesTo', {
-            hours: format.hours(hoursBetween(clockIn, clockOut)),
+            hours: inMinutes
+              ? format.minutes(minutesBetween(clockIn, clockOut))
+              : format.hours(hoursBetween(clockIn, clockOut)),
             moment: format.moment(clockOut),
           })}
         />

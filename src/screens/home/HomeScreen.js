@@ -9,9 +9,13 @@ import { useT } from '../../hooks/useT.js';
 import { RefusedPunches } from '../attendance/RefusedPunches.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
 import { Bell } from '../notifications/Bell.js';
+import { ReminderOffer } from '../reminders/ReminderOffer.js';
+import { useReminderTaps } from '../reminders/useReminderTaps.js';
+import { RefusedWork } from '../tasks/RefusedWork.js';
 import { Appear } from './Appear.js';
 import { Today } from './Today.js';
 import { WeekCard } from './WeekCard.js';
+import { WorkToday } from './WorkToday.js';
 
 function ToReview({ home }) {
   const t = useT();
@@ -43,6 +47,7 @@ export function HomeScreen({ navigation }) {
   const me = useMe();
   const may = useMay();
   const { home, sheet } = useOwnSheet();
+  useReminderTaps(navigation);
 
   return (
     <Page root title={t('home.greeting', { name: me.name.split(' ')[0] })} aside={<Bell />} query={home}>
@@ -54,6 +59,9 @@ export function HomeScreen({ navigation }) {
             <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
           )}
           <RefusedPunches entries={sheet?.entries} />
+          {sheet && <ReminderOffer sheet={sheet} />}
+          <RefusedWork />
+          {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
           {may('attendance.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}
           {me.mustChangePassword && (

@@ -1,9 +1,10 @@
 import { currentDay } from '@cadran/common/attendance/days.js';
 import { openEntryAt } from '@cadran/common/attendance/entries.js';
-import { dateIn, ms, SECOND } from '@cadran/common/time.js';
+import { dateIn } from '@cadran/common/time.js';
 import { StyleSheet, View } from 'react-native';
 import { Marks } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
+import { Stopwatch } from '../../components/Stopwatch.js';
 import { Text } from '../../components/Text.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -12,11 +13,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
 import { ClockButton } from './ClockButton.js';
-
-function Stopwatch({ since }) {
-  const format = useFormat();
-  return format.stopwatch(Math.max(0, useNow(SECOND) - ms(since)));
-}
 
 function RunningHours({ day, openEntry }) {
   const t = useT();

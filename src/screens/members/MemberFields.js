@@ -2,7 +2,7 @@ import { ROLES } from '@cadran/common/permissions.js';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
-import { PeopleField } from '../../components/form/PeopleField.js';
+import { PickField } from '../../components/form/PickField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
@@ -62,7 +62,7 @@ export function MemberFields({ form, passwordLabel, passwordHint }) {
           hint={t(`members.roleHints.${role}`)}
         />
         <TextField form={form} name="department" label={t('members.department')} />
-        <PeopleField
+        <PickField
           form={form}
           name="manager"
           label={t('members.manager')}

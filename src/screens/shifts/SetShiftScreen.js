@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
-import { PeopleField } from '../../components/form/PeopleField.js';
+import { PickField } from '../../components/form/PickField.js';
 import { Page } from '../../components/Page.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -55,7 +55,7 @@ export function SetShiftScreen({ route }) {
     <Page title={t('shifts.set')}>
       <Form form={form}>
         <Card>
-          <PeopleField
+          <PickField
             several
             form={form}
             name="members"

@@ -1,0 +1,18 @@
+import { useSend } from './useData.js';
+import { changesIn, useForm } from './useForm.js';
+
+/**
+ * A `useForm` that adds a record through `endpoint` or, given its `id`, changes it. A change sends only the
+ * fields that were touched, so what a colleague did to the others stands.
+ */
+export function useRecordForm({ id, endpoint, onSaved, ...options }) {
+  const send = useSend();
+  const { schema, toInput } = options;
+
+  async function submit(input, { id: newId, original }) {
+    const body = id ? changesIn(input, schema.parse(toInput(original))) : input;
+    onSaved(await send(endpoint, { ...body, id: id ?? newId }));
+  }
+
+  return useForm({ ...options, editing: Boolean(id), submit });
+}

@@ -1,0 +1,36 @@
+export const comments = {
+  en: {
+    comments: {
+      title: 'Comments',
+      comment: 'Comment',
+      none: 'No comments yet.',
+      notLoaded: 'The comments will show once the server can be reached.',
+      showEarlier: 'Show earlier comments',
+      write: 'Write a comment',
+      send: 'Send the comment',
+      offline: 'written offline',
+      edited: 'edited',
+      edit: 'Edit the comment',
+      delete: 'Delete the comment',
+      deleteMessage: 'It is deleted for everyone.',
+      deleted: 'Comment deleted',
+    },
+  },
+  fr: {
+    comments: {
+      title: 'Commentaires',
+      comment: 'Commentaire',
+      none: 'Aucun commentaire pour le moment.',
+      notLoaded: 'Les commentaires s’afficheront dès que le serveur sera joignable.',
+      showEarlier: 'Afficher les commentaires précédents',
+      write: 'Écrire un commentaire',
+      send: 'Envoyer le commentaire',
+      offline: 'écrit hors ligne',
+      edited: 'modifié',
+      edit: 'Modifier le commentaire',
+      delete: 'Supprimer le commentaire',
+      deleteMessage: 'Il sera supprimé pour tout le monde.',
+      deleted: 'Commentaire supprimé',
+    },
+  },
+};

@@ -1,0 +1,36 @@
+export const time = {
+  en: {
+    time: {
+      title: 'Time logged',
+      start: 'Start timer',
+      stop: 'Stop timer',
+      otherStopped: 'Your other timer has been stopped',
+      unseenTask: 'A task that is no longer yours',
+      add: 'Add time',
+      correct: 'Correct this time',
+      stillRunning: 'Empty keeps it running.',
+      showEarlier: 'Show earlier time',
+      saved: 'Time saved',
+      delete: 'Delete this time',
+      deleteMessage: 'It no longer counts for the task or its project.',
+      deleted: 'Time deleted',
+    },
+  },
+  fr: {
+    time: {
+      title: 'Temps passé',
+      start: 'Lancer le chrono',
+      stop: 'Arrêter le chrono',
+      otherStopped: 'Votre autre chrono a été arrêté',
+      unseenTask: 'Une tâche qui ne vous est plus attribuée',
+      add: 'Ajouter du temps',
+      correct: 'Corriger ce temps',
+      stillRunning: 'Sans fin, le chrono continue.',
+      showEarlier: 'Afficher les temps précédents',
+      saved: 'Temps enregistré',
+      delete: 'Supprimer ce temps',
+      deleteMessage: 'Il ne comptera plus pour la tâche ni pour son projet.',
+      deleted: 'Temps supprimé',
+    },
+  },
+};

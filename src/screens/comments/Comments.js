@@ -1,0 +1,116 @@
+import { commentUpdate } from '@cadran/common/schemas/comments.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Avatar } from '../../components/Avatar.js';
+import { Marks } from '../../components/Badge.js';
+import { Button, IconButton } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
+import { Folded } from '../../components/Folded.js';
+import { Composer } from '../../components/form/Composer.js';
+import { FormDialog } from '../../components/form/Form.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Text } from '../../components/Text.js';
+import { SPACE } from '../../constants/themes.js';
+import { useList, useSend } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useT } from '../../hooks/useT.js';
+import { commentsApi, sendComment, withQueuedComments } from '../../store/comments.js';
+import { dotted } from '../../utils/text.js';
+
+function EditDialog({ comment: { id, body }, onClose }) {
+  const t = useT();
+  const send = useSend();
+  const form = useForm({
+    draft: `comment ${id}`,
+    schema: commentUpdate,
+    defaults: { body },
+    editing: true,
+    submit: (input) => send(commentsApi.changeComment, { ...input, id }).then(onClose),
+  });
+  return (
+    <FormDialog form={form} title={t('comments.edit')} onClose={onClose}>
+      <TextField form={form} name="body" kind="long" label={t('comments.comment')} />
+      <DeleteButton
+        id={id}
+        endpoint={commentsApi.deleteComment}
+        label={t('comments.delete')}
+        message={t('comments.deleteMessage')}
+        done={t('comments.deleted')}
+        onDeleted={onClose}
+      />
+    </FormDialog>
+  );
+}
+
+function Comment({ comment, onEdit }) {
+  const t = useT();
+  const format = useFormat();
+  const { authorName, body, writtenAt, offline, editedAt, waiting, can } = comment;
+  return (
+    <View style={styles.comment}>
+      <Avatar small name={authorName} />
+      <View style={styles.words}>
+        <Text bold>{authorName}</Text>
+        <Text variant="bodySmall" tone="grey">
+          {dotted(
+            format.moment(writtenAt),
+            offline && t('comments.offline'),
+            editedAt && t('comments.edited'),
+          )}
+        </Text>
+        <Folded text={body} />
+        <Marks on={{ waiting }} />
+      </View>
+      {can.edit && <IconButton icon="pencil-outline" label={t('comments.edit')} onPress={onEdit} />}
+    </View>
+  );
+}
+
+/** The comments that `endpoint` lists for a `target`, and a field for another if they are `open`. */
+export function Comments({ target, endpoint, open }) {
+  const t = useT();
+  const me = useMe();
+  const dispatch = useDispatch();
+  const [editing, setEditing] = useState(null);
+  const list = useList(endpoint, { id: target.id, newestFirst: true });
+  const known = { comments: [...list.items].reverse(), asOf: list.data?.asOf ?? 0 };
+  const comments = withQueuedComments(
+    known,
+    target,
+    useSelector((state) => state.outbox),
+    me,
+  );
+  const absence = list.data
+    ? comments.length === 0 && t('comments.none')
+    : list.error && t('comments.notLoaded');
+
+  return (
+    <Card title={t('comments.title')}>
+      {Boolean(absence) && <Text tone="grey">{absence}</Text>}
+      {list.hasMore && <Button look="plain" label={t('comments.showEarlier')} onPress={list.loadMore} />}
+      {comments.map((comment) => (
+        <Comment key={comment.id} comment={comment} onEdit={() => setEditing(comment)} />
+      ))}
+      {open && (
+        <Composer
+          draft={`comment on ${target.id}`}
+          schema={commentUpdate.shape.body}
+          kind="long"
+          label={t('comments.write')}
+          button={{ icon: 'send', label: t('comments.send') }}
+          send={(body, id) => dispatch(sendComment(id, target, body))}
+        />
+      )}
+      {editing && <EditDialog comment={editing} onClose={() => setEditing(null)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: { flexDirection: 'row', gap: SPACE.sm, marginRight: -SPACE.sm },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,32 @@
+import { Meter } from '../../components/Meter.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useT } from '../../hooks/useT.js';
+
+/** A project's progress, and its budget use if it has a budget. */
+export function Meters({ project: { progress, taskCount, tasksDone, budget, spent, budgetUse } }) {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <>
+      <Meter
+        label={
+          taskCount > 0
+            ? t('projects.tasksDone', { done: tasksDone, total: taskCount })
+            : t('tasks.emptyTitle')
+        }
+        percent={progress}
+        tone={progress === 100 ? 'green' : 'blue'}
+      />
+      {budgetUse !== null && (
+        <Meter
+          label={t(budgetUse > 100 ? 'projects.overBudget' : 'projects.budgetUse', {
+            spent: format.money(spent),
+            budget: format.money(budget),
+          })}
+          percent={budgetUse}
+          tone={budgetUse > 100 ? 'red' : 'grey'}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Badge } from '../../components/Badge.js';
+import { Button } from '../../components/Button.js';
+import { CardList } from '../../components/Page.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { STATUSES } from '../../constants/statuses.js';
+import { SPACE, TOUCH } from '../../constants/themes.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { usePlatform } from '../../platform/context.js';
+import { RefusedWork } from './RefusedWork.js';
+import { TaskCard } from './TaskRow.js';
+import { useMove } from './useTaps.js';
+
+const COLUMN_WIDTH = { least: 300, most: 400 };
+
+/** Sends a card to the column on either side. */
+function Moves({ task }) {
+  const t = useT();
+  const move = useMove();
+  if (!task.can.edit) return null;
+
+  function towards(step, icon) {
+    const status = TASK_STATUSES[TASK_STATUSES.indexOf(task.status) + step];
+    if (!status) return <View />;
+    const column = t(`tasks.columns.${status}`);
+    const label = t('tasks.moveTo', { title: task.title, column });
+    return (
+      <Button look="plain" icon={icon} label={column} aria-label={label} onPress={() => move(task, status)} />
+    );
+  }
+
+  return (
+    <View style={styles.moves}>
+      {towards(-1, 'arrow-left')}
+      {towards(1, 'arrow-right')}
+    </View>
+  );
+}
+
+function ColumnHead({ status, count, chosen, onPress }) {
+  const t = useT();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      {...(onPress ? { role: 'tab', 'aria-selected': chosen } : { role: 'heading', 'aria-level': 2 })}
+      onPress={onPress}
+      style={[styles.head, { borderColor: chosen ? colors.primary : colors.outlineVariant }]}
+    >
+      <Text variant="labelLarge" tone={chosen ? 'blue' : undefined} bold>
+        {t(`tasks.columns.${status}`)}
+      </Text>
+      <Badge tone={STATUSES.task[status].tone} text={count} />
+    </Touchable>
+  );
+}
+
+/** The columns side by side where they fit. On a phone they page sideways, under tabs, and `status` is in view. */
+export function Board({ board, add, status, onStatus }) {
+  const t = useT();
+  const today = useToday();
+  const { Pager } = usePlatform();
+  const { columns } = board;
+  const index = Math.max(
+    0,
+    columns.findIndex((column) => column.status === status),
+  );
+  const paged = useWindowDimensions().width < columns.length * COLUMN_WIDTH.least;
+
+  const lists = columns.map((column) => (
+    <View key={column.status} style={styles.fill}>
+      <CardList
+        list={{ ...board, ...column }}
+        add={add}
+        ListHeaderComponent={<RefusedWork spaced />}
+        renderItem={(task) => <TaskCard task={task} today={today} Foot={Moves} />}
+        empty={{ icon: STATUSES.task[column.status].icon, title: t('tasks.emptyColumn') }}
+      />
+    </View>
+  ));
+
+  return (
+    <View style={[styles.board, { maxWidth: Math.max(2, columns.length) * COLUMN_WIDTH.most }]}>
+      <View role={paged ? 'tablist' : undefined} style={styles.across}>
+        {columns.map((column, place) => (
+          <ColumnHead
+            key={column.status}
+            {...column}
+            {...(paged && { chosen: place === index, onPress: () => onStatus(column.status) })}
+          />
+        ))}
+      </View>
+      {paged ? (
+        <Pager key={columns.length} index={index} onIndex={(place) => onStatus(columns[place].status)}>
+          {lists}
+        </Pager>
+      ) : (
+        <View style={[styles.fill, styles.across]}>{lists}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1, width: '100%', alignSelf: 'center' },
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  head: {
+    flex: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.xs,
+    borderBottomWidth: 2,
+  },
+  moves: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -10 },
+});

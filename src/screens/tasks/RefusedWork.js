@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { Folded } from '../../components/Folded.js';
+import { Notice } from '../../components/Notice.js';
+import { SPACE } from '../../constants/themes.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useT } from '../../hooks/useT.js';
+import { discard } from '../../store/outbox.js';
+import { describeError } from '../../utils/errors.js';
+import { dotted } from '../../utils/text.js';
+
+const TITLES = {
+  move: 'tasks.refused.move',
+  comment: 'tasks.refused.comment',
+  'timer-start': 'tasks.refused.start',
+  'timer-stop': 'tasks.refused.stop',
+};
+
+function Refused({ id, kind, about, data, deviceTime, error }) {
+  const t = useT();
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const forget = useAction(() => dispatch(discard(id)));
+  const message = `${dotted(about.title, format.moment(deviceTime))}\n${describeError(error, t)}`;
+  return (
+    <Notice tone="red" title={t(TITLES[kind])} message={message}>
+      {kind === 'comment' && <Folded text={data.body} />}
+      <Button look="outlined" tone="red" label={t('common.discard')} {...forget} />
+    </Notice>
+  );
+}
+
+/** Queued taps and comments that the server refused, on one task or on any. They stay until they are discarded. */
+export function RefusedWork({ taskId, spaced }) {
+  const refused = useSelector((state) => state.outbox).filter(
+    ({ module, state, about }) =>
+      module === 'tasks' && state === 'failed' && (!taskId || about.id === taskId),
+  );
+  if (refused.length === 0) return null;
+  return (
+    <View style={[styles.stack, spaced && styles.spaced]}>
+      {refused.map((item) => (
+        <Refused key={item.id} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm }, spaced: { marginBottom: SPACE.sm } });

@@ -1,0 +1,58 @@
+import { taskCreate } from '@cadran/common/schemas/work.js';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Composer } from '../../components/form/Composer.js';
+import { Text } from '../../components/Text.js';
+import { useSend } from '../../hooks/useData.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { workApi } from '../../store/workApi.js';
+import { TaskRow } from './TaskRow.js';
+import { useBoard } from './useBoard.js';
+
+export function Subtasks({ task }) {
+  const t = useT();
+  const send = useSend();
+  const today = useToday();
+  const { columns } = useBoard(useMemo(() => ({ parentId: task.id }), [task.id]));
+  // In the order in which they were added, so that ticking one moves none.
+  const subtasks = columns
+    .flatMap(({ items }) => items)
+    .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  const done = subtasks.filter(({ status, completing }) => status === 'done' || completing).length;
+  const left = columns.reduce((sum, { count }) => sum + count, -subtasks.length);
+  if (subtasks.length === 0 && !task.can.edit) return null;
+
+  return (
+    <Card
+      title={t('tasks.subtasks')}
+      aside={subtasks.length > 0 && <Text tone="blue" bold>{`${done}/${subtasks.length}`}</Text>}
+    >
+      {subtasks.length > 0 && (
+        <View>
+          {subtasks.map((subtask) => (
+            <TaskRow key={subtask.id} task={subtask} today={today} within={task} />
+          ))}
+        </View>
+      )}
+      {left > 0 && (
+        <Button
+          look="plain"
+          label={t('tasks.showMore', { count: left })}
+          onPress={() => columns.forEach(({ loadMore }) => loadMore())}
+        />
+      )}
+      {task.can.edit && (
+        <Composer
+          draft={`subtask of ${task.id}`}
+          schema={taskCreate.shape.title}
+          label={t('tasks.newSubtask')}
+          button={{ icon: 'plus-circle', label: t('tasks.addSubtask') }}
+          send={(title, id) => send(workApi.addTask, { id, title, parentId: task.id })}
+        />
+      )}
+    </Card>
+  );
+}

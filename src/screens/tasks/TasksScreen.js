@@ -1,0 +1,79 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { IconButton } from '../../components/Button.js';
+import { Notice } from '../../components/Notice.js';
+import { CardList } from '../../components/Page.js';
+import { PageFrame } from '../../components/PageFrame.js';
+import { SearchField } from '../../components/SearchField.js';
+import { PAGE_WIDTH, SPACE } from '../../constants/themes.js';
+import { useMay } from '../../hooks/useMe.js';
+import { useT } from '../../hooks/useT.js';
+import { changeTaskView, NO_FILTERS, queryOf, selectTaskView } from '../../store/taskView.js';
+import { Board } from './Board.js';
+import { Filters } from './Filters.js';
+import { RefusedWork } from './RefusedWork.js';
+import { useBoard } from './useBoard.js';
+import { useSections } from './useSections.js';
+
+const OTHER_LAYOUT = {
+  list: { layout: 'board', icon: 'view-column-outline', label: 'tasks.showBoard' },
+  board: { layout: 'list', icon: 'format-list-bulleted', label: 'tasks.showList' },
+};
+
+export function TasksScreen({ navigation }) {
+  const t = useT();
+  const may = useMay();
+  const dispatch = useDispatch();
+  const view = useSelector(selectTaskView);
+  const [q, setQ] = useState();
+  const [column, setColumn] = useState();
+  const board = useBoard(useMemo(() => ({ ...queryOf(view), q }), [view, q]));
+  const sections = useSections(board);
+
+  const change = (changes) => dispatch(changeTaskView(changes));
+  const { layout, icon, label } = OTHER_LAYOUT[view.layout];
+  const add = may('tasks.edit') && { label: t('tasks.new'), onPress: () => navigation.navigate('NewTask') };
+  const unfilter = Object.keys(queryOf(view)).length > 0 && {
+    label: t('tasks.clearFilters'),
+    onPress: () => change(NO_FILTERS),
+  };
+
+  return (
+    <PageFrame
+      root
+      title={t('tasks.title')}
+      add={add}
+      aside={<IconButton icon={icon} label={t(label)} onPress={() => change({ layout })} />}
+    >
+      <View style={styles.controls}>
+        <View style={styles.padded}>
+          <SearchField label={t('tasks.search')} onSearch={setQ} />
+          {board.data?.partial && <Notice message={t('tasks.savedOnly')} />}
+        </View>
+        <Filters view={view} onChange={change} />
+      </View>
+      {view.layout === 'board' && sections.list.items.length > 0 ? (
+        <Board board={board} add={add} status={column} onStatus={setColumn} />
+      ) : (
+        <CardList
+          {...sections}
+          {...{ add, unfilter }}
+          filtered={q || unfilter}
+          ListHeaderComponent={<RefusedWork spaced />}
+          empty={{
+            icon: 'checkbox-marked-circle-outline',
+            title: t('tasks.emptyTitle'),
+            message: t('tasks.emptyMessage'),
+            action: add,
+          }}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  padded: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
+});
