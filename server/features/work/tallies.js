@@ -1,13 +1,16 @@
 // Totals over more tasks than a request has time to count. The migration says how they are kept.
+// A project's author chooses its id, which may be a workspace's, so its rows are told by having no priority.
 import sql from 'sql-template-tag';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { rowsOf } from '../../core/database/statements.js';
 
-/** Rows of `{ status, count }` for the whole workspace. The condition may test priority and due date. */
-export const tallyByStatus = ({ workspaceId }, condition) =>
+/** Rows of `{ status, count }` for the whole workspace, with filters that test only priority and due date. */
+export const tallyByStatus = ({ workspaceId }, { matches, isDue, statuses }) =>
   rowsOf(sql`
     SELECT status, sum(count)::integer AS count FROM task_tallies
-    WHERE "withinId" = ${workspaceId} AND ${condition} GROUP BY status`);
+    WHERE "withinId" = ${workspaceId} AND status = ANY(${statuses})
+      AND ${matches} AND ${isDue ?? sql`"dueDate" = 'infinity'`}
+    GROUP BY status`);
 
 const NO_TASKS = { taskCount: 0, tasksDone: 0, minutes: 0 };
 
@@ -17,7 +20,7 @@ export async function totalsOf(projectIds, transaction) {
     sql`
       SELECT "withinId", sum(count)::integer AS "taskCount", sum(minutes)::float8 AS minutes,
         sum(CASE WHEN status = 'done' THEN count ELSE 0 END)::integer AS "tasksDone"
-      FROM task_tallies WHERE "withinId" = ANY(${projectIds}) GROUP BY "withinId"`,
+      FROM task_tallies WHERE "withinId" = ANY(${projectIds}) AND priority IS NULL GROUP BY "withinId"`,
     transaction,
   );
   const totals = new Map(rows.map(({ withinId, ...figures }) => [withinId, figures]));
