@@ -1,7 +1,7 @@
 import { tappedAt } from '@cadran/common/time.js';
 import { movedTo, OPEN_STATUSES, rankOf } from '@cadran/common/work/tasks.js';
 import { transact } from '../../core/database/connection.js';
-import { findRepeat, insert, newRecord, update, updateAll } from '../../core/database/records.js';
+import { findRepeat, insert, newRecord, pick, update, updateAll } from '../../core/database/records.js';
 import { ApiError, forbidden, invalid } from '../../core/errors.js';
 import { deleteCommentsOn } from '../comments/service.js';
 import { retract } from '../notifications/service.js';
@@ -74,7 +74,7 @@ export async function createTask(viewer, input) {
 async function bringSubtasks(viewer, before, { id: parentId, projectId, assigneeId }, transaction) {
   async function bring(where, changes) {
     for (const subtask of await updateAll(Task, where, changes, transaction))
-      tasks.announce(subtask, transaction);
+      tasks.announce(subtask, transaction, { ...subtask, ...pick(before, Object.keys(changes)) });
   }
   const held = tasks.where(viewer, { parentId, assigneeId: before.assigneeId, status: OPEN_STATUSES });
   if (projectId !== before.projectId) await bring({ parentId }, { projectId });
@@ -116,7 +116,9 @@ export const deleteTask = (viewer, id) =>
   transact(async (transaction) => {
     const task = await tasks.find(viewer, id, { transaction });
     if (!mayDelete(viewer, task)) throw forbidden('given_task');
-    const seen = await tasks.all(viewer, { where: { parentId: id }, transaction, lock: true });
+    // A stronger lock would deadlock with a timer that moves from one subtask to another.
+    const lock = transaction.LOCK.NO_KEY_UPDATE;
+    const seen = await tasks.all(viewer, { where: { parentId: id }, transaction, lock });
     const ids = [id, ...seen.filter((subtask) => mayDelete(viewer, subtask)).map((subtask) => subtask.id)];
 
     const subtasks = await updateAll(Task, { parentId: id }, { parentId: null }, transaction);

@@ -31,7 +31,12 @@ export async function announceTime({ taskId, memberId }, transaction) {
   await announceProjects([task], transaction);
 }
 
-export const demandTask = (viewer, id) => tasks.find(viewer, id, { attributes: ['id'] });
+export const demandTask = (viewer, id, transaction) =>
+  tasks.find(viewer, id, { attributes: ['id'], transaction, lock: false });
+
+/** Comes before a write that changes a task's total. Deleting a task locks it and then its time, in that order. */
+export const lockTask = (id, transaction) =>
+  Task.findByPk(id, { attributes: ['id'], transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
 
 /** Changes to a member's time take turns, which is what keeps their timer single. */
 export const takeTimeTurn = (memberId, transaction) => takeTurn(`time ${memberId}`, transaction);
@@ -61,8 +66,9 @@ function checked({ start, end }) {
 }
 
 export async function addTimeEntry(viewer, taskId, { id, ...times }) {
-  await demandTask(viewer, taskId);
   const entry = await createOnce(TimeEntry, viewer, id, async (record, transaction) => {
+    await demandTask(viewer, taskId, transaction);
+    await lockTask(taskId, transaction);
     const row = { ...record, taskId, memberId: viewer.id, ...checked(spanOf(times)) };
     const added = await insert(TimeEntry, row, { transaction });
     await announceTime(added, transaction);
@@ -78,7 +84,8 @@ async function correct(viewer, id, write) {
   if (!mayCorrect(viewer, found)) throw forbidden();
   return transact(async (transaction) => {
     await takeTimeTurn(found.memberId, transaction);
-    const entry = await TimeEntry.findByPk(id, { transaction, lock: true });
+    await lockTask(found.taskId, transaction);
+    const entry = await TimeEntry.findByPk(id, { transaction });
     if (!entry) throw notFound();
     await announceTime(entry, transaction);
     return write(entry, transaction);

@@ -7,20 +7,20 @@ import { rowsOf } from '../../core/database/statements.js';
 import { conflict, notFound } from '../../core/errors.js';
 import { TimeEntry } from './models.js';
 import { tasks } from './policy.js';
-import { announceTime, demandTask, presentTimeEntry, takeTimeTurn } from './timeEntries.js';
+import { announceTime, demandTask, lockTask, presentTimeEntry, takeTimeTurn } from './timeEntries.js';
 
-export async function runningTimer(viewer, transaction) {
+export async function runningTimer(viewer) {
   const [timer = null] = await rowsOf(
     sql`
       SELECT id, "taskId", start,
         (SELECT title FROM tasks WHERE id = "taskId" AND ${tasks.shows(viewer, 'tasks')}) AS "taskTitle"
       FROM time_entries WHERE "memberId" = ${viewer.id} AND "end" IS NULL`,
-    transaction,
   );
   return timer;
 }
 
 async function end(timer, time, transaction) {
+  await lockTask(timer.taskId, transaction);
   const entry = await update(TimeEntry, timer, { end: time > timer.start ? time : timer.start }, transaction);
   if (entry) await announceTime(entry, transaction);
   return entry;
@@ -29,13 +29,14 @@ async function end(timer, time, transaction) {
 /** Starting a timer stops the one that runs. If that one was started later, on another device, it goes on. */
 export async function startTimer(viewer, taskId, { id, ...tap }) {
   const start = tappedAt(tap);
-  await demandTask(viewer, taskId);
   const entry = await createOnce(TimeEntry, viewer, id, async (record, transaction) => {
+    await demandTask(viewer, taskId, transaction);
     await takeTimeTurn(viewer.id, transaction);
-    const running = await runningTimer(viewer, transaction);
-    if (running?.taskId === taskId && !id) return TimeEntry.findByPk(running.id, { transaction });
+    const running = await TimeEntry.findOne({ where: { memberId: viewer.id, end: null }, transaction });
+    if (running?.taskId === taskId && !id) return running;
     const isOvertaken = tap.offline && running?.start > start;
-    if (running && !isOvertaken) await end(running, start, transaction);
+    if (isOvertaken) await lockTask(taskId, transaction);
+    else if (running) await end(running, start, transaction);
 
     const row = { ...record, taskId, memberId: viewer.id, start, end: isOvertaken ? running.start : null };
     const started = await insert(TimeEntry, row, { transaction });
