@@ -39,6 +39,9 @@ const rowsOfVictim = async () => (await everyRow(server)).filter((row) => row.in
 const pointers = (route) =>
   fieldsOf(route).filter(({ place, name, field }) => isId(field) && `${place}.${name}` !== 'body.id');
 
+/** A list with no item and no count, or a board of such lists. */
+const isEmpty = (body) => body?.columns?.every(isEmpty) ?? (body?.items?.length === 0 && !body.count);
+
 function assertTellsNothing({ body }, complaint) {
   const told = [victim.id, victim.name, victim.email].filter((secret) =>
     JSON.stringify(body)?.includes(secret),
@@ -75,7 +78,7 @@ for (const route of closedRoutes) {
       const input = await home.input(route, subject);
       for (const { slot, value } of aims) {
         const answer = await send(caller, route, withValue(input, slot, value));
-        const isRefusal = [403, 404, 422].includes(answer.status) || answer.body?.items?.length === 0;
+        const isRefusal = [403, 404, 422].includes(answer.status) || isEmpty(answer.body);
         assert.ok(isRefusal, `${who} got ${answer.status} for someone else's ${slot.name}`);
         assertTellsNothing(answer, `${who} was told of someone else through ${slot.name}`);
       }

@@ -41,11 +41,15 @@ test('what is added while paging neither repeats nor hides an item', async () =>
 
 test('a list pages past the oddest values that it can hold', async () => {
   const odd = await createCompany(server);
-  for (const name of ['\u0301 b', '\u0301 a', 'a \u0301', '\u0001'.repeat(255)])
+  for (const name of ['\u0301 b', '\u0301 a', 'a \u0301', '\u0001'.repeat(255)]) {
     await addMember(odd.admin, name);
+    await odd.admin.api.post('/projects', { name });
+  }
+  for (const dueDate of ['2000-01-01', '2099-12-31', null, null])
+    await odd.admin.api.post('/tasks', { title: 'Dated', dueDate });
   await giveShift(odd, odd.report, '09:00', '17:00');
   await giveShift(odd, odd.report, '10:00', '18:00', { validTo: '2099-12-31' });
-  for (const path of ['/members', '/shifts']) {
+  for (const path of ['/members', '/shifts', '/directory', '/projects', '/tasks']) {
     assert.deepEqual(
       idsOf(await everyItem(odd.admin.api, path, { limit: 1 })),
       idsOf(await odd.admin.api.get(path)),
@@ -152,4 +156,25 @@ test("a member's text is stored, found and logged as it was typed", async () => 
     reason: text,
     note: text,
   });
+});
+
+test('tasks, projects and comments keep to the same limits, and are stored and found as typed', async () => {
+  const typed = `O'Neil said "so"; -- \\ $1 $$ $name :name ? %{x} <b>🕘</b> مرحبا`;
+  const task = await admin.api.post('/tasks', { title: 'Talked about' });
+  for (const [path, field, limit] of [
+    ['/tasks', 'title', 255],
+    ['/tasks', 'description', 20_000],
+    ['/projects', 'name', 255],
+    [`/tasks/${task.id}/comments`, 'body', 20_000],
+  ]) {
+    const add = (text) => admin.api.post(path, { title: 'Plain', [field]: text });
+    await add('é'.repeat(limit));
+    assert.ok((await refused(add('é'.repeat(limit + 1)), 422)).fields[field].includes(limit));
+    const q = `${field} ${typed}`;
+    await add(q);
+    assert.deepEqual(
+      (await admin.api.get(path, { q })).items.map((item) => item[field]),
+      [q],
+    );
+  }
 });

@@ -68,12 +68,24 @@ test('a body is said to need the fields that it needs', () => {
   const required = (path) => schemaOf(document.paths[path].post.requestBody).required;
   assert.deepEqual(required('/members'), ['name', 'email', 'role']);
   assert.deepEqual(required('/shifts/assign'), ['start', 'end', 'weekdays', 'memberIds']);
+  assert.deepEqual(required('/tasks'), ['title']);
+  assert.deepEqual(required('/projects'), ['name']);
+  assert.deepEqual(required('/tasks/{id}/comments'), ['body']);
   assert.equal(required('/attendance/clock-in'), undefined);
+  assert.equal(required('/tasks/{id}/timer/start'), undefined);
 });
 
 test('real answers fit the schemas as the document publishes them', async () => {
   const { admin, report } = await createCompany(server);
   await Promise.all([askForShift(report), admin.api.post('/attendance/clock-in')]);
+  const project = await admin.api.post('/projects', { name: 'Lobby', budget: '100' });
+  const task = await admin.api.post('/tasks', {
+    title: 'Wire',
+    dueDate: '2024-03-01',
+    projectId: project.id,
+  });
+  await admin.api.post(`/tasks/${task.id}/comments`, { body: 'Begun' });
+  await admin.api.post(`/tasks/${task.id}/timer/start`);
   for (const path of [
     '/home',
     '/approvals',
@@ -81,8 +93,13 @@ test('real answers fit the schemas as the document publishes them', async () => 
     '/attendance/team',
     '/members',
     '/audit',
+    '/directory',
+    ...['', `/${project.id}`].map((rest) => `/projects${rest}`),
+    ...['', '/board', '/assignees'].map((rest) => `/tasks${rest}`),
+    ...['', '/comments', '/time-entries'].map((rest) => `/tasks/${task.id}${rest}`),
   ]) {
-    const published = z.fromJSONSchema(schemaOf(document.paths[path].get.responses[200]));
+    const { responses } = document.paths[path.replace(/[\da-f-]{36}/, '{id}')].get;
+    const published = z.fromJSONSchema(schemaOf(responses[200]));
     assert.ifError(published.safeParse(await admin.api.get(path)).error);
     assert.ok(published.safeParse({ items: [{}], nextCursor: null }).error, path);
   }

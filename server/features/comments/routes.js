@@ -39,15 +39,20 @@ export function commentRoutes({ path, ...type }) {
   ];
 }
 
+// Only tasks take comments. The service checks the right to edit each comment's own target too.
+const need = 'tasks.edit';
+
 export const routes = [
   route('PATCH /comments/:id', {
     summary: "Change one's own comment",
+    need,
     body: commentUpdate,
     reply: comment,
     handle: ({ viewer, params, body }) => updateComment(viewer, params.id, body),
   }),
   route('DELETE /comments/:id', {
     summary: "Delete one's own comment",
+    need,
     handle: ({ viewer, params }) => deleteComment(viewer, params.id),
   }),
 ];
