@@ -64,9 +64,9 @@ CREATE INDEX ON tasks ("parentId") WHERE "parentId" IS NOT NULL;
 CREATE INDEX ON tasks ("workspaceId", "remindOn") WHERE "remindOn" IS NOT NULL;
 CREATE INDEX ON tasks USING gin (words);
 
--- Counts that would otherwise read every task. A task counts once in its workspace, by priority and due date,
--- and once in its project. A change adds rows and updates none, so writers never wait for each other.
--- A job merges them.
+-- Counts that would otherwise read every task. A task counts in its project, and twice in its workspace: under
+-- its due date, and under infinity, which stands for any date or none. A change adds rows and updates none, so
+-- writers never wait for each other. A job merges them.
 CREATE TABLE task_tallies (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   "withinId" uuid NOT NULL,
@@ -76,7 +76,7 @@ CREATE TABLE task_tallies (
   count integer NOT NULL,
   minutes bigint NOT NULL
 );
-CREATE INDEX ON task_tallies ("withinId", "dueDate");
+CREATE INDEX ON task_tallies ("withinId", status, "dueDate") INCLUDE (priority, count, minutes);
 
 CREATE FUNCTION tally_task() RETURNS trigger LANGUAGE plpgsql AS '
 BEGIN
@@ -84,6 +84,8 @@ BEGIN
   SELECT * FROM (VALUES
     (OLD."workspaceId", OLD.status, OLD.priority, OLD."dueDate", -1, 0),
     (NEW."workspaceId", NEW.status, NEW.priority, NEW."dueDate", 1, 0),
+    (OLD."workspaceId", OLD.status, OLD.priority, ''infinity'', -1, 0),
+    (NEW."workspaceId", NEW.status, NEW.priority, ''infinity'', 1, 0),
     (OLD."projectId", OLD.status, NULL, NULL, -1, -OLD.minutes),
     (NEW."projectId", NEW.status, NULL, NULL, 1, NEW.minutes)
   ) AS change ("withinId") WHERE "withinId" IS NOT NULL;

@@ -16,16 +16,27 @@ const dueBetween = ([from, to]) =>
 
 const ranked = (first, last = first) => sql`rank >= ${first} AND rank < ${`${last}~`}`;
 
+/** A status and these due dates as a range of ranks, so that an index goes straight to them. */
+function stretchOf(status, dates) {
+  const whole = ranked(rankPrefix(status));
+  if (!dates) return { where: whole };
+  if (status !== 'done') return { where: ranked(...dates.map((date) => rankPrefix(status, date))) };
+  // Done tasks don't rank by due date. Those of a few days are best found by it, and then sorted.
+  return { where: sql`${whole} AND status = 'done' AND ${dueBetween(dates)}`, sparse: dates[1] !== UNDATED };
+}
+
 /**
  * - `matches`: what a task passes, its status and due date aside.
- * - `isDue`: the test of its due date.
+ * - `isDue`: the test of its due date, if there is one.
  * - `statuses`: those in which a task can pass.
- * - `within(status)`: the status and `isDue`, as a range of ranks, so that an index goes straight to them.
+ * - `stretches`: for each of them, where its tasks that pass `isDue` are.
  */
 export function filtersFor(viewer, query) {
   const { assigneeId, projectId, parentId, priority, q } = query;
   const dates = datesOf(viewer, query);
-
+  const statuses = statusesWhenDue(query.due).filter(
+    (status) => !query.status || query.status.includes(status),
+  );
   return {
     matches: every(
       assigneeId && sql`"assigneeId" = ${assigneeId}`,
@@ -35,12 +46,7 @@ export function filtersFor(viewer, query) {
       q && sql`words @@ starts_of(${q})`,
     ),
     isDue: dates && dueBetween(dates),
-    statuses: statusesWhenDue(query.due).filter((status) => !query.status || query.status.includes(status)),
-
-    within(status) {
-      if (!dates) return ranked(rankPrefix(status));
-      if (status === 'done') return sql`status = 'done' AND ${dueBetween(dates)}`;
-      return ranked(...dates.map((date) => rankPrefix(status, date)));
-    },
+    statuses,
+    stretches: statuses.map((status) => stretchOf(status, dates)),
   };
 }

@@ -8,7 +8,8 @@ import { listAssignees } from './assignees.js';
 import { commented } from './news.js';
 import { tasks } from './policy.js';
 import { board, task, taskInFull } from './replies.js';
-import { getBoard, getTask, listTasks } from './taskReading.js';
+import { getBoard, listTasks } from './taskLists.js';
+import { getTask } from './taskReading.js';
 import { createTask, deleteTask, updateTask } from './tasks.js';
 
 export const commentTarget = { name: 'task', path: '/tasks', policy: tasks, notification: commented };

@@ -1,0 +1,74 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
+import sql, { join, raw } from 'sql-template-tag';
+import { reach, reaches } from '../../core/access/policy.js';
+import { pageFrom, readCursor } from '../../core/database/lists.js';
+import { every, rowsOf } from '../../core/database/statements.js';
+import { tasks } from './policy.js';
+import { tallyByStatus } from './tallies.js';
+import { filtersFor } from './taskFilters.js';
+import { presentTasks, selectTasks } from './taskReading.js';
+
+// PostgreSQL plans well only for a limit that it can read, and there is a statement for each.
+const PAGE_SIZES = [10, LIMITS.page, LIMITS.pageMax];
+
+/** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
+function inScope(viewer, { q, parentId, assigneeId }, select) {
+  const leads = q || parentId || (assigneeId && reaches(viewer, 'tasks', assigneeId));
+  return leads ? select(tasks.shows(viewer, 'tasks')) : tasks.byOwner(viewer, select);
+}
+
+const run = (statement, { q }) => rowsOf(statement, null, { planAnew: Boolean(q) });
+
+/** The first tasks of each stretch, with more than the query's `limit` if there are, in rank order. */
+export function firstTasks(viewer, query, { matches, stretches }) {
+  if (stretches.length === 0) return [];
+  const after = query.cursor && sql`(rank, id) > (${join(readCursor(query.cursor, 'TEXT'))})`;
+  const first = raw(`ORDER BY rank, id LIMIT ${PAGE_SIZES.find((size) => size >= query.limit) + 1}`);
+  const pages = stretches.map(({ where, sparse }) => {
+    const select = (seen) =>
+      sql`SELECT id, rank FROM tasks WHERE ${every(seen, matches, where, after)} ${sparse ? sql`OFFSET 0` : first}`;
+    return sql`(SELECT id FROM (${inScope(viewer, query, select)}) AS found ${first})`;
+  });
+  const from = sql`(${join(pages, ' UNION ALL ')}) AS pages JOIN tasks AS task USING (id)`;
+  return run(sql`${selectTasks(viewer, from)} ORDER BY rank, id`, query);
+}
+
+/** Rows of `{ status, count }`, for the tasks that a query finds. */
+export function countByStatus(viewer, query, filters = filtersFor(viewer, query)) {
+  const { assigneeId, projectId, parentId, q } = query;
+  if (!(reach(viewer, 'tasks') || assigneeId || projectId || parentId || q))
+    return tallyByStatus(viewer, filters);
+  const select = (seen) =>
+    sql`SELECT status FROM tasks WHERE ${every(seen, filters.matches, filters.isDue)} AND status = ANY(${filters.statuses})`;
+  return run(
+    sql`SELECT status, count(*)::integer FROM (${inScope(viewer, query, select)}) AS found GROUP BY status`,
+    query,
+  );
+}
+
+export async function listTasks(viewer, query) {
+  const filters = filtersFor(viewer, query);
+  const stretches = filters.isDue || query.status ? filters.stretches : [{}];
+  const page = pageFrom(await firstTasks(viewer, query, { ...filters, stretches }), query.limit, 'rank');
+  return { ...page, items: await presentTasks(viewer, page.items) };
+}
+
+/** A column for each status: its count, and the first page of `listTasks` for that status. */
+export async function getBoard(viewer, query) {
+  const filters = filtersFor(viewer, query);
+  const [rows, counts] = await Promise.all([
+    firstTasks(viewer, query, filters),
+    countByStatus(viewer, query, filters),
+  ]);
+  const columns = (query.status ?? TASK_STATUSES).map((status) => {
+    const hasIt = (row) => row.status === status;
+    return {
+      status,
+      count: counts.find(hasIt)?.count ?? 0,
+      ...pageFrom(rows.filter(hasIt), query.limit, 'rank'),
+    };
+  });
+  await presentTasks(viewer, rows);
+  return { columns };
+}
