@@ -54,7 +54,7 @@ CREATE INDEX tasks_by_assignee ON tasks ("assigneeId", rank, id)
   INCLUDE ("workspaceId", "projectId", status, priority, "dueDate");
 CREATE INDEX tasks_by_creator ON tasks ("createdById", rank, id)
   INCLUDE ("workspaceId", "assigneeId", "projectId", status, priority, "dueDate")
-  WHERE "assigneeId" <> "createdById";
+  WHERE "assigneeId" IS DISTINCT FROM "createdById";
 CREATE INDEX tasks_by_project ON tasks ("projectId", rank, id)
   INCLUDE ("workspaceId", "assigneeId", "createdById", status, priority, "dueDate")
   WHERE "projectId" IS NOT NULL;

@@ -1,10 +1,9 @@
 import { allows } from '@cadran/common/permissions.js';
 import { literal, Op } from 'sequelize';
-import sql, { join, raw } from 'sql-template-tag';
 import { allOf, findPage } from '../database/lists.js';
-import { anyOf, every } from '../database/statements.js';
 import { forbidden, notFound } from '../errors.js';
 import { publish } from '../events/publish.js';
+import { holdsSeveral, ownedBy, splitByOwner } from './ownership.js';
 
 export const may = (viewer, need) => allows(viewer.permissions, need);
 
@@ -37,14 +36,13 @@ export function sees(viewer, { workspaceId, module, ownerIds }) {
 export const reaches = (viewer, module, memberId) =>
   sees(viewer, { workspaceId: viewer.workspaceId, module, ownerIds: [memberId] });
 
-const holdsSeveral = (column) => column.endsWith('Ids');
-
 /**
  * The way to read a model. A record is the own of each member whose id is in one of the `owners` columns.
  * A column whose name ends in `Ids` is an array.
  */
 export function definePolicy({ model, module, owners }) {
   const ownersOf = (record) => owners.flatMap((column) => record[column]);
+  const scopeOf = (viewer) => ({ workspaceId: viewer.workspaceId, ids: reach(viewer, module), owners });
 
   function where(viewer, ...conditions) {
     const ids = reach(viewer, module);
@@ -53,42 +51,12 @@ export function definePolicy({ model, module, owners }) {
     return allOf({ workspaceId: viewer.workspaceId }, owned, ...conditions);
   }
 
-  /** What `where` says, for a statement in which the table goes by `alias`. */
-  function shows(viewer, alias) {
-    const ids = reach(viewer, module);
-    const named = (column) => raw(`${alias}."${column}"`);
-    const owns = (column) =>
-      holdsSeveral(column) ? sql`${named(column)} && ${ids}::uuid[]` : sql`${named(column)} = ANY(${ids})`;
-    return every(
-      sql`${named('workspaceId')} = ${viewer.workspaceId}`,
-      ids !== EVERYONE && anyOf(...owners.map(owns)),
-    );
-  }
-
-  /**
-   * The union of `select(condition)` over conditions that split the viewer's records by owner. Each reads one
-   * range of one index, in order, where an OR would fetch and sort every record in scope.
-   */
-  function byOwner(viewer, select) {
-    const ids = reach(viewer, module);
-    const inWorkspace = sql`"workspaceId" = ${viewer.workspaceId}`;
-    if (ids === EVERYONE) return select(inWorkspace);
-
-    const columns = owners.map((column) => raw(`"${column}"`));
-    const ranges = columns.map((column, index) => {
-      const notMetYet = columns
-        .slice(0, index)
-        .map((earlier) => sql`${earlier} <> ${column} AND ${earlier} <> ALL(${ids})`);
-      const of = (owner) => select(every(inWorkspace, sql`${column} = ${owner}`, ...notMetYet));
-      return ids.length === 1
-        ? sql`(${of(ids[0])})`
-        : sql`SELECT theirs.* FROM unnest(${ids}::uuid[]) AS owner, LATERAL (${of(raw('owner'))}) AS theirs`;
-    });
-    return join(ranges, ' UNION ALL ');
-  }
-
   return {
-    ...{ model, module, where, shows, byOwner, ownersOf },
+    ...{ model, module, where, ownersOf },
+
+    /** What `where` says, for a statement in which the table goes by `alias`. */
+    shows: (viewer, alias) => ownedBy(scopeOf(viewer), alias),
+    byOwner: (viewer, select, filter) => splitByOwner(scopeOf(viewer), select, filter),
 
     /** One record, or 404. Within a transaction it stays locked until the end, unless `lock` says otherwise. */
     async find(viewer, id, options = {}) {

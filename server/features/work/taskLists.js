@@ -1,7 +1,7 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import sql, { join, raw } from 'sql-template-tag';
-import { reach, reaches } from '../../core/access/policy.js';
+import { reach } from '../../core/access/policy.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { tasks } from './policy.js';
@@ -13,10 +13,10 @@ import { presentTasks, selectTasks } from './taskReading.js';
 const PAGE_SIZES = [10, LIMITS.page, LIMITS.pageMax];
 
 /** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
-function inScope(viewer, { q, parentId, assigneeId }, select) {
-  const leads = q || parentId || (assigneeId && reaches(viewer, 'tasks', assigneeId));
-  return leads ? select(tasks.shows(viewer, 'tasks')) : tasks.byOwner(viewer, select);
-}
+const inScope = (viewer, query, select) =>
+  query.q || query.parentId || (query.projectId && !query.assigneeId)
+    ? select(tasks.shows(viewer, 'tasks'))
+    : tasks.byOwner(viewer, select, query);
 
 const run = (statement, { q }) => rowsOf(statement, null, { planAnew: Boolean(q) });
 
