@@ -13,7 +13,6 @@ export const NOTIFICATION_TYPES = {
   task_completed: { icon: 'check-circle-outline', tone: 'green', screen: 'Task' },
   task_commented: { icon: 'comment-text-outline', tone: 'blue', screen: 'Task' },
   task_rescheduled: { icon: 'calendar-edit', tone: 'blue', screen: 'Task' },
-  task_rescheduled: { icon: 'calendar-edit', tone: 'blue', screen: 'Task' },
   task_due: { icon: 'calendar-today', tone: 'orange', screen: 'Task' },
   task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
   project_joined: { icon: 'folder-account-outline', tone: 'blue', screen: 'Project' },
