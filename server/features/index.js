@@ -3,7 +3,6 @@ import * as approvals from './approvals/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
 import * as auth from './auth/index.js';
-import * as comments from './comments/index.js';
 import * as home from './home/index.js';
 import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
@@ -13,19 +12,7 @@ import * as work from './work/index.js';
 import * as workspace from './workspace/index.js';
 
 // Each has `routes`, and may have `jobs` and `messages`.
-const features = [
-  home,
-  attendance,
-  shifts,
-  approvals,
-  work,
-  comments,
-  notifications,
-  auth,
-  members,
-  workspace,
-  audit,
-];
+const features = [home, attendance, shifts, approvals, work, notifications, auth, members, workspace, audit];
 
 export const routes = [...features.flatMap((feature) => feature.routes), ...systemRoutes(() => routes)];
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

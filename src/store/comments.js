@@ -1,20 +1,29 @@
-// A target is the record that takes the comments: `{ id, title, module, url }`.
+// A target is the record that takes the comments: `{ id, title, module }`. Its routes are under its module's name.
 import { addEndpoints } from './api.js';
 import { aheadOf, queue } from './outbox.js';
 
-const comment = (id) => `/comments/${id}`;
+const endpointsOf = (module) => {
+  const comment = (id) => `/${module}/comments/${id}`;
+  const added = addEndpoints([module], ({ list, write }) => ({
+    [`list_${module}_comments`]: list((id) => `/${module}/${id}/comments`),
+    [`change_${module}_comment`]: write('patch', comment),
+    [`delete_${module}_comment`]: write('delete', comment),
+  }));
+  return {
+    list: added[`list_${module}_comments`],
+    change: added[`change_${module}_comment`],
+    delete: added[`delete_${module}_comment`],
+  };
+};
 
-export const commentsApi = addEndpoints(['tasks'], ({ write }) => ({
-  changeComment: write('patch', comment),
-  deleteComment: write('delete', comment),
-}));
+export const commentsApi = { tasks: endpointsOf('tasks') };
 
 const laneOf = (target) => `comments ${target.id}`;
 
-export const sendComment = (id, { module, url, ...about }, body) =>
+export const sendComment = (id, { module, ...about }, body) =>
   queue({
     ...{ id, kind: 'comment', lane: laneOf(about), module, about },
-    ...{ method: 'post', url: `${url}/comments`, data: { id, body } },
+    ...{ method: 'post', url: `/${module}/${about.id}/comments`, data: { id, body } },
   });
 
 /** A target's comments, oldest first, followed by the member's own that the server had not seen `asOf` then. */

@@ -13,7 +13,6 @@ export const workApi = addEndpoints(['tasks', 'projects'], ({ read, list, write 
   addTask: write('post', '/tasks'),
   changeTask: write('patch', taskUrl),
   deleteTask: write('delete', taskUrl),
-  taskComments: list((id) => `${taskUrl(id)}/comments`),
   timeEntries: list(timeEntries),
   addTimeEntry: write('post', timeEntries),
   changeTimeEntry: write('patch', timeEntry),

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { attendanceApi } from '../../src/store/attendanceApi.js';
 import { draftKept } from '../../src/store/drafts.js';
 import { languageChosen } from '../../src/store/preferences.js';
+import { selectSavedBoard } from '../../src/store/savedTasks.js';
 import { codeRequestChanged } from '../../src/store/session.js';
 import { signOut } from '../../src/store/signIn.js';
 import { times } from '../support/assertions.js';
@@ -35,9 +36,15 @@ const isRefresh = (config) => config.url === '/auth/refresh';
 const signedOut = (phone) => until(() => !phone.state().session.me, 'Sign-in to show');
 const entriesOf = async (member) => (await member.api.get('/attendance/entries')).items;
 
-test('Home takes one request', async (t) => {
+test('Home takes one request, after which one more saves the tasks', async (t) => {
   const { phone } = await signedInPhone(t);
-  assert.deepEqual(phone.requests, ['GET /workspaces/check', 'POST /auth/login', 'GET /home']);
+  await until(() => selectSavedBoard(phone.state()));
+  assert.deepEqual(phone.requests, [
+    'GET /workspaces/check',
+    'POST /auth/login',
+    'GET /home',
+    'GET /tasks/board',
+  ]);
 });
 
 test('five requests that meet a dead access token share one refresh', async (t) => {

@@ -46,7 +46,7 @@ test('a comment whose reply was lost is stored and told once, even after the tas
   assert.deepEqual(await comment(report, task, 'Begun', { id }), first);
   assert.deepEqual(await threadOf(manager, task), ['Begun']);
   assert.deepEqual(await toldTo(manager), ['Hélène Roux commented on “Wiring”']);
-  await refused(report.api.patch(`/comments/${id}`, { body: 'Changed' }), 404);
+  await refused(report.api.patch(`/tasks/comments/${id}`, { body: 'Changed' }), 404);
 });
 
 test('only its author changes or deletes a comment, and the old words leave the notifications', async () => {
@@ -56,18 +56,21 @@ test('only its author changes or deletes a comment, and the old words leave the 
     [admin, 403],
     [outsider, 404],
   ]) {
-    await refused(api.patch(`/comments/${changed.id}`, { body: 'Forged' }), status);
-    await refused(api.delete(`/comments/${deleted.id}`), status);
+    await refused(api.patch(`/tasks/comments/${changed.id}`, { body: 'Forged' }), status);
+    await refused(api.delete(`/tasks/comments/${deleted.id}`), status);
   }
 
   setClock(march(1, '09:05'));
-  assertHas(await report.api.patch(`/comments/${changed.id}`, { body: 'Better' }), {
+  assertHas(await report.api.patch(`/tasks/comments/${changed.id}`, { body: 'Better' }), {
     createdAt: march(1, '09:00'),
     editedAt: march(1, '09:05'),
   });
-  await report.api.delete(`/comments/${deleted.id}`);
+  await report.api.delete(`/tasks/comments/${deleted.id}`);
   assert.deepEqual(await threadOf(manager, task), ['Better']);
-  assert.doesNotMatch(JSON.stringify(await inboxOf(manager)), /Oops/);
+  assert.deepEqual(
+    (await inboxOf(manager)).items.map(({ body }) => body),
+    ['Better'],
+  );
 });
 
 test("a comment is told to the task's author, its assignee and earlier commenters, and not to its own", async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { transact } from '../../server/core/database/connection.js';
 import { notify, retract } from '../../server/features/notifications/service.js';
+import { notificationTypes } from '../../server/features/notifications/types.js';
 import { everyItem, idsOf, refused } from '../support/api.js';
 import { assertHas, times } from '../support/assertions.js';
 import { askForCorrection, askForShift, march } from '../support/attendance.js';
@@ -106,7 +107,7 @@ test('what is sent once is stored once, and can be retracted alone', async () =>
   // More than the pool has connections, so taking a second one would get stuck.
   await Promise.all(times(12, (n) => transact((transaction) => say({ once: `day ${n % 2}` }, transaction))));
   assert.equal(await storedFor(company.report), 2);
-  await retract([record.id], undefined, 'day 0');
+  await retract(notificationTypes.get('shift_change_approved').policy, [record.id], undefined, 'day 0');
   assert.equal(await storedFor(company.report), 1);
 });
 

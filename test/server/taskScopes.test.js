@@ -81,7 +81,7 @@ test('without the right to edit one reads a task, and changes nothing on it', as
     [{ edit: false, delete: false }, { edit: false }, { edit: false }],
   );
   for (const write of WRITES) await refused(write(report, task), 403);
-  for (const path of [`/comments/${said.id}`, `/time-entries/${entry.id}`])
+  for (const path of [`/tasks/comments/${said.id}`, `/time-entries/${entry.id}`])
     await refused(report.api.delete(path), 403);
 });
 

@@ -125,3 +125,18 @@ test('a reminder follows its task as it is completed, reopened, put off, handed 
   const remindedOf = async (member) => (await inboxOf(member)).items.map(({ body }) => body);
   assert.deepEqual([await remindedOf(report), await remindedOf(manager)], [['Reopened'], ['Handed on']]);
 });
+
+test('deleting a task takes back nothing about another kind of record with the same id', async () => {
+  const { manager, report, outsider } = await companyOnMonday();
+  const { id } = await addProject(manager, [report, outsider]);
+  await deleteTask(outsider, await addTask(outsider, 'Namesake', { id }));
+  assert.deepEqual(await toldTo(report), ['Marc Morel added you to a project']);
+});
+
+test('completing a task leaves nothing unread about its due date', async () => {
+  const { report } = await companyOnMonday();
+  const task = await addTask(report, 'Wiring', { dueDate: '2027-03-03' });
+  assert.deepEqual(await toldAt(march(3, '08:00'), report), [DUE]);
+  await editTask(report, task, { status: 'done' });
+  assert.equal(await unreadOf(report), 0);
+});

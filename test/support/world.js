@@ -8,7 +8,7 @@ import { inputFor, kindOf, send } from './inputs.js';
 /** The route that makes a record of a resource, where that isn't a POST to the resource. */
 const MAKERS = {
   '/attendance/entries': 'POST /attendance/clock-in',
-  '/comments': 'POST /tasks/:id/comments',
+  '/tasks/comments': 'POST /tasks/:id/comments',
   '/time-entries': 'POST /tasks/:id/time-entries',
 };
 

@@ -32,7 +32,7 @@ export const withdrawRequest = (viewer, type, id) =>
     if (request.memberId !== viewer.id) throw forbidden();
     demandPending(request);
     await type.model.destroy({ where: { id }, transaction });
-    await retract([id], transaction);
+    await retract(type.policy, [id], transaction);
     type.policy.announce(request, transaction);
   });
 
@@ -51,7 +51,7 @@ export async function decide(viewer, type, id, { status, note }) {
       transaction,
     );
     type.policy.announce(request, transaction);
-    await settle(type.notifications.pending, request, transaction);
+    await settle([type.notifications.pending], request, transaction);
     await tell(viewer, [request.memberId], type, { ...request, status }, transaction);
     return update(type.model, request, { ...outcome, ...verdict }, transaction);
   });

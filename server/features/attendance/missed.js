@@ -38,8 +38,9 @@ export async function reportMissed() {
 }
 
 /** For a false alarm: the entry is deleted, or a clock-out that was made in time has arrived after all. */
-export const takeBackMissed = (entry, transaction) => entry.missReported && retract([entry.id], transaction);
+export const takeBackMissed = (entry, transaction) =>
+  entry.missReported && retract(entries, [entry.id], transaction);
 
 /** One reviewer has dealt with it, so it no longer waits for the others. */
 export const settleMissed = (entry, transaction) =>
-  entry.missReported && settle(toReview, entry, transaction);
+  entry.missReported && settle([toReview], entry, transaction);

@@ -1,7 +1,7 @@
 import { commentCreate, commentList, commentUpdate } from '@cadran/common/schemas/comments.js';
 import { abilities, boolean, id, instant, pageOf, shape, string } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
-import { addComment, deleteComment, listComments, targetTypes, updateComment } from './service.js';
+import { addComment, deleteComment, listComments, updateComment } from './service.js';
 
 const comment = shape({
   id,
@@ -19,7 +19,6 @@ const comment = shape({
 
 /** Lets the records of a `policy`, which are under `path`, take comments. Each sends a `notification`. */
 export function commentRoutes({ path, ...type }) {
-  targetTypes.set(type.name, type);
   return [
     route(`GET ${path}/:id/comments`, {
       summary: `The comments on a ${type.name}, oldest first`,
@@ -36,23 +35,17 @@ export function commentRoutes({ path, ...type }) {
       reply: comment,
       handle: ({ viewer, params, body }) => addComment(viewer, type, params.id, body),
     }),
+    route(`PATCH ${path}/comments/:id`, {
+      summary: `Change one's own comment on a ${type.name}`,
+      need: `${type.policy.module}.edit`,
+      body: commentUpdate,
+      reply: comment,
+      handle: ({ viewer, params, body }) => updateComment(viewer, type, params.id, body),
+    }),
+    route(`DELETE ${path}/comments/:id`, {
+      summary: `Delete one's own comment on a ${type.name}`,
+      need: `${type.policy.module}.edit`,
+      handle: ({ viewer, params }) => deleteComment(viewer, type, params.id),
+    }),
   ];
 }
-
-// Only tasks take comments. The service checks the right to edit each comment's own target too.
-const need = 'tasks.edit';
-
-export const routes = [
-  route('PATCH /comments/:id', {
-    summary: "Change one's own comment",
-    need,
-    body: commentUpdate,
-    reply: comment,
-    handle: ({ viewer, params, body }) => updateComment(viewer, params.id, body),
-  }),
-  route('DELETE /comments/:id', {
-    summary: "Delete one's own comment",
-    need,
-    handle: ({ viewer, params }) => deleteComment(viewer, params.id),
-  }),
-];

@@ -6,39 +6,39 @@ import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { forbidden, notFound } from '../../core/errors.js';
 import { namesIn } from '../members/people.js';
-import { notify, retract } from '../notifications/service.js';
+import { notify, retract, reword } from '../notifications/service.js';
 import { Comment } from './models.js';
 
 const FIELDS = ['id', 'targetType', 'targetId', 'body', 'createdAt', 'writtenAt', 'offline', 'editedAt'];
 const EXCERPT_LENGTH = 140;
 
-export const targetTypes = new Map();
+const mayEdit = (viewer, { policy }, comment) =>
+  comment.createdById === viewer.id && may(viewer, `${policy.module}.edit`);
 
-const mayEdit = (viewer, { createdById, targetType }) =>
-  createdById === viewer.id && may(viewer, `${targetTypes.get(targetType).policy.module}.edit`);
-
-async function present(viewer, rows) {
+async function present(viewer, type, rows) {
   const nameOf = await namesIn(viewer, rows, ['createdById']);
   return rows.map((comment) => ({
     ...pick(comment, FIELDS),
     authorId: comment.createdById,
     authorName: nameOf(comment.createdById),
-    can: { edit: mayEdit(viewer, comment) },
+    can: { edit: mayEdit(viewer, type, comment) },
   }));
 }
 
-export async function listComments(viewer, { name, policy }, targetId, query) {
-  await policy.find(viewer, targetId, { attributes: ['id'] });
+export async function listComments(viewer, type, targetId, query) {
+  await type.policy.find(viewer, targetId, { attributes: ['id'] });
   const page = await findPage(Comment, query, {
-    where: allOf({ targetType: name, targetId }, matching(query.q, ['body'])),
+    where: allOf({ targetType: type.name, targetId }, matching(query.q, ['body'])),
     order: ['createdAt', query.newestFirst ? 'DESC' : 'ASC'],
   });
-  return { ...page, items: await present(viewer, page.items) };
+  return { ...page, items: await present(viewer, type, page.items) };
 }
 
-function excerptOf(body) {
+function newsOf({ id, body }, target) {
   const characters = [...body.replace(/\s+/g, ' ')];
-  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+  const excerpt =
+    characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+  return { record: target, once: id, params: { title: target.title, excerpt } };
 }
 
 /** Tells the target's own people, and all who have commented on it. */
@@ -50,8 +50,7 @@ async function tellOf(viewer, comment, { policy, notification }, target, transac
     transaction,
   });
   const to = [...policy.ownersOf(target), ...authors.map((author) => author.createdById)];
-  const params = { title: target.title, excerpt: excerptOf(comment.body) };
-  await notify(viewer, { type: notification, record: target, to, params, once: comment.id }, transaction);
+  await notify(viewer, { ...newsOf(comment, target), type: notification, to }, transaction);
 }
 
 export async function addComment(viewer, type, targetId, { id, body, ...tap }) {
@@ -67,32 +66,35 @@ export async function addComment(viewer, type, targetId, { id, body, ...tap }) {
     type.policy.announce(target, transaction);
     return added;
   });
-  return (await present(viewer, [comment]))[0];
+  return (await present(viewer, type, [comment]))[0];
 }
 
-/** Words that their author takes back leave the notifications too. */
-const takeBack = (viewer, id, write) =>
+/** Runs `write(comment, target, transaction)` on one of the viewer's own comments. */
+const withOwn = (viewer, type, id, write) =>
   transact(async (transaction) => {
-    const comment = await Comment.findByPk(id, { transaction });
+    const comment = await Comment.findOne({ where: { id, targetType: type.name }, transaction });
     if (!comment) throw notFound();
-    const { policy } = targetTypes.get(comment.targetType);
-    const target = await policy.find(viewer, comment.targetId, { transaction });
-    if (!mayEdit(viewer, comment)) throw forbidden();
-    await retract([target.id], transaction, id);
-    policy.announce(target, transaction);
-    return write(comment, transaction);
+    const target = await type.policy.find(viewer, comment.targetId, { transaction });
+    if (!mayEdit(viewer, type, comment)) throw forbidden();
+    type.policy.announce(target, transaction);
+    return write(comment, target, transaction);
   });
 
-export async function updateComment(viewer, id, { body }) {
-  const comment = await takeBack(viewer, id, (before, transaction) =>
-    update(Comment, before, { body, editedAt: new Date() }, transaction),
-  );
+// Words that their author changes or takes back leave the notifications too.
+export async function updateComment(viewer, type, id, { body }) {
+  const comment = await withOwn(viewer, type, id, async (before, target, transaction) => {
+    await reword(type.policy, newsOf({ id, body }, target), transaction);
+    return update(Comment, before, body === before.body ? {} : { body, editedAt: new Date() }, transaction);
+  });
   if (!comment) throw notFound();
-  return (await present(viewer, [comment]))[0];
+  return (await present(viewer, type, [comment]))[0];
 }
 
-export const deleteComment = (viewer, id) =>
-  takeBack(viewer, id, (comment, transaction) => Comment.destroy({ where: { id }, transaction }));
+export const deleteComment = (viewer, type, id) =>
+  withOwn(viewer, type, id, async (comment, target, transaction) => {
+    await retract(type.policy, [target.id], transaction, id);
+    await Comment.destroy({ where: { id }, transaction });
+  });
 
 export const deleteCommentsOn = (targetType, targetId, transaction) =>
   Comment.destroy({ where: { targetType, targetId }, transaction });

@@ -50,16 +50,28 @@ export async function notify(actor, { type, record, to, params = {}, once = null
   for (const { id, memberId } of stored) sendNotification([memberId], id, transaction);
 }
 
-/** Removes what was said of these records, or only what was sent with this `once`. */
-export async function retract(recordIds, transaction, once) {
-  const said = every(sql`"recordId" = ANY(${recordIds})`, once && sql`once = ${once}`);
-  const removed = await rowsOf(
-    sql`DELETE FROM notifications WHERE ${said} RETURNING "workspaceId", "memberId"`,
-    transaction,
-  );
-  announce(removed, transaction);
+// Clients choose ids, so records of two tables can share one.
+function saidOf(policy, recordIds, once) {
+  const types = [...notificationTypes.values()]
+    .filter((type) => type.policy === policy)
+    .map(({ name }) => name);
+  return every(sql`"recordId" = ANY(${recordIds}) AND type = ANY(${types})`, once && sql`once = ${once}`);
 }
 
-/** Marks as read, for all who got one, the notifications that asked for what has now been done. */
-export const settle = (type, record, transaction) =>
-  markRead(sql`"recordId" = ${record.id} AND type = ${type}`, transaction);
+const change = async (statement, transaction) =>
+  announce(await rowsOf(sql`${statement} RETURNING "workspaceId", "memberId"`, transaction), transaction);
+
+/** Removes what was said of these records of a policy, or only what was sent with this `once`. */
+export const retract = (policy, recordIds, transaction, once) =>
+  change(sql`DELETE FROM notifications WHERE ${saidOf(policy, recordIds, once)}`, transaction);
+
+/** Gives other `params` to what was sent with this `once`, without telling anyone again. */
+export const reword = (policy, { record, once, params }, transaction) =>
+  change(
+    sql`UPDATE notifications SET params = ${JSON.stringify(params, excerpt)} WHERE ${saidOf(policy, [record.id], once)}`,
+    transaction,
+  );
+
+/** Marks as read, for all who got one, the notifications of these types that asked for what has now been done. */
+export const settle = (types, record, transaction) =>
+  markRead(sql`"recordId" = ${record.id} AND type = ANY(${types})`, transaction);

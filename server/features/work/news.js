@@ -1,6 +1,6 @@
 // What people are told of their tasks and projects.
 import { pick } from '../../core/database/records.js';
-import { notify } from '../notifications/service.js';
+import { notify, settle } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
 import { projects, tasks } from './policy.js';
 
@@ -18,7 +18,10 @@ export const tellOfTask = (actor, type, task, transaction, to = [task.assigneeId
   notify(actor, { type, record: task, to, params: pick(task, ['title', 'dueDate']) }, transaction);
 
 /** One notification for a change, however much it changed. A new task has no `before`. */
-export function tellOfChange(viewer, task, before, transaction) {
+export async function tellOfChange(viewer, task, before, transaction) {
+  if (before?.dueDate && (task.status === 'done' || task.dueDate !== before.dueDate))
+    await settle([due, overdue], task, transaction);
+
   const tell = (type, to) => tellOfTask(viewer, type, task, transaction, to);
   if (task.assigneeId !== before?.assigneeId && task.assigneeId !== viewer.id) return tell(assigned);
   if (!before) return null;

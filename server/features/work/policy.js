@@ -8,7 +8,7 @@ export const projects = definePolicy({
 });
 export const tasks = definePolicy({ model: Task, module: 'tasks', owners: ['assigneeId', 'createdById'] });
 
-/** Nobody gets rid of work by deleting it: a task given from outside one's scope is its giver's to delete. */
+/** Any task that one may edit, but for one's own work when it was given from outside one's scope. */
 export const mayDelete = (viewer, task) =>
   may(viewer, 'tasks.edit') && (task.assigneeId !== viewer.id || reaches(viewer, 'tasks', task.createdById));
 

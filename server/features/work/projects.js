@@ -99,6 +99,6 @@ export const deleteProject = (viewer, id) =>
     const project = await projects.find(viewer, id, { transaction, lock: true });
     if ((await totalsOf([id], transaction))(id).taskCount > 0) throw conflict('project_has_tasks');
     await Project.destroy({ where: { id }, transaction });
-    await retract([id], transaction);
+    await retract(projects, [id], transaction);
     projects.announce(project, transaction);
   });

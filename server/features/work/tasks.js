@@ -124,7 +124,7 @@ export const deleteTask = (viewer, id) =>
     const subtasks = await updateAll(Task, { parentId: id }, { parentId: null }, transaction);
     await Task.destroy({ where: { id: ids }, transaction });
     await deleteCommentsOn('task', ids, transaction);
-    await retract(ids, transaction);
+    await retract(tasks, ids, transaction);
     for (const each of [task, ...subtasks]) tasks.announce(each, transaction);
     await announceProjects([task], transaction);
   });

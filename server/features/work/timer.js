@@ -1,5 +1,5 @@
 // A timer is a time entry with no end. Its taps may have waited on a device, and count from when they were made.
-import { tappedAt } from '@cadran/common/time.js';
+import { ms, SECOND, tappedAt } from '@cadran/common/time.js';
 import sql from 'sql-template-tag';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
@@ -8,6 +8,9 @@ import { conflict, notFound } from '../../core/errors.js';
 import { TimeEntry } from './models.js';
 import { tasks } from './policy.js';
 import { announceTime, demandTask, lockTask, presentTimeEntry, takeTimeTurn } from './timeEntries.js';
+
+// A tap's time takes in how long its request was on the way, so two that are close can seem out of order.
+const cameAfter = (time, other) => ms(time) - ms(other) > 30 * SECOND;
 
 export async function runningTimer(viewer) {
   const [timer = null] = await rowsOf(
@@ -34,7 +37,7 @@ export async function startTimer(viewer, taskId, { id, ...tap }) {
     await takeTimeTurn(viewer.id, transaction);
     const running = await TimeEntry.findOne({ where: { memberId: viewer.id, end: null }, transaction });
     if (running?.taskId === taskId && !id) return running;
-    const isOvertaken = tap.offline && running?.start > start;
+    const isOvertaken = running && cameAfter(running.start, start);
     if (isOvertaken) await lockTask(taskId, transaction);
     else if (running) await end(running, start, transaction);
 
@@ -64,6 +67,6 @@ export async function stopTimer(viewer, taskId, { timeEntryId, ...tap }) {
 /** Completing a task stops one's timer on it. */
 export async function stopTimerOn(viewer, taskId, time) {
   const running = await runningTimer(viewer);
-  if (running?.taskId !== taskId || running.start > time) return;
+  if (running?.taskId !== taskId || cameAfter(running.start, time)) return;
   await stopTimer(viewer, taskId, { timeEntryId: running.id, offline: true, deviceTime: time });
 }

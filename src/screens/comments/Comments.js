@@ -21,7 +21,7 @@ import { useT } from '../../hooks/useT.js';
 import { commentsApi, sendComment, withQueuedComments } from '../../store/comments.js';
 import { dotted } from '../../utils/text.js';
 
-function EditDialog({ comment: { id, body }, onClose }) {
+function EditDialog({ comment: { id, body }, endpoints, onClose }) {
   const t = useT();
   const send = useSend();
   const form = useForm({
@@ -29,14 +29,14 @@ function EditDialog({ comment: { id, body }, onClose }) {
     schema: commentUpdate,
     defaults: { body },
     editing: true,
-    submit: (input) => send(commentsApi.changeComment, { ...input, id }).then(onClose),
+    submit: (input) => send(endpoints.change, { ...input, id }).then(onClose),
   });
   return (
     <FormDialog form={form} title={t('comments.edit')} onClose={onClose}>
       <TextField form={form} name="body" kind="long" label={t('comments.comment')} />
       <DeleteButton
         id={id}
-        endpoint={commentsApi.deleteComment}
+        endpoint={endpoints.delete}
         label={t('comments.delete')}
         message={t('comments.deleteMessage')}
         done={t('comments.deleted')}
@@ -70,13 +70,14 @@ function Comment({ comment, onEdit }) {
   );
 }
 
-/** The comments that `endpoint` lists for a `target`, and a field for another if they are `open`. */
-export function Comments({ target, endpoint, open }) {
+/** The comments on a `target`, and a field for another if they are `open`. */
+export function Comments({ target, open }) {
   const t = useT();
   const me = useMe();
   const dispatch = useDispatch();
   const [editing, setEditing] = useState(null);
-  const list = useList(endpoint, { id: target.id, newestFirst: true });
+  const endpoints = commentsApi[target.module];
+  const list = useList(endpoints.list, { id: target.id, newestFirst: true });
   const known = { comments: [...list.items].reverse(), asOf: list.data?.asOf ?? 0 };
   const comments = withQueuedComments(
     known,
@@ -105,7 +106,7 @@ export function Comments({ target, endpoint, open }) {
           send={(body, id) => dispatch(sendComment(id, target, body))}
         />
       )}
-      {editing && <EditDialog comment={editing} onClose={() => setEditing(null)} />}
+      {editing && <EditDialog endpoints={endpoints} comment={editing} onClose={() => setEditing(null)} />}
     </Card>
   );
 }

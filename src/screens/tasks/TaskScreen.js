@@ -11,7 +11,7 @@ import { optionsOf } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
-import { taskUrl, workApi } from '../../store/workApi.js';
+import { workApi } from '../../store/workApi.js';
 import { Comments } from '../comments/Comments.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { RefusedWork } from './RefusedWork.js';
@@ -72,8 +72,8 @@ export function TaskScreen({ navigation, route }) {
           {!task.parentId && <Subtasks task={task} />}
           <TaskTime task={task} />
           <Comments
-            target={{ id, title: task.title, module: 'tasks', url: taskUrl(id) }}
-            endpoint={workApi.taskComments}
+            target={{ id, title: task.title, module: 'tasks' }}
+
             open={task.can.edit}
           />
           {Boolean(task.createdByName) && (
