@@ -32,6 +32,7 @@ CREATE TABLE tasks (
   "createdAt" timestamptz NOT NULL,
   "projectId" uuid,
   "parentId" uuid REFERENCES tasks,
+  "wasParent" boolean NOT NULL DEFAULT false,
   title text NOT NULL,
   description text NOT NULL,
   "assigneeId" uuid NOT NULL,

@@ -8,16 +8,17 @@ export const holdsSeveral = (column) => column.endsWith('Ids');
 // Saying so changes no result, and lets the index on a later owner leave out the rows where they are the same.
 const differ = (earlier, column) => sql`${earlier} IS DISTINCT FROM ${column}`;
 
+// PostgreSQL takes an array for ten values, and would plan a statement about one member anew each time.
+const isAmong = (column, ids) =>
+  ids.length === 1 ? sql`${column} = ${ids[0]}` : sql`${column} = ANY(${ids})`;
+
 export function ownedBy({ workspaceId, owners, ids }, alias) {
   const named = (column) => raw(`${alias}."${column}"`);
 
   function owns(owner, index) {
     if (holdsSeveral(owner)) return sql`${named(owner)} && ${ids}::uuid[]`;
     const earlier = owners.slice(0, index).filter((other) => !holdsSeveral(other));
-    return every(
-      sql`${named(owner)} = ANY(${ids})`,
-      ...earlier.map((other) => differ(named(other), named(owner))),
-    );
+    return every(isAmong(named(owner), ids), ...earlier.map((other) => differ(named(other), named(owner))));
   }
 
   return every(sql`${named('workspaceId')} = ${workspaceId}`, ids && anyOf(...owners.map(owns)));
@@ -39,7 +40,7 @@ export function splitByOwner({ workspaceId, owners, ids }, select, filter = {}) 
   const ranges = columns.map((column, index) => {
     const notMetYet = columns
       .slice(0, index)
-      .map((earlier) => sql`${differ(earlier, column)} AND (${earlier} = ANY(${ids})) IS NOT TRUE`);
+      .map((earlier) => sql`${differ(earlier, column)} AND (${isAmong(earlier, ids)}) IS NOT TRUE`);
     const of = (owner) => select(every(inWorkspace, sql`${column} = ${owner}`, ...notMetYet));
     return ids.length === 1
       ? sql`(${of(ids[0])})`

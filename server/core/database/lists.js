@@ -12,7 +12,10 @@ const CURSORS = {
   TEXT: z.tuple([fields.storable(z.string()), fields.id]),
 };
 
-const cursorOf = (row, key) => Buffer.from(JSON.stringify([row[key], row.id])).toString('base64url');
+const cursorOf = (row, key) =>
+  Buffer.from(JSON.stringify([typeof key === 'function' ? key(row) : row[key], row.id])).toString(
+    'base64url',
+  );
 
 /** The `[key, id]` of the last row of the page before. */
 export function readCursor(cursor, type) {
@@ -32,7 +35,7 @@ function after(model, cursor, [key, direction]) {
 /** Joins conditions, skipping those that don't apply: `allOf(from && { date: from })`. */
 export const allOf = (...conditions) => ({ [Op.and]: conditions.filter(Boolean) });
 
-/** A page out of rows that were read with a limit of one more. */
+/** A page out of rows that were read with a limit of one more. `key` names the column of their order, or gives it. */
 export function pageFrom(rows, limit, key) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? cursorOf(items.at(-1), key) : null };

@@ -2,7 +2,6 @@ import { OPEN_STATUSES } from '@cadran/common/work/tasks.js';
 import { may } from '../../core/access/policy.js';
 import { filtersFor } from './taskFilters.js';
 import { countByStatus, firstTasks } from './taskLists.js';
-import { presentTasks } from './taskReading.js';
 import { runningTimer } from './timer.js';
 
 /** Home's share. It reaches a week ahead, so that the app knows what falls due while it has no network. */
@@ -11,11 +10,11 @@ export async function workAtHome(viewer) {
   const mine = { assigneeId: viewer.id, status: OPEN_STATUSES, limit: 10 };
   const [overdue, coming] = ['overdue', 'week'].map((due) => filtersFor(viewer, { ...mine, due }));
 
-  const [rows, counts, timer] = await Promise.all([
+  const [items, counts, timer] = await Promise.all([
     firstTasks(viewer, mine, { ...overdue, stretches: [...overdue.stretches, ...coming.stretches] }),
     countByStatus(viewer, { ...mine, due: 'by_today' }),
     runningTimer(viewer),
   ]);
   const dueCount = counts.reduce((sum, { count }) => sum + count, 0);
-  return { items: await presentTasks(viewer, rows), dueCount, timer };
+  return { items, dueCount, timer };
 }

@@ -1,6 +1,7 @@
 import {
   ARRAY,
   BIGINT,
+  BOOLEAN,
   DATE,
   DATEONLY,
   DECIMAL,
@@ -32,6 +33,8 @@ export const Task = defineModel('tasks', {
   ...recordColumns(),
   projectId: optional(UUID),
   parentId: optional(UUID),
+  // Whether it has ever had a subtask. Lists look for those of no other task.
+  wasParent: required(BOOLEAN),
   title: required(TEXT),
   description: required(TEXT),
   assigneeId: required(UUID),

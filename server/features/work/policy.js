@@ -9,8 +9,8 @@ export const projects = definePolicy({
 export const tasks = definePolicy({ model: Task, module: 'tasks', owners: ['assigneeId', 'createdById'] });
 
 /** Any task that one may edit, but for one's own work when it was given from outside one's scope. */
-export const mayDelete = (viewer, task) =>
-  may(viewer, 'tasks.edit') && (task.assigneeId !== viewer.id || reaches(viewer, 'tasks', task.createdById));
+export const isDeletable = (viewer, task) =>
+  task.assigneeId !== viewer.id || reaches(viewer, 'tasks', task.createdById);
 
 export const mayCorrect = (viewer, timeEntry) =>
   may(viewer, 'tasks.edit') && reaches(viewer, 'tasks', timeEntry.memberId);

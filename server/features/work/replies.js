@@ -28,12 +28,11 @@ export const task = shape({
   parentTitle: string().nullable().describe('Null too when the caller may not see the parent.'),
   subtaskCount: count.describe('Of those that the caller sees.'),
   subtasksDone: count,
-  createdById: id,
   createdAt: instant,
   can: abilities('edit', 'delete'),
 });
 
-export const taskInFull = task.extend({ createdByName: string(), minutes: count });
+export const taskInFull = task.extend({ createdById: id, createdByName: string(), minutes: count });
 
 export const board = shape({ columns: pageOf(task, { status: oneOf(TASK_STATUSES), count }).array() });
 

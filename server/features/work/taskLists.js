@@ -1,5 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
+import { rankOf, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import sql, { join, raw } from 'sql-template-tag';
 import { reach } from '../../core/access/policy.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
@@ -21,7 +21,7 @@ const inScope = (viewer, query, select) =>
 const run = (statement, { q }) => rowsOf(statement, null, { planAnew: Boolean(q) });
 
 /** The first tasks of each stretch, with more than the query's `limit` if there are, in rank order. */
-export function firstTasks(viewer, query, { matches, stretches }) {
+export async function firstTasks(viewer, query, { matches, stretches }) {
   if (stretches.length === 0) return [];
   const after = query.cursor && sql`(rank, id) > (${join(readCursor(query.cursor, 'TEXT'))})`;
   const first = raw(`ORDER BY rank, id LIMIT ${PAGE_SIZES.find((size) => size >= query.limit) + 1}`);
@@ -31,7 +31,7 @@ export function firstTasks(viewer, query, { matches, stretches }) {
     return sql`(SELECT id FROM (${inScope(viewer, query, select)}) AS found ${first})`;
   });
   const from = sql`(${join(pages, ' UNION ALL ')}) AS pages JOIN tasks AS task USING (id)`;
-  return run(sql`${selectTasks(viewer, from)} ORDER BY rank, id`, query);
+  return presentTasks(viewer, await run(sql`${selectTasks(viewer, from)} ORDER BY rank, task.id`, query));
 }
 
 /** Rows of `{ status, count }`, for the tasks that a query finds. */
@@ -50,8 +50,7 @@ export function countByStatus(viewer, query, filters = filtersFor(viewer, query)
 export async function listTasks(viewer, query) {
   const filters = filtersFor(viewer, query);
   const stretches = filters.isDue || query.status ? filters.stretches : [{}];
-  const page = pageFrom(await firstTasks(viewer, query, { ...filters, stretches }), query.limit, 'rank');
-  return { ...page, items: await presentTasks(viewer, page.items) };
+  return pageFrom(await firstTasks(viewer, query, { ...filters, stretches }), query.limit, rankOf);
 }
 
 /** A column for each status: its count, and the first page of `listTasks` for that status. */
@@ -66,9 +65,8 @@ export async function getBoard(viewer, query) {
     return {
       status,
       count: counts.find(hasIt)?.count ?? 0,
-      ...pageFrom(rows.filter(hasIt), query.limit, 'rank'),
+      ...pageFrom(rows.filter(hasIt), query.limit, rankOf),
     };
   });
-  await presentTasks(viewer, rows);
   return { columns };
 }

@@ -3,40 +3,63 @@ import { may } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { notFound } from '../../core/errors.js';
 import { namesIn } from '../members/people.js';
-import { mayDelete, projects, tasks } from './policy.js';
+import { isDeletable, projects, tasks } from './policy.js';
 
 /** What a list shows of each `task` in `from`. */
 export const selectTasks = (viewer, from, more = empty) => sql`
   SELECT task.id, task.title, task.description, task.status, task.priority, task."dueDate", task."completedAt",
-    task."assigneeId", task."projectId", task."parentId", task."createdById", task."createdAt", task.rank,
-    (SELECT name FROM projects WHERE id = task."projectId" AND ${projects.shows(viewer, 'projects')}) AS "projectName",
-    (SELECT title FROM tasks WHERE id = task."parentId" AND ${tasks.shows(viewer, 'tasks')}) AS "parentTitle",
-    subtasks.* ${more}
-  FROM ${from}, LATERAL (
-    SELECT count(*)::integer AS "subtaskCount", count("completedAt")::integer AS "subtasksDone"
-    FROM tasks WHERE "parentId" = task.id AND ${tasks.shows(viewer, 'tasks')}
-  ) AS subtasks`;
+    task."assigneeId", task."projectId", task."parentId", task."createdById", task."createdAt",
+    project.name AS "projectName",
+    CASE WHEN task."parentId" IS NOT NULL THEN
+      (SELECT title FROM tasks WHERE id = task."parentId" AND ${tasks.shows(viewer, 'tasks')})
+    END AS "parentTitle",
+    CASE WHEN task."wasParent" THEN
+      (SELECT json_build_object('subtaskCount', count(*), 'subtasksDone', count("completedAt"))
+        FROM tasks WHERE "parentId" = task.id AND ${tasks.shows(viewer, 'tasks')})
+    END AS subtasks ${more}
+  FROM ${from}
+  LEFT JOIN projects AS project ON project.id = task."projectId" AND ${projects.shows(viewer, 'project')}`;
 
-function present(viewer, rows, nameOf) {
+// Written out, because JSON.stringify is far quicker over objects of one shape than over the driver's rows.
+const present = (viewer, task, nameOf, edit) => ({
+  id: task.id,
+  title: task.title,
+  description: task.description,
+  status: task.status,
+  priority: task.priority,
+  dueDate: task.dueDate,
+  completedAt: task.completedAt,
+  assigneeId: task.assigneeId,
+  assigneeName: nameOf(task.assigneeId),
+  projectId: task.projectId,
+  projectName: task.projectName ?? null,
+  parentId: task.parentId,
+  parentTitle: task.parentTitle ?? null,
+  subtaskCount: task.subtasks?.subtaskCount ?? 0,
+  subtasksDone: task.subtasks?.subtasksDone ?? 0,
+  createdAt: task.createdAt,
+  can: { edit, delete: edit && isDeletable(viewer, task) },
+});
+
+export async function presentTasks(viewer, rows) {
+  const nameOf = await namesIn(viewer, rows, ['assigneeId']);
   const edit = may(viewer, 'tasks.edit');
-  for (const task of rows) {
-    task.rank = undefined;
-    task.assigneeName = nameOf(task.assigneeId);
-    task.can = { edit, delete: mayDelete(viewer, task) };
-  }
-  return rows;
+  return rows.map((task) => present(viewer, task, nameOf, edit));
 }
 
-export const presentTasks = async (viewer, rows) =>
-  present(viewer, rows, await namesIn(viewer, rows, ['assigneeId']));
+export async function presentInFull(viewer, task) {
+  const nameOf = await namesIn(viewer, [task], ['assigneeId', 'createdById']);
+  const { createdById, minutes } = task;
+  const listed = present(viewer, task, nameOf, may(viewer, 'tasks.edit'));
+  return { ...listed, createdById, createdByName: nameOf(createdById), minutes };
+}
 
 async function readTask(viewer, id, condition) {
   const [task] = await rowsOf(
     sql`${selectTasks(viewer, sql`tasks AS task`, sql`, task.minutes`)} WHERE ${every(sql`task.id = ${id}`, condition)}`,
   );
   if (!task) throw notFound();
-  const nameOf = await namesIn(viewer, [task], ['assigneeId', 'createdById']);
-  return { ...present(viewer, [task], nameOf)[0], createdByName: nameOf(task.createdById) };
+  return presentInFull(viewer, task);
 }
 
 export const getTask = (viewer, id) => readTask(viewer, id, tasks.shows(viewer, 'task'));

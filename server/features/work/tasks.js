@@ -1,7 +1,17 @@
 import { tappedAt } from '@cadran/common/time.js';
 import { movedTo, OPEN_STATUSES, rankOf } from '@cadran/common/work/tasks.js';
+import { batched } from '../../core/database/batches.js';
 import { transact } from '../../core/database/connection.js';
-import { findRepeat, insert, newRecord, pick, update, updateAll } from '../../core/database/records.js';
+import {
+  findRepeat,
+  indexBy,
+  insert,
+  insertAll,
+  newRecord,
+  pick,
+  update,
+  updateAll,
+} from '../../core/database/records.js';
 import { ApiError, forbidden, invalid } from '../../core/errors.js';
 import { deleteCommentsOn } from '../comments/service.js';
 import { retract } from '../notifications/service.js';
@@ -10,9 +20,9 @@ import { demandAssignable } from './assignees.js';
 import { nextReminder } from './dueDates.js';
 import { Task } from './models.js';
 import { tellOfChange } from './news.js';
-import { mayDelete, projects, tasks } from './policy.js';
+import { isDeletable, projects, tasks } from './policy.js';
 import { announceProjects } from './projects.js';
-import { getTask, savedTask } from './taskReading.js';
+import { getTask, presentInFull, savedTask } from './taskReading.js';
 import { stopTimerOn } from './timer.js';
 
 const DEFAULTS = { description: '', priority: 'medium', dueDate: null, projectId: null, parentId: null };
@@ -29,12 +39,19 @@ async function underParent(viewer, { parentId, projectId }, transaction) {
   const parent = await named(tasks.find(viewer, parentId, { transaction }), 'parentId', 'invalid.task');
   if (parent.parentId) throw invalid('parentId', 'invalid.oneLevel');
   if (projectId && projectId !== parent.projectId) throw invalid('projectId', 'invalid.subtaskProject');
+  if (!parent.wasParent) await update(Task, parent, { wasParent: true }, transaction);
   const assigneeId = await demandAssignable(viewer, parent.assigneeId, transaction).then(
     () => parent.assigneeId,
     (error) => (error instanceof ApiError ? viewer.id : Promise.reject(error)),
   );
   return { projectId: parent.projectId, assigneeId };
 }
+
+// Only for rows that name no project or parent: one that was deleted meanwhile would fail the others too.
+const insertTogether = batched(async (rows) => {
+  const storedAs = indexBy(await insertAll(Task, rows, { ignoreDuplicates: true }), 'id');
+  return rows.map((row) => storedAs(row.id).find(({ createdById }) => createdById === row.createdById));
+});
 
 async function addTask(viewer, { id, status = 'todo', ...input }, transaction) {
   const inherited = input.parentId && (await underParent(viewer, input, transaction));
@@ -45,14 +62,16 @@ async function addTask(viewer, { id, status = 'todo', ...input }, transaction) {
   const row = { ...newRecord(viewer, id), ...DEFAULTS, ...input, ...inherited, assigneeId };
   Object.assign(row, movedTo({}, status, row.createdAt));
   Object.assign(row, { rank: rankOf(row), remindOn: nextReminder(row, todayFor(viewer)) });
-  const task = await insert(Task, row, { transaction, ignoreDuplicates: true });
+  const task = await (transaction || project
+    ? insert(Task, row, { transaction, ignoreDuplicates: true })
+    : insertTogether(row));
   if (!task) return null;
 
   await tellOfChange(viewer, task, null, transaction);
   tasks.announce(task, transaction);
   if (project) projects.announce(project, transaction);
   else await announceProjects([task], transaction);
-  return task;
+  return { ...task, projectName: project ? project.name : null };
 }
 
 export async function createTask(viewer, input) {
@@ -65,7 +84,7 @@ export async function createTask(viewer, input) {
     // What let the first request through may have changed before its repeat.
     if (!(error instanceof ApiError && (await findRepeat(Task, viewer, input.id)))) throw error;
   });
-  if (task) return savedTask(viewer, task);
+  if (task) return (task.parentId ? savedTask : presentInFull)(viewer, task);
   await findRepeat(Task, viewer, input.id);
   return getTask(viewer, input.id);
 }
@@ -115,11 +134,11 @@ export async function updateTask(viewer, id, { offline, deviceTime, sentAt, ...i
 export const deleteTask = (viewer, id) =>
   transact(async (transaction) => {
     const task = await tasks.find(viewer, id, { transaction });
-    if (!mayDelete(viewer, task)) throw forbidden('given_task');
+    if (!isDeletable(viewer, task)) throw forbidden('given_task');
     // A stronger lock would deadlock with a timer that moves from one subtask to another.
     const lock = transaction.LOCK.NO_KEY_UPDATE;
     const seen = await tasks.all(viewer, { where: { parentId: id }, transaction, lock });
-    const ids = [id, ...seen.filter((subtask) => mayDelete(viewer, subtask)).map((subtask) => subtask.id)];
+    const ids = [id, ...seen.filter((subtask) => isDeletable(viewer, subtask)).map((subtask) => subtask.id)];
 
     const subtasks = await updateAll(Task, { parentId: id }, { parentId: null }, transaction);
     await Task.destroy({ where: { id: ids }, transaction });
