@@ -4,6 +4,7 @@ export const LIMITS = {
   text: 20_000,
   passwordMin: 8,
   passwordMax: 255,
+  shortPage: 20,
   page: 50,
   pageMax: 200,
   membersAtOnce: 1000,

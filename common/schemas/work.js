@@ -31,7 +31,12 @@ export const taskList = listOf({
   dueDate: date,
 });
 
-export const boardQuery = taskList.omit({ cursor: true });
+export const boardQuery = taskList.omit({ cursor: true }).extend({
+  limit: taskList.shape.limit
+    .unwrap()
+    .optional()
+    .describe('For each status: 50, or 20 with the scope `all`.'),
+});
 
 export const projectCreate = z
   .object({

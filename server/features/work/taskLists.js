@@ -10,7 +10,7 @@ import { filtersFor } from './taskFilters.js';
 import { presentTasks, selectTasks } from './taskReading.js';
 
 // PostgreSQL plans well only for a limit that it can read, and there is a statement for each.
-const PAGE_SIZES = [10, LIMITS.page, LIMITS.pageMax];
+const PAGE_SIZES = [10, LIMITS.shortPage, LIMITS.page, LIMITS.pageMax];
 
 /** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
 const inScope = (viewer, query, select) =>
@@ -54,7 +54,9 @@ export async function listTasks(viewer, query) {
 }
 
 /** A column for each status: its count, and the first page of `listTasks` for that status. */
-export async function getBoard(viewer, query) {
+export async function getBoard(viewer, asked) {
+  // A whole company's board is always changing, and so is fetched again and again.
+  const query = { limit: reach(viewer, 'tasks') ? LIMITS.page : LIMITS.shortPage, ...asked };
   const filters = filtersFor(viewer, query);
   const [rows, counts] = await Promise.all([
     firstTasks(viewer, query, filters),
