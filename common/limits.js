@@ -1,5 +1,11 @@
+export const MIB = 1024 * 1024;
+
 export const LIMITS = {
-  jsonBytes: 1024 * 1024,
+  jsonBytes: MIB,
+  uploadBytes: 2048 * MIB,
+  chunkBytes: 16 * MIB,
+  voiceNoteSeconds: 5 * 60,
+  attachments: 20,
   name: 255,
   text: 20_000,
   passwordMin: 8,

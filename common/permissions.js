@@ -60,9 +60,13 @@ const ACTIONS = {
   approve: (cell) => cell.canApprove,
 };
 
+// An upload belongs to no module. It is for whoever may write a record that takes files.
+const TAKE_FILES = ['files', 'tickets', 'chat', 'expenses', 'payslips'];
+
 /** Whether permissions meet a need, which is written `module.action`, as in `attendance.approve`. */
 export function allows(permissions, need) {
   const [module, action] = need.split('.');
+  if (module === 'uploads') return TAKE_FILES.some((each) => allows(permissions, `${each}.${action}`));
   const cell = permissions[module];
   return cell.scope !== 'none' && ACTIONS[action](cell);
 }

@@ -1,5 +1,6 @@
 import { messages } from '../core/messages.js';
 import * as approvals from './approvals/index.js';
+import * as attachments from './attachments/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
 import * as auth from './auth/index.js';
@@ -12,7 +13,19 @@ import * as work from './work/index.js';
 import * as workspace from './workspace/index.js';
 
 // Each has `routes`, and may have `jobs` and `messages`.
-const features = [home, attendance, shifts, approvals, work, notifications, auth, members, workspace, audit];
+const features = [
+  home,
+  attendance,
+  shifts,
+  approvals,
+  work,
+  attachments,
+  notifications,
+  auth,
+  members,
+  workspace,
+  audit,
+];
 
 export const routes = [...features.flatMap((feature) => feature.routes), ...systemRoutes(() => routes)];
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

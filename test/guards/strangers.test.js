@@ -33,6 +33,8 @@ test('only these routes are open to all', () => {
   assert.deepEqual(
     namesOf(({ open }) => open),
     [
+      'GET /downloads/:token',
+      'GET /downloads/:token/:rendition',
       'GET /health',
       'GET /openapi.json',
       'GET /workspaces/check',

@@ -10,7 +10,7 @@ import { serverForFile } from '../support/server.js';
 const server = await serverForFile({ mail: false });
 const document = await apiClient(server).get('/openapi.json');
 
-const schemaOf = (part) => part?.content?.['application/json'].schema;
+const schemaOf = (part) => part?.content?.['application/json']?.schema;
 
 test('the document describes every route, with its sign-in, parameters, body and answer', () => {
   assert.deepEqual([document.openapi, Object.keys(document.info)], ['3.1.0', ['title', 'version']]);
@@ -41,6 +41,8 @@ test('the document describes every route, with its sign-in, parameters, body and
       Object.keys(route.body?.shape ?? {}),
       route.name,
     );
+    if (route.takes) assert.ok(requestBody.content[route.takes], route.name);
+    if (route.gives) assert.ok(responses[route.status].content[route.gives], route.name);
     assert.equal(Boolean(schemaOf(responses[route.status])), Boolean(route.reply), route.name);
     assert.ok(
       Object.values(responses).every(({ description }) => description),

@@ -12,6 +12,7 @@ function holdToDeclaration(method, url, { status, body }) {
   const route = routeFor(method, url);
   if (status < 400) assert.equal(status, route?.status, `${answered}, which is not its declared status`);
   else assert.doesNotMatch(JSON.stringify(body) ?? '', /\[missing /, `${answered}, with words missing`);
+  if (status < 400 && route.gives) return;
   const { error } = (status < 400 ? (route.reply ?? z.undefined()) : errorReply).safeParse(body);
   if (error) assert.fail(`${answered}, against its schema:\n${z.prettifyError(error)}`);
 }
@@ -40,10 +41,11 @@ export function apiClient(server, { headers: always, tokens = {} } = {}) {
       },
     });
     const text = await response.text();
+    const isJson = !response.ok || !routeFor(method, url)?.gives;
     const answer = {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
+      body: text && isJson ? JSON.parse(text) : text || undefined,
     };
     holdToDeclaration(method, url, answer);
     return answer;

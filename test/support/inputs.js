@@ -16,6 +16,7 @@ const EXAMPLES = {
   'POST /notifications/read': () => ({ recordId: undefined }),
   'POST /tasks': () => ({ parentId: undefined }),
   'PATCH /tasks/:id': () => ({ parentId: undefined, status: 'in_progress' }),
+  'PUT /uploads/:id/chunk': () => ({ offset: 0 }),
   'PUT /me/password': ({ credentials: { password } }) => ({ password, currentPassword: password }),
   'GET /workspaces/check': ({ workspace }) => ({ name: workspace.name }),
   'PATCH /workspace': ({ workspace }) => ({ name: workspace.name }),
@@ -67,12 +68,16 @@ function plainValue(field, member) {
 /** A request about a member, with every field but the optional filters. `idFor(slot)` gives its ids. */
 export async function inputFor(route, member, idFor) {
   const example = EXAMPLES[route.name]?.(member) ?? {};
-  const input = { params: {}, query: {}, body: route.body && {} };
+  const input = { params: {}, query: {}, body: route.body && {}, raw: route.takes && 'x' };
   for (const slot of fieldsOf(route)) {
     const { place, name, field } = slot;
     if (name in example) input[place][name] = example[name];
     else if (place === 'query' && field.safeParse(undefined).success) continue;
-    else input[place][name] = isId(field) ? await idFor(slot) : plainValue(field, member);
+    else
+      input[place][name] =
+        isId(field) || (place === 'params' && name === 'token')
+          ? await idFor(slot)
+          : plainValue(field, member);
   }
   return input;
 }

@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { after } from 'node:test';
 import { startServer } from '../../server/app.js';
 import { readConfig } from '../../server/core/config.js';
@@ -16,17 +19,20 @@ export const randomSecret = () => randomBytes(24).toString('base64url');
 export async function startTestServer({ settings, mail = true, middleware } = {}) {
   const database = await scratchDatabase();
   const mailbox = mail ? await startMailbox() : null;
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'cadran-test-'));
   const env = {
     DATABASE_URL: database.url,
     SECRET_KEY: randomSecret(),
     PORT: '0',
+    DATA_DIR: dataDir,
     SMTP_URL: mailbox?.url,
     ...settings,
   };
   const config = readConfig(env);
   const logs = [];
   const log = createLog('debug', { write: (line) => logs.push(JSON.parse(line)) });
-  const release = () => Promise.all([mailbox?.stop(), database.drop()]);
+  const release = () =>
+    Promise.all([mailbox?.stop(), database.drop(), rm(dataDir, { recursive: true, force: true })]);
   try {
     const { port, stop } = await startServer({ config, log, middleware, mailer: createSmtpMailer(config) });
     const url = `http://127.0.0.1:${port}`;

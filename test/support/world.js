@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { allows } from '@cadran/common/permissions.js';
 import { routes } from '../../server/features/index.js';
 import { inputFor, kindOf, send } from './inputs.js';
+import { DOT_PNG, upload } from './uploads.js';
 
 /** The route that makes a record of a resource, where that isn't a POST to the resource. */
 const MAKERS = {
@@ -16,6 +17,8 @@ const MAKERS = {
 const REFERENCES = {
   actorId: 'member',
   assigneeId: 'member',
+  attachmentId: '/attachments',
+  attachmentIds: '/attachments',
   managerId: 'member',
   memberId: 'member',
   memberIds: 'member',
@@ -44,6 +47,7 @@ export function worldOf({ admin }) {
 
   async function newRecordId(resource, member) {
     if (resource === '/notifications') return newNotificationId(member);
+    if (resource === '/attachments') return (await upload(member, `Of ${member.id}`, 'Notes')).id;
     const maker = routes.find(({ name }) => name === (MAKERS[resource] ?? `POST ${resource}`));
     assert.ok(maker, `Name the route that makes a record of ${resource} in MAKERS, in test/support/world.js`);
     return (await perform(maker, member)).id;
@@ -55,6 +59,7 @@ export function worldOf({ admin }) {
   /** The value for a route's field of ids that points to the member, or to a new record of theirs. */
   async function idFor(route, { place, name, field }, member) {
     if (place === 'body' && name === 'id') return randomUUID();
+    if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : REFERENCES[name];
     assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);
     if (HOLDERS.includes(target) && route.path.startsWith(`${target}/:id/`)) return holderId(target, member);

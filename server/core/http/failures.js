@@ -9,6 +9,8 @@ export const localeOf = (req) => req.viewer?.locale ?? (req.acceptsLanguages(...
 function asRefusal(error) {
   if (error instanceof ApiError) return error;
   if (error.status === 413) return new ApiError(413, 'too_large');
+  // Node's word for a sender that hung up in the middle of its body.
+  if (error.code === 'ECONNRESET' && error.message === 'aborted') return new ApiError(422, 'malformed');
   if (error.status >= 400 && error.status < 500) return new ApiError(422, 'malformed');
   return refusalFor(error) ?? new ApiError(500, 'internal');
 }

@@ -2,17 +2,31 @@ import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import { errorReply } from './replies.js';
 
 const json = (schema) => schema && { 'application/json': { schema } };
+const bytes = (type) => type && { [type]: {} };
 
-const operationOf = ({ method, path, summary, need, open, params, query, body, status, reply }) => ({
+const operationOf = ({
+  method,
+  path,
+  summary,
+  need,
+  open,
+  params,
+  query,
+  body,
+  takes,
+  status,
+  reply,
+  gives,
+}) => ({
   method,
   path: path.replace(/:(\w+)/g, '{$1}'),
   summary,
   description: need && `Needs the permission \`${need}\`.`,
   tags: [path.split('/')[1]],
   security: open ? [] : [{ accessToken: [] }],
-  request: { params, query, body: body && { content: json(body) } },
+  request: { params, query, body: (body || takes) && { content: json(body) ?? bytes(takes) } },
   responses: {
-    [status]: { description: 'Done.', content: json(reply) },
+    [status]: { description: 'Done.', content: json(reply) ?? bytes(gives) },
     default: { description: 'Refused or failed.', content: json({ $ref: '#/components/schemas/Error' }) },
   },
 });

@@ -15,6 +15,8 @@ import { ApiError, notFound, unauthenticated, validate } from '../errors.js';
  * - `open`: no sign-in is asked for.
  * - `params`, `query`, `body`: schemas. An `:id` is a UUID unless `params` says otherwise.
  * - `reply`, `status`: the answer's schema and code. No `reply` means 204.
+ * - `takes`: the media type of a body that isn't JSON. `body` is then `{ pieces, length? }`, and is still unread.
+ * - `gives`: the media type of an answer that isn't JSON, which `handle` itself sends through `res`.
  * - `handle({ viewer, params, query, body, req, res })`: gives the answer.
  */
 export function route(name, declaration) {
@@ -24,7 +26,7 @@ export function route(name, declaration) {
     method: method.toLowerCase(),
     path,
     params: path.includes(':id') ? byId : undefined,
-    status: declaration.reply ? 200 : 204,
+    status: declaration.reply || declaration.gives ? 200 : 204,
     ...declaration,
   };
 }
@@ -35,6 +37,13 @@ async function readBody(req, res) {
   if (req.is('json') === false && req.headers['content-length'] !== '0') throw new ApiError(422, 'malformed');
   await new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve())));
   return req.body ?? {};
+}
+
+function rawBody(req, res) {
+  // What a refusal leaves unread is drained, since closing the connection could lose the answer.
+  res.on('finish', () => req.resume());
+  const length = req.headers['content-length'];
+  return { pieces: req.iterator({ destroyOnReturn: false }), length: length && Number(length) };
 }
 
 const readQuery = (req) => Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''));
@@ -58,9 +67,12 @@ export const handlerOf = (declared) => async (req, res) => {
   if (declared.need) demand(viewer, declared.need);
   const params = declared.params && readParams(declared.params, req);
   const query = declared.query && validate(declared.query, readQuery(req));
-  const body = declared.body && validate(declared.body, await readBody(req, res));
+  const body = declared.takes
+    ? rawBody(req, res)
+    : declared.body && validate(declared.body, await readBody(req, res));
 
   const reply = await declared.handle({ viewer, params, query, body, req, res });
+  if (declared.gives) return;
   res.status(declared.status);
   if (declared.reply) res.json(reply);
   else res.end();

@@ -24,10 +24,10 @@ const securityHeaders = helmet({
   },
 });
 
-// No query, header or body is logged, so no token, code or search can be.
+// No query, header or body is logged, nor a part of a path as long as a link's token, so no secret or search is.
 function logRequest(req, res, next) {
   const started = performance.now();
-  const { method, path } = req;
+  const [method, path] = [req.method, req.path.replace(/[^/]{100,}/g, ':token')];
   res.on('finish', () => {
     const ms = Math.round(performance.now() - started);
     runtime.log.info({ method, path, status: res.statusCode, ms, memberId: req.viewer?.id }, 'request');

@@ -1,0 +1,24 @@
+import { LIMITS, MIB } from './limits.js';
+
+const IMAGE = { pixels: 6e6, side: 8192 };
+
+// What would make a path of a name where the file is saved, and the marks that can show "exe.pdf" for "fdp.exe".
+const UNSAFE = /[/\\\p{Cc}\u202a-\u202e\u2066-\u2069]|^\.+$/gu;
+
+export const safeName = (name) => name.normalize().replace(UNSAFE, '_');
+
+/** The size at which an image is sent and shown. It goes by area, so that a long screenshot stays readable. */
+export function fitted({ width, height }) {
+  const scale = Math.min(1, Math.sqrt(IMAGE.pixels / (width * height)), IMAGE.side / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/**
+ * Why a file can't be used, as `[translation key, params]`, or null. What a use accepts is its most `bytes`, and
+ * the starts of its `types`, as in `{ types: ['image/', 'application/pdf'], bytes: 10 * MIB }`.
+ */
+export function objectionTo({ mime, size }, { types = [''], bytes = LIMITS.uploadBytes } = {}) {
+  if (!types.some((type) => mime.startsWith(type))) return ['invalid.fileType'];
+  if (size <= bytes) return null;
+  return bytes === LIMITS.uploadBytes ? ['invalid.uploadSize'] : ['invalid.fileSize', { limit: bytes / MIB }];
+}

@@ -1,0 +1,3 @@
+export { jobs } from './jobs.js';
+export { messages } from './messages.js';
+export { routes } from './routes.js';

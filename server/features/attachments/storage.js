@@ -1,0 +1,64 @@
+// Each attachment has a folder under DATA_DIR, named after its id. Nothing that a member typed is in a path.
+import { createWriteStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { finished, pipeline } from 'node:stream/promises';
+import { MIB } from '@cadran/common/limits.js';
+import { ApiError } from '../../core/errors.js';
+import { runtime } from '../../core/runtime.js';
+
+// PostgreSQL may share the disk, and a punch matters more than a file.
+const KEPT_FREE = { share: 0.05, atMost: 512 * MIB };
+
+const root = () => path.resolve(runtime.config.dataDir, 'attachments');
+const folderOf = (id) => path.join(root(), id.slice(0, 2), id);
+
+/** `part` is `original`, or for an image also `image` and `thumbnail`. */
+export const pathOf = (id, part = 'original') => path.join(folderOf(id), part);
+
+const diskFull = () => new ApiError(507, 'disk_full');
+
+function explainFailure(error) {
+  // Node has no name for EDQUOT, a full quota, before version 22.
+  throw ['ENOSPC', 'EDQUOT'].includes(error.code) || error.errno === -122 ? diskFull() : error;
+}
+
+export async function demandRoom(bytes) {
+  await fs.mkdir(root(), { recursive: true, mode: 0o700 }).catch(explainFailure);
+  const { bavail, blocks, bsize } = await fs.statfs(root());
+  if (bavail * bsize - bytes < Math.min(blocks * bsize * KEPT_FREE.share, KEPT_FREE.atMost)) throw diskFull();
+}
+
+async function syncFolder(folder) {
+  const handle = await fs.open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Makes an empty original whose name, like its bytes, outlasts a power cut. */
+export async function createOriginal(id) {
+  const folder = folderOf(id);
+  await fs.mkdir(folder, { recursive: true }).catch(explainFailure);
+  await fs.writeFile(pathOf(id), '').catch(explainFailure);
+  // Windows cannot sync a folder.
+  if (process.platform !== 'win32') await Promise.all([folder, path.dirname(folder), root()].map(syncFolder));
+}
+
+export const sizeOnDisk = (id) =>
+  fs.stat(pathOf(id)).then(
+    ({ size }) => size,
+    (error) => (error.code === 'ENOENT' ? 0 : Promise.reject(error)),
+  );
+
+/** Streams `pieces` into the original from `start`. Gives how many bytes they were, once those are on disk. */
+export async function writeAt(id, start, pieces) {
+  const file = createWriteStream(pathOf(id), { flags: 'r+', start, flush: true, highWaterMark: MIB });
+  // Also after a failure, nothing may still be writing when the next chunk is let in.
+  const outcomes = await Promise.allSettled([pipeline(pieces, file), finished(file)]);
+  for (const { reason } of outcomes) if (reason) explainFailure(reason);
+  return file.bytesWritten;
+}
+
+export const writePart = (id, part, bytes) =>
+  fs.writeFile(pathOf(id, part), bytes, { flush: true }).catch(explainFailure);
+
+export const removeFiles = (id) => fs.rm(folderOf(id), { recursive: true, force: true, maxRetries: 3 });
