@@ -1,5 +1,7 @@
 import { LIMITS, MIB } from './limits.js';
 
+export const JPEG_QUALITY = 0.8;
+
 const IMAGE = { pixels: 6e6, side: 8192 };
 
 // What would make a path of a name where the file is saved, and the marks that can show "exe.pdf" for "fdp.exe".

@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
+import { UploadsSign } from '../screens/uploads/UploadsSign.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { OfflineBanner } from './OfflineBanner.js';
@@ -61,6 +62,7 @@ export function PageFrame({ title, root, aside, add, children }) {
         </Text>
         <View style={styles.slot}>{aside}</View>
       </View>
+      <UploadsSign />
       <OfflineBanner />
       {children}
       {add && (

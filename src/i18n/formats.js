@@ -6,12 +6,14 @@ import { capitalised } from '../utils/text.js';
 import { translators } from './index.js';
 
 const DATE_LOCALES = { en: enGB, fr };
+const BYTE_UNITS = ['bytes.b', 'bytes.kb', 'bytes.mb', 'bytes.gb'];
 const A_SUNDAY = '2023-12-31';
 
 /** Dates, times and amounts in a language, and in the workspace's time zone. */
 export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   const t = translators[language];
   const twoDecimals = new Intl.NumberFormat(language, { minimumFractionDigits: 2 });
+  const oneDecimal = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
   function written(date, pattern) {
     // French says "1er mars", and then "2 mars".
@@ -60,6 +62,14 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
         (minutes > 0 || !hours) && t('common.minutes', { minutes }),
       ];
       return parts.filter(Boolean).join('\u00a0');
+    },
+
+    bytes(count) {
+      const power = BYTE_UNITS.filter(
+        (unit, index) => index > 0 && count >= 1000 * 1024 ** (index - 1),
+      ).length;
+      const size = count / 1024 ** power;
+      return t(BYTE_UNITS[power], { size: oneDecimal.format(size < 10 ? size : Math.round(size)) });
     },
 
     stopwatch: (elapsed) => `${Math.floor(elapsed / HOUR)}${iso(elapsed).slice(13, 19)}`,

@@ -14,6 +14,8 @@ import { shifts } from './shifts.js';
 import { tasks } from './tasks.js';
 import { team } from './team.js';
 import { time } from './time.js';
+import { uploads } from './uploads.js';
+import { viewer } from './viewer.js';
 
 export const catalogues = [
   approvals,
@@ -31,6 +33,8 @@ export const catalogues = [
   settings,
   shifts,
   team,
+  uploads,
+  viewer,
 ];
 
 export const translators = createTranslators(catalogues);

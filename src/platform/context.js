@@ -10,10 +10,17 @@ import { createContext, use } from 'react';
  * - `MomentInput`: makes its children pick a date or a time.
  * - `Pager`: fills its parent with one keyed child at a time, the one at `index`. A swipe calls `onIndex(index)`;
  *   a change of `index` calls nothing.
+ * - `viewer`: a `Frame` for a preview's page, a `Player`, `openLink(address)`, and `save(address, attachment)`,
+ *   which on a phone also `shares`.
  * - `reminders`, only on a phone: `add({ id, at, title, body })`, `list()` of the ids waiting or delivered,
  *   `remove(id)`, and `name(text)` for the system's settings. `permission()` gives granted, askable or denied.
  *   `ask()`, `openSettings()` and, if they `mayBeLate`, `openAlarmSettings()` resolve once the member is back.
  *   `onTap(listener)` gives its undo.
+ * - `uploads`: its `sources`; `pick(source)`, which gives `{ name, mime, size, durationSec?, content }` for each
+ *   file; and `openFiles(memberId)`, a folder with `keep(name, content)`, `read(name, offset, length)`,
+ *   `remove(name)` and `clear()`. That also has `compress.image` and maybe `.video`, which take
+ *   `(from, to, { mime, signal })` and give the new size; `alone(id, work)`, which keeps other tabs waiting;
+ *   and maybe an axios `adapter` for chunks.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

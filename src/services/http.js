@@ -17,13 +17,17 @@ export function createHttp({ server, adapter, getLanguage, onContact }) {
   });
 
   return async function request({ token, ...config }) {
-    const headers = { 'Accept-Language': getLanguage(), Authorization: token && `Bearer ${token}` };
+    const headers = {
+      ...config.headers,
+      'Accept-Language': getLanguage(),
+      Authorization: token && `Bearer ${token}`,
+    };
     const { status, data } = await instance.request({ ...config, headers }).catch(() => ({}));
 
     // A hotel's Wi-Fi page or a proxy's own 404 is neither a success nor a refusal.
     const succeeded = status === 204 || (status < 300 && typeof data === 'object');
     const refused = status >= 400 && typeof data?.error?.code === 'string';
-    onContact(succeeded || refused);
+    if (!config.signal?.aborted) onContact(succeeded || refused);
     if (!succeeded) throw refused ? { status, ...data.error } : UNREACHABLE;
     return data || null;
   };

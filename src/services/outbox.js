@@ -1,12 +1,13 @@
 import { iso, ms, SECOND } from '@cadran/common/time.js';
 import { backoff } from '../utils/backoff.js';
+import { oneAtATime } from '../utils/oneAtATime.js';
 
 const OFFLINE_AFTER = 10 * SECOND;
 const SENT_ITEMS_KEPT = 30;
 const NOT_REFUSALS = [401, 408, 429];
 
 const keyOf = (id) => `outbox/${id}`;
-const isRefusal = ({ status }) => status >= 400 && status < 500 && !NOT_REFUSALS.includes(status);
+export const isRefusal = ({ status }) => status >= 400 && status < 500 && !NOT_REFUSALS.includes(status);
 
 // Someone may have set the clock back meanwhile.
 const ageOf = (item) => Math.abs(Date.now() - ms(item.deviceTime));
@@ -29,9 +30,9 @@ function requestFor(item) {
  */
 export function createOutbox({ shelf, send, onChange, onSettled }) {
   const lanes = new Map();
+  const inTurn = oneAtATime();
   let items = [];
   let lastMark = 0;
-  let lastEdit = Promise.resolve();
   let holdTimer = null;
   let closed = false;
 
@@ -40,7 +41,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
 
   /** Changes run one at a time. Each gives the new items once storage has them. */
   function edit(change) {
-    const done = lastEdit.then(async () => {
+    return inTurn(async () => {
       if (closed) return;
       items = (await change()).sort((a, b) => a.order - b.order);
       if (closed) return;
@@ -48,8 +49,6 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
       awaitNextHold();
       for (const lane of new Set(items.map((item) => item.lane))) advance(lane);
     });
-    lastEdit = done.catch(() => null);
-    return done;
   }
 
   const without = (id) => items.filter((item) => item.id !== id);

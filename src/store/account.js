@@ -1,4 +1,4 @@
-// An account is one member on one server: their client, their shelf of storage and their outbox.
+// An account is one member on one server: their client, their shelf of storage, their outbox and uploader.
 // They are made together and closed together, so nothing of one member is ever sent as another.
 import { DEFAULT_LOCALE, LOCALES } from '@cadran/common/i18n/translator.js';
 import { LIMITS } from '@cadran/common/limits.js';
@@ -7,6 +7,7 @@ import { createClient } from '../services/client.js';
 import { createHttp } from '../services/http.js';
 import { createOutbox } from '../services/outbox.js';
 import { accountShelf, deviceShelf } from '../services/storage.js';
+import { createUploader } from '../services/uploads/uploader.js';
 import { api } from './api.js';
 import { draftsRestored } from './drafts.js';
 import { homeApi } from './homeApi.js';
@@ -16,6 +17,7 @@ import { preferencesRestored } from './preferences.js';
 import { savedRestored } from './saved.js';
 import { sessionRestored, signedOut } from './session.js';
 import { contactMade, readinessChanged } from './status.js';
+import { uploadsChanged } from './uploads.js';
 
 export const httpTo =
   (server) =>
@@ -40,10 +42,11 @@ export const leaveAccount =
   ({ expired }) =>
   async (dispatch, getState, { account, platform }) => {
     if (!account.current) return;
-    const { shelf, memberId } = account.current;
+    const { shelf, files, memberId } = account.current;
     dispatch(closeAccount());
     dispatch(signedOut({ expired }));
     await Promise.all([platform.credentials.remove(memberId), expired ? shelf.dropCaches() : shelf.clear()]);
+    if (!expired) await files.clear();
   };
 
 /** Loads what the device holds for a member, then dispatches `arrival`, the action that shows their screens. */
@@ -64,17 +67,26 @@ export const openAccount =
       onChange: (items) => dispatch(outboxChanged(items)),
       onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
     });
+    const files = extra.platform.uploads.openFiles(memberId);
+    const uploader = createUploader({
+      ...{ shelf, files },
+      request: client.request,
+      mark: outbox.mark,
+      onChange: (uploads) => dispatch(uploadsChanged(uploads)),
+      onRecorded: ({ module }) => dispatch(api.util.invalidateTags([module])),
+    });
 
     const [caches, drafts] = await Promise.all([shelf.readAll('cache/'), shelf.readAll('drafts/')]);
     const replies = caches.flat();
     for (const { data } of replies) outbox.mark(data.asOf);
-    await outbox.resume();
+    await Promise.all([outbox.resume(), uploader.reload()]);
     dispatch(closeAccount());
     dispatch(savedRestored(replies));
     dispatch(draftsRestored(drafts));
 
-    const stops = [client.close, outbox.close, stayLive({ server, client, outbox }, dispatch, extra)];
-    extra.account.current = { memberId, client, shelf, outbox, close: () => stops.forEach((stop) => stop()) };
+    const stopLiving = stayLive({ server, client, outbox, uploader }, dispatch, extra);
+    const close = () => [client.close, outbox.close, uploader.close, stopLiving].forEach((stop) => stop());
+    extra.account.current = { memberId, client, shelf, outbox, files, uploader, close };
     dispatch(arrival);
     // Home carries the member's permissions, so it is kept fresh whichever screen is showing.
     dispatch(homeApi.home.initiate());
@@ -97,11 +109,12 @@ export const restore =
     dispatch(readinessChanged(true));
   };
 
-/** Follows what another tab has stored: a change to the outbox or a draft, or someone signing in or out. */
+/** Follows what another tab has stored: a change to the outbox, an upload or a draft, or the sign-in. */
 export const followOtherTab =
   (key, value) =>
   async (dispatch, getState, { account }) => {
     if (key.includes('/outbox/')) await account.current?.outbox.resume();
+    if (key.includes('/uploads/')) await account.current?.uploader.reload();
     if (key.includes('/drafts/') && account.current)
       dispatch(draftsRestored(await account.current.shelf.readAll('drafts/')));
     if (!key.endsWith('/device/session')) return;

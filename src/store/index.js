@@ -8,6 +8,7 @@ import { createReactions } from './reactions.js';
 import { saved } from './saved.js';
 import { session } from './session.js';
 import { status } from './status.js';
+import { uploads } from './uploads.js';
 
 /**
  * Takes `platform`, `storage`, `WebSocket`, `adapter`, `openPushChannel` and `deviceLanguages`.
@@ -16,7 +17,7 @@ import { status } from './status.js';
 export function createStore(handed) {
   const extra = { ...handed, account: { current: null } };
   return configureStore({
-    reducer: combineSlices(status, session, preferences, drafts, outbox, saved, banners, api),
+    reducer: combineSlices(status, session, preferences, drafts, outbox, uploads, saved, banners, api),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
         .prepend(createReactions(extra))

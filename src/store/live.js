@@ -9,7 +9,11 @@ const REFETCH_EVERY = 2 * MINUTE;
 const BETWEEN_HINTS = SECOND;
 
 /** Keeps what is on screen fresh and the outbox moving. Gives the function that stops it. */
-export function stayLive({ server, client, outbox }, dispatch, { platform, WebSocket, openPushChannel }) {
+export function stayLive(
+  { server, client, outbox, uploader },
+  dispatch,
+  { platform, WebSocket, openPushChannel },
+) {
   const refetch = (tags) => dispatch(api.util.invalidateTags(tags));
   const hinted = new Set();
   const frameListeners = new Set();
@@ -37,6 +41,7 @@ export function stayLive({ server, client, outbox }, dispatch, { platform, WebSo
   function catchUp() {
     push?.retry();
     outbox.resume();
+    uploader.resume();
     refetch(TAGS);
   }
 

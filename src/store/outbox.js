@@ -22,8 +22,10 @@ export const release = command('release');
 export const withdraw = command('withdraw');
 export const discard = command('remove');
 
-export const countWaiting = (state) => state.outbox.filter((item) => item.state === 'pending').length;
-export const countUnsent = (state) => state.outbox.filter((item) => item.state !== 'sent').length;
+export const countWaiting = (state) =>
+  [...state.outbox, ...state.uploads].filter((item) => item.state === 'pending').length;
+export const countUnsent = (state) =>
+  [...state.outbox, ...state.uploads].filter((item) => item.state !== 'sent').length;
 
 /** The items that `data`, a reply from the server, may not know of yet. */
 export const aheadOf = (items, data) =>

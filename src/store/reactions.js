@@ -9,6 +9,7 @@ import { keepReminders } from './reminders.js';
 import { accessChanged, HOME_KEY } from './saved.js';
 import { keepTasks } from './savedTasks.js';
 import { meChanged } from './session.js';
+import { dropUploadsOfDraft } from './uploads.js';
 
 const SAVE_CACHE_AFTER_MS = 200;
 
@@ -81,6 +82,7 @@ export function createReactions(extra) {
     keepOnDevice('preferences'),
     keepDraft,
     dropDraft,
+    dropUploadsOfDraft,
     keepHome,
     keepReplies,
     followMe,

@@ -31,13 +31,32 @@ function memoryStorage(values, limits) {
   };
 }
 
+function memoryFiles(kept, memberId, compress) {
+  const keyOf = (name) => `${memberId}/${name}`;
+  async function image(from, to) {
+    return kept.set(keyOf(to), await compress(kept.get(keyOf(from)))).get(keyOf(to)).length;
+  }
+  return {
+    keep: async (name, bytes) => void kept.set(keyOf(name), bytes),
+    read: async (name, offset, length) => Buffer.copyBytesFrom(kept.get(keyOf(name)), offset, length),
+    remove: async (name) => void kept.delete(keyOf(name)),
+    clear: async () => kept.forEach((bytes, key) => key.startsWith(memberId) && kept.delete(key)),
+    alone: (id, work) => work(),
+    compress: compress ? { image } : {},
+  };
+}
+
 /**
  * The app's real store, with no screens, on a device that lasts for the test `t`.
  * Set `room` to fill its disk, and `intercept(config, pass)` to stand between it and the network.
  */
-export async function openDevice(t, server, { languages = ['en'], reminders, openPushChannel } = {}) {
+export async function openDevice(
+  t,
+  server,
+  { languages = ['en'], reminders, openPushChannel, compress } = {},
+) {
   const line = await openLine(server);
-  const [stored, secrets, wakers] = [new Map(), new Map(), new Set()];
+  const [stored, secrets, files, wakers] = [new Map(), new Map(), new Map(), new Set()];
   let store;
   let socket;
 
@@ -49,6 +68,7 @@ export async function openDevice(t, server, { languages = ['en'], reminders, ope
 
   const platform = {
     reminders,
+    uploads: { openFiles: (memberId) => memoryFiles(files, memberId, compress) },
     credentials: {
       read: async (id) => secrets.get(id),
       write: async (id, credential) => void secrets.set(id, credential),
@@ -66,6 +86,7 @@ export async function openDevice(t, server, { languages = ['en'], reminders, ope
     line,
     stored,
     secrets,
+    files,
     requests: [],
     room: Infinity,
     intercept: (config, pass) => pass(),

@@ -24,7 +24,8 @@ export async function takeLease(id, offset) {
   async function extendIf(condition) {
     renewedAt = performance.now();
     const rows = await rowsOf(sql`
-      UPDATE attachments SET "leaseId" = ${leaseId}, "leaseEndsAt" = now() + ${LIFE} * interval '1 ms'
+      UPDATE attachments SET "changedAt" = ${new Date()},
+        "leaseId" = ${leaseId}, "leaseEndsAt" = now() + ${LIFE} * interval '1 ms'
       WHERE ${atOffset} AND (${condition}) RETURNING id`);
     return rows.length > 0;
   }

@@ -74,7 +74,7 @@ export const renameAttachments = (holder, recordId, name, transaction) =>
 
 /** Puts attachments out of everyone's reach. A job removes their files. */
 export function discard(where, transaction) {
-  const changes = { state: 'discarded', holder: null, recordId: null, position: null, changedAt: new Date() };
+  const changes = { state: 'discarded', holder: null, recordId: null, position: null };
   return updateAll(Attachment, where, changes, transaction);
 }
 

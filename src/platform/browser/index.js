@@ -1,6 +1,8 @@
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
+import { uploads } from './uploads.js';
+import { viewer } from './viewer.js';
 
 const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
 
@@ -9,6 +11,8 @@ export const platform = {
   links: { prefixes: [], path: 'app' },
   MomentInput,
   Pager,
+  uploads,
+  viewer,
 
   // This only names the sign-in. Its secret is an HttpOnly cookie.
   credentials: {

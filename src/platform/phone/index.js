@@ -5,6 +5,8 @@ import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
 import { reminders } from './reminders.js';
+import { uploads } from './uploads.js';
+import { viewer } from './viewer.js';
 
 // Left on, NetInfo tests the connection against an outside host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -19,6 +21,8 @@ export const platform = {
   MomentInput,
   Pager,
   reminders,
+  uploads,
+  viewer,
 
   credentials: {
     inCookie: false,

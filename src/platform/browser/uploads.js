@@ -1,0 +1,73 @@
+import { fitted, JPEG_QUALITY } from '@cadran/common/uploads.js';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+
+const INPUTS = {
+  files: { multiple: '' },
+  // Some systems have no type for HEIC.
+  photos: { multiple: '', accept: 'image/*,video/*,.heic,.heif' },
+  camera: { accept: 'image/*', capture: 'environment' },
+};
+
+// Expo's pickers load each file to measure it, and refuse them all if one has no type.
+function pick(source) {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  for (const [name, value] of Object.entries(INPUTS[source])) input.setAttribute(name, value);
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () =>
+      resolve(
+        [...input.files].map((file) => ({
+          name: file.name,
+          mime: file.type,
+          size: file.size,
+          content: file,
+        })),
+      );
+    input.click();
+  }).finally(() => input.remove());
+}
+
+const database = createStore('cadran-uploads', 'files');
+
+function openFiles(memberId) {
+  const keyOf = (name) => `${memberId}/${name}`;
+  // A file that the browser has no room for is still sent, for as long as this page stays open.
+  const unstored = new Map();
+  const blobOf = async (name) => unstored.get(name) ?? get(keyOf(name), database);
+  const keep = (name, blob) => set(keyOf(name), blob, database).catch(() => unstored.set(name, blob));
+
+  async function image(from, to, { mime }) {
+    const bitmap = await createImageBitmap(await blobOf(from));
+    const { width, height } = fitted(bitmap);
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, 0, width, height);
+    bitmap.close();
+    const blob = await context.canvas.convertToBlob({ type: mime, quality: JPEG_QUALITY });
+    await keep(to, blob);
+    return blob.size;
+  }
+
+  return {
+    keep,
+    compress: { image },
+    alone: (id, work) => navigator.locks.request(keyOf(id), work),
+    read: async (name, offset, length) =>
+      new Uint8Array(await (await blobOf(name)).slice(offset, offset + length).arrayBuffer()),
+    remove: async (name) => unstored.delete(name) || del(keyOf(name), database),
+    clear: async () =>
+      delMany(
+        (await keys(database)).filter((key) => key.startsWith(keyOf(''))),
+        database,
+      ),
+  };
+}
+
+export const uploads = {
+  // At a desk, asking for the camera would only open the file dialog again.
+  sources: window.matchMedia('(pointer: coarse)').matches
+    ? ['files', 'photos', 'camera']
+    : ['files', 'photos'],
+  pick,
+  openFiles,
+};

@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { showToast } from '../../components/Toasts.js';
+import { useT } from '../../hooks/useT.js';
+import { usePlatform } from '../../platform/context.js';
+import { addUpload, afterUploads } from '../../store/uploads.js';
+
+const SOURCES = {
+  files: { icon: 'file-upload-outline', label: 'uploads.fromFiles' },
+  photos: { icon: 'image-multiple-outline', label: 'uploads.fromPhotos' },
+  camera: { icon: 'camera-outline', label: 'uploads.fromCamera' },
+};
+const OFFER_SETTINGS_MS = 10_000;
+
+export const useUploads = (group) =>
+  useSelector((state) => state.uploads.filter((upload) => upload.group === group), shallowEqual);
+
+/**
+ * `pick(source)` opens one of the `sources`, and uploads what is chosen into a `group`. It tells of its own
+ * failures, and resolves to the new uploads' ids.
+ *
+ * - `record`: `{ url, module, data }` of a record to create for each file, as surely as an outbox item.
+ * - `accepts`: narrows the types and the size, as in common/uploads.js.
+ * - `admit(files)`: hears of the chosen files and their ids at once, and gives those to upload.
+ */
+export function useUploader({ group, record, accepts, admit = (files) => files }) {
+  const t = useT();
+  const dispatch = useDispatch();
+  const device = usePlatform().uploads;
+
+  function explain(error) {
+    if (error.code !== 'camera_denied') return showToast(t('uploads.notPicked'), 'error');
+    const settings = { label: t('uploads.openSettings'), onPress: () => Linking.openSettings() };
+    return setTimeout(showToast(t('uploads.cameraDenied'), 'error', settings), OFFER_SETTINGS_MS);
+  }
+
+  async function pick(source) {
+    try {
+      const files = admit((await device.pick(source)).map((file) => ({ ...file, id: randomUUID() })));
+      await Promise.all(files.map((file) => dispatch(addUpload(file, { group, record, accepts }))));
+      return files.map(({ id }) => id);
+    } catch (error) {
+      explain(error);
+      return [];
+    }
+  }
+
+  return {
+    pick,
+    sources: device.sources.map((source) => ({
+      source,
+      icon: SOURCES[source].icon,
+      label: t(SOURCES[source].label),
+    })),
+    uploads: useUploads(group),
+  };
+}
+
+/**
+ * For the `submit` of a form with an `AttachmentsField`. It waits for the files, saves, then lets them go:
+ *
+ *     submit: (input, { id }) => withUploads(input.attachmentIds, (attachmentIds) => send(…))
+ */
+export function useWithUploads() {
+  const t = useT();
+  const store = useStore();
+  return (ids, save) =>
+    afterUploads(store, ids ?? [], save, { status: 422, message: t('uploads.checkFirst') });
+}

@@ -1,0 +1,71 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { objectionTo, safeName } from '@cadran/common/uploads.js';
+import { oneAtATime } from '../../utils/oneAtATime.js';
+import { locationMasks } from './locationTags.js';
+
+const WORTH_COMPRESSING = 200_000;
+const WORTH_THE_LOSS = 0.9;
+
+// A decoded photo takes tens of megabytes. A video takes minutes, and must not keep a photo waiting.
+const TURNS = { image: oneAtATime(), video: oneAtATime() };
+
+// GIF, WebP and AVIF are small already, and may move.
+const FORMATS = [
+  { from: /^image\/(jpeg|hei[cf])/, kind: 'image', mime: 'image/jpeg', extension: '.jpg' },
+  { from: /^image\/png/, kind: 'image', mime: 'image/png', extension: '.png' },
+  { from: /^video\//, kind: 'video', mime: 'video/mp4', extension: '.mp4' },
+];
+
+const extensionOf = (name) => /\.[a-z\d]{1,10}$/i.exec(name)?.[0] ?? '';
+
+/** A name that ends in `extension`, and is cut to fit if it has to be. */
+function renamed(name, extension) {
+  const stem = name.slice(
+    0,
+    Math.min(name.length - extensionOf(name).length, LIMITS.name - extension.length),
+  );
+  return stem.replace(/[\ud800-\udbff]$/, '') + extension;
+}
+
+const formatFor = (files, { mime, size }) =>
+  size > WORTH_COMPRESSING && FORMATS.find(({ from, kind }) => from.test(mime) && files.compress[kind]);
+
+/** What is stored of a picked file. Its size is not held against it yet if compressing may cure that. */
+export function describe(files, { id, name, mime, size, durationSec }, accepts) {
+  const extension = extensionOf(name);
+  const objection = objectionTo({ mime, size: formatFor(files, { mime, size }) ? 0 : size }, accepts);
+  return {
+    id,
+    name: renamed(safeName(name), extension),
+    mime,
+    size,
+    durationSec,
+    accepts,
+    file: id + extension,
+    objection,
+  };
+}
+
+export const filesOf = ({ id, file }) => [...new Set([file, `${id}-compressed`])];
+
+async function compressed(files, upload, signal) {
+  const format = formatFor(files, upload);
+  if (!format) return null;
+  const { kind, mime, extension } = format;
+  const file = filesOf(upload).at(-1);
+  // What the device can't decode is sent as it is.
+  const size = await TURNS[kind](() =>
+    signal.aborted ? null : files.compress[kind](upload.file, file, { mime, signal }).catch(() => null),
+  );
+  if (!size || size > upload.size * WORTH_THE_LOSS) return null;
+  return { file, size, mime, name: mime === upload.mime ? upload.name : renamed(upload.name, extension) };
+}
+
+/** The changes that make an upload ready to go: its smaller file if there is one, and its `masks`. */
+export async function prepare(files, upload, signal) {
+  const changes = await compressed(files, upload, signal);
+  const { file, mime, size } = { ...upload, ...changes };
+  const objection = objectionTo({ mime, size }, upload.accepts);
+  if (objection) return { state: 'failed', objection };
+  return { ...changes, masks: await locationMasks((...range) => files.read(file, ...range), size) };
+}

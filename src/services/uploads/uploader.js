@@ -1,0 +1,159 @@
+import { backoff } from '../../utils/backoff.js';
+import { oneAtATime } from '../../utils/oneAtATime.js';
+import { isRefusal } from '../outbox.js';
+import { describe, filesOf, prepare } from './prepare.js';
+import { createTransfer } from './transfer.js';
+
+const OUT_OF_STEP = ['wrong_offset', 'chunk_under_way'];
+
+const keyOf = (id) => `uploads/${id}`;
+
+function outcomeOf(error) {
+  if (error.status === undefined) return { state: 'failed', objection: ['uploads.unreadable'] };
+  if (OUT_OF_STEP.includes(error.code)) return {};
+  return isRefusal(error) || error.code === 'disk_full' ? { state: 'failed', error } : { error };
+}
+
+/**
+ * Files that must not be lost. An upload is `pending`, with an `error` while the server can't be reached. Then it
+ * is `sent`, or `failed` with the server's `error` or the device's `objection`. One that has a `record` goes on
+ * to create it, and then leaves. Storage is the truth, since another tab may be at work on the same uploads.
+ */
+export function createUploader({ shelf, files, request, mark, onChange, onRecorded }) {
+  const transfer = createTransfer({ files, request });
+  const inTurn = oneAtATime();
+  const [runs, turns] = [new Map(), new Map()];
+  let uploads = [];
+  let closed = false;
+
+  const edit = (change) =>
+    inTurn(async () => {
+      if (closed) return;
+      uploads = (await change()).sort((a, b) => a.order - b.order);
+      if (closed) return;
+      onChange(uploads);
+      for (const id of runs.keys()) if (!uploads.some((upload) => upload.id === id)) stop(id);
+      for (const { id, state } of uploads) if (state === 'pending' && !runs.has(id)) run(id);
+    });
+
+  /** Stores what `change(upload)` gives for an upload as it is stored, or nothing. */
+  const store = (id, change) =>
+    edit(async () => {
+      const before = await shelf.read(keyOf(id));
+      const after = change(before);
+      if (after !== before && !closed)
+        await (after ? shelf.write(keyOf(id), after) : shelf.remove(keyOf(id)));
+      return [...uploads.filter((upload) => upload.id !== id), ...(after ? [after] : [])];
+    });
+
+  const amend = (id, changes) => store(id, (upload) => upload && { ...upload, ...changes });
+  const dropFiles = (upload, but) =>
+    Promise.all(
+      filesOf(upload)
+        .filter((file) => file !== but)
+        .map(files.remove),
+    );
+
+  function stop(id) {
+    runs.get(id)?.controller.abort();
+    clearTimeout(runs.get(id)?.timer);
+    runs.delete(id);
+  }
+
+  async function deliver(stored, signal) {
+    const { id, record } = stored;
+    const changes = stored.masks ? {} : await prepare(files, stored, signal);
+    const upload = { ...stored, ...changes };
+    await amend(id, changes);
+    if (signal.aborted || upload.objection) return;
+    await dropFiles(stored, upload.file);
+    await transfer(upload, signal, (offset) => amend(id, { offset, error: null }));
+    if (!record) return amend(id, { state: 'sent' });
+    await request({
+      method: 'post',
+      url: record.url,
+      data: { ...record.data, id, attachmentId: id },
+      signal,
+    });
+    if (!closed) onRecorded(record);
+    await store(id, () => null);
+  }
+
+  /** Works on an upload while nothing else does, in any tab. If it is cancelled meanwhile, no file stays behind. */
+  function holding(id, work) {
+    if (!turns.has(id)) turns.set(id, oneAtATime());
+    return turns.get(id)(async () => {
+      const upload = await files.alone(id, work);
+      if (upload && !(await shelf.read(keyOf(id)))) await dropFiles(upload);
+    });
+  }
+
+  async function run(id, failures = 0) {
+    const current = { controller: new AbortController() };
+    const { signal } = current.controller;
+    runs.set(id, current);
+    // On a full device the upload stays as it was stored, and is tried again.
+    await holding(id, async () => {
+      const upload = await shelf.read(keyOf(id));
+      if (upload?.state !== 'pending' || signal.aborted) return store(id, (same) => same);
+      await deliver(upload, signal).catch((error) => signal.aborted || amend(id, outcomeOf(error)));
+      return upload;
+    }).catch(() => null);
+    if (signal.aborted) return;
+    if (uploads.some((upload) => upload.id === id && upload.state === 'pending'))
+      current.timer = setTimeout(() => run(id, failures + 1), backoff(failures + 1));
+    else runs.delete(id);
+  }
+
+  const hurry = (id) => runs.get(id)?.timer && stop(id);
+
+  /** Lets go of an upload on the device alone, once a record has taken it. */
+  async function forget(id) {
+    let upload;
+    await store(id, (stored) => void (upload = stored));
+    if (upload && !closed) await dropFiles(upload);
+    return upload;
+  }
+
+  return {
+    forget,
+
+    /** Takes a picked file with a new `id`. Resolves once the device holds it. */
+    add: (picked, { group, record, accepts }) =>
+      holding(picked.id, async () => {
+        const upload = { ...describe(files, picked, accepts), group, record, order: mark() };
+        await store(upload.id, () => ({ ...upload, state: upload.objection ? 'failed' : 'pending' }));
+        const noRoom = () => amend(upload.id, { state: 'failed', objection: ['errors.device'] });
+        if (!upload.objection) await files.keep(upload.file, picked.content).catch(noRoom);
+        return upload;
+      }),
+
+    async cancel(id) {
+      const hasStarted = (await forget(id))?.offset !== undefined;
+      // If the server can't be told, it drops the upload by itself in time.
+      if (hasStarted) request({ method: 'delete', url: `/uploads/${id}` }).catch(() => null);
+    },
+
+    /** Also for one that was sent: it checks that the server still has it. */
+    retry: (id) =>
+      store(id, (upload) => {
+        hurry(id);
+        return upload?.objection === null ? { ...upload, state: 'pending', error: null } : upload;
+      }),
+
+    /** Reads storage, which another tab may have changed. */
+    reload: () => edit(() => shelf.readAll(keyOf(''))),
+
+    /** Sends what waits without further delay. */
+    resume: () =>
+      edit(async () => {
+        [...runs.keys()].forEach(hurry);
+        return [...uploads];
+      }),
+
+    close() {
+      closed = true;
+      [...runs.keys()].forEach(stop);
+    },
+  };
+}
