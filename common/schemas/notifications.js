@@ -5,6 +5,8 @@ export const NOTIFICATION_KINDS = [
   'assignments',
   'comments',
   'due_dates',
+  'tickets',
+  'shares',
   'missed_clock_outs',
   'requests',
   'decisions',

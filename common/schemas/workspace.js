@@ -12,7 +12,7 @@ export const workspaceSettings = z.object({
   firstWeekday: weekday.optional(),
 });
 
-export const workspaceUpdate = workspaceSettings.partial();
+export const workspaceUpdate = workspaceSettings.extend({ ticketHandlerId: id.nullable() }).partial();
 
 export const permissionCell = z.object({ role: z.enum(ROLES), module: z.enum(MODULES) });
 export const permissionUpdate = z

@@ -4,11 +4,14 @@ import * as attachments from './attachments/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
 import * as auth from './auth/index.js';
+import * as drive from './drive/index.js';
 import * as home from './home/index.js';
 import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
+import * as previews from './previews/index.js';
 import * as shifts from './shifts/index.js';
 import { systemRoutes } from './system/routes.js';
+import * as tickets from './tickets/index.js';
 import * as work from './work/index.js';
 import * as workspace from './workspace/index.js';
 
@@ -19,7 +22,10 @@ const features = [
   shifts,
   approvals,
   work,
+  tickets,
+  drive,
   attachments,
+  previews,
   notifications,
   auth,
   members,

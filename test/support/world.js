@@ -10,6 +10,7 @@ import { DOT_PNG, upload } from './uploads.js';
 const MAKERS = {
   '/attendance/entries': 'POST /attendance/clock-in',
   '/tasks/comments': 'POST /tasks/:id/comments',
+  '/tickets/comments': 'POST /tickets/:id/comments',
   '/time-entries': 'POST /tasks/:id/time-entries',
 };
 
@@ -22,15 +23,21 @@ const REFERENCES = {
   managerId: 'member',
   memberId: 'member',
   memberIds: 'member',
+  reporterId: 'member',
+  ticketHandlerId: 'member',
   entryId: '/attendance/entries',
-  parentId: '/tasks',
   projectId: '/projects',
   recordId: '/shifts',
   timeEntryId: '/tasks/:id/timer/start',
 };
 
 /** Resources whose records hold others. A member keeps one for all that goes under it, so its lists grow. */
-const HOLDERS = ['/tasks'];
+const HOLDERS = ['/tasks', '/tickets'];
+
+/** What the administrator can do only to records of their own. */
+const ADMINS_OWN = ['PUT /files/:id/publication'];
+
+const named = (name) => routes.find((route) => route.name === name);
 
 export const closedRoutes = routes.filter((route) => !route.open);
 export const readingRoutes = closedRoutes.filter((route) => route.method === 'get');
@@ -38,17 +45,20 @@ export const readingRoutes = closedRoutes.filter((route) => route.method === 'ge
 export function worldOf({ admin }) {
   /** No route makes a notification, but a decision causes one. */
   async function newNotificationId(member) {
-    await perform(
-      routes.find(({ name }) => name === 'POST /shift-changes/:id/reject'),
-      member,
-    );
+    await perform(named('POST /shift-changes/:id/reject'), member);
     return (await member.api.get('/notifications')).items[0].id;
   }
 
   async function newRecordId(resource, member) {
     if (resource === '/notifications') return newNotificationId(member);
     if (resource === '/attachments') return (await upload(member, `Of ${member.id}`, 'Notes')).id;
-    const maker = routes.find(({ name }) => name === (MAKERS[resource] ?? `POST ${resource}`));
+    if (resource === '/tickets/attachments')
+      return (await perform(named('POST /tickets'), member)).attachments[0].id;
+    if (resource === '/files/bin') {
+      const id = await newRecordId('/files', member);
+      return member.api.delete(`/files/${id}`).then(() => id);
+    }
+    const maker = named(MAKERS[resource] ?? `POST ${resource}`);
     assert.ok(maker, `Name the route that makes a record of ${resource} in MAKERS, in test/support/world.js`);
     return (await perform(maker, member)).id;
   }
@@ -60,7 +70,8 @@ export function worldOf({ admin }) {
   async function idFor(route, { place, name, field }, member) {
     if (place === 'body' && name === 'id') return randomUUID();
     if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
-    const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : REFERENCES[name];
+    const references = { ...REFERENCES, parentId: `/${route.path.split('/')[1]}` };
+    const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : references[name];
     assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);
     if (HOLDERS.includes(target) && route.path.startsWith(`${target}/:id/`)) return holderId(target, member);
     const id = target === 'member' ? member.id : await newRecordId(target, member);
@@ -72,7 +83,7 @@ export function worldOf({ admin }) {
 
   /** Calls a route about a member, as them if they may and else as the administrator, and has it succeed. */
   async function perform(route, member) {
-    const request = await input(route, member);
+    const request = await input(route, ADMINS_OWN.includes(route.name) ? admin : member);
     const { status, body } = await send(callerFor(route, member), route, request);
     const advice = 'Add what it needs to EXAMPLES, in test/support/inputs.js';
     assert.equal(status, route.status, `${route.name} refused ${JSON.stringify([request, body])}. ${advice}`);

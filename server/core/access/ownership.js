@@ -4,6 +4,7 @@ import sql, { join, raw } from 'sql-template-tag';
 import { anyOf, every } from '../database/statements.js';
 
 export const holdsSeveral = (column) => column.endsWith('Ids');
+export const andEveryone = (ids, workspaceId) => (ids.length > 0 ? [...ids, workspaceId] : ids);
 
 // Saying so changes no result, and lets the index on a later owner leave out the rows where they are the same.
 const differ = (earlier, column) => sql`${earlier} IS DISTINCT FROM ${column}`;
@@ -16,7 +17,7 @@ export function ownedBy({ workspaceId, owners, ids }, alias) {
   const named = (column) => raw(`${alias}."${column}"`);
 
   function owns(owner, index) {
-    if (holdsSeveral(owner)) return sql`${named(owner)} && ${ids}::uuid[]`;
+    if (holdsSeveral(owner)) return sql`${named(owner)} && ${andEveryone(ids, workspaceId)}::uuid[]`;
     const earlier = owners.slice(0, index).filter((other) => !holdsSeveral(other));
     return every(isAmong(named(owner), ids), ...earlier.map((other) => differ(named(other), named(owner))));
   }

@@ -3,7 +3,7 @@ import { literal, Op } from 'sequelize';
 import { allOf, findPage } from '../database/lists.js';
 import { forbidden, notFound } from '../errors.js';
 import { publish } from '../events/publish.js';
-import { holdsSeveral, ownedBy, splitByOwner } from './ownership.js';
+import { andEveryone, holdsSeveral, ownedBy, splitByOwner } from './ownership.js';
 
 export const may = (viewer, need) => allows(viewer.permissions, need);
 
@@ -29,7 +29,8 @@ export function reach(viewer, module) {
 
 export function sees(viewer, { workspaceId, module, ownerIds }) {
   const ids = reach(viewer, module);
-  return workspaceId === viewer.workspaceId && (ids === EVERYONE || ownerIds.some((id) => ids.includes(id)));
+  const isReached = (id) => ids.includes(id) || (id === workspaceId && ids.length > 0);
+  return workspaceId === viewer.workspaceId && (ids === EVERYONE || ownerIds.some(isReached));
 }
 
 /** Whether a colleague's own records of a module are within the viewer's scope. */
@@ -38,7 +39,7 @@ export const reaches = (viewer, module, memberId) =>
 
 /**
  * The way to read a model. A record is the own of each member whose id is in one of the `owners` columns.
- * A column whose name ends in `Ids` is an array.
+ * A column whose name ends in `Ids` is an array, in which the workspace's own id stands for every member.
  */
 export function definePolicy({ model, module, owners }) {
   const ownersOf = (record) => owners.flatMap((column) => record[column]);
@@ -46,7 +47,9 @@ export function definePolicy({ model, module, owners }) {
 
   function where(viewer, ...conditions) {
     const ids = reach(viewer, module);
-    const owns = (column) => ({ [column]: holdsSeveral(column) ? { [Op.overlap]: ids } : ids });
+    const owns = (column) => ({
+      [column]: holdsSeveral(column) ? { [Op.overlap]: andEveryone(ids, viewer.workspaceId) } : ids,
+    });
     const owned = ids !== EVERYONE && (ids.length > 0 ? { [Op.or]: owners.map(owns) } : literal('false'));
     return allOf({ workspaceId: viewer.workspaceId }, owned, ...conditions);
   }

@@ -9,6 +9,7 @@ import { sequelize } from './connection.js';
 const CURSORS = {
   DATE: z.tuple([fields.instant, fields.id]),
   DATEONLY: z.tuple([z.iso.date().startsWith('2'), fields.id]),
+  INTEGER: z.tuple([z.int32(), fields.id]),
   TEXT: z.tuple([fields.storable(z.string()), fields.id]),
 };
 
@@ -72,6 +73,9 @@ export function matching(q, columns) {
     ...q.split(/\s+/).map((word) => literal(`strpos(${text}, folded(${sequelize.escape(word)})) > 0`)),
   );
 }
+
+/** Rows in whose indexed `words` each word of `q` starts one. */
+export const withWords = (q) => q && literal(`words @@ starts_of(${sequelize.escape(q)})`);
 
 /** The filters of a query that are plain columns. */
 export const filtersOf = (query, columns) =>

@@ -4,6 +4,7 @@ const wholeWorkspace = (workspaceId, module) => `${workspaceId} ${module}`;
 
 const keysOf = (viewer) => [
   viewer.id,
+  viewer.workspaceId,
   ...viewer.reportIds,
   ...Object.keys(viewer.permissions)
     .filter((module) => viewer.permissions[module].scope === 'all')

@@ -1,7 +1,7 @@
 // What other features may know of members.
 import { allows, ROLES } from '@cadran/common/permissions.js';
 import { Op } from 'sequelize';
-import { definePolicy } from '../../core/access/policy.js';
+import { definePolicy, reaches } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { invalid } from '../../core/errors.js';
@@ -69,6 +69,17 @@ export async function demandColleagues(viewer, ids, field, transaction) {
     transaction,
   });
   if (found < new Set(ids).size) throw invalid(field, 'invalid.member');
+}
+
+/** The same, for colleagues whom the viewer picks from the directory. */
+export function demandListed(viewer, ids, field, transaction) {
+  if (!ids.every((id) => reaches(viewer, 'directory', id))) throw invalid(field, 'invalid.member');
+  return ids.length > 0 && demandColleagues(viewer, ids, field, transaction);
+}
+
+export async function firstAdministrator({ workspaceId }, transaction) {
+  const where = { workspaceId, role: 'admin', ...ACTIVE };
+  return (await Member.findOne({ where, attributes: ['id'], order: ['createdAt'], transaction })).id;
 }
 
 const ACCESS = `SELECT id, "workspaceId", role,

@@ -1,10 +1,10 @@
 import { fitsCurrency, inCurrency, percentage } from '@cadran/common/money.js';
-import { may, reaches } from '../../core/access/policy.js';
+import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
-import { demandColleagues, namesIn } from '../members/people.js';
+import { demandListed, namesIn } from '../members/people.js';
 import { notify, retract } from '../notifications/service.js';
 import { Project } from './models.js';
 import { joined } from './news.js';
@@ -64,8 +64,7 @@ async function save(viewer, before, input, write, transaction) {
       throw invalid(field, 'invalid.decimals');
   }
   const joining = (input.memberIds ?? []).filter((id) => id !== viewer.id && !before?.memberIds.includes(id));
-  if (!joining.every((id) => reaches(viewer, 'directory', id))) throw invalid('memberIds', 'invalid.member');
-  if (joining.length > 0) await demandColleagues(viewer, joining, 'memberIds', transaction);
+  await demandListed(viewer, joining, 'memberIds', transaction);
 
   const project = await write();
   await notify(

@@ -1,7 +1,7 @@
-import { BOOLEAN, DATE, INTEGER, key, required, TEXT, UUID } from '../../core/database/columns.js';
+import { BOOLEAN, DATE, INTEGER, key, optional, required, TEXT, UUID } from '../../core/database/columns.js';
 import { defineModel } from '../../core/database/connection.js';
 import { onViolation } from '../../core/database/failures.js';
-import { conflict } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 
 export const Workspace = defineModel('workspaces', {
   id: key(UUID),
@@ -10,6 +10,7 @@ export const Workspace = defineModel('workspaces', {
   currency: required(TEXT),
   timeZone: required(TEXT),
   firstWeekday: required(INTEGER),
+  ticketHandlerId: optional(UUID),
   createdAt: required(DATE),
 });
 
@@ -23,3 +24,4 @@ export const Permission = defineModel('permissions', {
 });
 
 onViolation('workspaces_slug', () => conflict('workspace_name_taken', 'name'));
+onViolation('workspaces_ticket_handler', () => invalid('ticketHandlerId', 'invalid.member'));

@@ -8,6 +8,7 @@ export const workspace = shape({
   currency: string(),
   timeZone: string(),
   firstWeekday: count,
+  ticketHandlerId: id.nullable().describe('Who new tickets go to. With none, the first administrator.'),
   sendsMail: boolean().describe('Whether codes and invitations can be mailed.'),
 });
 

@@ -9,7 +9,7 @@ import { runtime } from '../../core/runtime.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { Permission, Workspace } from './models.js';
 
-const SETTINGS = ['name', 'currency', 'timeZone', 'firstWeekday'];
+const SETTINGS = ['name', 'currency', 'timeZone', 'firstWeekday', 'ticketHandlerId'];
 const RIGHTS = ['scope', 'canEdit', 'canApprove'];
 const CELL = ['role', 'module', ...RIGHTS];
 

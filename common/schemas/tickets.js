@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.js';
+import { PRIORITIES } from '../work/tasks.js';
+import { id, listOf, name, someOf, text } from './fields.js';
+
+export const TICKET_STATUSES = ['open', 'in_progress', 'resolved', 'closed'];
+
+const described = z.object({ title: name, description: text, priority: z.enum(PRIORITIES) }).partial();
+
+export const ticketCreate = described.extend({
+  id: id.optional(),
+  title: name,
+  attachmentIds: z.array(id).max(LIMITS.attachments).optional(),
+});
+
+export const ticketUpdate = described.extend({ status: z.enum(TICKET_STATUSES), assigneeId: id }).partial();
+
+export const ticketList = listOf({
+  status: someOf(TICKET_STATUSES),
+  priority: someOf(PRIORITIES),
+  assigneeId: id,
+  reporterId: id,
+});
+
+export const ticketAttachment = z.object({ attachmentId: id });
