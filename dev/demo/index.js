@@ -1,13 +1,15 @@
 import { attendance } from './attendance.js';
 import { corrections } from './corrections.js';
+import { drive } from './drive.js';
 import { members } from './members.js';
 import { routine } from './routine.js';
 import { shifts } from './shifts.js';
+import { tickets } from './tickets.js';
 import { createTimeline } from './timeline.js';
 import { work } from './work.js';
 
 // Each puts its scenes on the timeline.
-const AREAS = [members, shifts, routine, attendance, corrections, work];
+const AREAS = [members, shifts, routine, attendance, corrections, work, drive, tickets];
 
 /** Fills an empty database with the demo company as it stands at `now`. */
 export async function seedDemo(now = Date.now()) {

@@ -3,11 +3,17 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { Text } from './Text.js';
 
-/** `aside` sits opposite the title. A card of `rows` packs them, as they bring their own padding. */
-export function Card({ title, aside, rows, style, children }) {
-  const { colors } = useTheme();
+/**
+ * `aside` sits opposite the title, and `edge` is the tone of a line down its left.
+ * A card of `rows` packs them, as they bring their own padding.
+ */
+export function Card({ title, aside, rows, edge, style, children }) {
+  const { colors, tones } = useTheme();
+  const edged = edge && { borderLeftWidth: SPACE.xs, borderLeftColor: tones[edge].color };
   return (
-    <View style={[styles.card, rows && styles.rows, { backgroundColor: colors.surfaceVariant }, style]}>
+    <View
+      style={[styles.card, rows && styles.rows, { backgroundColor: colors.surfaceVariant }, edged, style]}
+    >
       {Boolean(title) && (
         <View style={[styles.head, rows && styles.headOfRows]}>
           <Text role="heading" aria-level={2} variant="titleMedium" bold style={styles.title}>

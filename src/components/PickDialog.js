@@ -27,7 +27,7 @@ const tickedRow = (ticked) => ({
 
 /**
  * Picks one record, or `several`, from a list `endpoint`. A value is an array of `{ id, name }`.
- * `first` is a record to offer at the top, even with no network.
+ * `first` is a record to offer at the top, even with no network, and `except` the ids not to offer.
  */
 export function PickDialog({
   title,
@@ -35,6 +35,7 @@ export function PickDialog({
   endpoint,
   filter,
   first,
+  except = [],
   several,
   value,
   onPick,
@@ -43,7 +44,9 @@ export function PickDialog({
   const t = useT();
   const [q, setQ] = useState();
   const [chosen, setChosen] = useState(value);
-  const list = useList(endpoint, { ...filter, q });
+  const isOffered = ({ id }) => !except.includes(id);
+  const fetched = useList(endpoint, { ...filter, q });
+  const list = { ...fetched, items: fetched.items.filter(isOffered) };
   const pinned = q ? undefined : first;
 
   const isChosen = (record) => chosen.some(({ id }) => id === record.id);
@@ -62,7 +65,7 @@ export function PickDialog({
     <Row
       title={t(q ? 'common.allMatches' : 'common.everyone')}
       {...tickedRow(allChosen)}
-      onPress={async () => set(await list.loadAll(), !allChosen)}
+      onPress={async () => set((await list.loadAll()).filter(isOffered), !allChosen)}
     />
   );
   const rowOf = (record) => (

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A title over muted `lines`, between an `icon` or `leading` and a `trailing`, by default a chevron.
- * A `flush` row leaves the padding to the card that it heads.
+ * A `button` stands beside what is tapped. A `flush` row leaves the padding to the card that it heads.
  */
 export function Row({
   icon,
@@ -15,13 +15,18 @@ export function Row({
   title,
   lines = [],
   trailing,
+  button,
   flush,
   onPress,
   children,
   ...props
 }) {
-  return (
-    <Touchable onPress={onPress} style={[styles.row, flush && styles.flush]} {...props}>
+  const row = (
+    <Touchable
+      onPress={onPress}
+      style={[styles.row, flush && styles.flush, button && styles.words]}
+      {...props}
+    >
       {icon ? <Icon name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text variant="bodyLarge">{title}</Text>
@@ -32,13 +37,22 @@ export function Row({
         ))}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+      {trailing ?? (onPress && !button && <Icon name="chevron-right" />)}
     </Touchable>
+  );
+  return button ? (
+    <View style={styles.beside}>
+      {row}
+      {button}
+    </View>
+  ) : (
+    row
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACE.sm },
   flush: { minHeight: TOUCH, paddingVertical: 0 },
+  beside: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
 });

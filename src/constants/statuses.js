@@ -39,6 +39,12 @@ export const STATUSES = {
     on_hold: status('pause-circle', 'orange', 'projects.statuses.on_hold'),
     done: status('check-circle', 'green', 'projects.statuses.done'),
   },
+  ticket: {
+    open: status('alert-circle-outline', 'orange', 'tickets.statuses.open'),
+    in_progress: status('progress-clock', 'blue', 'tickets.statuses.in_progress'),
+    resolved: status('check-circle', 'green', 'tickets.statuses.resolved'),
+    closed: status('archive-outline', 'grey', 'tickets.statuses.closed'),
+  },
   mark: {
     waiting: status('cloud-upload-outline', 'orange', 'status.waiting'),
     correctionAsked: status('timer-sand', 'orange', 'status.correctionAsked'),

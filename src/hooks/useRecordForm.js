@@ -7,7 +7,7 @@ import { changesIn, useForm } from './useForm.js';
  */
 export function useRecordForm({ id, endpoint, onSaved, ...options }) {
   const send = useSend();
-  const { schema, toInput } = options;
+  const { schema, toInput = (values) => values } = options;
 
   async function submit(input, { id: newId, original }) {
     const body = id ? changesIn(input, schema.parse(toInput(original))) : input;

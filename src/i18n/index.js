@@ -4,6 +4,7 @@ import { attendance } from './attendance.js';
 import { auth } from './auth.js';
 import { comments } from './comments.js';
 import { common } from './common.js';
+import { files } from './files.js';
 import { home } from './home.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
@@ -13,6 +14,7 @@ import { settings } from './settings.js';
 import { shifts } from './shifts.js';
 import { tasks } from './tasks.js';
 import { team } from './team.js';
+import { tickets } from './tickets.js';
 import { time } from './time.js';
 import { uploads } from './uploads.js';
 import { viewer } from './viewer.js';
@@ -26,6 +28,8 @@ export const catalogues = [
   projects,
   tasks,
   time,
+  files,
+  tickets,
   home,
   members,
   notifications,

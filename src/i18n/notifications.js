@@ -2,7 +2,10 @@ export const notifications = {
   en: {
     notifications: {
       title: 'Notifications',
-      bell: { one: '%{number} unread notification', other: '%{number} unread notifications' },
+      bell: {
+        one: '%{number} unread notification',
+        other: '%{number} unread notifications',
+      },
       unread: 'Unread',
       readAll: 'Mark all as read',
       dismiss: 'Dismiss notification',
@@ -17,6 +20,8 @@ export const notifications = {
         requests: 'Requests to decide',
         decisions: 'Answers to my requests',
         digest: 'E-mail digest',
+        tickets: 'Tickets',
+        shares: 'Folders shared with me',
       },
       digestHint: 'Once a day, if something has stayed unread',
     },
@@ -24,7 +29,10 @@ export const notifications = {
   fr: {
     notifications: {
       title: 'Notifications',
-      bell: { one: '%{number} notification non lue', other: '%{number} notifications non lues' },
+      bell: {
+        one: '%{number} notification non lue',
+        other: '%{number} notifications non lues',
+      },
       unread: 'Non lue',
       readAll: 'Tout marquer comme lu',
       dismiss: 'Fermer la notification',
@@ -39,6 +47,8 @@ export const notifications = {
         requests: 'Demandes à valider',
         decisions: 'Réponses à mes demandes',
         digest: 'Résumé par e-mail',
+        tickets: 'Tickets',
+        shares: 'Dossiers partagés avec moi',
       },
       digestHint: 'Une fois par jour, s’il reste des notifications non lues',
     },

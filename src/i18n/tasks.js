@@ -92,7 +92,7 @@ export const tasks = {
       description: 'Description (facultative)',
       details: 'Détails',
       assignee: 'Attribuée à',
-      assigned: 'Attribuée à %{name}',
+      assigned: 'Attribution à %{name} enregistrée',
       dueDate: 'Échéance',
       priority: 'Priorité',
       project: 'Projet',

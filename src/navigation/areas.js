@@ -1,5 +1,6 @@
 import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
+import * as files from '../screens/files/navigation.js';
 import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
 import * as projects from '../screens/projects/navigation.js';
@@ -7,6 +8,8 @@ import * as settings from '../screens/settings/navigation.js';
 import * as shifts from '../screens/shifts/navigation.js';
 import * as tasks from '../screens/tasks/navigation.js';
 import * as team from '../screens/team/navigation.js';
+import * as tickets from '../screens/tickets/navigation.js';
+import * as viewer from '../screens/viewer/navigation.js';
 
 /**
  * The screens above the tabs. Each has a `name`, a `path` and `getComponent`, which loads it when it is first
@@ -21,9 +24,12 @@ export const SCREENS = [
   attendance,
   tasks,
   projects,
+  tickets,
+  files,
   approvals,
   team,
   members,
   shifts,
   settings,
+  viewer,
 ].flatMap((area) => area.screens);

@@ -22,13 +22,13 @@ async function baseQuery(request, { extra }) {
 export const api = createApi({ baseQuery, tagTypes: TAGS, endpoints: () => ({}) });
 
 /**
- * Shorthands for an area's endpoints. A `url` is a string, or a function of the argument's `id`.
+ * Shorthands for an area's endpoints. A `url` is a string, or a function of the argument's `id` and the rest.
  * A record that is created beneath another has its own id in `newId`.
  */
 function endpointsFor(build, tags) {
   const target = (url, { id, newId, ...rest } = {}) =>
     typeof url === 'function'
-      ? [url(encodeURIComponent(id)), { id: newId, ...rest }]
+      ? [url(encodeURIComponent(id), rest), { id: newId, ...rest }]
       : [url, { id, ...rest }];
   const get = (url, arg, cursor) => {
     const [address, params] = target(url, arg);

@@ -16,7 +16,7 @@ const endpointsOf = (module) => {
   };
 };
 
-export const commentsApi = { tasks: endpointsOf('tasks') };
+export const commentsApi = { tasks: endpointsOf('tasks'), tickets: endpointsOf('tickets') };
 
 const laneOf = (target) => `comments ${target.id}`;
 

@@ -2,9 +2,10 @@
 import { allows } from '@cadran/common/permissions.js';
 import { MINUTE } from '@cadran/common/time.js';
 import { isDue } from '@cadran/common/work/tasks.js';
+import { queryOf } from '../utils/filters.js';
 import { homeApi } from './homeApi.js';
 import { savedKey } from './saved.js';
-import { queryOf, selectTaskView } from './taskView.js';
+import { selectTaskView } from './taskView.js';
 import { workApi } from './workApi.js';
 
 export const selectSavedBoard = (state) => state.saved.find(({ key }) => key === savedKey('board', {}))?.data;

@@ -12,17 +12,3 @@ export const selectTaskView = (state) => state.drafts[KEY]?.values ?? AT_FIRST;
 
 export const changeTaskView = (changes) => (dispatch, getState) =>
   dispatch(draftKept({ key: KEY, draft: { values: { ...selectTaskView(getState()), ...changes } } }));
-
-/** A view's filters, as the server takes them. */
-export const queryOf = (view) =>
-  Object.fromEntries(
-    Object.keys(NO_FILTERS)
-      .filter((name) => view[name].length > 0)
-      .map((name) => [
-        name,
-        view[name]
-          .map((chosen) => chosen.id ?? chosen)
-          .sort()
-          .join(),
-      ]),
-  );

@@ -9,10 +9,12 @@ import { ROLES } from '@cadran/common/permissions.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
+import { TICKET_STATUSES } from '@cadran/common/schemas/tickets.js';
 import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import { Linter } from 'eslint';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
+import { REASONS } from '../../server/features/previews/replies.js';
 import { catalogues as appCatalogues } from '../../src/i18n/index.js';
 import { THEME_CHOICES } from '../../src/store/preferences.js';
 
@@ -85,12 +87,15 @@ const ENDINGS = {
   'shifts.warnings.': ['remove', 'end'],
   'tasks.columns.': TASK_STATUSES,
   'tasks.dueFilters.': Object.keys(DUE_FILTERS),
+  'tickets.moves.': TICKET_STATUSES,
+  'tickets.steps.': TICKET_STATUSES,
   'team.groups.': constant('GROUP_TONES'),
 };
 
 const SERVER_ENDINGS = {
   'errors.': server.errorCodes.flatMap(stringsOf),
   'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
+  'previews.reasons.': REASONS,
 };
 
 /** Each `[key, text]` of a catalogue. The text of a plural is its forms. */

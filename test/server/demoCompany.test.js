@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { after, test } from 'node:test';
 import { PROJECT_STATUSES } from '@cadran/common/work/tasks.js';
 import { withServices } from '../../dev/database.js';
@@ -12,7 +15,9 @@ import { randomSecret } from '../support/server.js';
 
 const SEEDED_ON = '2026-11-04';
 const database = await scratchDatabase();
-const env = { DATABASE_URL: database.url, SECRET_KEY: randomSecret() };
+const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'cadran-test-'));
+after(() => rm(DATA_DIR, { recursive: true }));
+const env = { DATABASE_URL: database.url, SECRET_KEY: randomSecret(), DATA_DIR };
 await withServices(readConfig(env), () => seedDemo(Date.parse(`${SEEDED_ON}T10:00:00Z`)));
 const server = await spawnServer(env);
 after(() => server.stop().then(database.drop));
@@ -62,5 +67,15 @@ test('its projects are in every status, with one over budget, one with no budget
       count(({ status, progress }) => status === 'done' && progress === 100),
     ],
     [1, 1, 1],
+  );
+});
+
+test('everyone has the handbook, and there is a ticket in each status', async () => {
+  for (const { api } of Object.values(logins))
+    assert.ok((await api.get('/files')).items.some(({ published }) => published));
+  const { items } = await logins.admin.api.get('/tickets');
+  assert.deepEqual(
+    items.map(({ status }) => status),
+    ['open', 'in_progress', 'resolved', 'closed'],
   );
 });

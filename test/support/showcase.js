@@ -5,6 +5,8 @@ import path from 'node:path';
 import { addDays, dateIn, instantAt, iso } from '@cadran/common/time.js';
 import { askForShift } from './attendance.js';
 import { createCompany, giveShift } from './company.js';
+import { addFile, addFolder, binItem, share } from './drive.js';
+import { DOT_PNG, upload } from './uploads.js';
 
 const SOURCE = path.resolve(import.meta.dirname, '../../src');
 const DECLARATIONS = /^(screens\/(?!auth\/)\w+\/navigation|navigation\/Tabs)\.js$/;
@@ -67,6 +69,16 @@ async function giveWork({ admin: { api, id }, report, workspace }) {
   return { project, task };
 }
 
+/** Gives the administrator a shared folder with a file in it, another in the bin, and a ticket to handle. */
+async function giveFiles({ admin, report }) {
+  const folder = await addFolder(admin, 'Plans');
+  await share(admin, folder, report);
+  await addFile(admin, 'Roof.txt', folder);
+  await binItem(admin, await addFile(admin, 'Old.txt'));
+  const attachmentIds = [(await upload(report, 'Boiler.png', DOT_PNG)).id];
+  return { folder, ticket: await report.api.post('/tickets', { title: 'No heating', attachmentIds }) };
+}
+
 function addressOf(pattern, values) {
   return pattern.replace(/:\w+/g, (parameter, position) => {
     const key = parameter === ':id' ? pattern.slice(0, position) + parameter : parameter;
@@ -87,6 +99,7 @@ export async function createShowcase(server) {
   // With no manager to ask, this goes to the administrator's inbox.
   await admin.api.post(`/shift-changes/${(await askForShift(company.finance)).id}/reject`);
   const { project, task } = await giveWork(company);
+  const { folder, ticket } = await giveFiles(company);
 
   const values = {
     ':requestType': request.requestType,
@@ -96,6 +109,9 @@ export async function createShowcase(server) {
     'attendance/entries/:id': missed.id,
     'tasks/:id': task.id,
     'projects/:id': project.id,
+    'attachments/:id': (await upload(admin, 'Lobby plan.txt', 'The ceiling is 5 m high.')).id,
+    'files/:id': folder.id,
+    'tickets/:id': ticket.id,
   };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
   return { ...company, screens: Object.fromEntries(addresses) };

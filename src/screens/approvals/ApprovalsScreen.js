@@ -1,30 +1,18 @@
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Chips } from '../../components/Chips.js';
 import { ListPage } from '../../components/Page.js';
 import { useList } from '../../hooks/useData.js';
+import { useResting } from '../../hooks/useResting.js';
 import { useT } from '../../hooks/useT.js';
 import { approvalsApi } from '../../store/approvalsApi.js';
 import { RequestCard } from './RequestCard.js';
-
-const REST_MS = 700;
-
-/** True for a moment after a card leaves, so that a double tap doesn't decide the one that takes its place. */
-function useResting(count) {
-  const [settled, setSettled] = useState(count);
-  if (count > settled) setSettled(count);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(count), REST_MS);
-    return () => clearTimeout(timer);
-  }, [count]);
-  return count < settled;
-}
 
 export function ApprovalsScreen() {
   const t = useT();
   const [status, setStatus] = useState('pending');
   const list = useList(approvalsApi.approvals, { status });
-  const resting = useResting(list.items.length);
+  const resting = useResting(list.items.length, (count, before) => count < before);
   const options = REQUEST_STATUSES.map((value) => ({ value, label: t(`approvals.filters.${value}`) }));
   const [words, other] = status === 'pending' ? ['pending', 'approved'] : ['decided', 'pending'];
 

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Dialog } from '../../components/Dialog.js';
+import { MenuDialog } from '../../components/MenuDialog.js';
 import { ListPage } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
 import { useList } from '../../hooks/useData.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
@@ -15,10 +13,11 @@ export function MyRequestsScreen({ navigation }) {
   const [choosing, setChoosing] = useState(false);
   const add = { label: t('requests.new'), onPress: () => setChoosing(true) };
 
-  function open(screen) {
-    setChoosing(false);
-    navigation.navigate(screen);
-  }
+  const choices = Object.values(REQUEST_TYPES).map(({ icon, screen, askLabel }) => ({
+    icon,
+    label: t(askLabel),
+    onPress: () => navigation.navigate(screen),
+  }));
 
   return (
     <>
@@ -35,13 +34,7 @@ export function MyRequestsScreen({ navigation }) {
         }}
       />
       {choosing && (
-        <Dialog title={t('requests.new')} onClose={() => setChoosing(false)}>
-          <View>
-            {Object.values(REQUEST_TYPES).map(({ icon, screen, askLabel }) => (
-              <Row key={screen} icon={icon} tone="blue" title={t(askLabel)} onPress={() => open(screen)} />
-            ))}
-          </View>
-        </Dialog>
+        <MenuDialog title={t('requests.new')} choices={choices} onClose={() => setChoosing(false)} />
       )}
     </>
   );

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { RefusedPunches } from '../attendance/RefusedPunches.js';
@@ -11,7 +12,6 @@ import { useOwnSheet } from '../attendance/useSheet.js';
 import { Bell } from '../notifications/Bell.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
-import { RefusedWork } from '../tasks/RefusedWork.js';
 import { Appear } from './Appear.js';
 import { Today } from './Today.js';
 import { WeekCard } from './WeekCard.js';
@@ -60,7 +60,7 @@ export function HomeScreen({ navigation }) {
           )}
           <RefusedPunches entries={sheet?.entries} />
           {sheet && <ReminderOffer sheet={sheet} />}
-          <RefusedWork />
+          <RefusedItems />
           {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
           {may('attendance.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}

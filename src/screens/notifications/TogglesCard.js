@@ -12,6 +12,8 @@ const TOGGLE_ICONS = {
   assignments: 'account-arrow-left-outline',
   comments: 'comment-text-outline',
   due_dates: 'calendar-today',
+  tickets: 'lifebuoy',
+  shares: 'folder-account-outline',
   missed_clock_outs: 'clock-alert-outline',
   requests: 'send-clock-outline',
   decisions: 'check-decagram-outline',

@@ -1,3 +1,4 @@
+import { STATUSES } from '../../constants/statuses.js';
 import { REQUEST_TYPES } from '../approvals/requestTypes.js';
 
 const aboutRequests = Object.entries(REQUEST_TYPES).flatMap(([requestType, { icon }]) =>
@@ -7,6 +8,11 @@ const aboutRequests = Object.entries(REQUEST_TYPES).flatMap(([requestType, { ico
   ]),
 );
 
+const aboutTicketMoves = Object.entries(STATUSES.ticket).map(([status, { icon, tone }]) => [
+  `ticket_${status}`,
+  { icon, tone, screen: 'Ticket' },
+]);
+
 /** For each type: its look, and the `screen` that opens with its record's `id` and any other `params`. */
 export const NOTIFICATION_TYPES = {
   task_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Task' },
@@ -15,7 +21,13 @@ export const NOTIFICATION_TYPES = {
   task_rescheduled: { icon: 'calendar-edit', tone: 'blue', screen: 'Task' },
   task_due: { icon: 'calendar-today', tone: 'orange', screen: 'Task' },
   task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
-  project_joined: { icon: 'folder-account-outline', tone: 'blue', screen: 'Project' },
+  project_joined: { icon: 'briefcase-account-outline', tone: 'blue', screen: 'Project' },
+  folder_shared: { icon: 'folder-account-outline', tone: 'blue', screen: 'Folder' },
+  ticket_raised: { icon: 'lifebuoy', tone: 'orange', screen: 'Ticket' },
+  ticket_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Ticket' },
+  ticket_handed_on: { icon: 'account-arrow-right-outline', tone: 'blue', screen: 'Ticket' },
+  ticket_commented: { icon: 'comment-text-outline', tone: 'blue', screen: 'Ticket' },
+  ...Object.fromEntries(aboutTicketMoves),
   clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   clock_out_to_review: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   ...Object.fromEntries(aboutRequests),

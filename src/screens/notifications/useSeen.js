@@ -21,7 +21,8 @@ export function useSeen(recordId) {
   const inFront = useSyncExternalStore(onAppState, isInFront);
   const online = useSelector((state) => state.status.online);
 
-  const due = focused && inFront && online && (recordIds.includes(recordId) || isPartial(unreadCount));
+  const due =
+    recordId && focused && inFront && online && (recordIds.includes(recordId) || isPartial(unreadCount));
   const latestId = newest.find((notification) => notification.recordId === recordId)?.id;
 
   useLayoutEffect(() => {

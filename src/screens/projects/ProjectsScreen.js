@@ -60,7 +60,7 @@ export function ProjectsScreen({ navigation }) {
       filtered={q}
       add={add}
       renderItem={renderProject}
-      empty={{ icon: 'folder-outline', ...empty }}
+      empty={{ icon: 'briefcase-outline', ...empty }}
       header={
         <>
           <SearchField label={t('projects.search')} onSearch={setQ} />

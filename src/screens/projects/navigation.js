@@ -8,7 +8,7 @@ export const screens = [
     path: 'projects',
     getComponent: () => ProjectsScreen,
     need: 'projects.read',
-    menu: { group: 'mine', icon: 'folder-outline', label: 'projects.title' },
+    menu: { group: 'mine', icon: 'briefcase-outline', label: 'projects.title' },
   },
   { name: 'NewProject', path: 'projects/new', getComponent: () => NewProjectScreen, need: 'projects.edit' },
   { name: 'Project', path: 'projects/:id', getComponent: () => ProjectScreen, need: 'projects.read' },

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { CardList } from '../../components/Page.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { STATUSES } from '../../constants/statuses.js';
@@ -11,7 +12,6 @@ import { SPACE, TOUCH } from '../../constants/themes.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
-import { RefusedWork } from './RefusedWork.js';
 import { TaskCard } from './TaskRow.js';
 import { useMove } from './useTaps.js';
 
@@ -75,7 +75,7 @@ export function Board({ board, add, status, onStatus }) {
       <CardList
         list={{ ...board, ...column }}
         add={add}
-        ListHeaderComponent={<RefusedWork spaced />}
+        ListHeaderComponent={<RefusedItems module="tasks" spaced />}
         renderItem={(task) => <TaskCard task={task} today={today} Foot={Moves} />}
         empty={{ icon: STATUSES.task[column.status].icon, title: t('tasks.emptyColumn') }}
       />

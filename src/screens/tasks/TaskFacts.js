@@ -1,10 +1,7 @@
 import { daysBetween } from '@cadran/common/time.js';
 import { isDue } from '@cadran/common/work/tasks.js';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon.js';
-import { Text } from '../../components/Text.js';
+import { Facts } from '../../components/Facts.js';
 import { STATUSES } from '../../constants/statuses.js';
-import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
@@ -36,25 +33,7 @@ export function TaskFacts({ task, today, within }) {
     },
     within?.id !== task.parentId &&
       task.parentTitle && { icon: 'subdirectory-arrow-right', text: task.parentTitle },
-    !within && !task.parentTitle && task.projectName && { icon: 'folder-outline', text: task.projectName },
-  ].filter(Boolean);
-
-  return (
-    <View style={styles.facts}>
-      {facts.map(({ icon, tone = 'grey', text }) => (
-        <View key={icon} style={styles.fact}>
-          <Icon name={icon} tone={tone} size={14} />
-          <Text variant="bodySmall" tone={tone} numberOfLines={1} style={styles.words}>
-            {text}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
+    !within && !task.parentTitle && task.projectName && { icon: 'briefcase-outline', text: task.projectName },
+  ];
+  return <Facts facts={facts} />;
 }
-
-const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  words: { flexShrink: 1 },
-});

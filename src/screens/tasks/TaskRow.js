@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
@@ -58,11 +57,11 @@ export function TaskRow({ task, today, within, style = styles.inCard }) {
 
 /** A row on a card of its own, edged with its priority, over a `Foot` if there is one. */
 export const TaskCard = memo(function TaskCard({ Foot, ...row }) {
-  const { tones } = useTheme();
-  const edge = tones[STATUSES.priority[row.task.priority].tone];
+  const { status, priority } = row.task;
   return (
     <Card
-      style={[styles.card, { borderLeftColor: row.task.status === 'done' ? tones.grey.tint : edge.color }]}
+      edge={(status === 'done' ? STATUSES.task.done : STATUSES.priority[priority]).tone}
+      style={styles.card}
     >
       <TaskRow {...row} style={styles.onCard} />
       {Foot && <Foot task={row.task} />}
@@ -77,5 +76,5 @@ const styles = StyleSheet.create({
   check: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, paddingVertical: 10 },
   struck: { textDecorationLine: 'line-through' },
-  card: { padding: 0, gap: 0, borderLeftWidth: SPACE.xs },
+  card: { padding: 0, gap: 0 },
 });

@@ -6,6 +6,7 @@ import { Chips } from '../../components/Chips.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { Folded } from '../../components/Folded.js';
 import { Page } from '../../components/Page.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
@@ -14,7 +15,6 @@ import { useT } from '../../hooks/useT.js';
 import { workApi } from '../../store/workApi.js';
 import { Comments } from '../comments/Comments.js';
 import { useSeen } from '../notifications/useSeen.js';
-import { RefusedWork } from './RefusedWork.js';
 import { Subtasks } from './Subtasks.js';
 import { TaskDetails } from './TaskDetails.js';
 import { Check, shownStatus } from './TaskRow.js';
@@ -66,7 +66,7 @@ export function TaskScreen({ navigation, route }) {
     >
       {(task) => (
         <>
-          <RefusedWork taskId={id} />
+          <RefusedItems recordId={id} />
           <Summary task={task} />
           <TaskDetails task={task} onEdit={edit} />
           {!task.parentId && <Subtasks task={task} />}

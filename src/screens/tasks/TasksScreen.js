@@ -2,17 +2,19 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button.js';
+import { Filters } from '../../components/Filters.js';
 import { Notice } from '../../components/Notice.js';
 import { CardList } from '../../components/Page.js';
 import { PageFrame } from '../../components/PageFrame.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
 import { PAGE_WIDTH, SPACE } from '../../constants/themes.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
-import { changeTaskView, NO_FILTERS, queryOf, selectTaskView } from '../../store/taskView.js';
+import { changeTaskView, NO_FILTERS, selectTaskView } from '../../store/taskView.js';
+import { queryOf } from '../../utils/filters.js';
 import { Board } from './Board.js';
-import { Filters } from './Filters.js';
-import { RefusedWork } from './RefusedWork.js';
+import { useTaskFilters } from './choices.js';
 import { useBoard } from './useBoard.js';
 import { useSections } from './useSections.js';
 
@@ -47,11 +49,11 @@ export function TasksScreen({ navigation }) {
       aside={<IconButton icon={icon} label={t(label)} onPress={() => change({ layout })} />}
     >
       <View style={styles.controls}>
-        <View style={styles.padded}>
+        <View style={styles.spaced}>
           <SearchField label={t('tasks.search')} onSearch={setQ} />
           {board.data?.partial && <Notice message={t('tasks.savedOnly')} />}
         </View>
-        <Filters view={view} onChange={change} />
+        <Filters filters={useTaskFilters()} view={view} onChange={change} />
       </View>
       {view.layout === 'board' && sections.list.items.length > 0 ? (
         <Board board={board} add={add} status={column} onStatus={setColumn} />
@@ -60,7 +62,7 @@ export function TasksScreen({ navigation }) {
           {...sections}
           {...{ add, unfilter }}
           filtered={q || unfilter}
-          ListHeaderComponent={<RefusedWork spaced />}
+          ListHeaderComponent={<RefusedItems module="tasks" spaced />}
           empty={{
             icon: 'checkbox-marked-circle-outline',
             title: t('tasks.emptyTitle'),
@@ -74,6 +76,6 @@ export function TasksScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
-  padded: { gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  controls: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  spaced: { gap: SPACE.sm },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { FileTile } from './FileTile.js';
@@ -9,22 +8,12 @@ export function AttachmentRow({ attachment, title = attachment.name, lines, trai
   const format = useFormat();
   const { navigate } = useNavigation();
   return (
-    <View style={styles.line}>
-      <View style={styles.fill}>
-        <Row
-          leading={<FileTile file={attachment} />}
-          title={title}
-          lines={lines ?? [format.bytes(attachment.size)]}
-          trailing={trailing ? false : undefined}
-          onPress={() => navigate('Viewer', { id: attachment.id })}
-        />
-      </View>
-      {trailing}
-    </View>
+    <Row
+      leading={<FileTile file={attachment} />}
+      title={title}
+      lines={lines ?? [format.bytes(attachment.size)]}
+      button={trailing}
+      onPress={() => navigate('Viewer', { id: attachment.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
-});

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button.js';
-import { Folded } from '../../components/Folded.js';
-import { Notice } from '../../components/Notice.js';
-import { SPACE } from '../../constants/themes.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useFormat } from '../../hooks/useFormat.js';
-import { useT } from '../../hooks/useT.js';
-import { discard } from '../../store/outbox.js';
-import { describeError } from '../../utils/errors.js';
-import { dotted } from '../../utils/text.js';
+import { SPACE } from '../constants/themes.js';
+import { useAction } from '../hooks/useAction.js';
+import { useFormat } from '../hooks/useFormat.js';
+import { useT } from '../hooks/useT.js';
+import { discard } from '../store/outbox.js';
+import { describeError } from '../utils/errors.js';
+import { dotted } from '../utils/text.js';
+import { Button } from './Button.js';
+import { Folded } from './Folded.js';
+import { Notice } from './Notice.js';
 
 const TITLES = {
   move: 'tasks.refused.move',
@@ -32,12 +32,11 @@ function Refused({ id, kind, about, data, deviceTime, error }) {
   );
 }
 
-/** Queued taps and comments that the server refused, on one task or on any. They stay until they are discarded. */
-export function RefusedWork({ taskId, spaced }) {
-  const refused = useSelector((state) => state.outbox).filter(
-    ({ module, state, about }) =>
-      module === 'tasks' && state === 'failed' && (!taskId || about.id === taskId),
-  );
+/** Queued taps and comments that were refused: all, or a module's, or a record's. They stay until discarded. */
+export function RefusedItems({ module, recordId, spaced }) {
+  const refused = useSelector((state) => state.outbox)
+    .filter(({ state, kind }) => state === 'failed' && TITLES[kind])
+    .filter((item) => (!module || item.module === module) && (!recordId || item.about.id === recordId));
   if (refused.length === 0) return null;
   return (
     <View style={[styles.stack, spaced && styles.spaced]}>

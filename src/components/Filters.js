@@ -1,33 +1,15 @@
-import { DUE_FILTERS } from '@cadran/common/work/tasks.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { chipLook, Chips } from '../../components/Chips.js';
-import { Dialog } from '../../components/Dialog.js';
-import { Icon } from '../../components/Icon.js';
-import { PickDialog } from '../../components/PickDialog.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { optionsOf } from '../../constants/statuses.js';
-import { SPACE, TOUCH } from '../../constants/themes.js';
-import { useMay } from '../../hooks/useMe.js';
-import { useT } from '../../hooks/useT.js';
-import { dotted } from '../../utils/text.js';
-import { PROJECTS, useAssignees } from './choices.js';
-
-/** Each filter has a `source` to pick from, or `options`. */
-function useFilters() {
-  const t = useT();
-  const may = useMay();
-  const dates = Object.keys(DUE_FILTERS).map((value) => ({ value, label: t(`tasks.dueFilters.${value}`) }));
-  return [
-    { name: 'assigneeId', label: t('tasks.assignee'), source: useAssignees() },
-    { name: 'due', label: t('tasks.dueDate'), options: dates },
-    { name: 'priority', label: t('tasks.priority'), options: optionsOf('priority', t), several: true },
-    may('projects.read') && { name: 'projectId', label: t('tasks.project'), source: PROJECTS },
-    { name: 'status', label: t('tasks.status'), options: optionsOf('task', t), several: true },
-  ].filter(Boolean);
-}
+import { SPACE, TOUCH } from '../constants/themes.js';
+import { useT } from '../hooks/useT.js';
+import { dotted } from '../utils/text.js';
+import { chipLook, Chips } from './Chips.js';
+import { Dialog } from './Dialog.js';
+import { Icon } from './Icon.js';
+import { PickDialog } from './PickDialog.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 
 function FilterChip({ filter: { label, options }, value, onOpen, onClear }) {
   const t = useT();
@@ -65,9 +47,11 @@ function FilterDialog({ filter: { label, source, options, several }, value, onCh
   );
 }
 
-/** The five filters in a row. Those in use come first, so that none narrows the list out of sight. */
-export function Filters({ view, onChange }) {
-  const filters = useFilters();
+/**
+ * A row of filters, each with a `name`, a `label`, and a `source` to pick from or `options`. The `view` has an
+ * array under each name. Those in use come first, so that none narrows the list out of sight.
+ */
+export function Filters({ filters, view, onChange }) {
   const [open, setOpen] = useState(null);
   const inUse = filters.filter(({ name }) => view[name].length > 0);
 
@@ -78,6 +62,7 @@ export function Filters({ view, onChange }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.toTheEdges}
         contentContainerStyle={styles.row}
       >
         {[...new Set([...inUse, ...filters])].map((filter) => (
@@ -103,6 +88,7 @@ export function Filters({ view, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -SPACE.md },
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   chip: { gap: 0, paddingHorizontal: 0 },
   opener: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },

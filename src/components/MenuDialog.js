@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { Dialog } from './Dialog.js';
+import { Row } from './Row.js';
+
+/** Offers `choices`, each `{ icon, label, tone?, onPress }`, and closes as one is taken, unless it `stays`. */
+export function MenuDialog({ title, choices, onClose }) {
+  function take(choice) {
+    if (!choice.stays) onClose();
+    choice.onPress();
+  }
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <View>
+        {choices.filter(Boolean).map((choice) => (
+          <Row
+            key={choice.label}
+            icon={choice.icon}
+            tone={choice.tone ?? 'blue'}
+            title={choice.label}
+            onPress={() => take(choice)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { MenuDialog } from '../../components/MenuDialog.js';
+import { Notice } from '../../components/Notice.js';
+import { ListPage } from '../../components/Page.js';
+import { SearchField } from '../../components/SearchField.js';
+import { SPACE } from '../../constants/themes.js';
+import { useData, useList } from '../../hooks/useData.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
+import { useT } from '../../hooks/useT.js';
+import { filesApi } from '../../store/filesApi.js';
+import { useSeen } from '../notifications/useSeen.js';
+import { Uploads } from '../uploads/Uploads.js';
+import { useUploader } from '../uploads/useUploader.js';
+import { Breadcrumbs } from './Breadcrumbs.js';
+import { FileRow } from './FileRow.js';
+import { NameDialog } from './NameDialog.js';
+import { useItemMenu } from './useItemMenu.js';
+
+/** The top of the drive or, with an `id`, a folder. */
+export function FilesScreen({ navigation, route }) {
+  const t = useT();
+  const me = useMe();
+  const may = useMay();
+  const id = route.params?.id;
+  const [q, setQ] = useState();
+  const [adding, setAdding] = useState(null);
+  const { data: folder } = useData(filesApi.file, { id }, { skip: !id });
+  const list = useList(filesApi.files, { parentId: id, q });
+  const menu = useItemMenu();
+  const group = `folder ${id ?? 'top'}`;
+  const uploader = useUploader({
+    group,
+    record: { url: '/files', module: 'files', data: { kind: 'file', parentId: id } },
+    // The menu stays until now, because iOS shows no picker over a dialog that is closing.
+    admit(files) {
+      setAdding(null);
+      return files;
+    },
+  });
+  useSeen(id);
+
+  const open = (folderId) =>
+    navigation.navigate(folderId ? 'Folder' : 'Files', folderId && { id: folderId }, { pop: true });
+  const add = (id ? folder?.can.add : may('files.edit')) && {
+    label: t('files.add'),
+    onPress: () => setAdding('menu'),
+  };
+  const choices = [
+    ...uploader.sources.map(({ source, ...look }) => ({
+      ...look,
+      stays: true,
+      onPress: () => uploader.pick(source),
+    })),
+    { icon: 'folder-plus-outline', label: t('files.newFolder'), onPress: () => setAdding('folder') },
+  ];
+  const aside = id
+    ? folder?.can.share && {
+        icon: 'account-plus-outline',
+        label: t('sharing.share'),
+        onPress: () => navigation.navigate('Sharing', { id }),
+      }
+    : may('files.edit') && {
+        icon: 'delete-outline',
+        label: t('bin.title'),
+        onPress: () => navigation.navigate('Bin'),
+      };
+
+  const renderItem = (item) => (
+    <Card rows style={item.can.change && styles.withMenu}>
+      <FileRow
+        item={item}
+        note={q && item.parentName && t('files.inFolder', { name: item.parentName })}
+        onOpen={() => open(item.id)}
+        trailing={
+          item.can.change ? (
+            <IconButton
+              icon="dots-vertical"
+              label={t('files.actions', item)}
+              onPress={() => menu.open(item)}
+            />
+          ) : undefined
+        }
+      />
+    </Card>
+  );
+
+  return (
+    <>
+      <ListPage
+        {...{ list, add, renderItem }}
+        title={folder?.name ?? t('files.title')}
+        aside={aside && <IconButton {...aside} />}
+        filtered={q}
+        empty={{
+          icon: 'folder-open-outline',
+          title: t(id ? 'files.emptyFolder' : 'files.emptyTitle'),
+          message: t(add ? 'files.emptyToAdd' : 'files.emptyToWait'),
+          action: add,
+        }}
+        header={
+          <>
+            {folder && <Breadcrumbs folder={folder} onOpen={open} />}
+            <SearchField label={t(id ? 'files.searchHere' : 'files.search')} onSearch={setQ} />
+            {folder && folder.ownerId !== me.id && (
+              <Notice
+                message={t(add ? 'files.yoursToEdit' : 'files.yoursToView', { name: folder.ownerName })}
+              />
+            )}
+            {Boolean(folder?.deletedAt) && <Notice tone="orange" message={t('files.inBin')} />}
+            <Uploads group={group} />
+          </>
+        }
+      />
+      {adding === 'menu' && (
+        <MenuDialog title={t('files.add')} choices={choices} onClose={() => setAdding(null)} />
+      )}
+      {adding === 'folder' && <NameDialog parentId={id} onClose={() => setAdding(null)} />}
+      {menu.dialog}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ withMenu: { paddingRight: SPACE.xs } });

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
+import { useT } from '../../hooks/useT.js';
+import { ticketsApi, ticketUrl } from '../../store/ticketsApi.js';
+import { AttachmentRow } from '../uploads/AttachmentRow.js';
+import { SourceButtons } from '../uploads/SourceButtons.js';
+import { Uploads } from '../uploads/Uploads.js';
+import { useUploader } from '../uploads/useUploader.js';
+
+export function TicketFiles({ ticket: { id, attachments, can } }) {
+  const t = useT();
+  const group = `ticket ${id}`;
+  const uploader = useUploader({ group, record: { url: `${ticketUrl(id)}/attachments`, module: 'tickets' } });
+  if (attachments.length === 0 && !can.edit) return null;
+
+  const removal = (attachment) => (
+    <DeleteButton
+      id={attachment.id}
+      endpoint={ticketsApi.removeTicketAttachment}
+      icon="delete-outline"
+      label={t('tickets.remove', attachment)}
+      message={t('tickets.removeMessage')}
+      done={t('tickets.removed')}
+      stays
+    />
+  );
+
+  return (
+    <Card title={t('tickets.attachments')}>
+      <View>
+        {attachments.map((attachment) => (
+          <AttachmentRow
+            key={attachment.id}
+            attachment={attachment}
+            trailing={attachment.can.remove && removal(attachment)}
+          />
+        ))}
+        <Uploads bare group={group} />
+        {can.edit && <SourceButtons uploader={uploader} label={t('tickets.attachments')} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import { ticketCreate } from '@cadran/common/schemas/tickets.js';
+import { Card } from '../../components/Card.js';
+import { ChipsField } from '../../components/form/ChipsField.js';
+import { Form } from '../../components/form/Form.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Page } from '../../components/Page.js';
+import { showToast } from '../../components/Toasts.js';
+import { optionsOf } from '../../constants/statuses.js';
+import { useData, useSend } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useT } from '../../hooks/useT.js';
+import { ticketsApi } from '../../store/ticketsApi.js';
+import { AttachmentsField } from '../uploads/AttachmentsField.js';
+import { useWithUploads } from '../uploads/useUploader.js';
+
+const DRAFT = 'new ticket';
+
+function TicketFields({ form, autoFocus }) {
+  const t = useT();
+  return (
+    <Card>
+      <TextField form={form} name="title" label={t('tasks.titleField')} autoFocus={autoFocus} />
+      <TextField form={form} name="description" kind="long" label={t('tasks.description')} />
+      <ChipsField
+        form={form}
+        name="priority"
+        label={t('tasks.priority')}
+        options={optionsOf('priority', t)}
+      />
+    </Card>
+  );
+}
+
+export function NewTicketScreen({ navigation }) {
+  const t = useT();
+  const send = useSend();
+  const withUploads = useWithUploads();
+  const form = useForm({
+    draft: DRAFT,
+    schema: ticketCreate,
+    defaults: { title: '', description: '', priority: 'medium', attachmentIds: [] },
+    async submit(input, { id }) {
+      const ticket = await withUploads(input.attachmentIds, (attachmentIds) =>
+        send(ticketsApi.addTicket, { ...input, id, attachmentIds }),
+      );
+      showToast(t('tickets.sent', ticket));
+      if (navigation.isFocused()) navigation.replace('Ticket', { id: ticket.id });
+    },
+  });
+
+  return (
+    <Page title={t('tickets.new')}>
+      <Form form={form} label={t('tickets.raise')}>
+        <TicketFields form={form} autoFocus />
+        <Card>
+          <AttachmentsField form={form} name="attachmentIds" group={DRAFT} label={t('tickets.attachments')} />
+        </Card>
+      </Form>
+    </Page>
+  );
+}
+
+function EditForm({ ticket: { id, title, description, priority } }) {
+  const t = useT();
+  const goBack = useGoBack();
+  const form = useRecordForm({
+    id,
+    draft: `ticket ${id}`,
+    schema: ticketCreate,
+    defaults: { title, description, priority },
+    endpoint: ticketsApi.changeTicket,
+    onSaved: () => goBack(t('tickets.saved')),
+  });
+  return (
+    <Form form={form}>
+      <TicketFields form={form} />
+    </Form>
+  );
+}
+
+export function EditTicketScreen({ route }) {
+  const t = useT();
+  return (
+    <Page title={t('tickets.edit')} query={useData(ticketsApi.ticket, { id: route.params.id })}>
+      {(ticket) => <EditForm ticket={ticket} />}
+    </Page>
+  );
+}
