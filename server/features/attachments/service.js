@@ -82,7 +82,7 @@ export function discard(where, transaction) {
 export const detach = (holder, recordIds, transaction, ids) =>
   discard({ holder: holder.name, recordId: recordIds, ...(ids && { id: ids }) }, transaction);
 
-async function isVisible(viewer, { state, createdById, holder, recordId }) {
+export async function isVisible(viewer, { state, createdById, holder, recordId }) {
   if (state !== 'attached') return state === 'ready' && createdById === viewer.id;
   const { policy } = holders.get(holder);
   const shown = await rowsOf(sql`SELECT FROM ${raw(`"${policy.model.tableName}"`)} AS holding

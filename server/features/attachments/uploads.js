@@ -6,7 +6,7 @@ import { typeOf } from './contentTypes.js';
 import { renderImage } from './images.js';
 import { takeLease, wrongOffset } from './lease.js';
 import { Attachment } from './models.js';
-import { attachmentsWhere, discard, present } from './service.js';
+import { attachmentsWhere, discard, isVisible, present } from './service.js';
 import {
   createOriginal,
   demandRoom,
@@ -24,10 +24,8 @@ const progressOf = (viewer, upload) => ({
 });
 
 async function findOwn(viewer, id) {
-  const [upload] = await attachmentsWhere(
-    sql`id = ${id} AND "createdById" = ${viewer.id} AND state <> 'discarded'`,
-  );
-  if (!upload) throw notFound();
+  const [upload] = await attachmentsWhere(sql`id = ${id} AND "createdById" = ${viewer.id}`);
+  if (!upload || (upload.state !== 'arriving' && !(await isVisible(viewer, upload)))) throw notFound();
   return upload;
 }
 
@@ -102,8 +100,8 @@ export async function writeChunk(viewer, id, { offset, pieces, length = 0 }) {
     if (!saved) throw wrongOffset();
     return progressOf(viewer, saved);
   } catch (error) {
-    await lease.end();
-    throw error;
+    // Whatever fails after a cancellation or a takeover is only a sign of that.
+    throw (await lease.end()) ? error : wrongOffset();
   }
 }
 

@@ -3,6 +3,7 @@
 import { MIB } from '@cadran/common/limits.js';
 
 const PNG = /^\x89PNG/;
+const PNG_TAGS = /^(tE|zT|iT)Xt(XML|Raw profile|exif)/;
 const PHOTO = /^(\xff\xd8\xff|RIFF.{4}WEBP|.{4}ftyp(he|mif|msf|avi)|II\*\0|MM\0\*)/s;
 const EXIF_HEADER = /^(II\*\0|MM\0\*)/;
 const XMP_TAG = /^(:gps\w+\s*(?:=\s*["']|>))([^"'<]*)/i;
@@ -67,32 +68,34 @@ async function embeddedMasks(read, size) {
   return masks;
 }
 
-/** A PNG chunk of zeros, of a type that readers skip, with the checksum that they expect. */
-function blankChunk(start, length) {
-  const type = [...'skIp'].map(codeOf);
+const spelt = (offset, bytes) => bytes.map((byte, index) => [offset + index, 1, byte]);
+
+function checksumOf(bytes) {
   let crc = -1;
-  for (let index = 0; index < type.length + length; index += 1) {
-    crc ^= type[index] ?? 0;
+  for (const byte of bytes) {
+    crc ^= byte;
     for (let bit = 0; bit < 8; bit += 1) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
   }
-  const spelt = (at, bytes) => bytes.map((byte, index) => [at + index, 1, byte]);
-  const checksum = [24, 16, 8, 0].map((shift) => (~crc >>> shift) & 0xff);
-  return [...spelt(start + 4, type), [start + 8, length, 0], ...spelt(start + 8 + length, checksum)];
+  return [24, 16, 8, 0].map((shift) => (~crc >>> shift) & 0xff);
 }
 
-// A PNG may compress its tags, so the chunks that can hold them go whole.
+/** A PNG is a row of chunks: a length, a type, the data, and a checksum of those two. */
 async function pngMasks(read, size) {
   const masks = [];
   for (let start = 8, length; start + 12 <= size; start += 12 + length) {
     const head = await read(start, 32);
+    const [type, data, label] = [start + 4, start + 8, textOf(head.subarray(4))];
     length = viewOf(head).getUint32(0);
-    const holdsTags = /^(eXIf|(tE|zT|iT)Xt(XML|Raw profile|exif))/.test(textOf(head.subarray(4)));
-    if (holdsTags) masks.push(...blankChunk(start, Math.min(length, size)));
+    if (label.startsWith('eXIf')) masks.push(...(await exifMasks(read, data)));
+    // Text may be compressed, so all of it becomes zeros, under a type that readers skip.
+    else if (PNG_TAGS.test(label)) masks.push(...spelt(type, [...'skIp'].map(codeOf)), [data, length, 0]);
+    else continue;
+    masks.push(...spelt(data + length, checksumOf(applyMasks(await read(type, 4 + length), type, masks))));
   }
   return masks;
 }
 
-/** `readBytes(offset, length)` reads the file. Its content, not its name, says whether it is a photo. */
+/** `readBytes(offset, length)` gives a copy of a part of the file. Its content says whether it is a photo. */
 export async function locationMasks(readBytes, size) {
   const read = async (offset, length) =>
     offset < size && length > 0 ? readBytes(offset, Math.min(length, size - offset)) : new Uint8Array();
@@ -104,6 +107,6 @@ export async function locationMasks(readBytes, size) {
 /** Lays masks over the bytes of a file that start at `offset`. */
 export function applyMasks(bytes, offset, masks) {
   for (const [at, length, byte] of masks)
-    bytes.fill(byte, Math.max(0, at - offset), Math.max(0, at + length - offset));
+    bytes.subarray(Math.max(0, at - offset), Math.max(0, at + length - offset)).fill(byte);
   return bytes;
 }
