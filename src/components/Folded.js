@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../hooks/useT.js';
 import { Button } from './Button.js';
-import { Text } from './Text.js';
+import { LinkedText } from './LinkedText.js';
 
 const isLong = (text) => text.length > 400 || text.split('\n').length > 10;
 
@@ -9,10 +9,10 @@ const isLong = (text) => text.length > 400 || text.split('\n').length > 10;
 export function Folded({ text }) {
   const t = useT();
   const [asked, setAsked] = useState(false);
-  if (asked || !isLong(text)) return <Text selectable>{text}</Text>;
+  if (asked || !isLong(text)) return <LinkedText selectable text={text} />;
   return (
     <>
-      <Text numberOfLines={4}>{text}</Text>
+      <LinkedText numberOfLines={4} text={text} />
       <Button look="plain" label={t('common.readMore')} onPress={() => setAsked(true)} />
     </>
   );

@@ -64,7 +64,7 @@ export async function openApp(t, server, options) {
   const expected = [];
 
   const checkHost = (url) =>
-    url.startsWith('data:') ||
+    /^(data|blob):/.test(url) ||
     new URL(url).host === new URL(line.url).host ||
     problems.push(`Asked for ${url}`);
   context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));

@@ -35,6 +35,10 @@ jest.mock(
 );
 jest.mock('expo-notifications/build/NotificationScheduler', () => require('./notifier.js').nativeModule);
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
+jest.mock('expo-video/build/NativeVideoModule', () => require('./video.js').nativeModule);
 // jest-expo passes for Expo Go, and these tests are of the built app.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

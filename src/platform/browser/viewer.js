@@ -1,0 +1,46 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+
+const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0 };
+
+function Frame({ ref, address, title, onMessage, onLoad }) {
+  const frame = useRef(null);
+
+  // A sandboxed page has no origin to name.
+  useImperativeHandle(ref, () => ({
+    postMessage: (text) => frame.current.contentWindow.postMessage(text, '*'),
+  }));
+
+  useEffect(() => {
+    const hear = ({ source, data }) => source === frame.current?.contentWindow && onMessage(data);
+    window.addEventListener('message', hear);
+    return () => window.removeEventListener('message', hear);
+  }, [onMessage]);
+
+  return (
+    <iframe ref={frame} src={address} title={title} sandbox="allow-scripts" onLoad={onLoad} style={FILL} />
+  );
+}
+
+function Player({ address, title, onError, onNoPicture }) {
+  return (
+    <video
+      src={address}
+      aria-label={title}
+      controls
+      autoPlay
+      playsInline
+      onError={onError}
+      onLoadedMetadata={({ target }) => target.videoWidth === 0 && onNoPicture()}
+      style={{ ...FILL, background: 'black' }}
+    />
+  );
+}
+
+export const viewer = {
+  Frame,
+  Player,
+  // Most sites refuse to be framed, and a page can't tell which.
+  openLink: async (address) => void window.open(address, '_blank', 'noopener,noreferrer'),
+  save: async (href, { name }) =>
+    Object.assign(document.createElement('a'), { href, download: name }).click(),
+};

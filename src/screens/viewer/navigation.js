@@ -1,0 +1,3 @@
+import { ViewerScreen } from './ViewerScreen.js';
+
+export const screens = [{ name: 'Viewer', path: 'attachments/:id', getComponent: () => ViewerScreen }];
