@@ -35,6 +35,7 @@ export function sendShell(req, res, language, t) {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Cadran</title>
+<link rel="icon" href="data:,">
 <link rel="stylesheet" href="/preview-assets/page/page.css">
 <script type="application/json" id="words">${JSON.stringify(wordsOf(t))}</script>
 <script type="module" src="/preview-assets/page/main.js"></script>

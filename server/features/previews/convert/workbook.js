@@ -1,9 +1,11 @@
 import { posix } from 'node:path';
+import { LIMITS } from '@cadran/common/limits.js';
 import { child, elementOf, elementsOf, isOn } from './archive.js';
 import { cellReader } from './cells.js';
 import { takeRows } from './grid.js';
 
 const PIXELS_PER_CHARACTER = 7;
+const MOST_TABS = 1000;
 const MERGE_OR_DRAWING = /<(?:\w+:)?(?:drawing\s|mergeCell\s+ref=.([A-Z]+)(\d+):([A-Z]+)(\d+)\D)/g;
 
 const columnOf = (reference) =>
@@ -50,7 +52,7 @@ async function mergesAndDrawings(archive, part, lastRow) {
     text = text.slice(-100) + bytes.toString('latin1');
     for (const [tag, left, top, right, bottom] of text.matchAll(MERGE_OR_DRAWING)) {
       if (!left) drawings = true;
-      else if (Number(top) <= lastRow)
+      else if (Number(top) <= lastRow && merges.size < LIMITS.previewCells)
         merges.set(tag, { top: +top, bottom: +bottom, left: columnOf(left), right: columnOf(right) });
     }
   }
@@ -65,8 +67,9 @@ export async function readWorkbook(archive, { sheet, language }) {
   const tabs = child(book, 'sheets')
     .children.map(({ attributes }) => attributes)
     .filter(({ state = 'visible' }) => state === 'visible')
+    .slice(0, MOST_TABS)
     .map((tab) => ({
-      name: tab.name,
+      name: tab.name.slice(0, LIMITS.name),
       part: parts[tab[Object.keys(tab).find((key) => key.endsWith(':id'))]],
     }));
   const tab = tabs[sheet] ?? tabs.find(({ part }) => !part.includes('chartsheets/')) ?? tabs[0];
@@ -89,7 +92,9 @@ export async function readWorkbook(archive, { sheet, language }) {
     tabs: tabs.map(({ name }) => name),
     tab: tabs.indexOf(tab),
     ...grid,
-    rows: grid.rows.filter(({ number }) => !hiddenRows.has(number)),
+    rows: grid.rows
+      .filter(({ number }) => !hiddenRows.has(number))
+      .map((row) => ({ ...row, cells: row.cells.slice(0, grid.width) })),
     columns,
     ...(await mergesAndDrawings(archive, tab.part, grid.rows.at(-1)?.number)),
   };

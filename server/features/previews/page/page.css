@@ -78,7 +78,8 @@ menu {
   margin: 0;
   padding: 0;
   overflow: hidden;
-  border-radius: 22px;
+  border: 1px solid var(--line);
+  border-radius: 23px;
   background: var(--bar);
   box-shadow: 0 1px 4px #0006;
 }
