@@ -38,6 +38,11 @@ export const boardQuery = taskList.omit({ cursor: true }).extend({
     .describe('For each status: 50, or 20 with the scope `all`.'),
 });
 
+const memberIds = z
+  .array(id)
+  .max(LIMITS.membersAtOnce)
+  .overwrite((ids) => [...new Set(ids)]);
+
 export const projectCreate = z
   .object({
     id,
@@ -45,15 +50,15 @@ export const projectCreate = z
     status: z.enum(PROJECT_STATUSES),
     budget: amount.nullable(),
     spent: amount,
-    memberIds: z
-      .array(id)
-      .max(LIMITS.membersAtOnce)
-      .overwrite((ids) => [...new Set(ids)]),
+    memberIds,
   })
   .partial()
   .extend({ name });
 
-export const projectUpdate = projectCreate.omit({ id: true }).partial();
+export const projectUpdate = projectCreate
+  .omit({ id: true })
+  .extend({ addMemberIds: memberIds, removeMemberIds: memberIds })
+  .partial();
 export const projectList = listOf({ status: someOf(PROJECT_STATUSES) });
 
 export const timerStart = queued({ id: id.optional() });

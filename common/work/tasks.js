@@ -48,3 +48,5 @@ export function rankOf({ status, dueDate, priority, createdAt, completedAt }) {
   const urgency = PRIORITIES.length - PRIORITIES.indexOf(priority);
   return rankPrefix(status, dueDate ?? UNDATED) + urgency + latestFirst(createdAt);
 }
+
+export const byRank = (a, b) => (rankOf(a) + a.id < rankOf(b) + b.id ? -1 : 1);

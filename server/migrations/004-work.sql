@@ -2,6 +2,10 @@
 CREATE FUNCTION words_of(text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN strip(to_tsvector('simple', regexp_replace(folded($1), '[[:punct:]\u00a0\u202f]', ' ', 'g')));
 
+-- What a search looks in. INV2024 is also 2024.
+CREATE FUNCTION searchable(text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN words_of($1 || ' ' || array_to_string(ARRAY(SELECT (regexp_matches($1, '[[:alpha:]]([0-9]+)', 'g'))[1]), ' '));
+
 -- Matches a text in which each of these words starts a word.
 CREATE FUNCTION starts_of(text) RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN (SELECT string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery FROM unnest(words_of($1)));
@@ -43,7 +47,7 @@ CREATE TABLE tasks (
   "remindOn" date,
   minutes integer NOT NULL DEFAULT 0,
   rank text COLLATE "C" NOT NULL,
-  words tsvector NOT NULL GENERATED ALWAYS AS (words_of(title || ' ' || description)) STORED,
+  words tsvector NOT NULL GENERATED ALWAYS AS (searchable(title || ' ' || description)) STORED,
   FOREIGN KEY ("assigneeId", "workspaceId") REFERENCES members (id, "workspaceId"),
   CONSTRAINT tasks_project FOREIGN KEY ("projectId", "workspaceId") REFERENCES projects (id, "workspaceId")
   -- An index alone can answer only for the pages that have been vacuumed since they changed.

@@ -12,7 +12,7 @@ CREATE TABLE tickets (
   priority text NOT NULL DEFAULT 'medium' CHECK (priority IN ('low', 'medium', 'high', 'urgent')),
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'in_progress', 'resolved', 'closed')),
   "assigneeId" uuid NOT NULL,
-  words tsvector NOT NULL GENERATED ALWAYS AS (words_of(number::text || ' ' || title || ' ' || description)) STORED,
+  words tsvector NOT NULL GENERATED ALWAYS AS (searchable(number::text || ' ' || title || ' ' || description)) STORED,
   UNIQUE ("workspaceId", number),
   FOREIGN KEY ("createdById", "workspaceId") REFERENCES members (id, "workspaceId"),
   FOREIGN KEY ("assigneeId", "workspaceId") REFERENCES members (id, "workspaceId")

@@ -35,9 +35,9 @@ export function ButtonPair({ secondary, primary }) {
   );
 }
 
-export function IconButton({ icon, label, tone, onPress }) {
+export function IconButton({ icon, label, tone, once, onPress }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.icon}>
+    <Touchable once={once} aria-label={label} onPress={onPress} style={styles.icon}>
       <Icon name={icon} tone={tone} />
     </Touchable>
   );

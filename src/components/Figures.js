@@ -4,6 +4,8 @@ import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const LONG = 11;
+
 /** Tiles two by two, each `{ label, value, tone }`, and `{ onPress, chosen }` if it is also a filter. */
 export function Figures({ figures }) {
   const { colors, tones } = useTheme();
@@ -20,7 +22,7 @@ export function Figures({ figures }) {
             chosen && { backgroundColor: tones[tone].tint, borderColor: tones[tone].color },
           ]}
         >
-          <Text variant="titleLarge" tone={tone} bold>
+          <Text variant={String(value).length > LONG ? 'titleSmall' : 'titleLarge'} tone={tone} bold>
             {value}
           </Text>
           <Text variant="labelMedium" centred>

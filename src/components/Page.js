@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
@@ -5,12 +6,24 @@ import { Awaiting } from './Awaiting.js';
 import { EmptyState } from './EmptyState.js';
 import { PageFrame, useScrolling } from './PageFrame.js';
 
+const FILLS_WITHIN_MS = 2000;
+
+/** Keeps a page at its end while its parts arrive. */
+function useScrollToEnd(wanted) {
+  const ref = useRef();
+  const [openedAt] = useState(() => performance.now());
+  const follow = () =>
+    performance.now() - openedAt < FILLS_WITHIN_MS && ref.current.scrollToEnd({ animated: false });
+  return wanted && { ref, onContentSizeChange: follow };
+}
+
 /** A scrolling screen. With a `query`, its children are a function of the data, and `header` shows meanwhile. */
-export function Page({ query, header, children, ...frame }) {
+export function Page({ query, header, atEnd, children, ...frame }) {
+  const toEnd = useScrollToEnd(atEnd);
   const scrolling = useScrolling({ query, ...frame });
   return (
     <PageFrame {...frame}>
-      <ScrollView {...scrolling}>
+      <ScrollView {...scrolling} {...toEnd}>
         <View style={styles.stack}>
           {header}
           {!query && children}

@@ -12,6 +12,7 @@ import { Folded } from './Folded.js';
 import { Notice } from './Notice.js';
 
 const TITLES = {
+  add: 'tasks.refused.add',
   move: 'tasks.refused.move',
   comment: 'tasks.refused.comment',
   'timer-start': 'tasks.refused.start',
@@ -23,10 +24,11 @@ function Refused({ id, kind, about, data, deviceTime, error }) {
   const format = useFormat();
   const dispatch = useDispatch();
   const forget = useAction(() => dispatch(discard(id)));
+  const written = data.body ?? data.description;
   const message = `${dotted(about.title, format.moment(deviceTime))}\n${describeError(error, t)}`;
   return (
     <Notice tone="red" title={t(TITLES[kind])} message={message}>
-      {kind === 'comment' && <Folded text={data.body} />}
+      {Boolean(written) && <Folded text={written} />}
       <Button look="outlined" tone="red" label={t('common.discard')} {...forget} />
     </Notice>
   );

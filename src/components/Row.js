@@ -13,6 +13,7 @@ export function Row({
   tone,
   leading,
   title,
+  titleLines,
   lines = [],
   trailing,
   button,
@@ -29,7 +30,9 @@ export function Row({
     >
       {icon ? <Icon name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
-        <Text variant="bodyLarge">{title}</Text>
+        <Text variant="bodyLarge" numberOfLines={titleLines}>
+          {title}
+        </Text>
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index} tone="grey">
             {line}

@@ -9,15 +9,31 @@ import { Touchable } from './Touchable.js';
 
 const ABOVE_ADD_BUTTON = 140;
 
-let showing = null;
+let offer = null;
+let waiting = null;
 
-/** An `action`, `{ label, onPress }`, is a button on it. Gives the function that hides it, if it still shows. */
+function show(toast) {
+  Toast.show(toast);
+  AccessibilityInfo.announceForAccessibility(toast.text1);
+}
+
+/**
+ * An `action`, `{ label, onPress }`, is a button on it. Such a toast stays, and others wait behind it, until the
+ * function that this gives is called.
+ */
 export function showToast(message, type = 'success', action) {
-  const toast = { type, text1: message, props: { action }, autoHide: !action };
-  Toast.show({ ...toast, visibilityTime: type === 'error' ? 6000 : 3000 });
-  AccessibilityInfo.announceForAccessibility(message);
-  showing = toast;
-  return () => void (showing === toast && Toast.hide());
+  const visibilityTime = type === 'error' ? 6000 : 3000;
+  const toast = { type, text1: message, props: { action }, autoHide: !action, visibilityTime };
+  if (action) offer = toast;
+  if (offer && !action) waiting = toast;
+  else show(toast);
+
+  return () => {
+    if (offer !== toast) return;
+    if (waiting) show(waiting);
+    else Toast.hide();
+    [offer, waiting] = [null, null];
+  };
 }
 
 function Snackbar({ type, text1, isVisible, props: { action } }) {
@@ -37,7 +53,7 @@ function Snackbar({ type, text1, isVisible, props: { action } }) {
         {text1}
       </Text>
       {action && isVisible && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable once onPress={action.onPress} style={styles.action}>
           <Text variant="labelLarge" bold style={{ color: colors.inversePrimary }}>
             {action.label}
           </Text>

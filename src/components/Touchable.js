@@ -1,12 +1,36 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-/** Something that can be tapped and shows it. Without `onPress` it is a plain view. */
-export function Touchable({ onPress, style, ...props }) {
+const DOUBLE_TAP = { ms: 400, distance: 16 };
+
+// Kept for all of them, because by the second tap another button may have taken the first one's place.
+let last = {};
+
+function isSecondTap({ pageX: x, pageY: y }) {
+  const before = last;
+  last = { x, y, time: performance.now() };
+  return (
+    Boolean(x || y) &&
+    last.time - before.time < DOUBLE_TAP.ms &&
+    Math.hypot(x - before.x, y - before.y) < DOUBLE_TAP.distance
+  );
+}
+
+/** Something that can be tapped and shows it. Without `onPress` it is a plain view. With `once`, a double tap is one. */
+export function Touchable({ onPress, once, style, ...props }) {
   if (!onPress) return <View style={style} {...props} />;
+
+  // A browser presses a button on Space, but not a view that plays a checkbox or a tab.
+  function onKeyDown(event) {
+    if (event.key !== ' ' || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={(event) => (once && isSecondTap(event?.nativeEvent ?? {})) || onPress()}
+      onKeyDown={props.role && onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -54,6 +54,7 @@ export const common = {
       percent: '%{count}%',
       minutes: '%{minutes} min',
       nothingToChoose: 'Nothing to choose from yet',
+      shortcuts: 'Shortcuts',
     },
     errors: {
       unreachable: 'The server cannot be reached. Check your connection and try again.',
@@ -150,6 +151,7 @@ export const common = {
       percent: '%{count} %',
       minutes: '%{minutes} min',
       nothingToChoose: 'Aucun choix pour le moment',
+      shortcuts: 'Raccourcis',
     },
     errors: {
       unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',

@@ -42,6 +42,7 @@ export const projects = {
       noneFinished: 'No project is done yet',
       noneFinishedHint: 'Projects that are marked as done are kept here.',
       seeCurrent: 'See current projects',
+      progress: 'Progress',
     },
   },
   fr: {
@@ -88,6 +89,7 @@ export const projects = {
       noneFinished: 'Aucun projet terminé',
       noneFinishedHint: 'Les projets marqués comme terminés sont conservés ici.',
       seeCurrent: 'Voir les projets en cours',
+      progress: 'Avancement',
     },
   },
 };

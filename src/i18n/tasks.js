@@ -71,7 +71,9 @@ export const tasks = {
         comment: 'A comment was refused',
         start: 'A timer could not be started',
         stop: 'A timer could not be stopped',
+        add: 'A task could not be added',
       },
+      inAWeek: 'In a week',
     },
   },
   fr: {
@@ -147,7 +149,9 @@ export const tasks = {
         comment: 'Un commentaire a été refusé',
         start: 'Un chrono n’a pas pu être lancé',
         stop: 'Un chrono n’a pas pu être arrêté',
+        add: 'Une tâche n’a pas pu être ajoutée',
       },
+      inAWeek: 'Dans 7 jours',
     },
   },
 };

@@ -39,6 +39,7 @@ export const tickets = {
       },
       emptyTitle: 'No tickets yet',
       emptyMessage: 'When something is broken or missing, raise a ticket and follow it here.',
+      putBack: 'Stop work',
     },
   },
   fr: {
@@ -81,6 +82,7 @@ export const tickets = {
       },
       emptyTitle: 'Aucun ticket',
       emptyMessage: 'Une panne, un besoin ? Ouvrez un ticket et suivez-le ici.',
+      putBack: 'Remettre en attente',
     },
   },
 };

@@ -7,6 +7,7 @@ import { createContext, use } from 'react';
  * - `credentials`: `read(memberId)`, `write(memberId, credential)`, `remove(memberId)`, and `inCookie`.
  * - `links`: the `prefixes` and the base `path` of screens' addresses.
  * - `onWake(listener)`: calls it when the app comes to the front or the network changes. Gives the undo.
+ * - `onSleep(listener)`, only on a phone: the same for leaving the front, after which timers stop.
  * - `MomentInput`: makes its children pick a date or a time.
  * - `Pager`: fills its parent with one keyed child at a time, the one at `index`. A swipe calls `onIndex(index)`;
  *   a change of `index` calls nothing.

@@ -79,7 +79,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
 
   async function deliver(item) {
     const outcome = await send(requestFor(item)).then(
-      (result) => ({ state: 'sent', result }),
+      (result) => ({ state: 'sent', result: item.dropsResult ? null : result }),
       (error) => (isRefusal(error) ? { state: 'failed', error } : Promise.reject(error)),
     );
     await amend(item.id, () => ({ ...outcome, settled: mark() }));
@@ -108,7 +108,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     mark,
     remove,
 
-    /** Queues `{ id, kind, lane, module, method, url, data, holdFor? }`. Resolves once it is stored. */
+    /** Queues `{ id, kind, lane, module, method, url, data, holdFor?, dropsResult? }`. Resolves once it is stored. */
     add(fields) {
       const item = { holdFor: 0, ...fields, state: 'pending', deviceTime: iso(Date.now()), order: mark() };
       return edit(() => withStored(item));

@@ -11,7 +11,10 @@ async function baseQuery(request, { extra }) {
   // Tells which items of the outbox this reply is sure to know of.
   const asOf = account.outbox.mark();
   const outcome = await account.client.request(request).then(
-    (data) => ({ data: { ...data, asOf } }),
+    (data) => ({
+      data: { ...data, asOf },
+      meta: { ...request, params: { ...request.params, cursor: undefined } },
+    }),
     (error) => ({ error }),
   );
   // A slow reply must not reach whoever has signed in since.

@@ -3,10 +3,14 @@ import { followPushChannel } from '../services/pushChannel.js';
 import { openSocket } from '../services/socket.js';
 import { api, TAGS } from './api.js';
 import { notificationPushed } from './banners.js';
+import { renewMentions, renewOldest } from './renewals.js';
+import { closeUndoWindows } from './taskTaps.js';
 
 const REFETCH_EVERY = 2 * MINUTE;
 // An administrator hears of every punch in the company.
 const BETWEEN_HINTS = SECOND;
+// Their events name a member, as nearly every reply does.
+const ABOUT_MEMBERS = ['me', 'members', 'notifications'];
 
 /** Keeps what is on screen fresh and the outbox moving. Gives the function that stops it. */
 export function stayLive(
@@ -18,8 +22,13 @@ export function stayLive(
   const hinted = new Set();
   const frameListeners = new Set();
   let resting = null;
+  let changed = [];
+  let followed = null;
 
   function followHints() {
+    // A turn later, by when those on screen have been refetched.
+    if (followed) dispatch(renewMentions(followed.ids, followed.time));
+    [followed, changed] = [changed.length > 0 && { ids: changed, time: outbox.mark() }, []];
     resting = hinted.size > 0 ? setTimeout(followHints, BETWEEN_HINTS) : null;
     if (resting) refetch([...hinted]);
     hinted.clear();
@@ -28,6 +37,7 @@ export function stayLive(
   function onFrame({ type, data }) {
     frameListeners.forEach((listener) => listener({ type, data }));
     if (type === 'record.changed') hinted.add(data.module);
+    if (type === 'record.changed' && !ABOUT_MEMBERS.includes(data.module)) changed.push(data.id);
     if (type === 'notification') hinted.add('notifications');
     if (!resting) followHints();
   }
@@ -43,6 +53,7 @@ export function stayLive(
     outbox.resume();
     uploader.resume();
     refetch(TAGS);
+    dispatch(renewOldest());
   }
 
   const socket = openSocket({ server, client, WebSocket, onFrame, onGap: catchUp });
@@ -51,6 +62,7 @@ export function stayLive(
     socket.hurry();
     catchUp();
   });
+  const stopWatchingSleep = platform.onSleep?.(() => dispatch(closeUndoWindows()));
 
   return () => {
     socket.close();
@@ -58,5 +70,6 @@ export function stayLive(
     clearInterval(timer);
     clearTimeout(resting);
     stopWatching();
+    stopWatchingSleep?.();
   };
 }

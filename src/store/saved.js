@@ -25,6 +25,14 @@ export const saved = createSlice({
   initialState: [],
   reducers: {
     savedRestored: (state, { payload }) => payload,
+    /** Gives a reply newer `data`, where it stands. With none it is dropped. */
+    replyRenewed: (state, { payload: { key, data } }) =>
+      state.flatMap((reply) => {
+        if (reply.key !== key) return reply;
+        return data
+          ? { ...reply, data: reply.data.pages ? { pages: [data] } : data, size: JSON.stringify(data).length }
+          : [];
+      }),
     accessChanged: (state) => state.filter((reply) => reply.key === HOME_KEY),
   },
   extraReducers: (builder) =>
@@ -33,7 +41,12 @@ export const saved = createSlice({
       .addMatcher(isFulfilled, (state, action) => {
         if (!isQuery(action) || action.meta.arg.originalArgs?.q) return state;
         const data = action.payload.pages ? { pages: action.payload.pages.slice(0, 1) } : action.payload;
-        const reply = { key: keyOf(action), data, size: JSON.stringify(data).length };
+        const reply = {
+          key: keyOf(action),
+          request: action.meta.baseQueryMeta,
+          data,
+          size: JSON.stringify(data).length,
+        };
         return withinBudget([reply, ...state.filter(({ key }) => key !== reply.key)]);
       })
       .addMatcher(isRejectedWithValue, (state, action) =>
@@ -43,4 +56,4 @@ export const saved = createSlice({
       ),
 });
 
-export const { savedRestored, accessChanged } = saved.actions;
+export const { savedRestored, replyRenewed, accessChanged } = saved.actions;

@@ -1,8 +1,8 @@
-// Moves and timer taps as items of the outbox, and what they add to what the server knows of.
+// New tasks, moves and timer taps as items of the outbox, and what they add to what the server knows of.
 import { minutesBetween, ms, SECOND } from '@cadran/common/time.js';
 import { movedTo } from '@cadran/common/work/tasks.js';
 import { isHeld } from '../services/outbox.js';
-import { aheadOf, queue, withdraw } from './outbox.js';
+import { aheadOf, queue, release, withdraw } from './outbox.js';
 import { taskUrl } from './workApi.js';
 
 const UNDO_WINDOW = 5 * SECOND;
@@ -13,9 +13,14 @@ const LANE = 'work';
 const tap = (kind, id, { id: taskId, title, status }, { path = '', ...request }) =>
   queue({
     ...{ id, kind, lane: LANE, module: 'tasks', method: 'post', url: taskUrl(taskId) + path },
+    dropsResult: true,
     about: { id: taskId, title, status },
     ...request,
   });
+
+/** `shown` is how the task is listed until the server has it, beyond what its `input` says. */
+export const addTask = (id, input, shown) =>
+  tap('add', id, { id, title: input.title }, { url: '/tasks', data: { ...input, id }, shown });
 
 export const moveTask = (id, task, status) =>
   tap('move', id, task, { method: 'patch', data: { status }, holdFor: status === 'done' ? UNDO_WINDOW : 0 });
@@ -32,12 +37,27 @@ export const undoCompletion = (id, item) => async (dispatch) => {
   if (!(await dispatch(withdraw(item.id)))) await dispatch(moveTask(id, item.about, item.about.status));
 };
 
+/** Nobody can undo in an app that they have left, and its timers stop there. */
+export const closeUndoWindows = () => (dispatch, getState) =>
+  getState()
+    .outbox.filter(isUndoable)
+    .forEach(({ id }) => dispatch(release(id)));
+
 /** The taps that a reply fetched `asOf` then may not know of. */
 export const tapsSince = (items, asOf) =>
   aheadOf(
     items.filter(({ lane }) => lane === LANE),
     { asOf },
   );
+
+/** The tasks that these taps add to those that are `known`. */
+export const addedTo = (known, taps) =>
+  taps
+    .filter(({ kind, id }) => kind === 'add' && !known.some((task) => task.id === id))
+    .map(({ data, shown, deviceTime, state }) => ({
+      ...{ status: 'todo', priority: 'medium', description: '', createdAt: deviceTime },
+      ...{ ...shown, ...data, waiting: state === 'pending', can: { edit: true } },
+    }));
 
 /** A task after these taps. While a completion can be undone, it keeps its status, and is `completing`. */
 export const withMoves = (task, taps) =>

@@ -10,7 +10,6 @@ export const workApi = addEndpoints(['tasks', 'projects'], ({ read, list, write 
   tasks: list('/tasks'),
   task: read(taskUrl),
   assignees: list('/tasks/assignees'),
-  addTask: write('post', '/tasks'),
   changeTask: write('patch', taskUrl),
   deleteTask: write('delete', taskUrl),
   timeEntries: list(timeEntries),

@@ -122,3 +122,11 @@ test('a timer goes with its deleted task', async () => {
   await refused(stopTimer(report, wiring), 404);
   assert.equal((await startTimer(report, packing)).end, null);
 });
+
+test("completing a task stops a colleague's timer on it too", async () => {
+  const { manager, report, wiring } = await twoTasksAtNine();
+  await startTimer(report, wiring);
+  setClock(at('09:40'));
+  assertHas(await editTask(manager, wiring, { status: 'done' }), { minutes: 40 });
+  assert.equal(await timerOf(report), null);
+});

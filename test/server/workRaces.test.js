@@ -90,7 +90,7 @@ test('whatever meets the deletion of its task is served or refused, and leaves n
     () => startTimer(report, task),
     () => startTimer(report, other),
     () => startTimer(report, other, hoursAgo(2)),
-    () => logTime(admin, task, { minutes: 5 }),
+    () => logTime(manager, task, { minutes: 5 }),
     () => report.api.patch(`/time-entries/${entry.id}`, { minutes: 9 }),
     () => report.api.delete(`/time-entries/${entry.id}`),
     () => editTask(report, task, { status: 'done' }),

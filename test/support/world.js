@@ -23,6 +23,8 @@ const REFERENCES = {
   managerId: 'member',
   memberId: 'member',
   memberIds: 'member',
+  addMemberIds: 'member',
+  removeMemberIds: 'member',
   reporterId: 'member',
   ticketHandlerId: 'member',
   entryId: '/attendance/entries',

@@ -4,6 +4,8 @@ export const messages = {
   en: {
     errors: {
       given_task: 'This task was given to you. Ask whoever gave it to delete it.',
+      completed_since: 'This task has been completed since then.',
+      others_time: 'Colleagues have logged time on this task. Ask a manager to delete it.',
       no_timer: 'You have no timer on this task.',
       project_has_tasks: 'This project has tasks. Mark it as done instead, or move its tasks first.',
     },
@@ -20,6 +22,7 @@ export const messages = {
     notifications: {
       task_assigned: onTask('%{actor} assigned you a task'),
       task_completed: onTask('%{actor} completed a task'),
+      task_reopened: onTask('%{actor} reopened a task'),
       task_rescheduled: onTask('%{actor} changed a due date'),
       task_due: onTask('A task is due on %{dueDate}'),
       task_overdue: onTask('A task is overdue'),
@@ -30,6 +33,9 @@ export const messages = {
   fr: {
     errors: {
       given_task: 'Cette tâche vous a été confiée. Demandez à son auteur de la supprimer.',
+      completed_since: 'Cette tâche a été terminée entre-temps.',
+      others_time:
+        'Des collègues ont saisi du temps sur cette tâche. Demandez à un responsable de la supprimer.',
       no_timer: 'Vous n’avez pas de chrono sur cette tâche.',
       project_has_tasks: 'Ce projet contient des tâches. Marquez-le comme terminé, ou déplacez-les d’abord.',
     },
@@ -46,6 +52,7 @@ export const messages = {
     notifications: {
       task_assigned: onTask('%{actor} vous a confié une tâche'),
       task_completed: onTask('%{actor} a terminé une tâche'),
+      task_reopened: onTask('%{actor} a rouvert une tâche'),
       task_rescheduled: onTask('%{actor} a modifié une échéance'),
       task_due: onTask('Une tâche est à terminer le %{dueDate}'),
       task_overdue: onTask('Une tâche est en retard'),

@@ -8,6 +8,7 @@ const aboutTasks = (name, kind) => defineNotification({ name, kind, policy: task
 
 const assigned = aboutTasks('task_assigned', 'assignments');
 const completed = aboutTasks('task_completed', 'assignments');
+const reopened = aboutTasks('task_reopened', 'assignments');
 const rescheduled = aboutTasks('task_rescheduled', 'due_dates');
 export const due = aboutTasks('task_due', 'due_dates');
 export const overdue = aboutTasks('task_overdue', 'due_dates');
@@ -26,5 +27,6 @@ export async function tellOfChange(viewer, task, before, transaction) {
   if (task.assigneeId !== before?.assigneeId && task.assigneeId !== viewer.id) return tell(assigned);
   if (!before) return null;
   if (task.status === 'done') return before.status !== 'done' && tell(completed, tasks.ownersOf(task));
+  if (before.status === 'done') return tell(reopened, tasks.ownersOf(task));
   return task.dueDate !== before.dueDate && tell(rescheduled);
 }

@@ -84,9 +84,17 @@ export async function createProject(viewer, { id, ...input }) {
   return presentInFull(viewer, project);
 }
 
-export async function updateProject(viewer, id, input) {
+export async function updateProject(viewer, id, { addMemberIds = [], removeMemberIds = [], ...fields }) {
   const project = await transact(async (transaction) => {
     const before = await projects.find(viewer, id, { transaction });
+    const members = [...new Set([...(fields.memberIds ?? before.memberIds), ...addMemberIds])];
+    await demandListed(
+      viewer,
+      removeMemberIds.filter((each) => !members.includes(each)),
+      'removeMemberIds',
+      transaction,
+    );
+    const input = { ...fields, memberIds: members.filter((each) => !removeMemberIds.includes(each)) };
     return save(viewer, before, input, () => update(Project, before, input, transaction), transaction);
   });
   return presentInFull(viewer, project);

@@ -15,7 +15,7 @@ import {
 export const task = shape({
   id,
   title: string(),
-  description: string(),
+  description: string().describe('A list gives its first 1,000 characters.'),
   status: oneOf(TASK_STATUSES),
   priority: oneOf(PRIORITIES),
   dueDate: date.nullable(),

@@ -1,13 +1,16 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { notFound } from '../../core/errors.js';
 import { namesIn } from '../members/people.js';
 import { isDeletable, projects, tasks } from './policy.js';
 
+const EXCERPT = sql`CASE WHEN length(task.description) > 1000 THEN left(task.description, 1000) || '…'
+  ELSE task.description END AS description`;
+
 /** What a list shows of each `task` in `from`. */
-export const selectTasks = (viewer, from, more = empty) => sql`
-  SELECT task.id, task.title, task.description, task.status, task.priority, task."dueDate", task."completedAt",
+export const selectTasks = (viewer, from, more = EXCERPT) => sql`
+  SELECT task.id, task.title, task.status, task.priority, task."dueDate", task."completedAt",
     task."assigneeId", task."projectId", task."parentId", task."createdById", task."createdAt",
     project.name AS "projectName",
     CASE WHEN task."parentId" IS NOT NULL THEN
@@ -16,7 +19,7 @@ export const selectTasks = (viewer, from, more = empty) => sql`
     CASE WHEN task."wasParent" THEN
       (SELECT json_build_object('subtaskCount', count(*), 'subtasksDone', count("completedAt"))
         FROM tasks WHERE "parentId" = task.id AND ${tasks.shows(viewer, 'tasks')})
-    END AS subtasks ${more}
+    END AS subtasks, ${more}
   FROM ${from}
   LEFT JOIN projects AS project ON project.id = task."projectId" AND ${projects.shows(viewer, 'project')}`;
 
@@ -56,7 +59,7 @@ export async function presentInFull(viewer, task) {
 
 async function readTask(viewer, id, condition) {
   const [task] = await rowsOf(
-    sql`${selectTasks(viewer, sql`tasks AS task`, sql`, task.minutes`)} WHERE ${every(sql`task.id = ${id}`, condition)}`,
+    sql`${selectTasks(viewer, sql`tasks AS task`, sql`task.description, task.minutes`)} WHERE ${every(sql`task.id = ${id}`, condition)}`,
   );
   if (!task) throw notFound();
   return presentInFull(viewer, task);

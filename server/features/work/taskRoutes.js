@@ -6,11 +6,12 @@ import { commentRoutes } from '../comments/routes.js';
 import { person } from '../members/replies.js';
 import { listAssignees } from './assignees.js';
 import { commented } from './news.js';
+import { createTask } from './newTasks.js';
 import { tasks } from './policy.js';
 import { board, task, taskInFull } from './replies.js';
+import { deleteTask, updateTask } from './taskChanges.js';
 import { getBoard, listTasks } from './taskLists.js';
 import { getTask } from './taskReading.js';
-import { createTask, deleteTask, updateTask } from './tasks.js';
 
 export const commentTarget = { name: 'task', path: '/tasks', policy: tasks, notification: commented };
 

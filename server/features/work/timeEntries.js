@@ -99,3 +99,14 @@ export async function updateTimeEntry(viewer, id, times) {
 
 export const deleteTimeEntry = (viewer, id) =>
   correct(viewer, id, (entry, transaction) => TimeEntry.destroy({ where: { id }, transaction }));
+
+/** Whether these tasks have time that isn't the viewer's to delete. */
+export async function holdsOthersTime(viewer, taskId, transaction) {
+  const logged = await TimeEntry.findAll({
+    where: { taskId },
+    attributes: ['memberId'],
+    group: 'memberId',
+    transaction,
+  });
+  return logged.some((entry) => !mayCorrect(viewer, entry));
+}

@@ -64,9 +64,16 @@ export async function stopTimer(viewer, taskId, { timeEntryId, ...tap }) {
   throw timeEntryId ? notFound() : conflict('no_timer');
 }
 
-/** Completing a task stops one's timer on it. */
-export async function stopTimerOn(viewer, taskId, time) {
-  const running = await runningTimer(viewer);
-  if (running?.taskId !== taskId || cameAfter(running.start, time)) return;
-  await stopTimer(viewer, taskId, { timeEntryId: running.id, offline: true, deviceTime: time });
+/** Completing a task stops the timers that were running on it then, whoever's they are. */
+export async function stopTimersOn(taskId, time) {
+  const running = await rowsOf(
+    sql`SELECT id, "memberId" FROM time_entries WHERE "taskId" = ${taskId} AND "end" IS NULL`,
+  );
+  for (const { id, memberId } of running) {
+    await transact(async (transaction) => {
+      await takeTimeTurn(memberId, transaction);
+      const timer = await TimeEntry.findOne({ where: { id, end: null }, transaction });
+      if (timer && !cameAfter(timer.start, time)) await end(timer, time, transaction);
+    });
+  }
 }

@@ -1,17 +1,20 @@
 import { isDate } from '@cadran/common/time.js';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow, useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
 import { isTime } from '../../utils/typedTime.js';
+import { Chips } from '../Chips.js';
 import { Labelled, PickedValue } from './Labelled.js';
 
 const MALFORMED = { date: 'invalid.typedDate', time: 'invalid.typedTime' };
 const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
 
-/** Picks a `date` (YYYY-MM-DD) or a `time` (HH:mm), as `mode` says. Empty is ''. */
-export function MomentField({ form, name, mode, label, hint, optional }) {
+/** Picks a `date` (YYYY-MM-DD) or a `time` (HH:mm), as `mode` says. Empty is ''. `shortcuts` are chips beneath it. */
+export function MomentField({ form, name, mode, label, hint, optional, shortcuts }) {
   const { MomentInput } = usePlatform();
   const t = useT();
   const format = useFormat();
@@ -39,6 +42,13 @@ export function MomentField({ form, name, mode, label, hint, optional }) {
           error={error}
         />
       </MomentInput>
+      {shortcuts && (
+        <View style={styles.shortcuts}>
+          <Chips label={t('common.shortcuts')} options={shortcuts} value={value} onChange={onChange} />
+        </View>
+      )}
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ shortcuts: { marginTop: SPACE.sm } });

@@ -8,8 +8,11 @@ import { Labelled, PickedValue } from './Labelled.js';
 
 const NAMES_SHOWN = 3;
 
-/** A field that opens a `PickDialog`, and takes its props. A `required` one can be changed but not emptied. */
-export function PickField({ form, name, label, hint, required, kind = PEOPLE, ...source }) {
+/**
+ * A field that opens a `PickDialog`, and takes its props. A `required` one can be changed but not emptied.
+ * `onChanging` hears of the value that is about to be replaced.
+ */
+export function PickField({ form, name, label, hint, required, kind = PEOPLE, onChanging, ...source }) {
   const t = useT();
   const {
     field: { value, onChange },
@@ -24,6 +27,7 @@ export function PickField({ form, name, label, hint, required, kind = PEOPLE, ..
     value.length > NAMES_SHOWN ? t('common.andOthers', { names, count: value.length - NAMES_SHOWN }) : names;
 
   function pick(records) {
+    onChanging?.(value);
     onChange(records);
     setOpen(false);
   }
@@ -33,7 +37,7 @@ export function PickField({ form, name, label, hint, required, kind = PEOPLE, ..
       label={label}
       hint={hint}
       error={error}
-      onClear={shown && !required ? () => onChange([]) : undefined}
+      onClear={shown && !required ? () => pick([]) : undefined}
     >
       <Touchable aria-label={dotted(label, shown)} onPress={() => setOpen(true)}>
         <PickedValue icon={kind.icon} text={shown} error={error} />

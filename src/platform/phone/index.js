@@ -32,6 +32,11 @@ export const platform = {
     remove: (memberId) => SecureStore.deleteItemAsync(keyOf(memberId), KEYCHAIN),
   },
 
+  onSleep(listener) {
+    const appState = AppState.addEventListener('change', (state) => state === 'background' && listener());
+    return () => appState.remove();
+  },
+
   onWake(listener) {
     let network;
     // NetInfo reports at once on subscribing, and again on every change of signal strength.

@@ -1,7 +1,6 @@
-import { isDue, PRIORITIES } from '@cadran/common/work/tasks.js';
+import { byRank, isDue } from '@cadran/common/work/tasks.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { Badge } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -13,8 +12,7 @@ import { SPACE } from '../../constants/themes.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
-import { stopTimer, withMoves } from '../../store/taskTaps.js';
-import { changeTaskView, NO_FILTERS } from '../../store/taskView.js';
+import { addedTo, stopTimer, withMoves } from '../../store/taskTaps.js';
 import { TaskRow } from '../tasks/TaskRow.js';
 import { useTap, useTapsSince, useTimer } from '../tasks/useTaps.js';
 
@@ -38,11 +36,13 @@ function RunningTimer() {
           icon="timer-outline"
           tone="blue"
           title={timer.taskTitle ?? t('time.unseenTask')}
+          titleLines={2}
           trailing={elapsed}
           onPress={timer.taskTitle ? () => navigation.navigate('Task', { id: timer.taskId }) : undefined}
         />
       </View>
       <IconButton
+        once
         icon="stop-circle"
         tone="orange"
         label={t('time.stop')}
@@ -52,30 +52,23 @@ function RunningTimer() {
   );
 }
 
-// Today's come first, so that a pile of old ones never hides them.
-const byLatestDue = (a, b) =>
-  b.dueDate.localeCompare(a.dueDate) || PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
-
 /** The member's running timer, and their tasks that are due today or overdue. */
 export function WorkToday({ work, asOf }) {
   const t = useT();
-  const { id, name } = useMe();
+  const me = useMe();
   const today = useToday();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const taps = useTapsSince(asOf);
 
   const isPressing = (task) => isDue(task, 'by_today', today);
-  const due = work.items
+  // Today's come first, so that a pile of old ones never hides them.
+  const order = (a, b) => (b.dueDate === today) - (a.dueDate === today) || byRank(a, b);
+  const added = addedTo(work.items, taps).filter(({ assigneeId }) => assigneeId === me.id);
+  const due = [...work.items, ...added]
     .map((task) => withMoves(task, taps))
     .filter(isPressing)
-    .sort(byLatestDue);
+    .sort(order);
   const count = due.length + Math.max(0, work.dueCount - work.items.filter(isPressing).length);
-
-  function seeAll() {
-    dispatch(changeTaskView({ ...NO_FILTERS, assigneeId: [{ id, name }], due: ['by_today'] }));
-    navigation.navigate('Tasks');
-  }
 
   return (
     <>
@@ -86,7 +79,11 @@ export function WorkToday({ work, asOf }) {
         ))}
         {count === 0 && <LinkRow to="Tasks" icon="check-all" tone="green" title={t('home.nothingDue')} />}
         {count > Math.min(SHOWN, due.length) && (
-          <Button look="plain" label={t('home.seeAll', { count })} onPress={seeAll} />
+          <Button
+            look="plain"
+            label={t('home.seeAll', { count })}
+            onPress={() => navigation.navigate('DueTasks')}
+          />
         )}
       </Card>
     </>

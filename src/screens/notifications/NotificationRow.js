@@ -10,7 +10,7 @@ import { notificationsApi } from '../../store/notificationsApi.js';
 import { typeOf } from './notificationTypes.js';
 
 /** A notification, in the inbox or a banner. A tap marks it as read and calls `open(screen, params)`. */
-export function NotificationRow({ notification, open, titleLines, trailing, children }) {
+export function NotificationRow({ notification, open, titleLines = 3, trailing, children }) {
   const dispatch = useDispatch();
   const { tones } = useTheme();
   const { id, recordId, title, body, readAt } = notification;

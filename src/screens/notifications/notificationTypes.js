@@ -13,11 +13,14 @@ const aboutTicketMoves = Object.entries(STATUSES.ticket).map(([status, { icon, t
   { icon, tone, screen: 'Ticket' },
 ]);
 
+const COMMENTED = { icon: 'comment-text-outline', tone: 'blue', params: { show: 'comments' } };
+
 /** For each type: its look, and the `screen` that opens with its record's `id` and any other `params`. */
 export const NOTIFICATION_TYPES = {
   task_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Task' },
   task_completed: { icon: 'check-circle-outline', tone: 'green', screen: 'Task' },
-  task_commented: { icon: 'comment-text-outline', tone: 'blue', screen: 'Task' },
+  task_commented: { ...COMMENTED, screen: 'Task' },
+  task_reopened: { icon: 'restore', tone: 'orange', screen: 'Task' },
   task_rescheduled: { icon: 'calendar-edit', tone: 'blue', screen: 'Task' },
   task_due: { icon: 'calendar-today', tone: 'orange', screen: 'Task' },
   task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
@@ -26,7 +29,7 @@ export const NOTIFICATION_TYPES = {
   ticket_raised: { icon: 'lifebuoy', tone: 'orange', screen: 'Ticket' },
   ticket_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Ticket' },
   ticket_handed_on: { icon: 'account-arrow-right-outline', tone: 'blue', screen: 'Ticket' },
-  ticket_commented: { icon: 'comment-text-outline', tone: 'blue', screen: 'Ticket' },
+  ticket_commented: { ...COMMENTED, screen: 'Ticket' },
   ...Object.fromEntries(aboutTicketMoves),
   clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   clock_out_to_review: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },

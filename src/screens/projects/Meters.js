@@ -12,7 +12,7 @@ export function Meters({ project: { progress, taskCount, tasksDone, budget, spen
         label={
           taskCount > 0
             ? t('projects.tasksDone', { done: tasksDone, total: taskCount })
-            : t('tasks.emptyTitle')
+            : t('projects.progress')
         }
         percent={progress}
         tone={progress === 100 ? 'green' : 'blue'}

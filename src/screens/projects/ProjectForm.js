@@ -3,7 +3,6 @@ import { Card } from '../../components/Card.js';
 import { AmountField } from '../../components/form/AmountField.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
-import { Pair } from '../../components/form/Labelled.js';
 import { PickField } from '../../components/form/PickField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
@@ -25,6 +24,12 @@ const toInput = ({ memberIds, budget, spent, ...typed }) => ({
   spent: readAmount(spent) ?? '0',
 });
 
+// Only who was ticked or unticked, so that what a colleague has done to the others meanwhile stands.
+const memberChanges = (before, after) => ({
+  addMemberIds: after.filter((id) => !before.includes(id)),
+  removeMemberIds: before.filter((id) => !after.includes(id)),
+});
+
 function ProjectForm({ project: { id, name, description, status, members, budget, spent }, onSaved }) {
   const t = useT();
   const language = useLanguage();
@@ -34,8 +39,20 @@ function ProjectForm({ project: { id, name, description, status, members, budget
     id,
     draft: `project ${id ?? 'new'}`,
     schema: projectCreate,
-    defaults: { name, description, status, memberIds: members, budget: typed(budget), spent: typed(spent) },
+    defaults: {
+      name,
+      description,
+      status,
+      memberIds: members,
+      pickedFrom: null,
+      budget: typed(budget),
+      spent: typed(spent),
+    },
     toInput,
+    toChanges: ({ memberIds, ...changes }, { pickedFrom }) => ({
+      ...changes,
+      ...(memberIds && memberChanges(pickedFrom, memberIds)),
+    }),
     endpoint: id ? workApi.changeProject : workApi.addProject,
     onSaved,
   });
@@ -52,13 +69,14 @@ function ProjectForm({ project: { id, name, description, status, members, budget
           label={t('projects.members')}
           endpoint={membersApi.directory}
           several
+          onChanging={(before) =>
+            form.setValue('pickedFrom', form.getValues('pickedFrom') ?? before.map((member) => member.id))
+          }
         />
       </Card>
       <Card title={t('projects.money', { currency })}>
-        <Pair>
-          <AmountField form={form} name="budget" label={t('projects.budget')} />
-          <AmountField form={form} name="spent" label={t('projects.spent')} last />
-        </Pair>
+        <AmountField form={form} name="budget" label={t('projects.budget')} />
+        <AmountField form={form} name="spent" label={t('projects.spent')} last />
       </Card>
     </Form>
   );

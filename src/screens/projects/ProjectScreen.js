@@ -9,6 +9,7 @@ import { Figures } from '../../components/Figures.js';
 import { Folded } from '../../components/Folded.js';
 import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData } from '../../hooks/useData.js';
@@ -66,6 +67,7 @@ function Overview({ project, tasksSeen }) {
         {Boolean(project.description) && <Folded text={project.description} />}
         <Meters project={project} />
       </Card>
+      <RefusedItems module="tasks" />
       <Figures figures={figures} />
       <Members members={project.members} />
       {tasksSeen < project.taskCount && <Notice message={t('projects.othersTasks')} />}

@@ -1,4 +1,5 @@
 import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Badge } from '../../components/Badge.js';
@@ -29,7 +30,14 @@ function Moves({ task }) {
     const column = t(`tasks.columns.${status}`);
     const label = t('tasks.moveTo', { title: task.title, column });
     return (
-      <Button look="plain" icon={icon} label={column} aria-label={label} onPress={() => move(task, status)} />
+      <Button
+        once
+        look="plain"
+        icon={icon}
+        label={column}
+        aria-label={label}
+        onPress={() => move(task, status)}
+      />
     );
   }
 
@@ -64,9 +72,10 @@ export function Board({ board, add, status, onStatus }) {
   const today = useToday();
   const { Pager } = usePlatform();
   const { columns } = board;
+  const [first] = useState(columns.find(({ count }) => count > 0)?.status);
   const index = Math.max(
     0,
-    columns.findIndex((column) => column.status === status),
+    columns.findIndex((column) => column.status === (status ?? first)),
   );
   const paged = useWindowDimensions().width < columns.length * COLUMN_WIDTH.least;
 
@@ -77,7 +86,7 @@ export function Board({ board, add, status, onStatus }) {
         add={add}
         ListHeaderComponent={<RefusedItems module="tasks" spaced />}
         renderItem={(task) => <TaskCard task={task} today={today} Foot={Moves} />}
-        empty={{ icon: STATUSES.task[column.status].icon, title: t('tasks.emptyColumn') }}
+        empty={{ icon: 'tray-remove', title: t('tasks.emptyColumn') }}
       />
     </View>
   ));

@@ -1,20 +1,20 @@
 import { taskCreate } from '@cadran/common/schemas/work.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Composer } from '../../components/form/Composer.js';
 import { Text } from '../../components/Text.js';
-import { useSend } from '../../hooks/useData.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
-import { workApi } from '../../store/workApi.js';
+import { addTask } from '../../store/taskTaps.js';
 import { TaskRow } from './TaskRow.js';
 import { useBoard } from './useBoard.js';
 
 export function Subtasks({ task }) {
   const t = useT();
-  const send = useSend();
+  const dispatch = useDispatch();
   const today = useToday();
   const { columns } = useBoard(useMemo(() => ({ parentId: task.id }), [task.id]));
   // In the order in which they were added, so that ticking one moves none.
@@ -23,6 +23,8 @@ export function Subtasks({ task }) {
     .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
   const done = subtasks.filter(({ status, completing }) => status === 'done' || completing).length;
   const left = columns.reduce((sum, { count }) => sum + count, -subtasks.length);
+  const { assigneeId, assigneeName, projectId, title: parentTitle } = task;
+  const inherited = { assigneeId, assigneeName, projectId, parentTitle };
   if (subtasks.length === 0 && !task.can.edit) return null;
 
   return (
@@ -50,7 +52,7 @@ export function Subtasks({ task }) {
           schema={taskCreate.shape.title}
           label={t('tasks.newSubtask')}
           button={{ icon: 'plus-circle', label: t('tasks.addSubtask') }}
-          send={(title, id) => send(workApi.addTask, { id, title, parentId: task.id })}
+          send={(title, id) => dispatch(addTask(id, { title, parentId: task.id }, inherited))}
         />
       )}
     </Card>

@@ -24,6 +24,7 @@ export function TaskFacts({ task, today, within }) {
   const format = useFormat();
   const priority = STATUSES.priority[task.priority];
   const facts = [
+    task.waiting && { ...STATUSES.mark.waiting, text: t('status.waiting') },
     task.dueDate && dueFact(task, today, t, format),
     task.priority !== 'medium' && task.status !== 'done' && { ...priority, text: t(priority.label) },
     task.assigneeId !== (within?.assigneeId ?? me.id) && { icon: 'account-outline', text: task.assigneeName },

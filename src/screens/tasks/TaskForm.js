@@ -1,4 +1,6 @@
 import { taskCreate } from '@cadran/common/schemas/work.js';
+import { addDays } from '@cadran/common/time.js';
+import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
@@ -8,13 +10,18 @@ import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { useData } from '../../hooks/useData.js';
+import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useT } from '../../hooks/useT.js';
+import { addTask } from '../../store/taskTaps.js';
+import { NO_FILTERS, selectTaskView } from '../../store/taskView.js';
 import { workApi } from '../../store/workApi.js';
 import { PROJECTS, UNFINISHED, useAssignees } from './choices.js';
-import { useTask } from './useTask.js';
+
+const SOON = { 0: 'tasks.today', 1: 'tasks.tomorrow', 7: 'tasks.inAWeek' };
 
 const toInput = ({ assigneeId, projectId, dueDate, ...typed }) => ({
   ...typed,
@@ -23,28 +30,24 @@ const toInput = ({ assigneeId, projectId, dueDate, ...typed }) => ({
   dueDate: dueDate || null,
 });
 
-function TaskForm({ task }) {
+function valuesOf({ title = '', description = '', priority = 'medium', dueDate, projectId, ...task }) {
+  return {
+    ...{ title, description, priority, dueDate: dueDate ?? '' },
+    assigneeId: [{ id: task.assigneeId, name: task.assigneeName }],
+    projectId: projectId ? [{ id: projectId, name: task.projectName }] : [],
+  };
+}
+
+function TaskFields({ form, task: { id, projectId, projectName, parentId } }) {
   const t = useT();
   const may = useMay();
-  const goBack = useGoBack();
+  const today = useToday();
   const assignees = useAssignees();
-  const { id, title, description, priority, projectId } = task;
-
-  const form = useRecordForm({
-    id,
-    draft: `task ${id ?? `in ${projectId}`}`,
-    schema: taskCreate,
-    defaults: {
-      ...{ title, description, priority },
-      dueDate: task.dueDate ?? '',
-      assigneeId: [{ id: task.assigneeId, name: task.assigneeName }],
-      projectId: projectId ? [{ id: projectId, name: task.projectName }] : [],
-    },
-    toInput,
-    endpoint: id ? workApi.changeTask : workApi.addTask,
-    onSaved: () => goBack(t(id ? 'tasks.saved' : 'tasks.added')),
-  });
-  const choosesProject = may('projects.read') && !task.parentId && (!projectId || Boolean(task.projectName));
+  const choosesProject = may('projects.read') && !parentId && (!projectId || Boolean(projectName));
+  const soon = Object.entries(SOON).map(([days, label]) => ({
+    value: addDays(today, Number(days)),
+    label: t(label),
+  }));
 
   return (
     <Form form={form} label={id ? undefined : t('tasks.add')}>
@@ -56,7 +59,14 @@ function TaskForm({ task }) {
         {may('tasks.oversee') && (
           <PickField form={form} name="assigneeId" label={t('tasks.assignee')} required {...assignees} />
         )}
-        <MomentField form={form} name="dueDate" mode="date" label={t('tasks.dueDate')} optional />
+        <MomentField
+          form={form}
+          name="dueDate"
+          mode="date"
+          label={t('tasks.dueDate')}
+          optional
+          shortcuts={soon}
+        />
         <ChipsField
           form={form}
           name="priority"
@@ -77,24 +87,68 @@ function TaskForm({ task }) {
   );
 }
 
+/** Where a new task starts: in the project that it is added from, or else such that the list's filters show it. */
+function useBlankTask(projectId) {
+  const me = useMe();
+  const today = useToday();
+  const { data: opened } = useData(workApi.project, { id: projectId }, { skip: !projectId });
+  const view = useSelector((state) => (projectId ? NO_FILTERS : selectTaskView(state)));
+  const [[assignee = me], [project = opened], [priority], [due]] = [
+    view.assigneeId,
+    view.projectId,
+    view.priority,
+    view.due,
+  ];
+  return {
+    ...{ priority, assigneeId: assignee.id, assigneeName: assignee.name },
+    ...{ projectId: projectId ?? project?.id, projectName: project?.name },
+    dueDate: due && due !== 'none' ? today : null,
+  };
+}
+
 export function NewTaskScreen({ route }) {
   const t = useT();
-  const me = useMe();
-  const projectId = route.params?.projectId;
-  const project = useData(workApi.project, { id: projectId }, { skip: !projectId });
-  const blank = { title: '', description: '', priority: 'medium', assigneeId: me.id, assigneeName: me.name };
+  const dispatch = useDispatch();
+  const goBack = useGoBack();
+  const task = useBlankTask(route.params?.projectId);
+  const form = useForm({
+    draft: `task in ${route.params?.projectId ?? 'no project'}`,
+    schema: taskCreate,
+    defaults: valuesOf(task),
+    toInput,
+    async submit(input, { id, values }) {
+      const names = { assigneeName: values.assigneeId[0].name, projectName: values.projectId[0]?.name };
+      await dispatch(addTask(id, input, names));
+      goBack(t('tasks.added'));
+    },
+  });
   return (
     <Page title={t('tasks.new')}>
-      <TaskForm task={{ ...blank, projectId, projectName: project.data?.name }} />
+      <TaskFields form={form} task={task} />
     </Page>
   );
+}
+
+function EditForm({ task }) {
+  const t = useT();
+  const goBack = useGoBack();
+  const form = useRecordForm({
+    id: task.id,
+    draft: `task ${task.id}`,
+    schema: taskCreate,
+    defaults: valuesOf(task),
+    toInput,
+    endpoint: workApi.changeTask,
+    onSaved: () => goBack(t('tasks.saved')),
+  });
+  return <TaskFields form={form} task={task} />;
 }
 
 export function EditTaskScreen({ route }) {
   const t = useT();
   return (
-    <Page title={t('tasks.edit')} query={useTask(route.params.id)}>
-      {(task) => <TaskForm task={task} />}
+    <Page title={t('tasks.edit')} query={useData(workApi.task, { id: route.params.id })}>
+      {(task) => <EditForm task={task} />}
     </Page>
   );
 }

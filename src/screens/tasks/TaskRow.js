@@ -22,6 +22,7 @@ export function Check({ task }) {
   const next = !done ? 'done' : task.completing ? task.status : 'todo';
   return (
     <Touchable
+      once
       role="checkbox"
       aria-checked={done}
       aria-label={t('tasks.complete', { title: task.title })}
@@ -40,7 +41,10 @@ export function TaskRow({ task, today, within, style = styles.inCard }) {
   return (
     <View style={[styles.row, style]}>
       <Check task={task} />
-      <Touchable onPress={() => navigation.navigate('Task', { id: task.id })} style={styles.words}>
+      <Touchable
+        onPress={task.waiting ? undefined : () => navigation.navigate('Task', { id: task.id })}
+        style={styles.words}
+      >
         <Text
           variant="bodyLarge"
           tone={done ? 'grey' : undefined}

@@ -62,6 +62,7 @@ export function TaskScreen({ navigation, route }) {
     <Page
       title={t(query.data?.parentId ? 'tasks.subtask' : 'tasks.task')}
       query={query}
+      atEnd={route.params.show === 'comments'}
       aside={edit && <IconButton icon="pencil-outline" tone="blue" label={t('tasks.edit')} onPress={edit} />}
     >
       {(task) => (

@@ -71,7 +71,7 @@ export function TaskTime({ task }) {
     >
       {timerButton && (
         <ButtonPair
-          primary={timerButton}
+          primary={{ ...timerButton, once: true }}
           secondary={task.can.edit && { label: t('time.add'), onPress: () => setEditing({}) }}
         />
       )}

@@ -1,10 +1,10 @@
-import { rankOf } from '@cadran/common/work/tasks.js';
+import { byRank } from '@cadran/common/work/tasks.js';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useData, useList } from '../../hooks/useData.js';
 import { useToday } from '../../hooks/useNow.js';
-import { narrowed, selectSavedBoard } from '../../store/savedTasks.js';
-import { withMoves } from '../../store/taskTaps.js';
+import { narrowed, passes, selectOwnOpenTasks, selectSavedBoard } from '../../store/savedTasks.js';
+import { addedTo, withMoves } from '../../store/taskTaps.js';
 import { workApi } from '../../store/workApi.js';
 import { useTapsSince } from './useTaps.js';
 
@@ -19,8 +19,6 @@ function useLongList(query, status) {
   return { items: !skip && list.data && list.items, loadMore: skip ? () => setAskedFor(key) : list.loadMore };
 }
 
-const byRank = (a, b) => (rankOf(a) + a.id < rankOf(b) + b.id ? -1 : 1);
-
 /**
  * The query for a board, with its `columns` as they stand after the member's taps: each has its `status`,
  * `count`, `items` so far and `loadMore`.
@@ -29,9 +27,10 @@ export function useBoard(query) {
   const today = useToday();
   const fetched = useData(workApi.board, query);
   const saved = useSelector((state) => !fetched.data && !state.status.online && selectSavedBoard(state));
+  const own = useSelector((state) => saved && selectOwnOpenTasks(state));
   const data = useMemo(
-    () => (saved ? narrowed(saved, query, today) : fetched.data),
-    [saved, query, today, fetched.data],
+    () => (saved ? narrowed(saved, own, query, today) : fetched.data),
+    [saved, own, query, today, fetched.data],
   );
   const taps = useTapsSince(data?.asOf);
   const lists = {
@@ -43,10 +42,11 @@ export function useBoard(query) {
   const loaded = data?.columns.flatMap(({ status, items }) => lists[status].items || items) ?? [];
   // Lists are fetched apart, so a task that has just moved can be in two of them.
   const before = [...new Map(loaded.map((task) => [task.id, task])).values()];
-  const after = before.map((task) => withMoves(task, taps));
+  const added = addedTo(before, taps).filter((task) => passes(task, query, today));
+  const after = [...before, ...added].map((task) => withMoves(task, taps));
 
   const columns = (data?.columns ?? []).map(({ status, count, nextCursor }) => {
-    const inColumn = (task) => task.status === status;
+    const inColumn = (task) => task?.status === status;
     const items = after.filter(inColumn);
     const hasArrivals = after.some((task, index) => inColumn(task) && !inColumn(before[index]));
     return {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
+import { showToast } from '../../components/Toasts.js';
 import { STATUSES } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useToday } from '../../hooks/useNow.js';
@@ -29,12 +31,14 @@ function Heading({ status, count }) {
 export function useSections(board, within) {
   const t = useT();
   const today = useToday();
+  const online = useSelector((state) => state.status.online);
   const [shown, setShown] = useState(AT_FIRST);
 
   function showMore({ status, items, loadMore }) {
     const wanted = Math.min(shown[status], items.length) + MORE;
     setShown({ ...shown, [status]: wanted });
     if (wanted > items.length) loadMore();
+    if (!online && shown[status] >= items.length) showToast(t('errors.unreachable'), 'error');
   }
 
   function rowsOf(column) {

@@ -13,7 +13,9 @@ export function useTask(id) {
   const saved = useSelector((state) => state.saved);
   const listed = useMemo(() => findSavedTask(saved, id), [saved, id]);
   const isLater = listed && !isDenial(query.error) && listed.asOf > (query.data?.asOf ?? 0);
-  const task = isLater ? { ...query.data, ...listed } : query.data;
+  const task = isLater
+    ? { ...query.data, ...listed, description: (query.data ?? listed).description }
+    : query.data;
   const taps = useTapsSince(task?.asOf);
   return { ...query, data: task && withMoves(task, taps) };
 }

@@ -20,14 +20,16 @@ import { useSeen } from '../notifications/useSeen.js';
 import { TicketFiles } from './TicketFiles.js';
 import { Timeline } from './Timeline.js';
 
-function Move({ id, status, look, resting }) {
+function Move({ id, from, status, look, resting }) {
   const t = useT();
   const send = useSend();
   const move = useAction(() => send(ticketsApi.changeTicket, { id, status }));
   return (
     <Button
       look={look}
-      label={t(`tickets.moves.${status}`)}
+      label={
+        from === 'in_progress' && status === 'open' ? t('tickets.putBack') : t(`tickets.moves.${status}`)
+      }
       {...move}
       disabled={resting || move.busy}
       style={styles.move}
@@ -53,6 +55,7 @@ function Summary({ ticket: { id, title, description, status, can } }) {
           <Move
             key={next}
             id={id}
+            from={status}
             status={next}
             resting={resting}
             look={next === urged ? 'filled' : 'outlined'}
@@ -75,6 +78,7 @@ export function TicketScreen({ navigation, route }) {
     <Page
       title={query.data ? t('tickets.numbered', query.data) : t('tickets.title')}
       query={query}
+      atEnd={route.params.show === 'comments'}
       aside={
         edit && <IconButton icon="pencil-outline" tone="blue" label={t('tickets.edit')} onPress={edit} />
       }
