@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { showToast } from '../../components/Toasts.js';
@@ -29,11 +30,17 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
   const dispatch = useDispatch();
   const device = usePlatform().uploads;
 
-  function explain(error) {
-    if (error.code !== 'camera_denied') return showToast(t('uploads.notPicked'), 'error');
+  const [denied, setDenied] = useState(false);
+  useEffect(() => {
+    if (!denied) return undefined;
     const settings = { label: t('uploads.openSettings'), onPress: () => Linking.openSettings() };
-    return setTimeout(showToast(t('uploads.cameraDenied'), 'error', settings), OFFER_SETTINGS_MS);
-  }
+    const hide = showToast(t('uploads.cameraDenied'), 'error', settings);
+    const timer = setTimeout(() => setDenied(false), OFFER_SETTINGS_MS);
+    return () => {
+      hide();
+      clearTimeout(timer);
+    };
+  }, [denied, t]);
 
   async function pick(source) {
     try {
@@ -41,7 +48,8 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
       await Promise.all(files.map((file) => dispatch(addUpload(file, { group, record, accepts }))));
       return files.map(({ id }) => id);
     } catch (error) {
-      explain(error);
+      if (error.code === 'camera_denied') setDenied(true);
+      else showToast(t('uploads.notPicked'), 'error');
       return [];
     }
   }

@@ -14,6 +14,14 @@ function outcomeOf(error) {
   return isRefusal(error) || error.code === 'disk_full' ? { state: 'failed', error } : { error };
 }
 
+/** Waits for `time`, or until `sleeper.wake()`. */
+function pause(time, sleeper) {
+  let timer;
+  return new Promise((resolve) => (timer = setTimeout((sleeper.wake = resolve), time))).then(() =>
+    clearTimeout(timer),
+  );
+}
+
 /**
  * Files that must not be lost. An upload is `pending`, with an `error` while the server can't be reached. Then it
  * is `sent`, or `failed` with the server's `error` or the device's `objection`. One that has a `record` goes on
@@ -54,9 +62,11 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
         .map(files.remove),
     );
 
+  const hurry = (id) => runs.get(id)?.wake?.();
+
   function stop(id) {
     runs.get(id)?.controller.abort();
-    clearTimeout(runs.get(id)?.timer);
+    hurry(id);
     runs.delete(id);
   }
 
@@ -82,30 +92,35 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
   /** Works on an upload while nothing else does, in any tab. If it is cancelled meanwhile, no file stays behind. */
   function holding(id, work) {
     if (!turns.has(id)) turns.set(id, oneAtATime());
-    return turns.get(id)(async () => {
-      const upload = await files.alone(id, work);
+    async function workAndTidy() {
+      const upload = await work();
       if (upload && !(await shelf.read(keyOf(id)))) await dropFiles(upload);
-    });
+    }
+    return files.alone(id, () => turns.get(id)(workAndTidy));
   }
 
-  async function run(id, failures = 0) {
+  // A tab keeps its hold between tries, since it may be the only one that has the file.
+  async function run(id) {
     const current = { controller: new AbortController() };
     const { signal } = current.controller;
+    const isDue = () =>
+      !signal.aborted && uploads.some((upload) => upload.id === id && upload.state === 'pending');
     runs.set(id, current);
-    // On a full device the upload stays as it was stored, and is tried again.
-    await holding(id, async () => {
-      const upload = await shelf.read(keyOf(id));
-      if (upload?.state !== 'pending' || signal.aborted) return store(id, (same) => same);
-      await deliver(upload, signal).catch((error) => signal.aborted || amend(id, outcomeOf(error)));
-      return upload;
-    }).catch(() => null);
-    if (signal.aborted) return;
-    if (uploads.some((upload) => upload.id === id && upload.state === 'pending'))
-      current.timer = setTimeout(() => run(id, failures + 1), backoff(failures + 1));
-    else runs.delete(id);
-  }
 
-  const hurry = (id) => runs.get(id)?.timer && stop(id);
+    await holding(id, async () => {
+      let upload;
+      for (let tries = 0; isDue(); tries += 1) {
+        if (tries > 0) await pause(backoff(tries), current);
+        // On a full device the upload stays as it was stored, and is tried again.
+        await store(id, (stored) => stored && (upload = stored))
+          .then(() => isDue() && deliver(upload, signal))
+          .catch((error) => signal.aborted || amend(id, outcomeOf(error)))
+          .catch(() => null);
+      }
+      if (!signal.aborted) runs.delete(id);
+      return upload;
+    });
+  }
 
   /** Lets go of an upload on the device alone, once a record has taken it. */
   async function forget(id) {
@@ -145,11 +160,7 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
     reload: () => edit(() => shelf.readAll(keyOf(''))),
 
     /** Sends what waits without further delay. */
-    resume: () =>
-      edit(async () => {
-        [...runs.keys()].forEach(hurry);
-        return [...uploads];
-      }),
+    resume: () => [...runs.keys()].forEach(hurry),
 
     close() {
       closed = true;
