@@ -34,11 +34,6 @@ export function FilesScreen({ navigation, route }) {
   const uploader = useUploader({
     group,
     record: { url: '/files', module: 'files', data: { kind: 'file', parentId: id } },
-    // The menu stays until now, because iOS shows no picker over a dialog that is closing.
-    admit(files) {
-      setAdding(null);
-      return files;
-    },
   });
   useSeen(id);
 
@@ -51,8 +46,9 @@ export function FilesScreen({ navigation, route }) {
   const choices = [
     ...uploader.sources.map(({ source, ...look }) => ({
       ...look,
+      // iOS shows no picker over a dialog that is closing.
       stays: true,
-      onPress: () => uploader.pick(source),
+      onPress: () => uploader.pick(source).then(() => setAdding(null)),
     })),
     { icon: 'folder-plus-outline', label: t('files.newFolder'), onPress: () => setAdding('folder') },
   ];

@@ -19,7 +19,7 @@ export const useUploads = (group) =>
 
 /**
  * `pick(source)` opens one of the `sources`, and uploads what is chosen into a `group`. It tells of its own
- * failures, and resolves to the new uploads' ids.
+ * failures, and resolves once the picker has closed.
  *
  * - `record`: `{ url, module, data }` of a record to create for each file, as surely as an outbox item.
  * - `accepts`: narrows the types and the size, as in common/uploads.js.
@@ -42,20 +42,16 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
     };
   }, [denied, t]);
 
-  async function pick(source) {
-    try {
-      const files = admit((await device.pick(source)).map((file) => ({ ...file, id: randomUUID() })));
-      await Promise.all(files.map((file) => dispatch(addUpload(file, { group, record, accepts }))));
-      return files.map(({ id }) => id);
-    } catch (error) {
-      if (error.code === 'camera_denied') setDenied(true);
-      else showToast(t('uploads.notPicked'), 'error');
-      return [];
-    }
+  const explain = (error) =>
+    error.code === 'camera_denied' ? setDenied(true) : showToast(t('uploads.notPicked'), 'error');
+
+  function upload(picked) {
+    for (const file of admit(picked.map((each) => ({ ...each, id: randomUUID() }))))
+      dispatch(addUpload(file, { group, record, accepts })).catch(explain);
   }
 
   return {
-    pick,
+    pick: (source) => device.pick(source).then(upload).catch(explain),
     sources: device.sources.map((source) => ({
       source,
       icon: SOURCES[source].icon,
