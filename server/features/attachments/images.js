@@ -12,10 +12,11 @@ const inTurn = pLimit(2);
 /**
  * An image's upright `width` and `height`, and its renditions as `parts`, or none of these if it can't be read.
  * A process of its own does the work: unlike a thread it can be killed in native code, shares no thread pool
- * with requests, and gives all its memory back.
+ * with requests, and gives all its memory back. `onTurn` can throw, to drop work that nobody waits for any more.
  */
-export const renderImage = (file, mime) =>
+export const renderImage = (file, mime, onTurn) =>
   inTurn(async () => {
+    await onTurn();
     const child = fork(PROGRAM, [file, mime], {
       env: {},
       execArgv: [],

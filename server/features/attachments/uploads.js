@@ -54,7 +54,11 @@ export async function startUpload(viewer, { id, name, size, durationSec = null }
 /** What the bytes of a whole upload turn out to be. */
 async function examine({ id, name }, lease) {
   const mime = await typeOf(pathOf(id), name);
-  const { parts = {}, width, height } = mime.startsWith('image/') ? await renderImage(pathOf(id), mime) : {};
+  const {
+    parts = {},
+    width,
+    height,
+  } = mime.startsWith('image/') ? await renderImage(pathOf(id), mime, lease.keep) : {};
   await lease.keep();
   for (const [part, bytes] of Object.entries(parts)) await writePart(id, part, bytes);
   return { state: 'ready', mime, width, height };
