@@ -21,7 +21,7 @@ import { createContext, use } from 'react';
  *   file; and `openFiles(memberId)`, a folder with `keep(name, content)`, `read(name, offset, length)`,
  *   `remove(name)` and `clear()`. That also has `compress.image` and maybe `.video`, which take
  *   `(from, to, { mime, signal })` and give the new size; `alone(id, work)`, which keeps other tabs waiting;
- *   and maybe an axios `adapter` for chunks.
+ *   and for sending chunks, either an axios `adapter` or `slice`, which is a `read` that loads nothing.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

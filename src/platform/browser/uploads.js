@@ -35,6 +35,7 @@ function openFiles(memberId) {
   const unstored = new Map();
   const blobOf = async (name) => unstored.get(name) ?? get(keyOf(name), database);
   const keep = (name, blob) => set(keyOf(name), blob, database).catch(() => unstored.set(name, blob));
+  const slice = async (name, offset, length) => (await blobOf(name)).slice(offset, offset + length);
 
   async function image(from, to, { mime }) {
     const bitmap = await createImageBitmap(await blobOf(from));
@@ -50,10 +51,10 @@ function openFiles(memberId) {
 
   return {
     keep,
+    slice,
     compress: { image },
     alone: (id, work) => navigator.locks.request(keyOf(id), work),
-    read: async (name, offset, length) =>
-      new Uint8Array(await (await blobOf(name)).slice(offset, offset + length).arrayBuffer()),
+    read: async (...part) => new Uint8Array(await (await slice(...part)).arrayBuffer()),
     remove: async (name) => unstored.delete(name) || del(keyOf(name), database),
     clear: async () =>
       delMany(

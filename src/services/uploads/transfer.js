@@ -19,10 +19,18 @@ export function createTransfer({ files, request }) {
   const resize = (bytes) =>
     (chunkBytes = Math.round(Math.max(CHUNK.least, Math.min(bytes, chunkBytes * CHUNK.step, CHUNK.most))));
 
-  async function sendChunk({ id, file, size, masks }, offset, signal) {
-    const length = Math.min(chunkBytes, size - offset);
-    const bytes = await files.read(file, offset, length);
-    if (signal.aborted || bytes.length < length) throw new Error('The file is gone');
+  async function chunkOf({ file, masks }, offset, length) {
+    // Sending a slice that can't be read would look like a lost network.
+    if ((await files.read(file, offset + length - 1, 1)).length === 0)
+      throw new Error('The file is cut short');
+    if (files.slice && masks.length === 0) return files.slice(file, offset, length);
+    return applyMasks(await files.read(file, offset, length), offset, masks);
+  }
+
+  async function sendChunk(upload, offset, signal) {
+    const length = Math.min(chunkBytes, upload.size - offset);
+    const data = await chunkOf(upload, offset, length);
+    if (signal.aborted) throw new Error('The upload was stopped');
 
     const attempt = new AbortController();
     const giveUp = () => attempt.abort();
@@ -32,9 +40,9 @@ export function createTransfer({ files, request }) {
     try {
       const progress = await request({
         method: 'put',
-        url: `/uploads/${id}/chunk`,
+        url: `/uploads/${upload.id}/chunk`,
         params: { offset },
-        data: applyMasks(bytes, offset, masks),
+        data,
         headers: { 'Content-Type': 'application/octet-stream' },
         // Left to itself, axios sends the whole buffer behind a view.
         transformRequest: [],
