@@ -61,7 +61,7 @@ const ACTIONS = {
 };
 
 // An upload belongs to no module. It is for whoever may write a record that takes files.
-const TAKE_FILES = ['files', 'tickets', 'chat', 'expenses', 'payslips'];
+export const TAKE_FILES = ['files', 'tickets', 'chat', 'expenses', 'payslips'];
 
 /** Whether permissions meet a need, which is written `module.action`, as in `attendance.approve`. */
 export function allows(permissions, need) {

@@ -4,10 +4,11 @@ export const JPEG_QUALITY = 0.8;
 
 const IMAGE = { pixels: 6e6, side: 8192 };
 
-// What would make a path of a name where the file is saved, and the marks that can show "exe.pdf" for "fdp.exe".
-const UNSAFE = /[/\\\p{Cc}\u202a-\u202e\u2066-\u2069]|^\.+$/gu;
+/** Without the marks that can show "exe.pdf" for "fdp.exe". */
+export const plainName = (name) => name.normalize().replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, '_');
 
-export const safeName = (name) => name.normalize().replace(UNSAFE, '_');
+/** Also without what would make a path of it where the file is saved. */
+export const safeName = (name) => plainName(name).replace(/[/\\]|^\.+$/g, '_');
 
 /** The size at which an image is sent and shown. It goes by area, so that a long screenshot stays readable. */
 export function fitted({ width, height }) {

@@ -1,5 +1,8 @@
 import * as z from 'zod';
-import { id, listOf, name, on } from './fields.js';
+import { plainName } from '../uploads.js';
+import { id, listOf, name as anyName, on } from './fields.js';
+
+const name = anyName.overwrite(plainName);
 
 export const FILE_KINDS = ['folder', 'file'];
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits.js';
 import { PRIORITIES } from '../work/tasks.js';
 import { id, listOf, name, someOf, text } from './fields.js';
+import { attachmentIds } from './uploads.js';
 
 export const TICKET_STATUSES = ['open', 'in_progress', 'resolved', 'closed'];
 
@@ -10,7 +10,7 @@ const described = z.object({ title: name, description: text, priority: z.enum(PR
 export const ticketCreate = described.extend({
   id: id.optional(),
   title: name,
-  attachmentIds: z.array(id).max(LIMITS.attachments).optional(),
+  attachmentIds: attachmentIds.optional(),
 });
 
 export const ticketUpdate = described.extend({ status: z.enum(TICKET_STATUSES), assigneeId: id }).partial();

@@ -7,7 +7,7 @@ import { ConfirmDialog } from './Dialog.js';
 import { showToast } from './Toasts.js';
 
 /** Asks with `message`, deletes a record, and says `done`. It then leaves the screen, unless it `stays` or has `onDeleted`. */
-export function DeleteButton({ id, endpoint, label, message, done, icon, stays, onDeleted }) {
+export function DeleteButton({ id, endpoint, label, confirmLabel, message, done, icon, stays, onDeleted }) {
   const t = useT();
   const send = useSend();
   const goBack = useGoBack();
@@ -28,7 +28,7 @@ export function DeleteButton({ id, endpoint, label, message, done, icon, stays, 
         <ConfirmDialog
           title={label}
           message={message}
-          confirmLabel={t('common.delete')}
+          confirmLabel={confirmLabel ?? t('common.delete')}
           onConfirm={remove}
           onClose={() => setAsking(false)}
         />

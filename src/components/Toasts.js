@@ -17,6 +17,12 @@ function show(toast) {
   AccessibilityInfo.announceForAccessibility(toast.text1);
 }
 
+function showWaiting() {
+  if (offer || !waiting) return;
+  show(waiting);
+  waiting = null;
+}
+
 /**
  * An `action`, `{ label, onPress }`, is a button on it. Such a toast stays, and others wait behind it, until the
  * function that this gives is called.
@@ -25,14 +31,15 @@ export function showToast(message, type = 'success', action) {
   const visibilityTime = type === 'error' ? 6000 : 3000;
   const toast = { type, text1: message, props: { action }, autoHide: !action, visibilityTime };
   if (action) offer = toast;
-  if (offer && !action) waiting = toast;
-  else show(toast);
+  if (action || !offer) show(toast);
+  else if (waiting?.type !== 'error') waiting = toast;
 
   return () => {
     if (offer !== toast) return;
-    if (waiting) show(waiting);
-    else Toast.hide();
-    [offer, waiting] = [null, null];
+    offer = null;
+    Toast.hide();
+    // The next offer may follow at once.
+    queueMicrotask(showWaiting);
   };
 }
 

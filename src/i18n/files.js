@@ -59,6 +59,9 @@ export const files = {
       publishHint: 'Everyone can view it, newcomers too.',
       inherited: 'Through a folder above',
       ownerOnly: 'Only its owner can share a folder.',
+      unpublish: 'Stop publishing',
+      unpublishMessage: 'Only its owner, and those they share it with, will still see this folder.',
+      unpublished: 'No longer published',
     },
   },
   fr: {
@@ -121,6 +124,10 @@ export const files = {
       publishHint: 'Tout le monde peut le consulter, y compris les nouveaux arrivants.',
       inherited: 'Par un dossier parent',
       ownerOnly: 'Seul son propriétaire peut partager un dossier.',
+      unpublish: 'Ne plus publier',
+      unpublishMessage:
+        'Seuls son propriétaire et les personnes avec qui il le partage verront encore ce dossier.',
+      unpublished: 'Publication retirée',
     },
   },
 };

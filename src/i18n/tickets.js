@@ -6,7 +6,6 @@ export const tickets = {
       numbered: 'Ticket #%{number}',
       new: 'New ticket',
       raise: 'Send ticket',
-      sent: 'Ticket #%{number} sent to %{assigneeName}',
       edit: 'Edit ticket',
       saved: 'Ticket saved',
       search: 'Words or a number',
@@ -40,6 +39,7 @@ export const tickets = {
       emptyTitle: 'No tickets yet',
       emptyMessage: 'When something is broken or missing, raise a ticket and follow it here.',
       putBack: 'Stop work',
+      refused: 'A ticket could not be sent',
     },
   },
   fr: {
@@ -49,7 +49,6 @@ export const tickets = {
       numbered: 'Ticket n° %{number}',
       new: 'Nouveau ticket',
       raise: 'Envoyer le ticket',
-      sent: 'Ticket n° %{number} envoyé à %{assigneeName}',
       edit: 'Modifier le ticket',
       saved: 'Ticket enregistré',
       search: 'Mots ou numéro',
@@ -83,6 +82,7 @@ export const tickets = {
       emptyTitle: 'Aucun ticket',
       emptyMessage: 'Une panne, un besoin ? Ouvrez un ticket et suivez-le ici.',
       putBack: 'Remettre en attente',
+      refused: 'Un ticket n’a pas pu être envoyé',
     },
   },
 };

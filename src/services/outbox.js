@@ -118,6 +118,8 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     release: (id, data) =>
       amend(id, (item) => ({ holdFor: 0, data: { ...item.data, ...(ageOf(item) <= item.holdFor && data) } })),
 
+    retry: (id) => amend(id, () => ({ state: 'pending', error: null })),
+
     /** Takes an item back if it is still held, and so cannot have left. Gives whether it was. */
     async withdraw(id) {
       let held = false;

@@ -7,6 +7,7 @@ import { createClient } from '../services/client.js';
 import { createHttp } from '../services/http.js';
 import { createOutbox } from '../services/outbox.js';
 import { accountShelf, deviceShelf } from '../services/storage.js';
+import { afterUploads } from '../services/uploads/afterUploads.js';
 import { createUploader } from '../services/uploads/uploader.js';
 import { api } from './api.js';
 import { draftsRestored } from './drafts.js';
@@ -46,6 +47,7 @@ export const leaveAccount =
     dispatch(closeAccount());
     dispatch(signedOut({ expired }));
     await Promise.all([platform.credentials.remove(memberId), expired ? shelf.dropCaches() : shelf.clear()]);
+    platform.viewer?.dropCopies?.();
     if (!expired) await files.clear();
   };
 
@@ -63,7 +65,7 @@ export const openAccount =
     });
     const outbox = createOutbox({
       shelf,
-      send: client.request,
+      send: (config) => afterUploads(uploader, client.request, config),
       onChange: (items) => dispatch(outboxChanged(items)),
       onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
     });

@@ -39,7 +39,8 @@ function endpointsFor(build, tags) {
   };
 
   return {
-    read: (url) => build.query({ query: (arg) => get(url, arg), providesTags: tags }),
+    read: (url, { unsaved } = {}) =>
+      build.query({ query: (arg) => ({ ...get(url, arg), unsaved }), providesTags: tags }),
     list: (url) =>
       build.infiniteQuery({
         query: ({ queryArg, pageParam }) => get(url, queryArg, pageParam || undefined),

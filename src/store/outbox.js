@@ -19,6 +19,7 @@ const command =
 
 export const queue = command('add');
 export const release = command('release');
+export const retry = command('retry');
 export const withdraw = command('withdraw');
 export const discard = command('remove');
 

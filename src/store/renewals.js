@@ -4,18 +4,20 @@ import { HOUR } from '@cadran/common/time.js';
 import { HOME_KEY, isDenial, replyRenewed } from './saved.js';
 
 const AT_ONCE = 5;
-const IDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const ID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 
-const mentioned = new WeakMap();
+const texts = new WeakMap();
 
-function mentions(reply, ids) {
-  if (!mentioned.has(reply)) mentioned.set(reply, new Set(JSON.stringify(reply).match(IDS)));
-  return ids.some((id) => mentioned.get(reply).has(id));
+function textOf(reply) {
+  if (!texts.has(reply)) texts.set(reply, reply.key + JSON.stringify(reply.data));
+  return texts.get(reply);
 }
 
 const asOf = ({ data }) => (data.pages?.[0] ?? data).asOf;
 const savedBefore = (state, time) =>
   state.saved.filter((reply) => reply.key !== HOME_KEY && asOf(reply) < time);
+
+const isStale = (state, { key }, time) => savedBefore(state, time).some((reply) => reply.key === key);
 
 const renew =
   (reply) =>
@@ -26,23 +28,25 @@ const renew =
       (data) => ({ data: { ...data, asOf: time } }),
       (error) => ({ error }),
     );
-    if (!getState().saved.includes(reply) || !(outcome.data || isDenial(outcome.error))) return;
+    // A slow reply must not reach whoever has signed in since.
+    if (account.current?.client !== client) return;
+    if (!isStale(getState(), reply, time) || !(outcome.data || isDenial(outcome.error))) return;
     dispatch(replyRenewed({ key: reply.key, data: outcome.data }));
     // What lies beneath a record that is gone names it, as a file does its folder.
-    if (outcome.error) dispatch(renewMentions(reply.key.match(IDS) ?? [], time));
+    const [id] = reply.key.match(ID) ?? [];
+    if (outcome.error && id) await dispatch(renewMatching(new RegExp(id), time));
   };
 
-/** Renews the latest replies from before `time` that name one of these records, and drops the others. */
-export const renewMentions =
-  (ids, time) =>
-  (dispatch, getState, { account }) => {
-    const stale = account.current
-      ? savedBefore(getState(), time).filter((reply) => mentions(reply, ids))
-      : [];
-    stale.forEach((reply, index) =>
-      dispatch(index < AT_ONCE ? renew(reply) : replyRenewed({ key: reply.key })),
-    );
+/** One at a time, skipping those that have been refetched or dropped meanwhile. */
+const renewMatching =
+  (pattern, time) =>
+  async (dispatch, getState, { account }) => {
+    for (const reply of savedBefore(getState(), time).filter((each) => pattern.test(textOf(each))))
+      if (account.current && isStale(getState(), reply, time)) await dispatch(renew(reply));
   };
+
+/** Renews the replies from before `time` that are about one of these records, or list it. */
+export const renewMentions = (ids, time) => renewMatching(new RegExp(`"id":"(${ids.join('|')})`), time);
 
 /** Changes go unheard while the app is closed, so each reply also gets its turn once it is an hour old. */
 export const renewOldest = () => (dispatch, getState) =>

@@ -39,7 +39,8 @@ export const saved = createSlice({
     builder
       .addCase(signedOut, () => [])
       .addMatcher(isFulfilled, (state, action) => {
-        if (!isQuery(action) || action.meta.arg.originalArgs?.q) return state;
+        if (!isQuery(action) || action.meta.arg.originalArgs?.q || action.meta.baseQueryMeta.unsaved)
+          return state;
         const data = action.payload.pages ? { pages: action.payload.pages.slice(0, 1) } : action.payload;
         const reply = {
           key: keyOf(action),

@@ -39,9 +39,11 @@ export const undoCompletion = (id, item) => async (dispatch) => {
 
 /** Nobody can undo in an app that they have left, and its timers stop there. */
 export const closeUndoWindows = () => (dispatch, getState) =>
-  getState()
-    .outbox.filter(isUndoable)
-    .forEach(({ id }) => dispatch(release(id)));
+  Promise.all(
+    getState()
+      .outbox.filter(isUndoable)
+      .map(({ id }) => dispatch(release(id))),
+  );
 
 /** The taps that a reply fetched `asOf` then may not know of. */
 export const tapsSince = (items, asOf) =>

@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { sendComment, withQueuedComments } from '../../src/store/comments.js';
 import { selectSavedBoard } from '../../src/store/savedTasks.js';
 import {
+  closeUndoWindows,
   isUndoable,
   moveTask,
   startTimer,
@@ -169,6 +170,15 @@ describe('taps on tasks', { concurrency: true }, () => {
     await device.restart();
     const [{ state, data, error }] = device.state().outbox;
     assert.deepEqual([state, data.body, error.status], ['failed', 'Twelve are cracked', 404]);
+  });
+
+  test('leaving the app ends the undo window', async (t) => {
+    const { tasks, device, tap, undoable, stored } = await withTasks(t, 'todo');
+    await tap(moveTask, tasks[0], 'done');
+    await device.dispatch(closeUndoWindows());
+    assert.deepEqual(undoable(), []);
+    await device.drained();
+    assert.equal(await stored(tasks[0]), 'done');
   });
 
   test('a task that is given, or taken away, is saved or dropped without its list being open', async (t) => {

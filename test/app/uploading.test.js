@@ -4,9 +4,10 @@ import fs from 'node:fs/promises';
 import { test } from 'node:test';
 import { LIMITS, MIB } from '@cadran/common/limits.js';
 import { draftDropped, draftKept } from '../../src/store/drafts.js';
-import { countUnsent } from '../../src/store/outbox.js';
+import { countUnsent, retry } from '../../src/store/outbox.js';
 import { signOut } from '../../src/store/signIn.js';
-import { addUpload, afterUploads, cancelUpload, retryUpload } from '../../src/store/uploads.js';
+import { raiseTicket } from '../../src/store/ticketsApi.js';
+import { addUpload, cancelUpload, retryUpload } from '../../src/store/uploads.js';
 import { assertHas } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
 import { openDevice } from '../support/device.js';
@@ -20,14 +21,12 @@ const company = await createCompany(server);
 
 const FILM = randomBytes(3 * MIB);
 const INTO_DRIVE = { record: { url: '/files', module: 'files', data: { kind: 'file' } } };
-const REFUSED = { status: 422 };
 
 async function employeeWithPhone(t, options) {
   const member = await company.hire();
   const phone = await openDevice(t, server, options);
   await phone.signIn(member);
   const first = () => phone.state().uploads[0];
-  const store = { dispatch: phone.dispatch, getState: phone.state, subscribe: phone.watch };
 
   async function add(name, content, use = INTO_DRIVE, picked) {
     const id = randomUUID();
@@ -52,7 +51,15 @@ async function employeeWithPhone(t, options) {
     );
   }
 
-  const submit = (ids, save) => afterUploads(store, ids, save, REFUSED);
+  /** As the form does it. Gives the ticket's id. */
+  async function submit(attachmentIds) {
+    const [id, values] = [randomUUID(), { title: 'Leak', attachmentIds }];
+    phone.dispatch(draftKept({ key: 'ticket', draft: { values } }));
+    await phone.dispatch(raiseTicket(id, values));
+    phone.dispatch(draftDropped('ticket'));
+    return id;
+  }
+
   return { member, phone, first, add, interrupted, drive, submit };
 }
 
@@ -157,24 +164,54 @@ test('a photo is compressed first, and one that cannot be still loses its locati
   assert.equal(await tellsLocation(asItWas.bytes.subarray(0, PORTRAIT_HEIC.length)), false);
 });
 
-test('a form waits for its files, and sends again one that the server has dropped', async (t) => {
-  const { member, phone, first, interrupted, drive, submit } = await employeeWithPhone(t);
-  const raise = (attachmentIds) => member.api.post('/tickets', { title: 'Leak', attachmentIds });
-  const id = await interrupted({});
-  await assert.rejects(submit([id], raise), { code: 'unreachable' });
+test('a ticket waits for its files through a lost network and a restart, even if the server has dropped them', async (t) => {
+  const { member, phone, interrupted, drive, submit } = await employeeWithPhone(t);
+  const fileId = await interrupted({});
+  const id = await submit([fileId, randomUUID()]);
+  await phone.restart();
+  await server.sql('DELETE FROM attachments WHERE id = $1', [fileId]);
   phone.reconnect();
-  await until(() => first().state === 'sent');
-  await server.sql('DELETE FROM attachments WHERE id = $1', [id]);
+  await phone.drained();
 
-  const { attachments } = await submit([id, randomUUID()], raise);
+  const { attachments } = await member.api.get(`/tickets/${id}`);
   assert.equal(sha256((await download(server, attachments[0].url)).bytes), sha256(FILM));
   assert.deepEqual(await drive(), []);
 });
 
-test('a form is not saved while one of its files is refused', async (t) => {
-  const { add, submit } = await employeeWithPhone(t);
-  const id = await add('Disc.iso', FILM, {}, { size: LIMITS.uploadBytes + 1 });
-  await assert.rejects(submit([id], assert.fail), REFUSED);
+test('a ticket is held back while one of its files is refused, and goes once that is removed', async (t) => {
+  const { member, phone, add, submit } = await employeeWithPhone(t);
+  const fileId = await add('Disc.iso', FILM, {}, { size: LIMITS.uploadBytes + 1 });
+  const id = await submit([fileId]);
+  await phone.drained();
+  assert.equal(phone.state().outbox[0].error.code, 'file_refused');
+  await phone.dispatch(cancelUpload(fileId));
+  await phone.dispatch(retry(id));
+  await phone.drained();
+  assertHas(await member.api.get(`/tickets/${id}`), { title: 'Leak', attachments: [] });
+});
+
+test('a file whose compression ended the app goes as it is at the next start', async (t) => {
+  let tries = 0;
+  const { phone, add, drive } = await employeeWithPhone(t, {
+    compress: () => ((tries += 1), phone.restart().then(() => DOT_PNG)),
+  });
+  await add('Photo.jpg', FILM, INTO_DRIVE, { mime: 'image/jpeg' });
+  await until(() => phone.requests.includes('POST /files'));
+  assert.deepEqual([hashesOf(await drive()), tries], [[sha256(FILM)], 1]);
+});
+
+test('an upload outlives a moment in which its progress cannot be stored', async (t) => {
+  const { phone, add, drive } = await employeeWithPhone(t);
+  let refusals = 1;
+  const hasBegun = () => phone.requests.some((request) => request.startsWith('PUT'));
+  const keep = phone.stored.set.bind(phone.stored);
+  phone.stored.set = (key, value) => {
+    // The caches give way twice before a write is given up.
+    if (key.includes('/uploads/') && hasBegun() && refusals++ <= 3) throw new Error('The disk is full');
+    return keep(key, value);
+  };
+  await add('Film.bin', FILM);
+  assert.deepEqual([hashesOf(await drive()), refusals > 3], [[sha256(FILM)], true]);
 });
 
 test("an expired sign-in keeps a member's uploads, for them alone", async (t) => {

@@ -44,7 +44,7 @@ test('a ticket with a photo goes from its reporter to resolution, each hearing o
   await (await choosing).setFiles({ name: 'Chaudière.png', mimeType: 'image/png', buffer: DOT_PNG });
   await reporter.sees(/^Chaudière/);
   await reporter.tap('Send ticket');
-  await reporter.sees('Ticket #1 sent to Alice Aubert');
+  await reporter.choose(/^#1 .*Alice Aubert/, 'button');
 
   await handler.choose(/1 unread/, 'button');
   await handler.text('Hélène Roux raised ticket #1').first().click();

@@ -56,6 +56,9 @@ test('files of one name are all kept, numbered, while a second folder of a name 
     ok: 1,
     name_taken: 1,
   });
+  await addFolder(member, 'Été');
+  await refused(addFolder(member, 'Été'.normalize('NFD')), 409);
+  assert.equal((await addFolder(member, 'a/\u202efdp.exe')).name, 'a/_fdp.exe');
   const long = `${'é'.repeat(251)}.txt`;
   for (const name of [long, `${'é'.repeat(247)} (2).txt`])
     assert.equal((await addFile(member, long)).name, name);

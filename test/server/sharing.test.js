@@ -123,6 +123,27 @@ test("a folder moved into a colleague's becomes theirs, without the shares that 
   await refused(readItem(finance, file), 404);
 });
 
+test('what was put in the bin out of a folder is neither given away nor erased with it', async () => {
+  const { owner, guest, lyon, plans, roof } = await sharedFolder({ canEdit: true });
+  const handover = await addFolder(guest, 'Handover');
+  await binItem(guest, await addFile(guest, 'Salary.txt', handover));
+  await moveItem(guest, handover, lyon);
+  for (const item of [roof, plans]) await binItem(owner, item);
+  await owner.api.delete(`/files/bin/${plans.id}`);
+  assert.deepEqual([await binOf(owner), await binOf(guest)], [['Roof.txt'], ['Salary.txt']]);
+  assert.equal((await restoreItem(owner, roof)).parentName, 'Lyon');
+});
+
+test('what an editor put in the bin is out of their reach while the shared folder is there too', async () => {
+  const { owner, guest, lyon, roof, linkStatus } = await sharedFolder({ canEdit: true });
+  await binItem(guest, roof);
+  await binItem(owner, lyon);
+  assert.equal(await linkStatus(), 404);
+  await refused(restoreItem(guest, roof), 404);
+  await restoreItem(owner, lyon);
+  assert.deepEqual(await binOf(guest), ['Roof.txt']);
+});
+
 test('an administrator publishes a folder for all to view, newcomers too, but not for a role without files', async () => {
   const { admin, report, finance, hire } = await createCompany(server);
   const rival = await createCompany(server);
@@ -138,6 +159,7 @@ test('an administrator publishes a folder for all to view, newcomers too, but no
   await refused(addFile(report, 'Mine.txt', folder), 403);
   await refused(finance.api.get(`/attachments/${file.attachmentId}`), 404);
   const { url } = (await readItem(report, file)).attachment;
-  await admin.api.delete(`/files/${folder.id}/publication`);
+  await refused(report.api.delete(`/files/${folder.id}/publication`), 403);
+  await (await hire({ role: 'admin' })).api.delete(`/files/${folder.id}/publication`);
   assert.equal((await download(server, url)).status, 404);
 });

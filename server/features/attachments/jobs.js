@@ -1,6 +1,8 @@
 import { DAY, MINUTE } from '@cadran/common/time.js';
 import { literal, Op } from 'sequelize';
+import { transact } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
+import { runtime } from '../../core/runtime.js';
 import { holders } from './holders.js';
 import { Attachment } from './models.js';
 import { discard } from './service.js';
@@ -12,6 +14,15 @@ const SETTLED_AFTER = 10 * MINUTE;
 
 const untouchedFor = (time) => ({ changedAt: { [Op.lt]: new Date(Date.now() - time) } });
 
+// Under a lock, because once its row is gone the app may send a file again under the same id.
+const erase = (id) =>
+  transact(async (transaction) => {
+    const where = { id, state: 'discarded' };
+    if (!(await Attachment.findOne({ where, transaction, lock: true }))) return;
+    await removeFiles(id);
+    await Attachment.destroy({ where: { ...where, ...untouchedFor(SETTLED_AFTER) }, transaction });
+  });
+
 /** It goes by rows and never by what is on disk, so a server on the wrong database deletes nothing. */
 async function cleanUpAttachments() {
   await discard({ state: ['arriving', 'ready'], ...untouchedFor(ABANDONED_AFTER) });
@@ -19,11 +30,9 @@ async function cleanUpAttachments() {
     const hasNoRecord = `NOT EXISTS (SELECT FROM "${policy.model.tableName}" WHERE id = attachments."recordId")`;
     await discard(allOf({ holder: name }, literal(hasNoRecord)));
   }
-  const where = { state: 'discarded', ...untouchedFor(SETTLED_AFTER) };
-  for (const { id } of await Attachment.findAll({ attributes: ['id'], where: { state: 'discarded' } })) {
-    await removeFiles(id);
-    await Attachment.destroy({ where: { id, ...where } });
-  }
+  const discarded = await Attachment.findAll({ attributes: ['id'], where: { state: 'discarded' } });
+  for (const { id } of discarded)
+    await erase(id).catch((error) => runtime.log.error({ err: error, id }, 'could not remove a file'));
 }
 
 export const jobs = [{ name: 'cleanUpAttachments', schedule: '40 * * * *', run: cleanUpAttachments }];

@@ -1,15 +1,15 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { DAY } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
-import { transact } from '../../core/database/connection.js';
 import { update } from '../../core/database/records.js';
 import { detach } from '../attachments/service.js';
 import { retract } from '../notifications/service.js';
 import { FileItem } from './models.js';
+import { freeName } from './names.js';
 import { files, holder, NOT_IN_BIN } from './policy.js';
 import { WAS_BINNED } from './reading.js';
 import { passOnName } from './service.js';
-import { changeItem, freeName, place, takeDriveTurn, treeOf, withItem } from './tree.js';
+import { changeItem, inDriveTurn, leaveBinnedBehind, place, treeOf, withItem } from './tree.js';
 
 export const binItem = (viewer, id) =>
   withItem(viewer, id, 'change', async (item, transaction) => {
@@ -35,6 +35,7 @@ export const restoreItem = (viewer, id) =>
   });
 
 async function erase(item, transaction) {
+  await leaveBinnedBehind(item, transaction);
   const ids = (await FileItem.findAll({ where: treeOf(item), attributes: ['id'], transaction })).map(
     ({ id }) => id,
   );
@@ -49,8 +50,7 @@ export const eraseItem = (viewer, id) => withItem(viewer, id, 'erase', erase);
 export async function emptyOldBins() {
   const where = { ...WAS_BINNED, deletedAt: { [Op.lte]: new Date(Date.now() - LIMITS.binDays * DAY) } };
   for (const old of await FileItem.findAll({ where, attributes: ['id', 'workspaceId'] })) {
-    await transact(async (transaction) => {
-      await takeDriveTurn(old, transaction);
+    await inDriveTurn(old, async (transaction) => {
       const item = await FileItem.findOne({ where: { ...where, id: old.id }, transaction });
       if (item) await erase(item, transaction);
     });

@@ -21,6 +21,9 @@ export function abilitiesOn(viewer, item) {
     change: isLive && changes,
     share: isFolder && owns,
     publish: isFolder && owns && may(viewer, 'workspace.edit'),
+    unpublish:
+      isFolder &&
+      (owns || (edits && may(viewer, 'workspace.edit') && item.sharedWith.includes(item.workspaceId))),
     restore: isBinned && changes,
     erase: isBinned && owns,
   };

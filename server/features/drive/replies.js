@@ -16,7 +16,7 @@ export const item = shape({
   attachment: attachment.nullable(),
   createdAt: instant,
   deletedAt: instant.nullable(),
-  can: abilities('add', 'change', 'share', 'publish', 'restore', 'erase'),
+  can: abilities('add', 'change', 'share', 'publish', 'unpublish', 'restore', 'erase'),
 });
 
 const folder = shape({ id, name: string() });

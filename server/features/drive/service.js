@@ -1,10 +1,11 @@
-import { createOnce, insert, update } from '../../core/database/records.js';
+import { findRepeat, insert, newRecord, update } from '../../core/database/records.js';
 import { forbidden, invalid } from '../../core/errors.js';
 import { attach, renameAttachments } from '../attachments/service.js';
 import { FileItem } from './models.js';
+import { freeName } from './names.js';
 import { abilitiesOn, files, holder, NOT_IN_BIN } from './policy.js';
 import { presentInFull } from './reading.js';
-import { changeItem, freeName, place, takeDriveTurn, treeOf } from './tree.js';
+import { changeItem, inDriveTurn, leaveBinnedBehind, place, treeOf } from './tree.js';
 
 /** The folder into which the viewer puts something. With no id, it is their own top level. */
 async function destination(viewer, id, transaction) {
@@ -21,8 +22,10 @@ export const passOnName = ({ id, kind, name }, transaction) =>
 
 /** A folder's name must be free. A file whose name is taken gets a number, so that no upload is lost or overwrites. */
 export async function createItem(viewer, { id, kind, name, parentId, attachmentId }) {
-  const item = await createOnce(FileItem, viewer, id, async (record, transaction) => {
-    await takeDriveTurn(viewer, transaction);
+  const item = await inDriveTurn(viewer, async (transaction) => {
+    const repeat = await findRepeat(FileItem, viewer, id, transaction);
+    if (repeat) return files.find(viewer, id, { transaction });
+    const record = newRecord(viewer, id);
     const folder = await destination(viewer, parentId, transaction);
     const row = { ...record, kind, name, parentId: folder.id, ownerId: folder.ownerId };
     if (kind === 'file') {
@@ -52,6 +55,7 @@ async function move(viewer, item, { parentId, name }, transaction) {
     ownerId,
     name: name ?? (await freeName({ ...item, parentId, ownerId }, transaction)),
   };
+  if (ownerId !== item.ownerId) await leaveBinnedBehind(item, transaction);
   await update(FileItem, item, moved, transaction);
   if (ownerId !== item.ownerId)
     await FileItem.update(

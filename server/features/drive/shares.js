@@ -39,4 +39,6 @@ export const publishFolder = (viewer, id) =>
   );
 
 export const unpublishFolder = (viewer, id) =>
-  withItem(viewer, id, 'share', (folder, transaction) => grant(folder, viewer.workspaceId, {}, transaction));
+  withItem(viewer, id, 'unpublish', (folder, transaction) =>
+    grant(folder, viewer.workspaceId, {}, transaction),
+  );

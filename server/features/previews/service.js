@@ -2,7 +2,6 @@ import { LIMITS } from '@cadran/common/limits.js';
 import { SECOND } from '@cadran/common/time.js';
 import { ApiError } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
-import { getAttachment } from '../attachments/service.js';
 
 const PATIENCE = 30 * SECOND;
 const MOST_UNDER_WAY = 32;
@@ -38,21 +37,24 @@ let underWay = 0;
 async function convert(file) {
   if (underWay >= MOST_UNDER_WAY) throw busy();
   pool ??= import('piscina').then(({ Piscina }) => new Piscina(POOL));
+  const waitsItsTurn = underWay >= POOL.maxThreads;
   underWay += 1;
   try {
     return await (await pool).run(file, { signal: AbortSignal.timeout(PATIENCE) });
   } catch (error) {
     if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') return none('tooComplex');
-    throw error.name === 'AbortError' ? busy() : error;
+    if (error.name !== 'AbortError') throw error;
+    if (waitsItsTurn) throw busy();
+    return none('tooComplex');
   } finally {
     underWay -= 1;
   }
 }
 
 async function contentOf({ viewer, attachment, path }, sheet) {
-  const { id, name, mime, width } = attachment;
+  const { name, mime, width } = attachment;
   const size = Number(attachment.size);
-  if (width) return { kind: 'image', name, imageUrl: (await getAttachment(viewer, id)).imageUrl };
+  if (width) return { kind: 'image', name, imageUrl: attachment.imageUrl };
 
   const [, format] = FORMATS.find(([pattern]) => pattern.test(`${mime} ${name}`)) ?? [];
   if (!format) return none(USUAL_IMAGE.test(mime) ? 'unreadableImage' : 'unsupported');

@@ -36,6 +36,7 @@ export async function pick(source) {
       size: file.size,
       durationSec: duration ? duration / SECOND : undefined,
       content: file,
+      discard: () => file.exists && file.delete(),
     };
   });
 }

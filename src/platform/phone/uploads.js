@@ -53,6 +53,8 @@ function openFiles(memberId) {
   }
 
   async function read(name, offset, length) {
+    // Reading blocks, so a scan of a long file would otherwise leave no turn for a tap.
+    await new Promise((resolve) => setTimeout(resolve));
     const handle = fileOf(name).open(FileMode.ReadOnly);
     try {
       handle.offset = offset;

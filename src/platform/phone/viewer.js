@@ -27,6 +27,7 @@ function Frame({ ref, address, title, onMessage, onLoad, onError }) {
       allowsLinkPreview={false}
       setBuiltInZoomControls={false}
       bounces={false}
+      incognito
     />
   );
 }
@@ -40,18 +41,27 @@ function Player({ address, title, onError, onNoPicture }) {
   return <VideoView player={player} aria-label={title} style={styles.player} />;
 }
 
+const copies = () => new Directory(Paths.cache, 'shared');
+const dropCopies = () => copies().exists && copies().delete();
+
 async function save(address, { id, name, mime }) {
   // Android returns before the other app has read a copy, so each one stays until the next is made.
-  const copies = new Directory(Paths.cache, 'shared');
-  if (copies.exists) copies.delete();
-  const folder = new Directory(copies, id);
+  dropCopies();
+  const folder = new Directory(copies(), id);
   folder.create({ intermediates: true });
   const harmless = [...name.replace(/[\\/:*?"<>|%#[\]^]|^\.+$/g, '_')].slice(-LONGEST_NAME).join('');
   const copy = await File.downloadFileAsync(address, new File(folder, harmless));
   await shareAsync(copy.uri, { mimeType: mime, dialogTitle: name });
 }
 
-export const viewer = { Frame, Player, shares: true, save, openLink: (address) => openBrowserAsync(address) };
+export const viewer = {
+  Frame,
+  Player,
+  shares: true,
+  save,
+  dropCopies,
+  openLink: (address) => openBrowserAsync(address),
+};
 
 const styles = StyleSheet.create({
   player: { flex: 1, backgroundColor: 'black' },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { MenuDialog } from '../../components/MenuDialog.js';
 import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
@@ -103,7 +104,18 @@ export function FilesScreen({ navigation, route }) {
             {folder && folder.ownerId !== me.id && (
               <Notice
                 message={t(add ? 'files.yoursToEdit' : 'files.yoursToView', { name: folder.ownerName })}
-              />
+              >
+                {folder.can.unpublish && (
+                  <DeleteButton
+                    id={id}
+                    endpoint={filesApi.unpublish}
+                    label={t('sharing.unpublish')}
+                    confirmLabel={t('sharing.unpublish')}
+                    message={t('sharing.unpublishMessage')}
+                    done={t('sharing.unpublished')}
+                  />
+                )}
+              </Notice>
             )}
             {Boolean(folder?.deletedAt) && <Notice tone="orange" message={t('files.inBin')} />}
             <Uploads group={group} />

@@ -1,17 +1,28 @@
+import { LIMITS } from '@cadran/common/limits.js';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
+import { showToast } from '../../components/Toasts.js';
 import { useT } from '../../hooks/useT.js';
 import { ticketsApi, ticketUrl } from '../../store/ticketsApi.js';
 import { AttachmentRow } from '../uploads/AttachmentRow.js';
 import { SourceButtons } from '../uploads/SourceButtons.js';
 import { Uploads } from '../uploads/Uploads.js';
-import { useUploader } from '../uploads/useUploader.js';
+import { useUploader, useUploads } from '../uploads/useUploader.js';
 
 export function TicketFiles({ ticket: { id, attachments, can } }) {
   const t = useT();
   const group = `ticket ${id}`;
-  const uploader = useUploader({ group, record: { url: `${ticketUrl(id)}/attachments`, module: 'tickets' } });
+  const uploads = useUploads(group);
+  const uploader = useUploader({
+    group,
+    record: { url: `${ticketUrl(id)}/attachments`, module: 'tickets' },
+    admit(files) {
+      const room = Math.max(0, LIMITS.attachments - attachments.length - uploads.length);
+      if (files.length > room) showToast(t('invalid.tooManyFiles', { limit: LIMITS.attachments }), 'error');
+      return files.slice(0, room);
+    },
+  });
   if (attachments.length === 0 && !can.edit) return null;
 
   const removal = (attachment) => (

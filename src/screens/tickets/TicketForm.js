@@ -1,19 +1,18 @@
 import { ticketCreate } from '@cadran/common/schemas/tickets.js';
+import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
-import { showToast } from '../../components/Toasts.js';
 import { optionsOf } from '../../constants/statuses.js';
-import { useData, useSend } from '../../hooks/useData.js';
+import { useData } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useT } from '../../hooks/useT.js';
-import { ticketsApi } from '../../store/ticketsApi.js';
-import { AttachmentsField } from '../uploads/AttachmentsField.js';
-import { useWithUploads } from '../uploads/useUploader.js';
+import { raiseTicket, ticketsApi } from '../../store/ticketsApi.js';
+import { AttachmentsField, useDemandUploads } from '../uploads/AttachmentsField.js';
 
 const DRAFT = 'new ticket';
 
@@ -35,18 +34,16 @@ function TicketFields({ form, autoFocus }) {
 
 export function NewTicketScreen({ navigation }) {
   const t = useT();
-  const send = useSend();
-  const withUploads = useWithUploads();
+  const dispatch = useDispatch();
+  const demandUploads = useDemandUploads();
   const form = useForm({
     draft: DRAFT,
     schema: ticketCreate,
     defaults: { title: '', description: '', priority: 'medium', attachmentIds: [] },
     async submit(input, { id }) {
-      const ticket = await withUploads(input.attachmentIds, (attachmentIds) =>
-        send(ticketsApi.addTicket, { ...input, id, attachmentIds }),
-      );
-      showToast(t('tickets.sent', ticket));
-      if (navigation.isFocused()) navigation.replace('Ticket', { id: ticket.id });
+      demandUploads(input.attachmentIds);
+      await dispatch(raiseTicket(id, input));
+      navigation.popTo('Tickets');
     },
   });
 

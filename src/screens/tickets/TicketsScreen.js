@@ -6,6 +6,7 @@ import { Card } from '../../components/Card.js';
 import { Facts } from '../../components/Facts.js';
 import { Filters } from '../../components/Filters.js';
 import { ListPage } from '../../components/Page.js';
+import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -19,6 +20,7 @@ import { membersApi } from '../../store/membersApi.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
 import { queryOf } from '../../utils/filters.js';
 import { dotted } from '../../utils/text.js';
+import { QueuedTickets } from './QueuedTickets.js';
 
 const NO_FILTERS = { status: [], priority: [], assigneeId: [], reporterId: [] };
 
@@ -89,10 +91,14 @@ export function TicketsScreen({ navigation }) {
         action: add,
       }}
       header={
-        <View style={styles.controls}>
-          <SearchField label={t('tickets.search')} onSearch={setQ} />
-          <Filters filters={filters} view={view} onChange={(changes) => setView({ ...view, ...changes })} />
-        </View>
+        <>
+          <View style={styles.controls}>
+            <SearchField label={t('tickets.search')} onSearch={setQ} />
+            <Filters filters={filters} view={view} onChange={(changes) => setView({ ...view, ...changes })} />
+          </View>
+          <RefusedItems module="tickets" />
+          <QueuedTickets />
+        </>
       }
     />
   );

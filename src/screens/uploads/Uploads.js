@@ -1,3 +1,4 @@
+import { shallowEqual, useSelector } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { UploadRow } from './UploadRow.js';
 import { useUploads } from './useUploader.js';
@@ -6,4 +7,10 @@ import { useUploads } from './useUploader.js';
 export function Uploads({ group, bare }) {
   const rows = useUploads(group).map((upload) => <UploadRow key={upload.id} upload={upload} />);
   return bare || rows.length === 0 ? rows : <Card rows>{rows}</Card>;
+}
+
+/** The uploads with these ids, such as those of an item of the outbox. */
+export function UploadRows({ ids = [] }) {
+  const uploads = useSelector((state) => state.uploads.filter(({ id }) => ids.includes(id)), shallowEqual);
+  return uploads.map((upload) => <UploadRow key={upload.id} upload={upload} />);
 }

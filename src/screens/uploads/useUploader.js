@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../components/Toasts.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
-import { addUpload, afterUploads } from '../../store/uploads.js';
+import { addUpload } from '../../store/uploads.js';
 
 const SOURCES = {
   files: { icon: 'file-upload-outline', label: 'uploads.fromFiles' },
@@ -46,8 +46,12 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
     error.code === 'camera_denied' ? setDenied(true) : showToast(t('uploads.notPicked'), 'error');
 
   function upload(picked) {
-    for (const file of admit(picked.map((each) => ({ ...each, id: randomUUID() }))))
-      dispatch(addUpload(file, { group, record, accepts })).catch(explain);
+    const files = picked.map((each) => ({ ...each, id: randomUUID() }));
+    const admitted = admit(files);
+    for (const file of files) {
+      if (admitted.includes(file)) dispatch(addUpload(file, { group, record, accepts })).catch(explain);
+      else file.discard?.();
+    }
   }
 
   return {
@@ -59,16 +63,4 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
     })),
     uploads: useUploads(group),
   };
-}
-
-/**
- * For the `submit` of a form with an `AttachmentsField`. It waits for the files, saves, then lets them go:
- *
- *     submit: (input, { id }) => withUploads(input.attachmentIds, (attachmentIds) => send(…))
- */
-export function useWithUploads() {
-  const t = useT();
-  const store = useStore();
-  return (ids, save) =>
-    afterUploads(store, ids ?? [], save, { status: 422, message: t('uploads.checkFirst') });
 }

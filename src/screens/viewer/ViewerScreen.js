@@ -36,7 +36,6 @@ export function ViewerScreen({ route }) {
   const t = useT();
   const { bottom } = useSafeAreaInsets();
   const server = useSelector((state) => state.session.server);
-  // Not `useData`: the links of a reply that the device has saved may have expired.
   const { data, error, refetch } = viewerApi.viewedFile.useQuery({ id: route.params.id });
   const save = useSave(server, refetch);
   // A refetch may bring other links, and following them would start the file again.

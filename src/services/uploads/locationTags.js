@@ -3,6 +3,7 @@
 import { MIB } from '@cadran/common/limits.js';
 
 const PNG = /^\x89PNG/;
+const PNG_GOES_ON = /^(?!IEND)[A-Za-z]{4}/;
 const PNG_TAGS = /^(tE|zT|iT)Xt(XML|Raw profile|exif)/;
 const PHOTO = /^(\xff\xd8\xff|RIFF.{4}WEBP|.{4}ftyp(he|mif|msf|avi)|II\*\0|MM\0\*)/s;
 const EXIF_HEADER = /^(II\*\0|MM\0\*)/;
@@ -86,6 +87,7 @@ async function pngMasks(read, size) {
     const head = await read(start, 32);
     const [type, data, label] = [start + 4, start + 8, textOf(head.subarray(4))];
     length = viewOf(head).getUint32(0);
+    if (!PNG_GOES_ON.test(label)) break;
     if (label.startsWith('eXIf')) masks.push(...(await exifMasks(read, data)));
     // Text may be compressed, so all of it becomes zeros, under a type that readers skip.
     else if (PNG_TAGS.test(label)) masks.push(...spelt(type, [...'skIp'].map(codeOf)), [data, length, 0]);

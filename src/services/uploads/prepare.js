@@ -48,22 +48,25 @@ export function describe(files, { id, name, mime, size, durationSec }, accepts) 
 
 export const filesOf = ({ id, file }) => [...new Set([file, `${id}-compressed`])];
 
-async function compressed(files, upload, signal) {
+async function compressed(files, upload, signal, note) {
   const format = formatFor(files, upload);
-  if (!format) return null;
+  if (!format || upload.triedCompressing) return null;
   const { kind, mime, extension } = format;
   const file = filesOf(upload).at(-1);
   // What the device can't decode is sent as it is.
-  const size = await TURNS[kind](() =>
-    signal.aborted ? null : files.compress[kind](upload.file, file, { mime, signal }).catch(() => null),
-  );
+  const size = await TURNS[kind](async () => {
+    if (signal.aborted) return null;
+    // A file that crashes the native decoder must not do so again at every start.
+    await note({ triedCompressing: true });
+    return files.compress[kind](upload.file, file, { mime, signal }).catch(() => null);
+  });
   if (!size || size > upload.size * WORTH_THE_LOSS) return null;
   return { file, size, mime, name: mime === upload.mime ? upload.name : renamed(upload.name, extension) };
 }
 
-/** The changes that make an upload ready to go: its smaller file if there is one, and its `masks`. */
-export async function prepare(files, upload, signal) {
-  const changes = await compressed(files, upload, signal);
+/** The changes that make an upload ready: any smaller file, and its `masks`. `note` stores one on the way. */
+export async function prepare(files, upload, signal, note) {
+  const changes = await compressed(files, upload, signal, note);
   const { file, mime, size } = { ...upload, ...changes };
   const objection = objectionTo({ mime, size }, upload.accepts);
   if (objection) return { state: 'failed', objection };

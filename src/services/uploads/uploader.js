@@ -6,6 +6,9 @@ import { createTransfer } from './transfer.js';
 
 const OUT_OF_STEP = ['wrong_offset', 'chunk_under_way'];
 
+const NOT_STORED = { status: 0, code: 'device' };
+export const FILE_REFUSED = { status: 422, code: 'file_refused' };
+
 const keyOf = (id) => `uploads/${id}`;
 
 function outcomeOf(error) {
@@ -31,6 +34,7 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
   const transfer = createTransfer({ files, request });
   const inTurn = oneAtATime();
   const [runs, turns] = [new Map(), new Map()];
+  const watchers = new Set();
   let uploads = [];
   let closed = false;
 
@@ -40,6 +44,7 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
       uploads = (await change()).sort((a, b) => a.order - b.order);
       if (closed) return;
       onChange(uploads);
+      watchers.forEach((look) => look());
       for (const id of runs.keys()) if (!uploads.some((upload) => upload.id === id)) stop(id);
       for (const { id, state } of uploads) if (state === 'pending' && !runs.has(id)) run(id);
     });
@@ -52,7 +57,7 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
       if (after !== before && !closed)
         await (after ? shelf.write(keyOf(id), after) : shelf.remove(keyOf(id)));
       return [...uploads.filter((upload) => upload.id !== id), ...(after ? [after] : [])];
-    });
+    }).catch(() => Promise.reject(NOT_STORED));
 
   const amend = (id, changes) => store(id, (upload) => upload && { ...upload, ...changes });
   const dropFiles = (upload, but) =>
@@ -72,7 +77,7 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
 
   async function deliver(stored, signal) {
     const { id, record } = stored;
-    const changes = stored.masks ? {} : await prepare(files, stored, signal);
+    const changes = stored.masks ? {} : await prepare(files, stored, signal, (noted) => amend(id, noted));
     const upload = { ...stored, ...changes };
     await amend(id, changes);
     if (signal.aborted || upload.objection) return;
@@ -130,8 +135,16 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
     return upload;
   }
 
+  /** Also for one that was sent: it checks that the server still has it. */
+  const retry = (id) =>
+    store(id, (upload) => {
+      hurry(id);
+      return upload?.objection === null ? { ...upload, state: 'pending', error: null } : upload;
+    });
+
   return {
     forget,
+    retry,
 
     /** Takes a picked file with a new `id`. Resolves once the device holds it. */
     add: (picked, { group, record, accepts }) =>
@@ -139,7 +152,8 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
         const upload = { ...describe(files, picked, accepts), group, record, order: mark() };
         await store(upload.id, () => ({ ...upload, state: upload.objection ? 'failed' : 'pending' }));
         const noRoom = () => amend(upload.id, { state: 'failed', objection: ['errors.device'] });
-        if (!upload.objection) await files.keep(upload.file, picked.content).catch(noRoom);
+        if (upload.objection) picked.discard?.();
+        else await files.keep(upload.file, picked.content).catch(noRoom);
         return upload;
       }),
 
@@ -149,12 +163,21 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
       if (hasStarted) request({ method: 'delete', url: `/uploads/${id}` }).catch(() => null);
     },
 
-    /** Also for one that was sent: it checks that the server still has it. */
-    retry: (id) =>
-      store(id, (upload) => {
-        hurry(id);
-        return upload?.objection === null ? { ...upload, state: 'pending', error: null } : upload;
-      }),
+    /** Waits until the server has these uploads, and gives the ids of those that weren't cancelled meanwhile. */
+    async whenSent(ids) {
+      for (const id of ids) await retry(id);
+      let look;
+      return new Promise((resolve, reject) => {
+        look = () => {
+          const chosen = uploads.filter(({ id }) => ids.includes(id));
+          if (closed) reject(NOT_STORED);
+          else if (chosen.some(({ state }) => state === 'failed')) reject(FILE_REFUSED);
+          else if (chosen.every(({ state }) => state === 'sent')) resolve(chosen.map(({ id }) => id));
+        };
+        watchers.add(look);
+        look();
+      }).finally(() => watchers.delete(look));
+    },
 
     /** Reads storage, which another tab may have changed. */
     reload: () => edit(() => shelf.readAll(keyOf(''))),
