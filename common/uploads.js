@@ -10,6 +10,18 @@ export const plainName = (name) => name.normalize().replace(/[\p{Cc}\u202a-\u202
 /** Also without what would make a path of it where the file is saved. */
 export const safeName = (name) => plainName(name).replace(/[/\\]|^\.+$/g, '_');
 
+/** A name as `[stem, extension]`. The extension has its dot, or is empty. */
+export function splitName(name) {
+  const [, stem, extension = ''] = /^(.*?)(\.[a-z\d]{1,10})?$/is.exec(name);
+  return [stem, extension];
+}
+
+/** A name's stem with another `ending`, cut to fit if it has to be. */
+export const withEnding = (name, ending) =>
+  splitName(name)[0]
+    .slice(0, LIMITS.name - ending.length)
+    .replace(/[\ud800-\udbff]$/, '') + ending;
+
 /** The size at which an image is sent and shown. It goes by area, so that a long screenshot stays readable. */
 export function fitted({ width, height }) {
   const scale = Math.min(1, Math.sqrt(IMAGE.pixels / (width * height)), IMAGE.side / Math.max(width, height));

@@ -22,7 +22,7 @@ CREATE INDEX ON tickets ("createdById", number);
 CREATE INDEX ON tickets ("assigneeId", number);
 CREATE INDEX ON tickets USING gin (words);
 
--- A step of a ticket's timeline: a new status, a new assignee, or both when it is raised.
+-- A step of a ticket's timeline: a new status or a new assignee. It has both when raised, and neither for an edit.
 CREATE TABLE ticket_steps (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   "ticketId" uuid NOT NULL REFERENCES tickets,

@@ -32,7 +32,7 @@ export function PriorityDetail({ priority, onPress }) {
 }
 
 /** Given the `endpoint` that changes the record, a tap hands it to one of `people`. */
-export function AssigneeDetail({ record, label, people, endpoint }) {
+export function AssigneeDetail({ record, label, people, endpoint, onAssigned }) {
   const t = useT();
   const send = useSend();
   const [picking, setPicking] = useState(false);
@@ -40,6 +40,7 @@ export function AssigneeDetail({ record, label, people, endpoint }) {
     setPicking(false);
     await send(endpoint, { id: record.id, assigneeId });
     showToast(t('tasks.assigned', { name }));
+    await onAssigned?.();
   });
 
   return (

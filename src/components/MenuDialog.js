@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { Dialog } from './Dialog.js';
 import { Row } from './Row.js';
+import { Text } from './Text.js';
 
 /** Offers `choices`, each `{ icon, label, tone?, onPress }`, and closes as one is taken, unless it `stays`. */
-export function MenuDialog({ title, choices, onClose }) {
+export function MenuDialog({ title, choices, note, onClose }) {
   function take(choice) {
     if (!choice.stays) onClose();
     choice.onPress();
@@ -21,6 +22,11 @@ export function MenuDialog({ title, choices, onClose }) {
           />
         ))}
       </View>
+      {Boolean(note) && (
+        <Text variant="bodySmall" tone="grey" centred>
+          {note}
+        </Text>
+      )}
     </Dialog>
   );
 }

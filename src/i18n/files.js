@@ -18,7 +18,7 @@ export const files = {
       noFolders: 'No folders here',
       givesAway: 'What you move here becomes %{name}’s, and is shared as this folder is.',
       toBin: 'Put in the bin',
-      binned: 'Put in the bin',
+      binned: 'It can be restored from the bin',
       inBin: 'This folder is in the bin. Restore it to see what it holds.',
       inFolder: 'In %{name}',
       wholeCompany: 'Whole company',
@@ -33,6 +33,12 @@ export const files = {
       emptyFolder: 'This folder is empty',
       emptyToAdd: 'Add documents, photos or videos of up to 2 GB each.',
       emptyToWait: 'What colleagues share with you shows here.',
+      seenByAll: 'Everyone in the company sees what is here.',
+      seenBySome: {
+        one: '%{count} other person sees what is here.',
+        other: '%{count} other people see what is here.',
+      },
+      compressed: 'Large photos and videos may be stored smaller. Keep your originals.',
     },
     bin: {
       title: 'Bin',
@@ -83,7 +89,7 @@ export const files = {
       noFolders: 'Aucun dossier ici',
       givesAway: 'Ce que vous déplacez ici appartiendra à %{name}, avec les partages de ce dossier.',
       toBin: 'Mettre à la corbeille',
-      binned: 'Mis à la corbeille',
+      binned: 'Vous pouvez le restaurer depuis la corbeille',
       inBin: 'Ce dossier est dans la corbeille. Restaurez-le pour voir son contenu.',
       inFolder: 'Dans %{name}',
       wholeCompany: 'Toute l’entreprise',
@@ -98,6 +104,12 @@ export const files = {
       emptyFolder: 'Ce dossier est vide',
       emptyToAdd: 'Ajoutez des documents, des photos ou des vidéos, jusqu’à 2 Go chacun.',
       emptyToWait: 'Ce que vos collègues partagent avec vous s’affiche ici.',
+      seenByAll: 'Toute l’entreprise voit ce qui se trouve ici.',
+      seenBySome: {
+        one: '%{count} autre personne voit ce qui se trouve ici.',
+        other: '%{count} autres personnes voient ce qui se trouve ici.',
+      },
+      compressed: 'Les photos et vidéos lourdes peuvent être réduites. Conservez vos originaux.',
     },
     bin: {
       title: 'Corbeille',

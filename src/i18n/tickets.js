@@ -38,8 +38,9 @@ export const tickets = {
       },
       emptyTitle: 'No tickets yet',
       emptyMessage: 'When something is broken or missing, raise a ticket and follow it here.',
-      putBack: 'Stop work',
       refused: 'A ticket could not be sent',
+      edited: 'Edited',
+      audience: 'Besides whoever handles it, your manager and the administrators may be able to read it.',
     },
   },
   fr: {
@@ -81,8 +82,10 @@ export const tickets = {
       },
       emptyTitle: 'Aucun ticket',
       emptyMessage: 'Une panne, un besoin ? Ouvrez un ticket et suivez-le ici.',
-      putBack: 'Remettre en attente',
       refused: 'Un ticket n’a pas pu être envoyé',
+      edited: 'Modifié',
+      audience:
+        'Outre la personne qui le traite, votre responsable et les administrateurs peuvent y avoir accès.',
     },
   },
 };

@@ -12,14 +12,29 @@ export const uploads = {
       cancel: 'Cancel the upload of %{name}',
       remove: 'Remove %{name}',
       close: 'Close',
-      failed: { one: '%{count} file was not uploaded', other: '%{count} files were not uploaded' },
+      failed: {
+        one: '%{count} file was not uploaded',
+        other: '%{count} files were not uploaded',
+      },
       checkFirst: 'A file was not uploaded. Check the attachments, then try again.',
       unreadable: 'This file can no longer be read on this device. Add it again.',
       notPicked: 'The file could not be added. Check that the device has free space, and try again.',
       cameraDenied: 'Allow the camera to take a photo.',
       openSettings: 'Settings',
+      andMore: {
+        one: 'And %{count} more file',
+        other: 'And %{count} more files',
+      },
+      cancelAll: 'Cancel all',
+      retryAll: 'Try all again',
+      keepInFiles: 'Put in my Files',
     },
-    bytes: { b: '%{size}\u00a0B', kb: '%{size}\u00a0KB', mb: '%{size}\u00a0MB', gb: '%{size}\u00a0GB' },
+    bytes: {
+      b: '%{size} B',
+      kb: '%{size} KB',
+      mb: '%{size} MB',
+      gb: '%{size} GB',
+    },
   },
   fr: {
     uploads: {
@@ -43,7 +58,19 @@ export const uploads = {
       notPicked: 'Le fichier n’a pas pu être ajouté. Vérifiez l’espace libre de l’appareil et réessayez.',
       cameraDenied: 'Autorisez l’accès à l’appareil photo.',
       openSettings: 'Réglages',
+      andMore: {
+        one: 'Et %{count} autre fichier',
+        other: 'Et %{count} autres fichiers',
+      },
+      cancelAll: 'Tout annuler',
+      retryAll: 'Tout réessayer',
+      keepInFiles: 'Placer dans mes fichiers',
     },
-    bytes: { b: '%{size}\u00a0o', kb: '%{size}\u00a0Ko', mb: '%{size}\u00a0Mo', gb: '%{size}\u00a0Go' },
+    bytes: {
+      b: '%{size} o',
+      kb: '%{size} Ko',
+      mb: '%{size} Mo',
+      gb: '%{size} Go',
+    },
   },
 };

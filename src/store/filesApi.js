@@ -19,3 +19,9 @@ export const filesApi = addEndpoints(['files'], ({ read, list, write }) => ({
   publish: write('put', publication),
   unpublish: write('delete', publication),
 }));
+
+/** The `group` and `record` of an upload into a folder, or into one's top level. */
+export const uploadInto = (parentId) => ({
+  group: `folder ${parentId ?? 'top'}`,
+  record: { url: '/files', module: 'files', data: { kind: 'file', parentId } },
+});

@@ -155,6 +155,7 @@ test('an administrator publishes a folder for all to view, newcomers too, but no
   assertHas(await admin.api.put(`/files/${folder.id}/publication`), { published: true, sharedWith: [] });
 
   await socket.hears('files', folder.id);
+  assertHas(await addFolder(admin, 'Pay', folder), { published: false, seenByAll: true });
   assert.deepEqual([await namesIn(await hire()), await namesIn(rival.admin)], [['Handbook'], []]);
   await refused(addFile(report, 'Mine.txt', folder), 403);
   await refused(finance.api.get(`/attachments/${file.attachmentId}`), 404);

@@ -76,7 +76,7 @@ test('a reporter can only close and reopen', async () => {
   for (const changes of [{ status: 'resolved' }, { status: 'in_progress' }, { assigneeId: report.id }])
     await refused(change(report, ticket, changes), 403, 'handler_only');
   await change(report, ticket, { status: 'closed' });
-  await refused(change(admin, ticket, { status: 'in_progress' }), 409, 'ticket_closed');
+  await refused(change(admin, ticket, { status: 'in_progress' }), 409, 'ticket_moved');
   assertHas(await change(report, ticket, { status: 'open' }), { status: 'open' });
 });
 
@@ -86,7 +86,7 @@ test('each step is one row of the timeline, and news for the others', async () =
   await change(admin, ticket, { assigneeId: outsider.id });
   await Promise.all(times(2, () => change(outsider, ticket, { status: 'in_progress' })));
   await outsider.api.post(`/tickets/${ticket.id}/comments`, { body: 'A fuse' });
-  await change(outsider, ticket, { status: 'resolved', priority: 'low' });
+  await change(outsider, ticket, { status: 'resolved', priority: 'medium' });
   const { timeline } = await change(report, ticket, { status: 'closed' });
 
   assert.deepEqual(
@@ -129,6 +129,7 @@ test('attachments are seen with their ticket, added once, and removed only by th
     ],
   );
 
+  assert.equal((await toldTo(report))[0], 'Omar Oudin added a file to ticket #1');
   await refused(admin.api.delete(`/tickets/attachments/${attachmentId}`), 403);
   await outsider.api.delete(`/tickets/attachments/${attachmentId}`);
   const statuses = () =>
@@ -136,4 +137,11 @@ test('attachments are seen with their ticket, added once, and removed only by th
   assert.deepEqual(await statuses(), [200, 404]);
   await change(outsider, ticket, { assigneeId: admin.id });
   assert.deepEqual(await statuses(), [404, 404]);
+});
+
+test("a manager's edit of a report's ticket shows in its timeline, and is told", async () => {
+  const { manager, report } = await createCompany(server);
+  const { timeline } = await change(manager, await raise(report, 'A complaint'), { title: 'All fine' });
+  assertHas(timeline[1], { actorName: manager.name, status: null, assigneeName: null });
+  assert.deepEqual(await toldTo(report), ['Marc Morel edited ticket #1']);
 });

@@ -1,14 +1,11 @@
-import { LIMITS } from '@cadran/common/limits.js';
+import { splitName, withEnding } from '@cadran/common/uploads.js';
 import sql from 'sql-template-tag';
 import { rowsOf } from '../../core/database/statements.js';
 
 const NUMBERS_AT_ONCE = 100;
 
-function numbered(name, number) {
-  const [, stem, extension = ''] = /^(.+?)(\.\w{1,8})?$/su.exec(name);
-  const ending = ` (${number})${extension}`;
-  return number === 1 ? name : stem.slice(0, LIMITS.name - ending.length).toWellFormed() + ending;
-}
+const numbered = (name, number) =>
+  number === 1 ? name : withEnding(name, ` (${number})${splitName(name)[1]}`);
 
 /** The name itself if it is free in that folder, or else the first free one such as "Plan (2).pdf". */
 export async function freeName({ ownerId, parentId, name }, transaction, from = 1) {

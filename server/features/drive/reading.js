@@ -31,6 +31,9 @@ async function present(viewer, rows, folders) {
       ownerName: nameOf(item.ownerId),
       sharedWith: item.sharedWith.filter(isShown),
       published: item.sharedWith.includes(item.workspaceId),
+      seenByAll: item.readerIds.includes(item.workspaceId),
+      readerCount:
+        item.ownerId === viewer.id && !item.deletedAt ? new Set(item.readerIds.filter(isShown)).size : null,
       attachmentId: attachment && attachment.id,
       attachment,
       can: abilitiesOn(viewer, item),

@@ -1,5 +1,5 @@
 import { FILE_KINDS } from '@cadran/common/schemas/files.js';
-import { abilities, boolean, id, instant, oneOf, shape, string } from '../../core/http/replies.js';
+import { abilities, boolean, count, id, instant, oneOf, shape, string } from '../../core/http/replies.js';
 import { attachment } from '../attachments/replies.js';
 
 export const item = shape({
@@ -12,6 +12,8 @@ export const item = shape({
   ownerName: string(),
   sharedWith: id.array().describe('Others than its owner find only themselves here.'),
   published: boolean(),
+  seenByAll: boolean().describe('Whether it, or a folder above, is published.'),
+  readerCount: count.nullable().describe('For its owner: how many it is shared with, here or above.'),
   attachmentId: id.nullable(),
   attachment: attachment.nullable(),
   createdAt: instant,

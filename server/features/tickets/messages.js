@@ -4,7 +4,7 @@ export const messages = {
   en: {
     errors: {
       handler_only: 'Only whoever handles this ticket can do this.',
-      ticket_closed: 'This ticket is closed. Reopen it first.',
+      ticket_moved: 'This ticket cannot go to that status from its present one.',
       uploader_only: 'Only whoever added this file can remove it.',
     },
     invalid: { handler: 'This person’s role cannot handle tickets.' },
@@ -12,6 +12,8 @@ export const messages = {
       ticket_raised: onTicket('%{actor} raised ticket #%{number}'),
       ticket_assigned: onTicket('%{actor} assigned you ticket #%{number}'),
       ticket_handed_on: onTicket('Ticket #%{number} has a new assignee'),
+      ticket_edited: onTicket('%{actor} edited ticket #%{number}'),
+      ticket_attached: onTicket('%{actor} added a file to ticket #%{number}'),
       ticket_open: onTicket('%{actor} reopened ticket #%{number}'),
       ticket_in_progress: onTicket('%{actor} started on ticket #%{number}'),
       ticket_resolved: onTicket('%{actor} resolved ticket #%{number}'),
@@ -22,7 +24,7 @@ export const messages = {
   fr: {
     errors: {
       handler_only: 'Seule la personne qui traite ce ticket peut le faire.',
-      ticket_closed: 'Ce ticket est fermé. Rouvrez-le d’abord.',
+      ticket_moved: 'Ce ticket ne peut pas passer de son statut actuel à celui-ci.',
       uploader_only: 'Seule la personne qui a ajouté ce fichier peut le retirer.',
     },
     invalid: { handler: 'Le rôle de cette personne ne permet pas de traiter les tickets.' },
@@ -30,6 +32,8 @@ export const messages = {
       ticket_raised: onTicket('%{actor} a ouvert le ticket n° %{number}'),
       ticket_assigned: onTicket('%{actor} vous a confié le ticket n° %{number}'),
       ticket_handed_on: onTicket('Le ticket n° %{number} a été réattribué'),
+      ticket_edited: onTicket('%{actor} a modifié le ticket n° %{number}'),
+      ticket_attached: onTicket('%{actor} a joint un fichier au ticket n° %{number}'),
       ticket_open: onTicket('%{actor} a rouvert le ticket n° %{number}'),
       ticket_in_progress: onTicket('%{actor} a pris en charge le ticket n° %{number}'),
       ticket_resolved: onTicket('%{actor} a résolu le ticket n° %{number}'),

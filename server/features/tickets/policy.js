@@ -16,7 +16,7 @@ export const handles = (viewer, ticket) =>
 // From each status, with the likeliest move first.
 const MOVES = {
   open: { handler: ['in_progress', 'resolved', 'closed'], reporter: ['closed'] },
-  in_progress: { handler: ['resolved', 'closed', 'open'], reporter: ['closed'] },
+  in_progress: { handler: ['resolved', 'closed'], reporter: ['closed'] },
   resolved: { handler: ['closed', 'open', 'in_progress'], reporter: ['closed', 'open'] },
   closed: { handler: ['open'], reporter: ['open'] },
 };

@@ -28,6 +28,8 @@ const step = shape({
 
 export const ticketInFull = ticket.extend({
   attachments: attachment.extend({ can: abilities('remove') }).array(),
-  timeline: step.array().describe('Each change of status or of assignee, oldest first. The first has both.'),
+  timeline: step
+    .array()
+    .describe('Each change of status or of assignee, oldest first. The first has both, and an edit neither.'),
   can: abilities('edit', 'assign').extend({ moveTo: status.array() }),
 });

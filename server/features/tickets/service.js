@@ -1,3 +1,4 @@
+import { HOUR } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
@@ -7,7 +8,7 @@ import { accessOf, demandListed, firstAdministrator } from '../members/people.js
 import { Ticket } from './models.js';
 import { handles, holder, movesFor, tickets } from './policy.js';
 import { getTicket, presentInFull } from './reading.js';
-import { recordStep } from './timeline.js';
+import { recordStep, tellOf } from './timeline.js';
 
 const canHandle = async ({ workspace }, memberId, transaction) =>
   (await accessOf(workspace, [memberId], transaction)).some((member) => may(member, 'tickets.edit'));
@@ -37,6 +38,8 @@ export async function createTicket(viewer, { id, attachmentIds: ids = [], ...inp
   return presentInFull(viewer, ticket);
 }
 
+const DESCRIBED = ['title', 'description', 'priority'];
+
 const CHECKS = {
   async assigneeId(viewer, ticket, memberId, transaction) {
     if (!handles(viewer, ticket)) throw forbidden('handler_only');
@@ -45,7 +48,7 @@ const CHECKS = {
   },
   status(viewer, ticket, status) {
     if (movesFor(viewer, ticket).includes(status)) return;
-    throw handles(viewer, ticket) ? conflict('ticket_closed') : forbidden('handler_only');
+    throw handles(viewer, ticket) ? conflict('ticket_moved') : forbidden('handler_only');
   },
 };
 
@@ -56,6 +59,8 @@ export async function updateTicket(viewer, id, input) {
     for (const field of steps) await CHECKS[field](viewer, before, input[field], transaction);
 
     const after = await update(Ticket, before, input, transaction);
+    if (DESCRIBED.some((field) => after[field] !== before[field]))
+      await recordStep(viewer, after, {}, transaction);
     for (const field of steps) await recordStep(viewer, after, pick(after, [field]), transaction);
     tickets.announce(after, transaction, before);
     return after;
@@ -68,6 +73,9 @@ export async function addAttachment(viewer, id, { attachmentId }) {
     const record = await tickets.find(viewer, id, { transaction });
     if ((await holderIdOf(holder, attachmentId, transaction)) === id) return;
     await attach(viewer, { holder, record, ids: [attachmentId], field: 'attachmentId' }, transaction);
+    // Files that are added together arrive one by one.
+    const once = `${viewer.id} ${Math.floor(Date.now() / HOUR)}`;
+    await tellOf(viewer, record, 'attached', transaction, { once });
     tickets.announce(record, transaction);
   });
   return getTicket(viewer, id);

@@ -34,8 +34,15 @@ function openFiles(memberId) {
   // A file that the browser has no room for is still sent, for as long as this page stays open.
   const unstored = new Map();
   const blobOf = async (name) => unstored.get(name) ?? get(keyOf(name), database);
-  const keep = (name, blob) => set(keyOf(name), blob, database).catch(() => unstored.set(name, blob));
   const slice = async (name, offset, length) => (await blobOf(name)).slice(offset, offset + length);
+
+  // Leaving the page before the copy is made would lose the file.
+  async function keep(name, blob) {
+    const copying = new AbortController();
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal: copying.signal });
+    await set(keyOf(name), blob, database).catch(() => unstored.set(name, blob));
+    copying.abort();
+  }
 
   async function image(from, to, { mime }) {
     const bitmap = await createImageBitmap(await blobOf(from));

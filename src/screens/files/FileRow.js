@@ -8,14 +8,12 @@ import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
 import { AttachmentRow } from '../uploads/AttachmentRow.js';
 
-function sharingOf({ ownerId, ownerName, sharedWith, published }, me, t) {
-  if (published) return { icon: 'folder-home', line: t('files.wholeCompany') };
-  if (sharedWith.length === 0) return { icon: 'folder' };
-  const line =
-    ownerId === me.id
-      ? t('files.sharedWith', { count: sharedWith.length })
-      : t('files.sharedBy', { name: ownerName });
-  return { icon: 'folder-account', line };
+function sharingOf({ ownerName: name, sharedWith, seenByAll, readerCount: count }, t) {
+  if (seenByAll) return { icon: 'folder-home', line: t('files.wholeCompany') };
+  if (count > 0) return { icon: 'folder-account', line: t('files.sharedWith', { count }) };
+  return sharedWith.length > 0
+    ? { icon: 'folder-account', line: t('files.sharedBy', { name }) }
+    : { icon: 'folder' };
 }
 
 /** A file, which opens in the viewer, or a folder, which calls `onOpen`. A `note` is one more line. */
@@ -32,7 +30,7 @@ export function FileRow({ item, note, trailing, onOpen }) {
     return <AttachmentRow attachment={attachment} title={name} lines={[facts, note]} trailing={trailing} />;
   }
 
-  const { icon, line } = sharingOf(item, me, t);
+  const { icon, line } = sharingOf(item, t);
   const tile = <Icon name={icon} tone="blue" size={TOUCH} />;
   return <Row leading={tile} title={name} lines={[line, note]} button={trailing} onPress={onOpen} />;
 }

@@ -1,29 +1,28 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { DeleteButton } from '../../components/DeleteButton.js';
 import { MenuDialog } from '../../components/MenuDialog.js';
-import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
-import { useMay, useMe } from '../../hooks/useMe.js';
+import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
-import { filesApi } from '../../store/filesApi.js';
+import { filesApi, uploadInto } from '../../store/filesApi.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { Uploads } from '../uploads/Uploads.js';
 import { useUploader } from '../uploads/useUploader.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { FileRow } from './FileRow.js';
+import { FolderNotice } from './FolderNotice.js';
 import { NameDialog } from './NameDialog.js';
 import { useItemMenu } from './useItemMenu.js';
 
 /** The top of the drive or, with an `id`, a folder. */
 export function FilesScreen({ navigation, route }) {
   const t = useT();
-  const me = useMe();
   const may = useMay();
   const id = route.params?.id;
   const [q, setQ] = useState();
@@ -31,11 +30,9 @@ export function FilesScreen({ navigation, route }) {
   const { data: folder } = useData(filesApi.file, { id }, { skip: !id });
   const list = useList(filesApi.files, { parentId: id, q });
   const menu = useItemMenu();
-  const group = `folder ${id ?? 'top'}`;
-  const uploader = useUploader({
-    group,
-    record: { url: '/files', module: 'files', data: { kind: 'file', parentId: id } },
-  });
+  const { group, record } = uploadInto(id);
+  const uploader = useUploader({ group, record });
+  const isFilling = useSelector(({ uploads }) => uploads.some((upload) => upload.group === group));
   useSeen(id);
 
   const open = (folderId) =>
@@ -91,6 +88,7 @@ export function FilesScreen({ navigation, route }) {
         title={folder?.name ?? t('files.title')}
         aside={aside && <IconButton {...aside} />}
         filtered={q}
+        {...(isFilling && list.data && { ListEmptyComponent: null })}
         empty={{
           icon: 'folder-open-outline',
           title: t(id ? 'files.emptyFolder' : 'files.emptyTitle'),
@@ -101,29 +99,18 @@ export function FilesScreen({ navigation, route }) {
           <>
             {folder && <Breadcrumbs folder={folder} onOpen={open} />}
             <SearchField label={t(id ? 'files.searchHere' : 'files.search')} onSearch={setQ} />
-            {folder && folder.ownerId !== me.id && (
-              <Notice
-                message={t(add ? 'files.yoursToEdit' : 'files.yoursToView', { name: folder.ownerName })}
-              >
-                {folder.can.unpublish && (
-                  <DeleteButton
-                    id={id}
-                    endpoint={filesApi.unpublish}
-                    label={t('sharing.unpublish')}
-                    confirmLabel={t('sharing.unpublish')}
-                    message={t('sharing.unpublishMessage')}
-                    done={t('sharing.unpublished')}
-                  />
-                )}
-              </Notice>
-            )}
-            {Boolean(folder?.deletedAt) && <Notice tone="orange" message={t('files.inBin')} />}
+            {folder && <FolderNotice folder={folder} />}
             <Uploads group={group} />
           </>
         }
       />
       {adding === 'menu' && (
-        <MenuDialog title={t('files.add')} choices={choices} onClose={() => setAdding(null)} />
+        <MenuDialog
+          title={t('files.add')}
+          choices={choices}
+          note={t('files.compressed')}
+          onClose={() => setAdding(null)}
+        />
       )}
       {adding === 'folder' && <NameDialog parentId={id} onClose={() => setAdding(null)} />}
       {menu.dialog}

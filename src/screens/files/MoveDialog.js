@@ -10,6 +10,7 @@ import { useT } from '../../hooks/useT.js';
 import { filesApi } from '../../store/filesApi.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { FileRow } from './FileRow.js';
+import { audienceOf } from './FolderNotice.js';
 
 /** Walks the folders from where an item is, to where it is to go. */
 export function MoveDialog({ item, onClose }) {
@@ -21,6 +22,7 @@ export function MoveDialog({ item, onClose }) {
   const { data: folder } = useData(filesApi.file, { id }, { skip: !id });
   const list = useList(filesApi.files, { parentId: id, kind: 'folder' });
   const givesAway = item.ownerId === me.id && folder?.can.add && folder.ownerId !== me.id;
+  const audience = folder && id !== item.parentId && audienceOf(folder, t);
 
   function open(folderId) {
     setFailure(null);
@@ -47,6 +49,7 @@ export function MoveDialog({ item, onClose }) {
         empty={{ icon: 'folder-outline', title: t('files.noFolders') }}
       />
       {givesAway && <Notice tone="orange" message={t('files.givesAway', { name: folder.ownerName })} />}
+      {audience && <Notice tone="orange" message={audience} />}
       {failure && <Notice tone="red" message={failure} />}
     </Dialog>
   );

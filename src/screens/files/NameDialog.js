@@ -1,4 +1,5 @@
 import { fileName } from '@cadran/common/schemas/files.js';
+import { splitName } from '@cadran/common/uploads.js';
 import { FormDialog } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useSend } from '../../hooks/useData.js';
@@ -6,13 +7,17 @@ import { useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { filesApi } from '../../store/filesApi.js';
 
-/** Renames an `item` or, with none, makes a folder in `parentId`. */
+/** Renames an `item`, which keeps its extension, or, with none, makes a folder in `parentId`. */
 export function NameDialog({ item, parentId, onClose }) {
   const t = useT();
   const send = useSend();
+  const [stem, extension] = item?.kind === 'file' ? splitName(item.name) : [item?.name ?? '', ''];
   const form = useForm({
     schema: fileName,
-    defaults: { name: item?.name ?? '' },
+    defaults: { name: stem },
+    toInput: ({ name }) => ({
+      name: name.trim() && (name.trim().endsWith(extension) ? name : name.trim() + extension),
+    }),
     submit: ({ name }, { id }) =>
       (item
         ? send(filesApi.changeFile, { id: item.id, name })

@@ -29,6 +29,8 @@ export const NOTIFICATION_TYPES = {
   ticket_raised: { icon: 'lifebuoy', tone: 'orange', screen: 'Ticket' },
   ticket_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Ticket' },
   ticket_handed_on: { icon: 'account-arrow-right-outline', tone: 'blue', screen: 'Ticket' },
+  ticket_edited: { icon: 'pencil-outline', tone: 'blue', screen: 'Ticket' },
+  ticket_attached: { icon: 'paperclip', tone: 'blue', screen: 'Ticket' },
   ticket_commented: { ...COMMENTED, screen: 'Ticket' },
   ...Object.fromEntries(aboutTicketMoves),
   clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },

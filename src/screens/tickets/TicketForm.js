@@ -5,6 +5,7 @@ import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
+import { Text } from '../../components/Text.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { useData } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -54,6 +55,9 @@ export function NewTicketScreen({ navigation }) {
         <Card>
           <AttachmentsField form={form} name="attachmentIds" group={DRAFT} label={t('tickets.attachments')} />
         </Card>
+        <Text variant="bodySmall" tone="grey" centred>
+          {t('tickets.audience')}
+        </Text>
       </Form>
     </Page>
   );

@@ -10,26 +10,26 @@ import { Text } from '../../components/Text.js';
 import { SPACE } from '../../constants/themes.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useData, useSend } from '../../hooks/useData.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useResting } from '../../hooks/useResting.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
+import { isDenial } from '../../store/saved.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
 import { Comments } from '../comments/Comments.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { TicketFiles } from './TicketFiles.js';
 import { Timeline } from './Timeline.js';
 
-function Move({ id, from, status, look, resting }) {
+function Move({ id, status, look, resting }) {
   const t = useT();
   const send = useSend();
   const move = useAction(() => send(ticketsApi.changeTicket, { id, status }));
   return (
     <Button
       look={look}
-      label={
-        from === 'in_progress' && status === 'open' ? t('tickets.putBack') : t(`tickets.moves.${status}`)
-      }
+      label={t(`tickets.moves.${status}`)}
       {...move}
       disabled={resting || move.busy}
       style={styles.move}
@@ -55,7 +55,7 @@ function Summary({ ticket: { id, title, description, status, can } }) {
           <Move
             key={next}
             id={id}
-            from={status}
+
             status={next}
             resting={resting}
             look={next === urged ? 'filled' : 'outlined'}
@@ -69,6 +69,7 @@ function Summary({ ticket: { id, title, description, status, can } }) {
 export function TicketScreen({ navigation, route }) {
   const t = useT();
   const me = useMe();
+  const goBack = useGoBack();
   const { id } = route.params;
   const query = useData(ticketsApi.ticket, { id });
   const edit = query.data?.can.edit ? () => navigation.navigate('EditTicket', { id }) : undefined;
@@ -94,6 +95,7 @@ export function TicketScreen({ navigation, route }) {
               label={t('tickets.assignee')}
               people={{ endpoint: membersApi.directory, first: me }}
               endpoint={ticket.can.assign && ticketsApi.changeTicket}
+              onAssigned={async () => isDenial((await query.refetch()).error) && goBack()}
             />
             <PriorityDetail priority={ticket.priority} onPress={edit} />
           </Card>

@@ -16,6 +16,7 @@ const linesOf = ({ status, assigneeName: name, ...when }, isFirst, t) =>
       ...STATUSES.ticket[status],
       text: isFirst ? t('tickets.raised') : t(`tickets.steps.${status}`),
     },
+    !status && !name && { icon: 'pencil-outline', text: t('tickets.edited') },
     name && { icon: 'account-arrow-right-outline', text: t('tickets.assignedTo', { name }) },
   ]
     .filter(Boolean)

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../components/Button.js';
@@ -6,14 +7,17 @@ import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
+import { uploadInto } from '../../store/filesApi.js';
 import { cancelUpload, retryUpload } from '../../store/uploads.js';
 import { describeError } from '../../utils/errors.js';
 import { dotted } from '../../utils/text.js';
 import { FileTile } from './FileTile.js';
 
-function Standing({ upload: { id, state, size, offset = 0, masks, error, objection } }) {
+function Standing({ upload: { id, state, size, offset = 0, masks, error, objection, record } }) {
   const t = useT();
+  const may = useMay();
   const format = useFormat();
   const dispatch = useDispatch();
 
@@ -32,6 +36,14 @@ function Standing({ upload: { id, state, size, offset = 0, masks, error, objecti
             onPress={() => dispatch(retryUpload(id))}
           />
         )}
+        {record && error?.status < 500 && may('files.edit') && (
+          <Button
+            look="outlined"
+            icon="folder-outline"
+            label={t('uploads.keepInFiles')}
+            onPress={() => dispatch(retryUpload(id, uploadInto()))}
+          />
+        )}
       </View>
     );
   }
@@ -47,7 +59,7 @@ function Standing({ upload: { id, state, size, offset = 0, masks, error, objecti
   );
 }
 
-export function UploadRow({ upload, onCancel }) {
+export const UploadRow = memo(function UploadRow({ upload, onCancel }) {
   const t = useT();
   const dispatch = useDispatch();
   const { id, name, state } = upload;
@@ -67,6 +79,6 @@ export function UploadRow({ upload, onCancel }) {
       <Standing upload={upload} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ failure: { alignItems: 'flex-start', gap: SPACE.sm } });

@@ -5,7 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { useT } from '../../hooks/useT.js';
-import { UploadRow } from './UploadRow.js';
+import { UploadList } from './Uploads.js';
 
 const LINE = 3;
 
@@ -53,9 +53,7 @@ function Refused({ uploads }) {
       {open && (
         <Dialog title={label} closeLabel={t('uploads.close')} onClose={() => setOpen(false)}>
           <ScrollView>
-            {uploads.map((upload) => (
-              <UploadRow key={upload.id} upload={upload} />
-            ))}
+            <UploadList uploads={uploads} />
           </ScrollView>
         </Dialog>
       )}

@@ -61,6 +61,5 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
       icon: SOURCES[source].icon,
       label: t(SOURCES[source].label),
     })),
-    uploads: useUploads(group),
   };
 }

@@ -1,5 +1,4 @@
-import { LIMITS } from '@cadran/common/limits.js';
-import { objectionTo, safeName } from '@cadran/common/uploads.js';
+import { objectionTo, safeName, splitName, withEnding } from '@cadran/common/uploads.js';
 import { oneAtATime } from '../../utils/oneAtATime.js';
 import { locationMasks } from './locationTags.js';
 
@@ -16,27 +15,16 @@ const FORMATS = [
   { from: /^video\//, kind: 'video', mime: 'video/mp4', extension: '.mp4' },
 ];
 
-const extensionOf = (name) => /\.[a-z\d]{1,10}$/i.exec(name)?.[0] ?? '';
-
-/** A name that ends in `extension`, and is cut to fit if it has to be. */
-function renamed(name, extension) {
-  const stem = name.slice(
-    0,
-    Math.min(name.length - extensionOf(name).length, LIMITS.name - extension.length),
-  );
-  return stem.replace(/[\ud800-\udbff]$/, '') + extension;
-}
-
 const formatFor = (files, { mime, size }) =>
   size > WORTH_COMPRESSING && FORMATS.find(({ from, kind }) => from.test(mime) && files.compress[kind]);
 
 /** What is stored of a picked file. Its size is not held against it yet if compressing may cure that. */
 export function describe(files, { id, name, mime, size, durationSec }, accepts) {
-  const extension = extensionOf(name);
+  const [, extension] = splitName(name);
   const objection = objectionTo({ mime, size: formatFor(files, { mime, size }) ? 0 : size }, accepts);
   return {
     id,
-    name: renamed(safeName(name), extension),
+    name: withEnding(safeName(name), extension),
     mime,
     size,
     durationSec,
@@ -61,7 +49,7 @@ async function compressed(files, upload, signal, note) {
     return files.compress[kind](upload.file, file, { mime, signal }).catch(() => null);
   });
   if (!size || size > upload.size * WORTH_THE_LOSS) return null;
-  return { file, size, mime, name: mime === upload.mime ? upload.name : renamed(upload.name, extension) };
+  return { file, size, mime, name: mime === upload.mime ? upload.name : withEnding(upload.name, extension) };
 }
 
 /** The changes that make an upload ready: any smaller file, and its `masks`. `note` stores one on the way. */

@@ -136,10 +136,10 @@ export function createUploader({ shelf, files, request, mark, onChange, onRecord
   }
 
   /** Also for one that was sent: it checks that the server still has it. */
-  const retry = (id) =>
+  const retry = (id, changes) =>
     store(id, (upload) => {
       hurry(id);
-      return upload?.objection === null ? { ...upload, state: 'pending', error: null } : upload;
+      return upload?.objection === null ? { ...upload, ...changes, state: 'pending', error: null } : upload;
     });
 
   return {

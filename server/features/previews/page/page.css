@@ -89,6 +89,8 @@ menu button {
 menu input {
   width: 44px;
   margin-right: 4px;
+  border-radius: 22px;
+  outline-offset: -4px;
   text-align: right;
   font-weight: 700;
 }
