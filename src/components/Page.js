@@ -47,6 +47,7 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
     <FlatList
       data={list.items}
       renderItem={({ item }) => renderItem(item)}
+      windowSize={5}
       onEndReached={list.loadMore}
       ListEmptyComponent={
         list.data ? <EmptyState {...(filtered ? noMatch : empty)} /> : <Awaiting query={list} />

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { SPACE } from '../constants/themes.js';
 import { useAction } from '../hooks/useAction.js';
 import { useFormat } from '../hooks/useFormat.js';
+import { useOutbox } from '../hooks/useOutbox.js';
 import { useT } from '../hooks/useT.js';
 import { UploadRows } from '../screens/uploads/Uploads.js';
 import { discard, retry } from '../store/outbox.js';
@@ -47,9 +48,9 @@ function Refused({ id, kind, about, data, deviceTime, error }) {
 
 /** Items of the outbox that were refused: all, or a module's, or a record's. They stay until discarded. */
 export function RefusedItems({ module, recordId, spaced }) {
-  const refused = useSelector((state) => state.outbox)
-    .filter(({ state, kind }) => state === 'failed' && TITLES[kind])
-    .filter((item) => (!module || item.module === module) && (!recordId || item.about.id === recordId));
+  const refused = useOutbox(({ state, kind }) => state === 'failed' && TITLES[kind]).filter(
+    (item) => (!module || item.module === module) && (!recordId || item.about.id === recordId),
+  );
   if (refused.length === 0) return null;
   return (
     <View style={[styles.stack, spaced && styles.spaced]}>

@@ -23,7 +23,7 @@ export const clockIn = (id, locate) => async (dispatch) => {
 
 export const clockOut = (id, entryId) => queue(punch('clock-out', id, { entryId }));
 
-const isPunch = (item) => item.lane === 'attendance';
+export const isPunch = (item) => item.lane === 'attendance';
 const entryIdOf = (item) => item.data.entryId ?? item.data.id;
 
 function afterPunch(entry, item, shifts, zone) {

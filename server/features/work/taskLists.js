@@ -1,6 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { rankOf, TASK_STATUSES } from '@cadran/common/work/tasks.js';
-import sql, { join, raw } from 'sql-template-tag';
+import sql, { empty, join, raw } from 'sql-template-tag';
 import { reach } from '../../core/access/policy.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
@@ -20,18 +20,21 @@ const inScope = (viewer, query, select) =>
 
 const run = (statement, { q }) => rowsOf(statement, null, { planAnew: Boolean(q) });
 
-/** The first tasks of each stretch, with more than the query's `limit` if there are, in rank order. */
-export async function firstTasks(viewer, query, { matches, stretches }) {
+/** The first tasks of each stretch, or of all `asOne`, with more than the query's `limit` if there are. */
+export async function firstTasks(viewer, query, { matches, stretches, asOne }) {
   if (stretches.length === 0) return [];
   const after = query.cursor && sql`(rank, id) > (${join(readCursor(query.cursor, 'TEXT'))})`;
   const first = raw(`ORDER BY rank, id LIMIT ${PAGE_SIZES.find((size) => size >= query.limit) + 1}`);
   const pages = stretches.map(({ where, sparse }) => {
     const select = (seen) =>
       sql`SELECT id, rank FROM tasks WHERE ${every(seen, matches, where, after)} ${sparse ? sql`OFFSET 0` : first}`;
-    return sql`(SELECT id FROM (${inScope(viewer, query, select)}) AS found ${first})`;
+    return sql`(SELECT id, rank FROM (${inScope(viewer, query, select)}) AS found ${first})`;
   });
-  const from = sql`(${join(pages, ' UNION ALL ')}) AS pages JOIN tasks AS task USING (id)`;
-  return presentTasks(viewer, await run(sql`${selectTasks(viewer, from)} ORDER BY rank, task.id`, query));
+  const from = sql`(${join(pages, ' UNION ALL ')} ${asOne && pages.length > 1 ? first : empty}) AS pages JOIN tasks AS task USING (id)`;
+  return presentTasks(
+    viewer,
+    await run(sql`${selectTasks(viewer, from)} ORDER BY pages.rank, pages.id`, query),
+  );
 }
 
 /** Rows of `{ status, count }`, for the tasks that a query finds. */
@@ -50,7 +53,11 @@ export function countByStatus(viewer, query, filters = filtersFor(viewer, query)
 export async function listTasks(viewer, query) {
   const filters = filtersFor(viewer, query);
   const stretches = filters.isDue || query.status ? filters.stretches : [{}];
-  return pageFrom(await firstTasks(viewer, query, { ...filters, stretches }), query.limit, rankOf);
+  return pageFrom(
+    await firstTasks(viewer, query, { ...filters, stretches, asOne: true }),
+    query.limit,
+    rankOf,
+  );
 }
 
 /** A column for each status: its count, and the first page of `listTasks` for that status. */

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { ButtonPair } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { showToast } from '../../components/Toasts.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSend } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
 import { useT } from '../../hooks/useT.js';
 import { requestEndpoint } from '../../store/approvalsApi.js';
 import { discard } from '../../store/outbox.js';
@@ -54,6 +55,6 @@ function Refused({ itemIds, error, clockIn, clockOut, correction }) {
 
 /** Queued punches that the server refused stay here until they are sent as a correction or discarded. */
 export function RefusedPunches({ entries }) {
-  const items = useSelector((state) => state.outbox);
+  const items = useOutbox(({ state }) => state === 'failed');
   return refusedPunches(items, entries).map((refused) => <Refused key={refused.itemIds[0]} {...refused} />);
 }

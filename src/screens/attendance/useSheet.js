@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 import { useData } from '../../hooks/useData.js';
 import { useMe } from '../../hooks/useMe.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
 import { homeApi } from '../../store/homeApi.js';
-import { withPunches } from '../../store/punches.js';
+import { isPunch, withPunches } from '../../store/punches.js';
 
 function usePunched(sheet, asOf) {
-  const items = useSelector((state) => state.outbox);
+  const items = useOutbox(isPunch);
   const { timeZone } = useMe().workspace;
   return useMemo(
     () => sheet && withPunches({ ...sheet, asOf }, items, timeZone),

@@ -1,7 +1,7 @@
 import { commentUpdate } from '@cadran/common/schemas/comments.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { Avatar } from '../../components/Avatar.js';
 import { Marks } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
@@ -17,6 +17,7 @@ import { useList, useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
 import { useT } from '../../hooks/useT.js';
 import { commentsApi, sendComment, withQueuedComments } from '../../store/comments.js';
 import { dotted } from '../../utils/text.js';
@@ -82,7 +83,7 @@ export function Comments({ target, open }) {
   const comments = withQueuedComments(
     known,
     target,
-    useSelector((state) => state.outbox),
+    useOutbox(({ kind }) => kind === 'comment'),
     me,
   );
   const absence = list.data

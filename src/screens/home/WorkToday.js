@@ -1,5 +1,6 @@
 import { byRank, isDue } from '@cadran/common/work/tasks.js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
@@ -53,7 +54,7 @@ function RunningTimer() {
 }
 
 /** The member's running timer, and their tasks that are due today or overdue. */
-export function WorkToday({ work, asOf }) {
+export const WorkToday = memo(function WorkToday({ work, asOf }) {
   const t = useT();
   const me = useMe();
   const today = useToday();
@@ -88,7 +89,7 @@ export function WorkToday({ work, asOf }) {
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   timer: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },

@@ -35,7 +35,7 @@ export function Check({ task }) {
   );
 }
 
-export function TaskRow({ task, today, within, style = styles.inCard }) {
+export const TaskRow = memo(function TaskRow({ task, today, within, style = styles.inCard }) {
   const navigation = useNavigation();
   const done = shownStatus(task) === 'done';
   return (
@@ -57,7 +57,7 @@ export function TaskRow({ task, today, within, style = styles.inCard }) {
       </Touchable>
     </View>
   );
-}
+});
 
 /** A row on a card of its own, edged with its priority, over a `Foot` if there is one. */
 export const TaskCard = memo(function TaskCard({ Foot, ...row }) {

@@ -1,16 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { showToast } from '../../components/Toasts.js';
 import { useData } from '../../hooks/useData.js';
 import { useMe } from '../../hooks/useMe.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
 import { useT } from '../../hooks/useT.js';
 import { homeApi } from '../../store/homeApi.js';
 import { moveTask, tapsSince, undoCompletion, withTimerTaps } from '../../store/taskTaps.js';
 import { describeError } from '../../utils/errors.js';
 
 export function useTapsSince(asOf = 0) {
-  const items = useSelector((state) => state.outbox);
+  const items = useOutbox(({ module }) => module === 'tasks');
   return useMemo(() => tapsSince(items, asOf), [items, asOf]);
 }
 
