@@ -49,6 +49,7 @@ export async function place({ id, parentId }, before, transaction) {
   const [ancestors, readers, editors] = above
     ? [[...above.ancestorIds, parentId], above.readerIds, [...above.editorIds, ...above.sharedToEdit]]
     : [[], [], []];
+  // PostgreSQL expects a vast tree, and without the OFFSET and the ANY would read the whole table for it.
   const sharedBeneath = await rowsOf(
     sql`
       WITH RECURSIVE tree AS (
@@ -60,14 +61,15 @@ export async function place({ id, parentId }, before, transaction) {
         SELECT child.id, child."sharedToEdit", ancestors || tree.id,
           readers || child."sharedWith", editors || tree."sharedToEdit",
           coalesce("firstBinned", child."deletedWithId")
-        FROM tree JOIN file_items AS child ON child."parentId" = tree.id
+        FROM tree, LATERAL (SELECT * FROM file_items WHERE "parentId" = tree.id OFFSET 0) AS child
       ), placed AS (
         UPDATE file_items SET "ancestorIds" = ancestors, "editorIds" = editors, "readerIds" = CASE
           WHEN "deletedAt" IS NULL THEN readers
           WHEN "deletedById" = ANY(editors) AND "deletedWithId" = "firstBinned" THEN ARRAY["deletedById"]
           ELSE '{}'
         END
-        FROM tree WHERE file_items.id = tree.id RETURNING "sharedWith"
+        FROM tree WHERE file_items.id = tree.id AND file_items.id = ANY(ARRAY(SELECT id FROM tree))
+        RETURNING "sharedWith"
       )
       SELECT DISTINCT unnest("sharedWith") AS id FROM placed`,
     transaction,
