@@ -5,7 +5,7 @@ export const OPEN_STATUSES = ['todo', 'in_progress'];
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'];
 export const PROJECT_STATUSES = ['planned', 'active', 'on_hold', 'done'];
 
-const LONG_AGO = '2000-01-01';
+export const LONG_AGO = '2000-01-01';
 /** Sorts after every due date. */
 export const UNDATED = '9999-12-31';
 

@@ -1,16 +1,26 @@
 // Totals over more tasks than a request has time to count. The migration says how they are kept.
 // A project's author chooses its id, which may be a workspace's, so its rows are told by having no priority.
+import { LONG_AGO } from '@cadran/common/work/tasks.js';
 import sql from 'sql-template-tag';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { rowsOf } from '../../core/database/statements.js';
 
 /** Rows of `{ status, count }` for the whole workspace, with filters that test only priority and due date. */
-export const tallyByStatus = ({ workspaceId }, { matches, isDue, statuses }) =>
-  rowsOf(sql`
-    SELECT status, sum(count)::integer AS count FROM task_tallies
-    WHERE "withinId" = ${workspaceId} AND status = ANY(${statuses})
-      AND ${matches} AND ${isDue ?? sql`"dueDate" = 'infinity'`}
+export function tallyByStatus({ workspaceId }, { matches, isDue, dates, statuses }) {
+  // The past has ever more dates, so what is due by a day is all that there is, less what is due later or never.
+  const [count, dated] =
+    dates?.[0] === LONG_AGO
+      ? [
+          sql`CASE "dueDate" WHEN 'infinity' THEN count ELSE -count END`,
+          sql`("dueDate" > ${dates[1]} OR "dueDate" IS NULL)`,
+        ]
+      : [sql`count`, isDue ?? sql`"dueDate" = 'infinity'`];
+  return rowsOf(sql`
+    SELECT status, sum(${count})::integer AS count FROM task_tallies
+    WHERE "withinId" = ${workspaceId} AND priority IS NOT NULL AND status = ANY(${statuses})
+      AND ${matches} AND ${dated}
     GROUP BY status`);
+}
 
 const NO_TASKS = { taskCount: 0, tasksDone: 0, minutes: 0 };
 

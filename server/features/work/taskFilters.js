@@ -27,7 +27,7 @@ function stretchOf(status, dates) {
 
 /**
  * - `matches`: what a task passes, its status and due date aside.
- * - `isDue`: the test of its due date, if there is one.
+ * - `dates` and `isDue`: the first and last due date asked for, if any, and the test of that.
  * - `statuses`: those in which a task can pass.
  * - `stretches`: for each of them, where its tasks that pass `isDue` are.
  */
@@ -45,6 +45,7 @@ export function filtersFor(viewer, query) {
       priority && sql`priority = ANY(${priority})`,
       q && sql`words @@ starts_of(${q})`,
     ),
+    dates,
     isDue: dates && dueBetween(dates),
     statuses,
     stretches: statuses.map((status) => stretchOf(status, dates)),
