@@ -132,5 +132,5 @@ test('a project that is given the id of a workspace shares no count with it', as
   const project = await addProject(admin, [], { id: other.workspace.id });
   await addTask(admin, 'Ours', { projectId: project.id });
   assertHas(await readProject(admin, project), { taskCount: 1, tasksDone: 0 });
-  assert.deepEqual(await boardCounts(other.admin), [0, 0, 1]);
+  for (const due of [undefined, 'none']) assert.deepEqual(await boardCounts(other.admin, { due }), [0, 0, 1]);
 });

@@ -84,7 +84,7 @@ test('people who work on the same tasks at once are all served, and the totals a
 });
 
 test('whatever meets the deletion of its task is served or refused, and leaves nothing behind', async () => {
-  const { admin, manager, report, workspace } = await createCompany(server);
+  const { manager, report, workspace } = await createCompany(server);
   const writesTo = (task, other, entry) => [
     () => stopTimer(report, task),
     () => startTimer(report, task),
