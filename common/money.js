@@ -1,14 +1,6 @@
 // An amount is a decimal string, such as "1234.50". It never becomes a float.
 import Big from 'big.js';
-
-const decimals = {};
-
-/** How many decimals a currency has: 2 for EUR, 0 for JPY. */
-export const decimalsOf = (currency) =>
-  (decimals[currency] ??= new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions().maximumFractionDigits);
+import { decimalsOf } from './currencies.js';
 
 export const inCurrency = (amount, currency) => Big(amount).toFixed(decimalsOf(currency), Big.roundHalfUp);
 
@@ -20,4 +12,17 @@ export function percentage(part, whole) {
   const exact = Big(part).times(100).div(whole);
   const rounded = exact.round(0, Big.roundHalfUp).toNumber();
   return rounded === 0 || rounded === 100 ? rounded + exact.cmp(rounded) : rounded;
+}
+
+const formats = {};
+
+/** An amount as a language writes it. One that is finer than its currency, such as a unit price, stays so. */
+export function writeMoney(amount, currency, language) {
+  formats[`${language} ${currency}`] ??= new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalsOf(currency),
+    maximumFractionDigits: 6,
+  });
+  return formats[`${language} ${currency}`].format(amount);
 }

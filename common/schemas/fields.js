@@ -1,5 +1,6 @@
 // A schema's message is a translation key; i18n/fieldErrors.js turns it into words.
 import * as z from 'zod';
+import { CURRENCIES } from '../currencies.js';
 import { LIMITS } from '../limits.js';
 import { iso } from '../time.js';
 
@@ -38,6 +39,7 @@ export const amount = z
   .string('invalid.amount')
   .regex(/^\d+(\.\d{1,6})?$/, { error: 'invalid.amount', abort: true })
   .regex(/^\d{1,12}\b/, 'invalid.amountTooBig');
+export const currency = name.toUpperCase().refine((code) => CURRENCIES.includes(code), 'invalid.currency');
 
 /** A filter that takes one of these values, or several with commas between them. Gives an array. */
 export const someOf = (values) =>

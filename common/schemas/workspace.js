@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { MODULES, ROLES, SCOPES } from '../permissions.js';
 import { zoneNamed } from '../time.js';
-import { id, listOf, name, search, weekday } from './fields.js';
+import { currency, id, listOf, name, search, weekday } from './fields.js';
 
 export const workspaceSettings = z.object({
   name: name.refine((value) => /[\p{L}\p{N}]/u.test(value), 'invalid.workspaceName'),
-  currency: name
-    .toUpperCase()
-    .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'invalid.currency'),
+  currency,
   timeZone: name.refine(zoneNamed, { error: 'invalid.timeZone', abort: true }).overwrite(zoneNamed),
   firstWeekday: weekday.optional(),
 });

@@ -1,3 +1,4 @@
+import { writeMoney } from '@cadran/common/money.js';
 import { addDays, dateIn, daysBetween, HOUR, iso, timeIn, WEEKDAYS } from '@cadran/common/time.js';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -46,7 +47,7 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
     moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
     dates: (from, to) => range(date(from), date(to)),
     hours: (hours) => t('common.hours', { hours: twoDecimals.format(hours) }),
-    money: (amount) => new Intl.NumberFormat(language, { style: 'currency', currency }).format(amount),
+    money: (amount, code = currency) => writeMoney(amount, code, language),
     percent: (count) => t('common.percent', { count }),
     shift: ({ start, end }) => range(start, end, end <= start ? 1 : 0),
 

@@ -4,6 +4,7 @@ import { allows } from '@cadran/common/permissions.js';
 import { MINUTE } from '@cadran/common/time.js';
 import { byRank, isDue, OPEN_STATUSES } from '@cadran/common/work/tasks.js';
 import { queryOf } from '../utils/filters.js';
+import { folded } from '../utils/text.js';
 import { homeApi } from './homeApi.js';
 import { savedKey } from './saved.js';
 import { selectTaskView } from './taskView.js';
@@ -43,12 +44,6 @@ export function findSavedTask(saved, id) {
   }
   return undefined;
 }
-
-const folded = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /** Whether a task answers a query, its status aside. */
 export function passes(task, { q = '', due, status, ...fields }, today) {

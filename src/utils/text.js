@@ -3,6 +3,13 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Without letter case and accents, for searching. */
+export const folded = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
 export function initialsOf(name) {
   const words = name.split(/\s+/);
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
