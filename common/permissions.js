@@ -63,10 +63,13 @@ const ACTIONS = {
 // An upload belongs to no module. It is for whoever may write a record that takes files.
 export const TAKE_FILES = ['files', 'tickets', 'chat', 'expenses', 'payslips'];
 
+// Nor does the place where requests of every type are listed.
+const ANY_OF = { uploads: TAKE_FILES, requests: ['attendance', 'leave', 'expenses'] };
+
 /** Whether permissions meet a need, which is written `module.action`, as in `attendance.approve`. */
 export function allows(permissions, need) {
   const [module, action] = need.split('.');
-  if (module === 'uploads') return TAKE_FILES.some((each) => allows(permissions, `${each}.${action}`));
+  if (module in ANY_OF) return ANY_OF[module].some((each) => allows(permissions, `${each}.${action}`));
   const cell = permissions[module];
   return cell.scope !== 'none' && ACTIONS[action](cell);
 }

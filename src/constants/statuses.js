@@ -21,6 +21,7 @@ export const STATUSES = {
     pending: status('timer-sand', 'orange', 'status.pending'),
     approved: status('check-circle', 'green', 'status.approved'),
     rejected: status('close-circle', 'red', 'status.rejected'),
+    cancelled: status('cancel', 'grey', 'requests.cancelled'),
   },
   task: {
     todo: status('circle-outline', 'grey', 'tasks.statuses.todo'),

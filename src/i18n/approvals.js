@@ -28,6 +28,7 @@ export const approvals = {
     requests: {
       title: 'My requests',
       single: 'Request',
+      cancelled: 'Cancelled',
       new: 'New request',
       send: 'Send request',
       sent: 'Request sent.',
@@ -46,7 +47,7 @@ export const approvals = {
       withdrawTitle: 'Withdraw this request?',
       withdrawMessage: 'It is deleted, and nobody will decide on it.',
       emptyTitle: 'No requests yet',
-      emptyMessage: 'Ask for other hours, or for a punch to be corrected, and follow the answer here.',
+      emptyMessage: 'Whatever you send for approval shows here, with its answer.',
     },
   },
   fr: {
@@ -78,6 +79,7 @@ export const approvals = {
     requests: {
       title: 'Mes demandes',
       single: 'Demande',
+      cancelled: 'Annulée',
       new: 'Nouvelle demande',
       send: 'Envoyer',
       sent: 'Demande envoyée.',
@@ -96,7 +98,7 @@ export const approvals = {
       withdrawTitle: 'Retirer cette demande ?',
       withdrawMessage: 'Elle sera supprimée sans être traitée.',
       emptyTitle: 'Aucune demande',
-      emptyMessage: 'Demandez un autre horaire ou la correction d’un pointage, et suivez la réponse ici.',
+      emptyMessage: 'Tout ce que vous envoyez pour validation apparaît ici, avec sa réponse.',
     },
   },
 };

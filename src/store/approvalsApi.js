@@ -1,12 +1,13 @@
+import { REQUESTS } from '../constants/requests.js';
 import { addEndpoints } from './api.js';
 
-const PATHS = { correction: '/attendance/corrections', shift_change: '/shift-changes' };
+const TAGS = ['attendance', 'shifts', 'leave', 'expenses'];
 
-export const approvalsApi = addEndpoints(['attendance', 'shifts'], ({ list, read, write }) => ({
+export const approvalsApi = addEndpoints(TAGS, ({ list, read, write }) => ({
   approvals: list('/approvals'),
   requests: list('/requests'),
   ...Object.fromEntries(
-    Object.entries(PATHS).flatMap(([type, path]) => [
+    Object.entries(REQUESTS).flatMap(([type, { path }]) => [
       [`get_${type}`, read((id) => `${path}/${id}`)],
       [`ask_${type}`, write('post', path)],
       [`withdraw_${type}`, write('delete', (id) => `${path}/${id}`)],

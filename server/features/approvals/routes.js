@@ -8,6 +8,17 @@ import { requestTypes } from './types.js';
 
 const VERDICTS = { approve: 'approved', reject: 'rejected' };
 
+export const decisionRoutes = (type, { path, noun }) =>
+  Object.entries(VERDICTS).map(([verb, status]) =>
+    route(`POST ${path}/:id/${verb}`, {
+      summary: `Decide to ${verb} a ${noun}`,
+      need: `${type.module}.approve`,
+      body: decision,
+      reply: type.reply,
+      handle: (call) => decide(call.viewer, type, call.params.id, { ...call.body, status }),
+    }),
+  );
+
 /** The routes of one type of request. `noun` names it in their summaries. */
 export const requestRoutes = (type, { path, noun, body }) => [
   route(`GET ${path}`, {
@@ -36,15 +47,7 @@ export const requestRoutes = (type, { path, noun, body }) => [
     need: `${type.module}.edit`,
     handle: ({ viewer, params }) => withdrawRequest(viewer, type, params.id),
   }),
-  ...Object.entries(VERDICTS).map(([verb, status]) =>
-    route(`POST ${path}/:id/${verb}`, {
-      summary: `Decide to ${verb} a ${noun}`,
-      need: `${type.module}.approve`,
-      body: decision,
-      reply: type.reply,
-      handle: (call) => decide(call.viewer, type, call.params.id, { ...call.body, status }),
-    }),
-  ),
+  ...decisionRoutes(type, { path, noun }),
 ];
 
 // Features add their types as they load, which is after this file.

@@ -7,6 +7,7 @@ import { Folded } from '../../components/Folded.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
+import { REQUESTS } from '../../constants/requests.js';
 import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
@@ -33,13 +34,19 @@ function Change({ when, before, after }) {
   );
 }
 
+const OwnWithdrawal = ({ request, own, onWithdrawn }) =>
+  own && request.can.withdraw && <Withdrawal request={request} onWithdrawn={onWithdrawn} />;
+
 /** A request of any type. It is headed by its author, or by its type in the list of one's `own`. */
 export function RequestCard({ request, own, resting, onWithdrawn }) {
   const t = useT();
   const format = useFormat();
   const { memberName, status, decidedByName, decidedAt, note, can } = request;
-  const { icon, describe } = REQUEST_TYPES[request.requestType];
+  const { icon } = REQUESTS[request.requestType];
+  const { describe, Body, Actions = OwnWithdrawal } = REQUEST_TYPES[request.requestType];
   const { title, ...change } = describe(request, t, format);
+  // What was decided and then cancelled had been approved.
+  const verdict = status === 'rejected' ? status : 'approved';
   const head = own
     ? { icon, tone: 'blue', title }
     : { leading: <Avatar name={memberName} />, title: memberName, lines: [title] };
@@ -47,23 +54,23 @@ export function RequestCard({ request, own, resting, onWithdrawn }) {
   return (
     <Card>
       <Row flush {...head} trailing={(own || !can.decide) && <StatusBadge of="request" status={status} />} />
-      <Change {...change} />
+      {Body ? <Body request={request} own={own} /> : <Change {...change} />}
       <View>
-        <Folded text={request.reason} />
+        {Boolean(request.reason) && <Folded text={request.reason} />}
         <Text variant="bodySmall" tone="grey">
-          {t('requests.askedOn', { moment: format.moment(request.createdAt) })}
+          {t('requests.askedOn', { moment: format.moment(request.askedAt) })}
         </Text>
       </View>
       {decidedAt && (
         <View>
           {note && <Folded text={note} />}
           <Text variant="bodySmall" tone="grey">
-            {t(`requests.decidedBy.${status}`, { name: decidedByName, moment: format.moment(decidedAt) })}
+            {t(`requests.decidedBy.${verdict}`, { name: decidedByName, moment: format.moment(decidedAt) })}
           </Text>
         </View>
       )}
       {can.decide && <Decision request={request} resting={resting} />}
-      {own && can.withdraw && <Withdrawal request={request} onWithdrawn={onWithdrawn} />}
+      <Actions request={request} own={own} onWithdrawn={onWithdrawn} />
     </Card>
   );
 }

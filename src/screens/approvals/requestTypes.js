@@ -1,10 +1,16 @@
 import { hoursBetween } from '@cadran/common/attendance/entries.js';
 import { dotted } from '../../utils/text.js';
 
-/** For each type of request: the `screen` that asks for it, and how to `describe` one in a card. */
+/**
+ * For each type in constants/requests.js: its `module`, the `screen` that asks for it and its `askLabel`.
+ *
+ * - `describe(request, t, format)`: a card's `title`, and the `when`, `before` and `after` of what would change.
+ * - `Body`: shown in place of that change, with `{ request, own }`.
+ * - `Actions`: shown under the decision in place of Withdraw, with `{ request, own, onWithdrawn }`.
+ */
 export const REQUEST_TYPES = {
   shift_change: {
-    icon: 'swap-horizontal',
+    module: 'attendance',
     screen: 'ShiftChange',
     askLabel: 'shiftChange.ask',
     describe({ kind, date, weekdays, newStart, newEnd, previousStart, previousEnd }, t, format) {
@@ -19,7 +25,7 @@ export const REQUEST_TYPES = {
   },
 
   correction: {
-    icon: 'clock-edit-outline',
+    module: 'attendance',
     screen: 'Correction',
     askLabel: 'correction.askForgotten',
     describe({ clockIn, clockOut, previousClockIn, previousClockOut }, t, format) {

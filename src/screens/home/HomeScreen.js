@@ -19,6 +19,7 @@ import { WorkToday } from './WorkToday.js';
 
 function ToReview({ home }) {
   const t = useT();
+  const may = useMay();
   const links = [
     {
       to: 'Approvals',
@@ -26,7 +27,7 @@ function ToReview({ home }) {
       title: t('home.approvals'),
       count: home.pendingApprovals,
     },
-    {
+    may('attendance.approve') && {
       to: 'Missed',
       icon: 'clock-alert-outline',
       title: t('missed.title'),
@@ -35,7 +36,7 @@ function ToReview({ home }) {
   ];
   return (
     <Card rows>
-      {links.map((link) => (
+      {links.filter(Boolean).map((link) => (
         <LinkRow key={link.to} {...link} lines={[!link.count && t('home.nothingWaiting')]} />
       ))}
     </Card>
@@ -62,7 +63,7 @@ export function HomeScreen({ navigation }) {
           {sheet && <ReminderOffer sheet={sheet} />}
           <RefusedItems />
           {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
-          {may('attendance.approve') && <ToReview home={data} />}
+          {may('requests.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}
           {me.mustChangePassword && (
             <Notice tone="orange" message={t('password.stillFirst')}>

@@ -1,7 +1,7 @@
+import { REQUESTS } from '../../constants/requests.js';
 import { STATUSES } from '../../constants/statuses.js';
-import { REQUEST_TYPES } from '../approvals/requestTypes.js';
 
-const aboutRequests = Object.entries(REQUEST_TYPES).flatMap(([requestType, { icon }]) =>
+const aboutRequests = Object.entries(REQUESTS).flatMap(([requestType, { icon }]) =>
   Object.entries({ requested: 'orange', approved: 'green', rejected: 'red' }).map(([event, tone]) => [
     `${requestType}_${event}`,
     { icon, tone, screen: 'Request', params: { requestType } },
