@@ -13,6 +13,7 @@ import { Banners } from '../screens/notifications/Banners.js';
 import { dotted } from '../utils/text.js';
 import { SCREENS } from './areas.js';
 import { linkingFor } from './linking.js';
+import { onDemand, useLoadAhead } from './onDemand.js';
 import { Tabs } from './Tabs.js';
 
 const Stack = createStackNavigator();
@@ -34,11 +35,9 @@ function Guarded({ need, children }) {
 // Another record opens a screen of its own, and doesn't take over the drafts of the one that is showing.
 const recordIn = ({ params }) => params?.id;
 
-const memberScreens = [{ name: 'Tabs', getComponent: () => Tabs }, ...SCREENS].map(
-  ({ name, getComponent }) => (
-    <Stack.Screen key={name} name={name} getComponent={getComponent} getId={recordIn} />
-  ),
-);
+const memberScreens = [{ name: 'Tabs', component: Tabs }, ...SCREENS].map(({ name, component, load }) => (
+  <Stack.Screen key={name} name={name} component={component ?? onDemand(name, load)} getId={recordIn} />
+));
 
 const navigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
@@ -61,6 +60,7 @@ export function Navigator() {
   const theme = useMemo(() => navigationTheme(paperTheme), [paperTheme]);
   const session = useSelector((state) => state.session);
   const step = ENTRY_STEPS.find(({ isDue }) => isDue(session));
+  useLoadAhead(SCREENS);
 
   // Around each screen, not above them all: one that slides away after a sign-out keeps its last layout.
   const screenLayout = ({ route, children }) => (

@@ -8,20 +8,21 @@ import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
-import { TasksScreen } from '../screens/tasks/TasksScreen.js';
+import { load as loadTasks } from '../screens/tasks/navigation.js';
+import { onDemand } from './onDemand.js';
 
 export const TABS = [
-  { name: 'Home', path: '', getComponent: () => HomeScreen, icon: 'home', label: 'home.tab' },
+  { name: 'Home', path: '', component: HomeScreen, icon: 'home', label: 'home.tab' },
   {
     name: 'Tasks',
     path: 'tasks',
-    getComponent: () => TasksScreen,
+    load: loadTasks,
     icon: 'checkbox-marked-circle',
     label: 'tasks.title',
     need: 'tasks.read',
   },
-  { name: 'More', path: 'more', getComponent: () => MoreScreen, icon: 'view-grid', label: 'more.title' },
-];
+  { name: 'More', path: 'more', component: MoreScreen, icon: 'view-grid', label: 'more.title' },
+].map((tab) => ({ ...tab, component: tab.component ?? onDemand(tab.name, tab.load) }));
 
 const BAR_HEIGHT = 60;
 
@@ -49,11 +50,11 @@ export function Tabs() {
         tabBarLabelStyle: fonts.labelMedium,
       }}
     >
-      {TABS.filter(({ need }) => may(need)).map(({ name, getComponent, icon, label }) => (
+      {TABS.filter(({ need }) => may(need)).map(({ name, component, icon, label }) => (
         <Tab.Screen
           key={name}
           name={name}
-          getComponent={getComponent}
+          component={component}
           options={{
             tabBarLabel: t(label),
             tabBarAccessibilityLabel: t(label),

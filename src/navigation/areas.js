@@ -12,8 +12,8 @@ import * as tickets from '../screens/tickets/navigation.js';
 import * as viewer from '../screens/viewer/navigation.js';
 
 /**
- * The screens above the tabs. Each has a `name`, a `path` and `getComponent`, which loads it when it is first
- * opened. It may have:
+ * The screens above the tabs. An area's `load` gives their components, each as `<name>Screen`. A screen has a
+ * `name` and a `path`, and may have:
  *
  * - `need`: the permission without which it is neither listed nor shown.
  * - `params`: a test for each parameter of its address that it computes with. A bad value is left out.
@@ -32,4 +32,4 @@ export const SCREENS = [
   shifts,
   settings,
   viewer,
-].flatMap((area) => area.screens);
+].flatMap(({ screens, load }) => screens.map((screen) => ({ ...screen, load })));

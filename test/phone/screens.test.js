@@ -11,6 +11,8 @@ import { company, enterPassword, enterWorkspace, launch, seesHeading, signIn, ta
 const MEMBER_SCREENS = [...TABS, ...SCREENS];
 const RAW_VALUE = /\[missing|\[object|undefined|null|NaN|Invalid Date|\d{4}-\d\d-\d\d|[\da-f]{8}-[\da-f]{4}-/;
 
+const componentOf = async ({ name, load, component }) => (load ? (await load())[`${name}Screen`] : component);
+
 const isOneElement = (node) => node.type === 'View' && node.props.accessible;
 
 // A screen reader takes an accessible view as a whole, so a control inside one is out of its reach.
@@ -33,17 +35,14 @@ test('the showcase has an address for every screen', () => {
   expect(Object.keys(company.screens).sort()).toEqual(MEMBER_SCREENS.map(({ name }) => name).sort());
 });
 
-test.each(MEMBER_SCREENS)(
-  '$name opens by its address, and leaves with the sign-in',
-  async ({ name, getComponent }) => {
-    await signIn(company.admin);
-    launch(company.screens[name]);
-    await showsContent(getComponent());
+test.each(MEMBER_SCREENS)('$name opens by its address, and leaves with the sign-in', async (declared) => {
+  await signIn(company.admin);
+  launch(company.screens[declared.name]);
+  await showsContent(await componentOf(declared));
 
-    await screen.UNSAFE_getByType(Provider).props.store.dispatch(leaveAccount({ expired: true }));
-    await seesHeading('Sign in');
-  },
-);
+  await screen.UNSAFE_getByType(Provider).props.store.dispatch(leaveAccount({ expired: true }));
+  await seesHeading('Sign in');
+});
 
 test('a newcomer who opens a link is shown every step of the entry, and then that screen', async () => {
   const newcomer = {
@@ -66,5 +65,5 @@ test('a newcomer who opens a link is shown every step of the entry, and then tha
     await showsContent(getComponent());
     await waysPast[name]();
   }
-  await showsContent(settings.getComponent());
+  await showsContent(await componentOf(settings));
 });

@@ -1,27 +1,23 @@
-import { ApprovalsScreen } from './ApprovalsScreen.js';
-import { MyRequestsScreen } from './MyRequestsScreen.js';
-import { RequestScreen } from './RequestScreen.js';
-import { REQUEST_TYPES } from './requestTypes.js';
+import { REQUESTS } from '../../constants/requests.js';
+
+export const load = () => import('./screens.js');
 
 export const screens = [
   {
     name: 'MyRequests',
     path: 'requests',
-    getComponent: () => MyRequestsScreen,
-    need: 'attendance.edit',
+    need: 'requests.edit',
     menu: { group: 'mine', icon: 'send-clock-outline', label: 'requests.title' },
   },
   {
     name: 'Request',
     path: 'requests/:requestType/:id',
-    getComponent: () => RequestScreen,
-    params: { requestType: (name) => Object.keys(REQUEST_TYPES).includes(name) },
+    params: { requestType: (name) => Object.keys(REQUESTS).includes(name) },
   },
   {
     name: 'Approvals',
     path: 'approvals',
-    getComponent: () => ApprovalsScreen,
-    need: 'attendance.approve',
+    need: 'requests.approve',
     menu: {
       group: 'team',
       icon: 'check-decagram-outline',

@@ -10,7 +10,7 @@ import { SCREENS } from '../../navigation/areas.js';
 import { homeApi } from '../../store/homeApi.js';
 import { dotted } from '../../utils/text.js';
 
-const GROUPS = ['mine', 'team', 'administration', 'account'];
+const GROUPS = ['mine', 'company', 'team', 'finance', 'administration', 'account'];
 
 export function MoreScreen() {
   const t = useT();

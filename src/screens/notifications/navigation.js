@@ -1,11 +1,11 @@
-import { InboxScreen } from './InboxScreen.js';
 import { badgeText } from './useUnread.js';
+
+export const load = () => import('./screens.js');
 
 export const screens = [
   {
     name: 'Inbox',
     path: 'notifications',
-    getComponent: () => InboxScreen,
     menu: {
       group: 'mine',
       icon: 'bell-outline',

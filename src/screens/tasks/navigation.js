@@ -1,10 +1,8 @@
-import { DueTasksScreen } from './DueTasksScreen.js';
-import { EditTaskScreen, NewTaskScreen } from './TaskForm.js';
-import { TaskScreen } from './TaskScreen.js';
+export const load = () => import('./screens.js');
 
 export const screens = [
-  { name: 'NewTask', path: 'tasks/new', getComponent: () => NewTaskScreen, need: 'tasks.edit' },
-  { name: 'DueTasks', path: 'tasks/due', getComponent: () => DueTasksScreen, need: 'tasks.read' },
-  { name: 'Task', path: 'tasks/:id', getComponent: () => TaskScreen, need: 'tasks.read' },
-  { name: 'EditTask', path: 'tasks/:id/edit', getComponent: () => EditTaskScreen, need: 'tasks.edit' },
+  { name: 'NewTask', path: 'tasks/new', need: 'tasks.edit' },
+  { name: 'DueTasks', path: 'tasks/due', need: 'tasks.read' },
+  { name: 'Task', path: 'tasks/:id', need: 'tasks.read' },
+  { name: 'EditTask', path: 'tasks/:id/edit', need: 'tasks.edit' },
 ];

@@ -1,3 +1,3 @@
-import { ViewerScreen } from './ViewerScreen.js';
+export const load = () => import('./screens.js');
 
-export const screens = [{ name: 'Viewer', path: 'attachments/:id', getComponent: () => ViewerScreen }];
+export const screens = [{ name: 'Viewer', path: 'attachments/:id' }];

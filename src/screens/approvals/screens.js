@@ -1,0 +1,3 @@
+export { ApprovalsScreen } from './ApprovalsScreen.js';
+export { MyRequestsScreen } from './MyRequestsScreen.js';
+export { RequestScreen } from './RequestScreen.js';

@@ -1,0 +1,3 @@
+export { BinScreen } from './BinScreen.js';
+export { FilesScreen, FilesScreen as FolderScreen } from './FilesScreen.js';
+export { SharingScreen } from './SharingScreen.js';

@@ -1,0 +1,2 @@
+export { PasswordScreen } from './PasswordScreen.js';
+export { SettingsScreen } from './SettingsScreen.js';

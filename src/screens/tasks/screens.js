@@ -1,0 +1,4 @@
+export { DueTasksScreen } from './DueTasksScreen.js';
+export { EditTaskScreen, NewTaskScreen } from './TaskForm.js';
+export { TaskScreen } from './TaskScreen.js';
+export { TasksScreen } from './TasksScreen.js';

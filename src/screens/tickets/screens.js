@@ -1,0 +1,3 @@
+export { EditTicketScreen, NewTicketScreen } from './TicketForm.js';
+export { TicketScreen } from './TicketScreen.js';
+export { TicketsScreen } from './TicketsScreen.js';
