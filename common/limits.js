@@ -21,6 +21,7 @@ export const LIMITS = {
   pageMax: 200,
   membersAtOnce: 1000,
   timesheetDays: 62,
+  leaveDays: 366,
   timeEntryMinutes: 24 * 60,
   unreadCounted: 100,
   binDays: 30,

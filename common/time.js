@@ -27,6 +27,11 @@ export function weekOf(date, firstWeekday) {
   return { from, to: addDays(from, 6) };
 }
 
+export function monthOf(date) {
+  const from = `${date.slice(0, 8)}01`;
+  return { from, to: addDays(`${addDays(from, 31).slice(0, 8)}01`, -1) };
+}
+
 // Zones come from this package and not from Intl, whose edition differs between Node, browsers and phones.
 const zones = {};
 const offsetAt = (zone, time) => -(zones[zone] ??= moment.tz.zone(zone)).utcOffset(time) * MINUTE;

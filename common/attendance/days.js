@@ -1,23 +1,37 @@
+import { isWeekday } from '../leave/days.js';
 import { dateIn, datesBetween, HOUR, MINUTE, ms } from '../time.js';
 import { openEntryAt, statusAt, totalHours } from './entries.js';
 import { scheduleAround, scheduleOn } from './shifts.js';
+import { stillToWork, timeOffOn } from './timeOff.js';
 
 const LATE_AFTER_MINUTES = 5;
 const ABSENT_AFTER = 2 * HOUR;
 const DAY_LINGERS = 4 * HOUR;
 
-export const DAY_STATES = ['working', 'worked', 'missed', 'late', 'absent', 'expected', 'off'];
+export const DAY_STATES = [
+  'working',
+  'worked',
+  'missed',
+  'late',
+  'absent',
+  'expected',
+  'off',
+  'leave',
+  'holiday',
+];
 
 function minutesLate(start, arrival) {
   const minutes = Math.floor((ms(arrival) - ms(start)) / MINUTE);
   return minutes > LATE_AFTER_MINUTES ? minutes : 0;
 }
 
-function withEntries(entries, now) {
+function withEntries(entries, timeOff, zone, now) {
   const has = (status) => entries.some((entry) => statusAt(entry, now) === status);
   const state = has('open') ? 'working' : has('missed') ? 'missed' : has('closed') ? 'worked' : 'absent';
   const first = entries.find((entry) => entry.scheduledStart && entry.status !== 'absent');
-  return { state, lateMinutes: first ? minutesLate(first.scheduledStart, first.clockIn) : 0 };
+  const due =
+    first && stillToWork({ startsAt: first.scheduledStart, endsAt: first.scheduledEnd }, timeOff, zone);
+  return { state, lateMinutes: due ? minutesLate(due.startsAt, first.clockIn) : 0 };
 }
 
 function withoutEntries(shift, now) {
@@ -29,14 +43,31 @@ function withoutEntries(shift, now) {
   return { state: lateMinutes ? 'late' : 'expected', lateMinutes };
 }
 
-/** One member's day, from a sheet: their `{ entries, shifts }`. */
+function excuseFor({ holiday, leave }, date, scheduled) {
+  if (holiday) return 'holiday';
+  return leave && (scheduled || isWeekday(date)) ? 'leave' : null;
+}
+
+/** One member's day, from a sheet: their `{ entries, shifts, leave, holidays }`. */
 export function dayOf(sheet, date, zone, now) {
-  const shift = scheduleOn(sheet.shifts, date, zone);
+  const timeOff = timeOffOn(sheet, date);
+  const scheduled = scheduleOn(sheet.shifts, date, zone);
+  const shift = stillToWork(scheduled, timeOff, zone);
   const entries = sheet.entries
     .filter((entry) => entry.date === date)
     .sort((a, b) => ms(a.clockIn) - ms(b.clockIn));
-  const outcome = entries.length > 0 ? withEntries(entries, now) : withoutEntries(shift, now);
-  return { date, shift, entries, hours: totalHours(entries), ...outcome };
+  const { state, lateMinutes } =
+    entries.length > 0 ? withEntries(entries, timeOff, zone, now) : withoutEntries(shift, now);
+  const excuse = !shift && ['off', 'absent'].includes(state) && excuseFor(timeOff, date, scheduled);
+  return {
+    date,
+    shift,
+    entries,
+    hours: totalHours(entries),
+    ...timeOff,
+    state: excuse || state,
+    lateMinutes,
+  };
 }
 
 export const daysOf = (sheet, { from, to }, zone, now) =>
@@ -56,10 +87,11 @@ export function currentDay(sheet, zone, now) {
   return dayOf(sheet, running?.date ?? dateIn(now, zone), zone, now);
 }
 
-/** The groups of a manager's view of today. Someone who came late is both in and late. */
+/** The groups of a manager's view of today. Someone who came late, or has half the day off, is in two. */
 export const PRESENCE_GROUPS = {
   in: (day) => day.state === 'working',
   late: (day) => day.lateMinutes > 0,
   absent: (day) => day.state === 'absent',
-  out: (day) => ['worked', 'missed', 'expected', 'off'].includes(day.state),
+  out: (day) => ['worked', 'missed', 'expected', 'off', 'holiday'].includes(day.state),
+  leave: (day) => day.state === 'leave' || Boolean(day.shift && day.leave),
 };
