@@ -2,7 +2,13 @@
 import Big from 'big.js';
 import { decimalsOf } from './currencies.js';
 
-export const inCurrency = (amount, currency) => Big(amount).toFixed(decimalsOf(currency), Big.roundHalfUp);
+export function inCurrency(amount, currency) {
+  const decimals = decimalsOf(currency);
+  // Left to `toFixed`, a small negative amount would become "-0.00".
+  return Big(amount).round(decimals, Big.roundHalfUp).toFixed(decimals);
+}
+
+export const isZero = (amount) => Big(amount).eq(0);
 
 export const fitsCurrency = (amount, currency) => Big(amount).eq(inCurrency(amount, currency));
 
@@ -15,6 +21,10 @@ export function percentage(part, whole) {
 }
 
 const formats = {};
+
+/** A quantity or a rate as a language writes it. */
+export const writeNumber = (number, language) =>
+  (formats[language] ??= new Intl.NumberFormat(language, { maximumFractionDigits: 6 })).format(number);
 
 /** An amount as a language writes it. One that is finer than its currency, such as a unit price, stays so. */
 export function writeMoney(amount, currency, language) {

@@ -45,6 +45,8 @@ export function permissionsOfRole(role, cells) {
   });
   return {
     ...permissions,
+    // Every read, event, notification and link follows the scope, so this one line keeps a payslip private.
+    payslips: { ...permissions.payslips, scope: permissions.payslips.scope === 'none' ? 'none' : 'own' },
     members: administered('none'),
     workspace: administered('none'),
     audit: administered('none'),
@@ -58,6 +60,7 @@ const ACTIONS = {
   oversee: (cell) => cell.scope !== 'own',
   edit: (cell) => cell.canEdit,
   approve: (cell) => cell.canApprove,
+  settle: (cell) => cell.canApprove && cell.scope === 'all',
 };
 
 // An upload belongs to no module. It is for whoever may write a record that takes files.

@@ -40,7 +40,8 @@ export function createMailbox(folder) {
   const file = path.join(folder, 'mailbox.jsonl');
   mkdirSync(folder, { recursive: true });
 
-  async function send({ to, subject, text }) {
+  async function send({ to, subject, text: words, attachments = [] }) {
+    const text = [words, ...attachments.map(({ filename }) => `Attached: ${filename}`)].join('\n\n');
     appendFileSync(file, `${JSON.stringify({ to, subject, text, sentAt: Date.now() })}\n`);
   }
 

@@ -10,6 +10,8 @@ export const NOTIFICATION_KINDS = [
   'missed_clock_outs',
   'requests',
   'decisions',
+  'recurring_expenses',
+  'payslips',
 ];
 export const DIGEST = 'digest';
 export const TOGGLES = [...NOTIFICATION_KINDS, DIGEST];

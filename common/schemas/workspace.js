@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { MODULES, ROLES, SCOPES } from '../permissions.js';
 import { zoneNamed } from '../time.js';
+import { expenseSettings } from './expenses.js';
 import { currency, id, listOf, name, search, weekday } from './fields.js';
+import { sellerSettings } from './invoices.js';
+import { leaveSettings } from './leave.js';
 
 export const workspaceSettings = z.object({
   name: name.refine((value) => /[\p{L}\p{N}]/u.test(value), 'invalid.workspaceName'),
@@ -10,7 +13,14 @@ export const workspaceSettings = z.object({
   firstWeekday: weekday.optional(),
 });
 
-export const workspaceUpdate = workspaceSettings.extend({ ticketHandlerId: id.nullable() }).partial();
+export const workspaceUpdate = workspaceSettings
+  .extend({
+    ticketHandlerId: id.nullable(),
+    ...expenseSettings.shape,
+    ...leaveSettings.shape,
+    ...sellerSettings.shape,
+  })
+  .partial();
 
 export const permissionCell = z.object({ role: z.enum(ROLES), module: z.enum(MODULES) });
 export const permissionUpdate = z

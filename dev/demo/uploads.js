@@ -1,14 +1,10 @@
 import ExcelJS from 'exceljs';
 import sharp from 'sharp';
-import { startUpload, writeChunk } from '../../server/features/attachments/uploads.js';
+import { uploadWhole } from '../../server/features/attachments/uploads.js';
 
 /** Uploads a text or bytes as a member, and gives the attachment's id. */
-export async function uploaded(viewer, name, content) {
-  const bytes = Buffer.from(await content);
-  const { id } = await startUpload(viewer, { name, size: bytes.length });
-  await writeChunk(viewer, id, { offset: 0, pieces: [bytes] });
-  return id;
-}
+export const uploaded = async (viewer, name, content) =>
+  uploadWhole(viewer, name, Buffer.from(await content));
 
 /** A drawing of a lamp, which stands in for a photo. */
 export const lampPicture = (shade, wall) =>

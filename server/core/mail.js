@@ -1,7 +1,7 @@
 import { SECOND } from '@cadran/common/time.js';
 import { createTransport } from 'nodemailer';
 
-/** A mailer has `send({ to, subject, text })`. With no mail server set there is none. */
+/** A mailer has `send({ to, subject, text, replyTo?, attachments? })`. With no mail server there is none. */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   if (!smtpUrl) return null;
   const url = new URL(smtpUrl);

@@ -5,9 +5,13 @@ import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
 import * as auth from './auth/index.js';
 import * as drive from './drive/index.js';
+import * as expenses from './expenses/index.js';
 import * as home from './home/index.js';
+import * as invoices from './invoices/index.js';
+import * as leave from './leave/index.js';
 import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
+import * as payslips from './payslips/index.js';
 import * as previews from './previews/index.js';
 import * as shifts from './shifts/index.js';
 import { systemRoutes } from './system/routes.js';
@@ -20,9 +24,13 @@ const features = [
   home,
   attendance,
   shifts,
+  leave,
   approvals,
   work,
   tickets,
+  expenses,
+  invoices,
+  payslips,
   drive,
   attachments,
   previews,

@@ -17,6 +17,9 @@ const EVERY_RIGHT = { canEdit: true, canApprove: true };
 await grantEverywhere(rival, 'admin', { scope: 'all', ...EVERY_RIGHT });
 await grantEverywhere(company, 'manager', { scope: 'team', ...EVERY_RIGHT });
 await grantEverywhere(company, 'finance', { scope: 'own', ...EVERY_RIGHT });
+// Whoever publishes payslips does so for the whole workspace. test/server/payslipPrivacy.test.js covers them.
+for (const role of ['manager', 'finance'])
+  await company.admin.api.put(`/permissions/${role}/payslips`, { canEdit: false });
 
 // Each asks about `subject`, whom they may see, and then points one id at a time to the victim.
 const intruders = [

@@ -2,12 +2,16 @@
 import { randomUUID } from 'node:crypto';
 import { iso, MINUTE, ms } from '@cadran/common/time.js';
 import * as z from 'zod';
+import { BILLING_EXAMPLES } from './billing.js';
+import { LEAVE_EXAMPLES } from './leave.js';
 
 export const TODAY = '2027-06-16';
 export const NOW = `${TODAY}T23:00:00+02:00`;
 
 /** What a route needs that its schema doesn't tell. `undefined` leaves a field out. */
 const EXAMPLES = {
+  ...BILLING_EXAMPLES,
+  ...LEAVE_EXAMPLES,
   'POST /attendance/clock-in': () => ({ offline: true }),
   'POST /attendance/clock-out': () => ({ offline: true }),
   'POST /auth/login': ({ credentials }) => credentials,

@@ -11,8 +11,8 @@ export async function startMailbox() {
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then(({ from, subject, text }) => {
-        unread.push({ to, from: from.value[0].address, subject, text });
+      simpleParser(stream).then(({ from, replyTo, subject, text, attachments }) => {
+        unread.push({ to, from: from.value[0].address, subject, text, replyTo: replyTo?.text, attachments });
         done();
       }, done);
     },

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { addDays, dateIn, instantAt, iso } from '@cadran/common/time.js';
 import { askForShift } from './attendance.js';
+import { giveBilling } from './billing.js';
 import { createCompany, giveShift } from './company.js';
 import { addFile, addFolder, binItem, share } from './drive.js';
 import { DOT_PNG, upload } from './uploads.js';
@@ -112,6 +113,7 @@ export async function createShowcase(server) {
     'attachments/:id': (await upload(admin, 'Lobby plan.txt', 'The ceiling is 5 m high.')).id,
     'files/:id': folder.id,
     'tickets/:id': ticket.id,
+    ...(await giveBilling(company)),
   };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
   return { ...company, screens: Object.fromEntries(addresses) };

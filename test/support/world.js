@@ -14,6 +14,12 @@ const MAKERS = {
   '/time-entries': 'POST /tasks/:id/time-entries',
 };
 
+/** The route that brings a new record into the state that another route needs. */
+const COMES_AFTER = {
+  'POST /invoices/:id/pay': 'POST /invoices/:id/send',
+  'POST /invoices/:id/reopen': 'POST /invoices/:id/pay',
+};
+
 /** What an id in a body or a query refers to: a resource, or the member whom the request is about. */
 const REFERENCES = {
   actorId: 'member',
@@ -71,6 +77,8 @@ export function worldOf({ admin }) {
   /** The value for a route's field of ids that points to the member, or to a new record of theirs. */
   async function idFor(route, { place, name, field }, member) {
     if (place === 'body' && name === 'id') return randomUUID();
+    if (name === 'id' && COMES_AFTER[route.name])
+      return (await perform(named(COMES_AFTER[route.name]), member)).id;
     if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
     const references = { ...REFERENCES, parentId: `/${route.path.split('/')[1]}` };
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : references[name];

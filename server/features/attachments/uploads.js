@@ -109,6 +109,13 @@ export async function writeChunk(viewer, id, { offset, pieces, length = 0 }) {
   }
 }
 
+/** Stores bytes that the server itself holds as the viewer's upload, and gives its id. */
+export async function uploadWhole(viewer, name, bytes) {
+  const { id } = await startUpload(viewer, { name, size: bytes.length });
+  await writeChunk(viewer, id, { offset: 0, pieces: [bytes] });
+  return id;
+}
+
 export async function cancelUpload(viewer, id) {
   const [cancelled] = await discard({ id, createdById: viewer.id, state: ['arriving', 'ready'] });
   if (!cancelled) throw notFound();

@@ -21,6 +21,7 @@ export function peopleIn(module) {
   const idsWhere = async (viewer, where) =>
     (await policy.all(viewer, { attributes: ['id'], where })).map((member) => member.id);
   return {
+    policy,
     find: (viewer, id) => policy.find(viewer, id, { attributes: LISTED }),
     activeIds: (viewer) => idsWhere(viewer, ACTIVE),
     /** The condition that a record's `memberId` is someone whom a search finds. */

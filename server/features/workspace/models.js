@@ -1,4 +1,15 @@
-import { BOOLEAN, DATE, INTEGER, key, optional, required, TEXT, UUID } from '../../core/database/columns.js';
+import {
+  ARRAY,
+  BOOLEAN,
+  DATE,
+  DECIMAL,
+  INTEGER,
+  key,
+  optional,
+  required,
+  TEXT,
+  UUID,
+} from '../../core/database/columns.js';
 import { defineModel } from '../../core/database/connection.js';
 import { onViolation } from '../../core/database/failures.js';
 import { conflict, invalid } from '../../core/errors.js';
@@ -11,6 +22,20 @@ export const Workspace = defineModel('workspaces', {
   timeZone: required(TEXT),
   firstWeekday: required(INTEGER),
   ticketHandlerId: optional(UUID),
+  expenseCategories: required(ARRAY(TEXT)),
+  annualAllowance: required(DECIMAL(8, 2)),
+  sickAllowance: required(DECIMAL(8, 2)),
+  unpaidAllowance: required(DECIMAL(8, 2)),
+  carryOverCap: optional(DECIMAL(8, 2)),
+  leaveYearMonth: required(INTEGER),
+  sellerName: required(TEXT),
+  sellerAddress: required(TEXT),
+  sellerEmail: optional(TEXT),
+  sellerPhone: required(TEXT),
+  sellerTaxId: required(TEXT),
+  sellerPayment: required(TEXT),
+  sellerTerms: required(TEXT),
+  invoicePrefix: required(TEXT),
   createdAt: required(DATE),
 });
 

@@ -1,5 +1,5 @@
 import { MODULES, ROLES, SCOPES } from '@cadran/common/permissions.js';
-import { boolean, count, id, oneOf, shape, string } from '../../core/http/replies.js';
+import { boolean, count, decimal, id, oneOf, shape, string } from '../../core/http/replies.js';
 
 export const workspace = shape({
   id,
@@ -9,7 +9,24 @@ export const workspace = shape({
   timeZone: string(),
   firstWeekday: count,
   ticketHandlerId: id.nullable().describe('Who new tickets go to. With none, the first administrator.'),
+  annualAllowance: decimal,
+  sickAllowance: decimal,
+  unpaidAllowance: decimal,
+  carryOverCap: decimal.nullable(),
+  leaveYearMonth: count,
+  expenseCategories: string().array(),
   sendsMail: boolean().describe('Whether codes and invitations can be mailed.'),
+});
+
+export const workspaceInFull = workspace.extend({
+  sellerName: string().describe("What invoices call the company. If empty, the workspace's name."),
+  sellerAddress: string(),
+  sellerEmail: string().nullable(),
+  sellerPhone: string(),
+  sellerTaxId: string(),
+  sellerPayment: string(),
+  sellerTerms: string(),
+  invoicePrefix: string(),
 });
 
 export const rights = shape({ scope: oneOf(SCOPES), canEdit: boolean(), canApprove: boolean() });

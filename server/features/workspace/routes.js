@@ -1,20 +1,20 @@
 import { permissionCell, permissionUpdate, workspaceUpdate } from '@cadran/common/schemas/workspace.js';
 import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
-import { permission, workspace } from './replies.js';
-import { listPermissions, presentWorkspace, setPermission, updateWorkspace } from './service.js';
+import { permission, workspaceInFull } from './replies.js';
+import { listPermissions, presentInFull, setPermission, updateWorkspace } from './service.js';
 
 export const routes = [
   route('GET /workspace', {
     summary: "The workspace's settings",
-    reply: workspace,
-    handle: ({ viewer }) => presentWorkspace(viewer.workspace),
+    reply: workspaceInFull,
+    handle: ({ viewer }) => presentInFull(viewer.workspace),
   }),
   route('PATCH /workspace', {
     summary: "Change the workspace's settings",
     need: 'workspace.edit',
     body: workspaceUpdate,
-    reply: workspace,
+    reply: workspaceInFull,
     handle: ({ viewer, body }) => updateWorkspace(viewer, body),
   }),
   route('GET /permissions', {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { LEAVE_SETTINGS } from '@cadran/common/leave/balances.js';
 import { permissionsOfRole, ROLES, startingPermissions } from '@cadran/common/permissions.js';
+import { sellerSettings } from '@cadran/common/schemas/invoices.js';
 import { dateIn } from '@cadran/common/time.js';
 import { accessChanged } from '../../core/access/viewers.js';
 import { transact } from '../../core/database/connection.js';
@@ -9,7 +11,16 @@ import { runtime } from '../../core/runtime.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { Permission, Workspace } from './models.js';
 
-const SETTINGS = ['name', 'currency', 'timeZone', 'firstWeekday', 'ticketHandlerId'];
+const SETTINGS = [
+  'name',
+  'currency',
+  'timeZone',
+  'firstWeekday',
+  'ticketHandlerId',
+  'expenseCategories',
+  ...LEAVE_SETTINGS,
+];
+const SELLER = Object.keys(sellerSettings.shape);
 const RIGHTS = ['scope', 'canEdit', 'canApprove'];
 const CELL = ['role', 'module', ...RIGHTS];
 
@@ -26,6 +37,9 @@ export const presentWorkspace = (workspace) => ({
   ...pick(workspace, ['id', 'slug', ...SETTINGS]),
   sendsMail: Boolean(runtime.mailer),
 });
+
+/** With what invoices print, which is too long to travel with every member's Home. */
+export const presentInFull = (workspace) => ({ ...presentWorkspace(workspace), ...pick(workspace, SELLER) });
 
 export const todayFor = (viewer) => dateIn(Date.now(), viewer.workspace.timeZone);
 
@@ -60,6 +74,11 @@ export async function insertWorkspace(settings, transaction) {
   return workspace;
 }
 
+const followers = [];
+
+/** Has `follow(viewer, before, asked, transaction)` run before settings are stored. */
+export const beforeSettingsChange = (follow) => followers.push(follow);
+
 export const updateWorkspace = (viewer, settings) =>
   transact(async (transaction) => {
     const { workspaceId } = viewer;
@@ -67,12 +86,14 @@ export const updateWorkspace = (viewer, settings) =>
       transaction,
       lock: transaction.LOCK.NO_KEY_UPDATE,
     });
+    for (const follow of followers) await follow(viewer, before, { ...before, ...settings }, transaction);
+    const { allowancesFrom, ...columns } = settings;
     const slug = slugOf(settings.name ?? before.name);
-    const after = await update(Workspace, before, { ...settings, slug }, transaction);
-    const details = difference(before, after, SETTINGS);
+    const after = await update(Workspace, before, { ...columns, slug }, transaction);
+    const details = difference(before, after, [...SETTINGS, ...SELLER]);
     await recordAudit(viewer, { action: 'workspace.changed', recordId: workspaceId, details }, transaction);
     await accessChanged({ workspaceId }, transaction);
-    return presentWorkspace(after);
+    return presentInFull(after);
   });
 
 export async function listPermissions({ workspaceId }) {

@@ -17,6 +17,8 @@ const TOGGLE_ICONS = {
   missed_clock_outs: 'clock-alert-outline',
   requests: 'send-clock-outline',
   decisions: 'check-decagram-outline',
+  payslips: 'cash-lock',
+  recurring_expenses: 'repeat',
   digest: 'email-outline',
 };
 

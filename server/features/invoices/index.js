@@ -1,0 +1,3 @@
+export { jobs } from './mail.js';
+export { messages } from './messages.js';
+export { routes } from './routes.js';

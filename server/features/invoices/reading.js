@@ -1,0 +1,59 @@
+import { statusOn, totalsOf, UNPAID } from '@cadran/common/invoices.js';
+import { inCurrency } from '@cadran/common/money.js';
+import { Op } from 'sequelize';
+import sql from 'sql-template-tag';
+import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
+import { pick } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
+import { todayFor } from '../workspace/service.js';
+import { InvoiceMail } from './models.js';
+import { abilitiesFor, invoices } from './policy.js';
+import * as replies from './replies.js';
+
+const FIELDS = Object.keys(replies.invoice.shape);
+
+const present = (invoice, today) => ({ ...pick(invoice, FIELDS), status: statusOn(invoice, today) });
+
+function withStatus(statuses, today) {
+  const [sent, overdue] = UNPAID.map((status) => statuses.includes(status));
+  const unpaid = { status: 'sent', ...(sent !== overdue && { dueDate: { [sent ? Op.gte : Op.lt]: today } }) };
+  const others = statuses.filter((status) => !UNPAID.includes(status));
+  return { [Op.or]: [(sent || overdue) && unpaid, others.length > 0 && { status: others }].filter(Boolean) };
+}
+
+export async function listInvoices(viewer, query) {
+  const today = todayFor(viewer);
+  const { status } = query;
+  const page = await invoices.page(viewer, query, {
+    attributes: FIELDS,
+    where: allOf(filtersOf(query, ['currency']), status && withStatus(status, today), withWords(query.q)),
+    order: status?.every((each) => UNPAID.includes(each)) ? ['dueDate', 'ASC'] : ['createdAt', 'DESC'],
+  });
+  return { ...page, items: page.items.map((invoice) => present(invoice, today)) };
+}
+
+export async function listOwed(viewer) {
+  const late = sql`FILTER (WHERE "dueDate" < ${todayFor(viewer)})`;
+  const rows = await rowsOf(
+    sql`SELECT currency, sum(total) AS outstanding, count(*)::int AS "outstandingCount",
+        coalesce(sum(total) ${late}, 0) AS overdue, (count(*) ${late})::int AS "overdueCount"
+      FROM invoices WHERE ${invoices.shows(viewer, 'invoices')} AND status = 'sent'
+      GROUP BY currency ORDER BY currency <> ${viewer.workspace.currency}, currency`,
+  );
+  const items = rows.map((row) => ({ ...row, overdue: inCurrency(row.overdue, row.currency) }));
+  return { items, nextCursor: null };
+}
+
+export const presentInFull = async (viewer, invoice) => ({
+  ...present(invoice, todayFor(viewer)),
+  ...pick(invoice, ['reference', 'notes', 'lines']),
+  ...totalsOf(invoice),
+  mails: await InvoiceMail.findAll({
+    attributes: Object.keys(replies.mail.shape),
+    where: { invoiceId: invoice.id },
+    order: [['createdAt', 'DESC']],
+  }),
+  can: abilitiesFor(viewer, invoice),
+});
+
+export const getInvoice = async (viewer, id) => presentInFull(viewer, await invoices.find(viewer, id));

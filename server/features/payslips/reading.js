@@ -1,0 +1,20 @@
+// What a payslip's owner reads. Nothing else selects a figure.
+import { filtersOf } from '../../core/database/lists.js';
+import { attachmentsOf } from '../attachments/service.js';
+import { holder, payslips } from './policy.js';
+import { payslip } from './replies.js';
+
+const attributes = Object.keys(payslip.shape);
+
+export const listPayslips = (viewer, query) =>
+  payslips.page(viewer, query, {
+    attributes,
+    where: filtersOf(query, ['period']),
+    order: ['period', 'DESC'],
+  });
+
+export async function getPayslip(viewer, id) {
+  const found = await payslips.find(viewer, id, { attributes });
+  const [attachment = null] = (await attachmentsOf(viewer, holder, [id]))(id);
+  return { ...found, attachment };
+}
