@@ -7,12 +7,26 @@ import { daysIn } from './days.js';
 export const ALLOWANCES = { annual: 'annualAllowance', sick: 'sickAllowance', unpaid: 'unpaidAllowance' };
 export const LEAVE_SETTINGS = [...Object.values(ALLOWANCES), 'carryOverCap', 'leaveYearMonth'];
 
+/** What can move a balance. */
+export const CHANGE_KINDS = [
+  'opened',
+  'renewed',
+  'adjusted',
+  'allowance',
+  'taken',
+  'returned',
+  'holiday_added',
+  'holiday_removed',
+];
+
 export const asDays = (count) => Big(count).toFixed(2);
 
 const least = (one, other) => (Big(one).lt(other) ? one : other);
 const most = (one, other) => (Big(one).gt(other) ? one : other);
 
 export const daysLeftIn = ({ daysTotal, daysUsed }) => asDays(Big(daysTotal).minus(daysUsed));
+
+export const daysGained = (before, after) => asDays(Big(daysLeftIn(after)).minus(daysLeftIn(before)));
 
 export const carriedFrom = ({ daysLeft, cap }) => least(daysLeft, cap ?? daysLeft);
 

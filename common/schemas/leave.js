@@ -10,27 +10,34 @@ export const ALLOWANCE_STARTS = ['now', 'renewal'];
 const type = z.enum(LEAVE_TYPES);
 const days = z.string('invalid.days').regex(/^\d{1,3}(\.\d{1,2})?$/, 'invalid.days');
 
-export const leaveCreate = z
-  .object({
-    id: id.optional(),
-    memberId: id.optional().describe('A colleague whose leave an approver records. It is approved at once.'),
-    type,
-    start: date,
-    end: date,
-    halfDay: z.boolean().optional(),
-    half: z.enum(HALVES).nullish().describe('Of a half day. The morning, if left out.'),
-    reason: text.nullish(),
-  })
-  .refine(({ start, end }) => !(start > end), on('end', 'invalid.lastBeforeFirst'))
-  .refine(
-    ({ start, end }) => !(daysBetween(start, end) >= LIMITS.leaveDays),
-    on('end', 'invalid.tooManyDays', { count: LIMITS.leaveDays }),
-  )
-  .refine(({ halfDay, half }) => halfDay !== false || !half, on('half', 'invalid.halfOfWholeDay'))
-  .refine(
-    ({ start, end, halfDay, half }) => !(halfDay || half) || start === end,
-    on('end', 'invalid.halfDay'),
-  );
+const leaveOf = (memberId) =>
+  z
+    .object({
+      id: id.optional(),
+      memberId,
+      type,
+      start: date,
+      end: date,
+      halfDay: z.boolean().optional(),
+      half: z.enum(HALVES).nullish().describe('Of a half day. The morning, if left out.'),
+      reason: text.nullish(),
+    })
+    .refine(({ start, end }) => !(start > end), on('end', 'invalid.lastBeforeFirst'))
+    .refine(
+      ({ start, end }) => !(daysBetween(start, end) >= LIMITS.leaveDays),
+      on('end', 'invalid.tooManyDays', { count: LIMITS.leaveDays }),
+    )
+    .refine(({ halfDay, half }) => halfDay !== false || !half, on('half', 'invalid.halfOfWholeDay'))
+    .refine(
+      ({ start, end, halfDay, half }) => !(halfDay || half) || start === end,
+      on('end', 'invalid.halfDay'),
+    );
+
+export const leaveCreate = leaveOf(
+  id.optional().describe("With a colleague's, this is `POST /leave/records`."),
+);
+export const leaveRecord = leaveOf(id);
+export const leaveCancel = z.object({ note: text.nullish() });
 
 const inOrder = (schema) =>
   schema.refine(({ from, to }) => !(from > to), on('to', 'invalid.lastBeforeFirst'));

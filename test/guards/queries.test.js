@@ -5,6 +5,7 @@ import { sequelize } from '../../server/core/database/connection.js';
 import { setClock } from '../support/clock.js';
 import { createCompany } from '../support/company.js';
 import { NOW, send, withValue } from '../support/inputs.js';
+import { addHoliday } from '../support/leave.js';
 import { serverForFile } from '../support/server.js';
 import { readingRoutes, worldOf } from '../support/world.js';
 
@@ -40,6 +41,7 @@ for (const route of readingRoutes) whenSmall.set(route, await measure(route));
 
 const hired = [await company.hire({ managerId: manager.id }), await company.hire({ managerId: manager.id })];
 await Promise.all([report, ...hired].map(world.populate));
+await addHoliday(company, '2027-01-01');
 
 for (const route of readingRoutes) {
   test(`${route.name} makes no more queries as the company grows`, async () => {

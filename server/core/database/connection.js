@@ -82,3 +82,7 @@ export async function runPrepared(text, values, transaction, { planAnew } = {}) 
 /** Makes transactions that name the same key take turns. */
 export const takeTurn = (key, transaction) =>
   runPrepared('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key], transaction);
+
+/** The same for transactions that may run together, though not with one that has taken the turn. */
+export const shareTurn = (key, transaction) =>
+  runPrepared('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [key], transaction);

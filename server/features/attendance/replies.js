@@ -15,6 +15,7 @@ import {
   string,
   time,
 } from '../../core/http/replies.js';
+import { timeOff } from '../leave/replies.js';
 import { person } from '../members/replies.js';
 import { shiftPattern } from '../shifts/replies.js';
 
@@ -50,7 +51,7 @@ export const entry = shape({
 
 export const entryPage = pageOf(entry, { totalHours: decimal.describe('Of every page together.') });
 
-export const sheet = shape({ entries: entry.array(), shifts: shiftPattern.array() });
+export const sheet = shape({ entries: entry.array(), shifts: shiftPattern.array(), ...timeOff });
 export const timesheet = sheet.extend({
   member: person,
   totalHours: decimal,
@@ -62,7 +63,9 @@ export const day = shape({
   state: oneOf(DAY_STATES),
   lateMinutes: count,
   hours: decimal,
-  shift: shape({ start: time, end: time }).nullable(),
+  shift: shape({ start: time, end: time }).nullable().describe('What leave and holidays leave of it.'),
+  leave: timeOff.leave.element.pick({ type: true, half: true }).nullable(),
+  holiday: string().nullable(),
   clockIn: instant.nullable(),
   clockOut: instant.nullable(),
   offline: boolean(),

@@ -4,6 +4,7 @@ import { addDays, dateIn, instantAt, weekOf } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
 import { allOf } from '../../core/database/lists.js';
 import { indexBy } from '../../core/database/records.js';
+import { timeOffOf } from '../leave/calendar.js';
 import { peopleIn, presentPerson } from '../members/people.js';
 import { shiftsOf } from '../shifts/schedule.js';
 import { todayFor } from '../workspace/service.js';
@@ -21,20 +22,22 @@ const BRIEF = [
   'clockOut',
   'hours',
   'scheduledStart',
+  'scheduledEnd',
   'deadline',
   'clockInOffline',
   'clockOutOffline',
   'clockSkewed',
 ];
 
-/** Gives a function from a member's id to their sheet: `{ entries, shifts }` over these dates. */
+/** Gives a function from a member's id to their sheet: `{ entries, shifts, leave, holidays }` over these dates. */
 async function loadSheets(viewer, memberId, dates, attributes) {
-  const found = await Promise.all([
+  const [timeOffFor, ...found] = await Promise.all([
+    timeOffOf(viewer, [memberId].flat(), dates),
     entries.all(viewer, { attributes, where: allOf({ memberId }, datedWithin(dates)) }),
     shiftsOf(memberId, dates),
   ]);
   const [entriesOf, shiftsFor] = found.map((rows) => indexBy(rows, 'memberId'));
-  return (id) => ({ entries: entriesOf(id), shifts: shiftsFor(id) });
+  return (id) => ({ entries: entriesOf(id), shifts: shiftsFor(id), ...timeOffFor(id) });
 }
 
 async function fullSheet(authority, memberId, dates) {
@@ -42,12 +45,14 @@ async function fullSheet(authority, memberId, dates) {
   return { ...sheet, entries: await presentEntries(authority, sheet.entries) };
 }
 
-const summaryOf = ({ date, state, lateMinutes, hours, shift, entries: held }) => ({
+const summaryOf = ({ date, state, lateMinutes, hours, shift, leave, holiday, entries: held }) => ({
   date,
   state,
   lateMinutes,
   hours,
   shift: shift && { start: shift.start, end: shift.end },
+  leave,
+  holiday,
   clockIn: held[0]?.clockIn ?? null,
   clockOut: held.at(-1)?.clockOut ?? null,
   offline: held.some((entry) => entry.clockInOffline || entry.clockOutOffline),

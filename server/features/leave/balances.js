@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { asDays, carriedFrom, daysLeftIn, LEAVE_SETTINGS, regranted } from '@cadran/common/leave/balances.js';
+import { LIMITS } from '@cadran/common/limits.js';
+import { addDays } from '@cadran/common/time.js';
+import sql from 'sql-template-tag';
+import { may } from '../../core/access/policy.js';
+import { transact } from '../../core/database/connection.js';
+import { filtersOf, matching, allOf } from '../../core/database/lists.js';
+import { indexBy, pick } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
+import { invalid } from '../../core/errors.js';
+import { authorityOf } from '../approvals/authority.js';
+import { difference, recordAudit } from '../audit/service.js';
+import { namesIn, presentPerson } from '../members/people.js';
+import { notify } from '../notifications/service.js';
+import { defineNotification } from '../notifications/types.js';
+import { beforeSettingsChange, todayFor } from '../workspace/service.js';
+import { holidaysOf, standingLeaveOf } from './calendar.js';
+import { balancesOf, renewalOf, withLedger } from './ledger.js';
+import { Balance } from './models.js';
+import { changes, people, shareLeaveTurn, takeLeaveTurn } from './policy.js';
+import { change } from './replies.js';
+
+const adjusted = defineNotification({ name: 'leave_adjusted', kind: 'decisions', policy: changes });
+
+const memberFor = (viewer, memberId = viewer.id) =>
+  memberId === viewer.id ? viewer : people.find(viewer, memberId);
+
+async function presentBalances(viewer, memberIds) {
+  const [balances, pending] = await Promise.all([
+    balancesOf(viewer, memberIds),
+    rowsOf(sql`SELECT "memberId", type, sum(days) AS days FROM leave_requests
+      WHERE "memberId" = ANY(${memberIds}) AND status = 'pending' GROUP BY "memberId", type`),
+  ]);
+  const pendingOf = indexBy(pending, 'memberId');
+  return balances.map(({ workspaceId, renewedUpTo, ...balance }) => ({
+    ...balance,
+    daysLeft: daysLeftIn(balance),
+    daysPending: asDays(pendingOf(balance.memberId).find(({ type }) => type === balance.type)?.days ?? 0),
+    daysCarried: asDays(balance.closedYears.map(carriedFrom).at(-1) ?? 0),
+    renewsOn: renewalOf({ renewedUpTo }, viewer.workspace),
+  }));
+}
+
+export async function listBalances(viewer, { memberId }) {
+  const { id } = await memberFor(viewer, memberId);
+  return { items: await presentBalances(viewer, [id]), nextCursor: null };
+}
+
+export async function listMemberBalances(viewer, query) {
+  const page = await people.page(viewer, query);
+  const ids = page.items.map(({ id }) => id);
+  const balancesFor = indexBy(await balancesOf(viewer, ids), 'memberId');
+  const leftTo = ({ id }) =>
+    Object.fromEntries(balancesFor(id).map((balance) => [balance.type, daysLeftIn(balance)]));
+  return {
+    ...page,
+    items: page.items.map((member) => ({ ...presentPerson(member), daysLeft: leftTo(member) })),
+  };
+}
+
+/** All that the app needs to price a member's leave as they pick its dates. */
+export async function getOverview(viewer, { memberId }) {
+  const member = await memberFor(viewer, memberId);
+  const own = member.id === viewer.id;
+  const [balances, leave, holidays] = await Promise.all([
+    presentBalances(viewer, [member.id]),
+    standingLeaveOf(member.id, { from: addDays(todayFor(viewer), -LIMITS.leaveDays) }),
+    holidaysOf(viewer.workspaceId, {}),
+  ]);
+  const can = {
+    ask: own && may(viewer, 'leave.edit'),
+    record: !own && (await authorityOf(viewer, 'leave')).covers(member.id) && !member.deactivatedAt,
+    adjust: may(viewer, 'workspace.edit'),
+  };
+  return { member: presentPerson(member), balances, leave, holidays, can };
+}
+
+export async function listChanges(viewer, query) {
+  const { id: memberId } = await memberFor(viewer, query.memberId);
+  // A renewal that is due is a change too.
+  await balancesOf(viewer, [memberId]);
+  const where = allOf({ memberId }, filtersOf(query, ['type']), matching(query.q, ['reason']));
+  const page = await changes.page(viewer, query, { where, order: ['position', 'DESC'] });
+  const nameOf = await namesIn(viewer, page.items, ['authorId']);
+  const present = (row) => ({ ...pick(row, Object.keys(change.shape)), authorName: nameOf(row.authorId) });
+  return { ...page, items: page.items.map(present) };
+}
+
+export async function adjustBalance(viewer, { memberId, type }, { daysTotal, reason }) {
+  const { workspace, workspaceId } = viewer;
+  await people.find(viewer, memberId);
+  await transact(async (transaction) => {
+    await shareLeaveTurn(workspaceId, transaction);
+    await withLedger(workspace, [memberId], transaction, async (ledger) => {
+      const before = ledger.of({ memberId, type });
+      const after = { ...before, daysTotal: asDays(daysTotal) };
+      if (after.daysTotal === before.daysTotal) return;
+      if (daysLeftIn(after) < 0) throw invalid('daysTotal', 'invalid.belowUsed');
+
+      const record = { id: randomUUID(), workspaceId, memberId };
+      ledger.enter(after, { id: record.id, kind: 'adjusted', author: viewer, reason });
+      const details = { type, reason, ...difference(before, after, ['daysTotal']) };
+      await recordAudit(
+        viewer,
+        { action: 'leave.adjusted', recordId: record.id, memberId, details },
+        transaction,
+      );
+      await notify(viewer, { type: adjusted, record, to: [memberId], params: { reason } }, transaction);
+    });
+  });
+  return (await presentBalances(viewer, [memberId])).find((balance) => balance.type === type);
+}
+
+// A renewal that is due goes by the settings that held on its day.
+beforeSettingsChange(async (viewer, before, after, transaction) => {
+  if (LEAVE_SETTINGS.every((setting) => before[setting] === after[setting])) return;
+  await takeLeaveTurn(before.id, transaction);
+  await withLedger(before, null, transaction, (ledger) => {
+    if (after.allowancesFrom !== 'now') return;
+    for (const balance of ledger.all()) {
+      const moved = regranted(balance, before, after);
+      if (moved.daysTotal !== balance.daysTotal) ledger.enter(moved, { kind: 'allowance', author: viewer });
+    }
+  });
+  // The running year lasts until the new month next comes round.
+  if (before.leaveYearMonth !== after.leaveYearMonth)
+    await Balance.update({ renewedUpTo: new Date() }, { where: { workspaceId: before.id }, transaction });
+});

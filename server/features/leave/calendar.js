@@ -1,0 +1,48 @@
+// Holidays and leave by date, for members whom the caller has already been allowed to see.
+import sql from 'sql-template-tag';
+import { reaches } from '../../core/access/policy.js';
+import { indexBy } from '../../core/database/records.js';
+import { every, rowsOf } from '../../core/database/statements.js';
+import { STANDS } from './policy.js';
+
+const holidaysWithin = (workspaceId, { from, to }) => sql`SELECT date, name FROM holidays
+  WHERE ${every(sql`"workspaceId" = ${workspaceId}`, from && sql`date >= ${from}`, to && sql`date <= ${to}`)}
+  ORDER BY date`;
+
+const leaveWithin = (memberIds, { from, to }, condition) => sql`
+  SELECT id, "memberId", status, type, start, "end", half FROM leave_requests
+  WHERE ${every(
+    memberIds.length === 1 ? sql`"memberId" = ${memberIds[0]}` : sql`"memberId" = ANY(${memberIds})`,
+    sql`"end" >= ${from}`,
+    to && sql`start <= ${to}`,
+    condition,
+  )}
+  ORDER BY start, half`;
+
+const APPROVED = sql`status = 'approved'`;
+
+export const holidaysOf = (workspaceId, dates, transaction) =>
+  rowsOf(holidaysWithin(workspaceId, dates), transaction);
+
+export const standingLeaveOf = (memberId, dates) => rowsOf(leaveWithin([memberId], dates, STANDS));
+
+export const approvedLeaveOf = (memberIds, dates, transaction) =>
+  rowsOf(leaveWithin(memberIds, dates, APPROVED), transaction);
+
+/**
+ * Gives a function from a member's id to their approved `leave` and the `holidays` over these dates.
+ * That someone is off sick is only for those who may see their leave.
+ */
+export async function timeOffOf(viewer, memberIds, dates) {
+  const [{ leave, holidays }] = await rowsOf(sql`SELECT
+    (SELECT coalesce(json_agg(found), '[]') FROM (${leaveWithin(memberIds, dates, APPROVED)}) AS found) AS leave,
+    (SELECT coalesce(json_agg(found), '[]') FROM (${holidaysWithin(viewer.workspaceId, dates)}) AS found) AS holidays`);
+  const leaveOf = indexBy(leave, 'memberId');
+  return (memberId) => ({
+    holidays,
+    leave: leaveOf(memberId).map(({ type, start, end, half }) => ({
+      ...{ start, end, half },
+      type: reaches(viewer, 'leave', memberId) ? type : null,
+    })),
+  });
+}
