@@ -6,6 +6,8 @@ export const LIMITS = {
   chunkBytes: 16 * MIB,
   voiceNoteSeconds: 5 * 60,
   attachments: 20,
+  mentions: 100,
+  reactions: 24,
   previewBytes: 50 * MIB,
   previewUnpackedBytes: 300 * MIB,
   previewTextBytes: MIB,

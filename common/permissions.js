@@ -47,6 +47,8 @@ export function permissionsOfRole(role, cells) {
     ...permissions,
     // Every read, event, notification and link follows the scope, so this one line keeps a payslip private.
     payslips: { ...permissions.payslips, scope: permissions.payslips.scope === 'none' ? 'none' : 'own' },
+    // A conversation goes to its members alone.
+    chat: { ...permissions.chat, scope: permissions.chat.scope === 'none' ? 'none' : 'own' },
     members: administered('none'),
     workspace: administered('none'),
     audit: administered('none'),

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { id, listOf, name } from './fields.js';
 
 export const NOTIFICATION_KINDS = [
+  'messages',
+  'mentions',
   'assignments',
   'comments',
   'due_dates',

@@ -1,7 +1,7 @@
 import { addEndpoints } from './api.js';
 
 export const homeApi = addEndpoints(
-  ['me', 'notifications', 'attendance', 'shifts', 'tasks', 'tickets', 'files', 'projects'],
+  ['me', 'notifications', 'attendance', 'shifts', 'tasks', 'tickets', 'files', 'projects', 'expenses'],
   ({ read, write }) => ({
     home: read('/home'),
     changePassword: write('put', '/me/password'),

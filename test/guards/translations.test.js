@@ -6,12 +6,14 @@ import { describe, test } from 'node:test';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { ROLES } from '@cadran/common/permissions.js';
+import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { TICKET_STATUSES } from '@cadran/common/schemas/tickets.js';
 import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import { Linter } from 'eslint';
+import { EXPORTED } from '../../server/features/expenses/exports.js';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { REASONS } from '../../server/features/previews/replies.js';
@@ -95,6 +97,8 @@ const ENDINGS = {
 const SERVER_ENDINGS = {
   'errors.': server.errorCodes.flatMap(stringsOf),
   'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
+  'expenseExport.columns.': Object.keys(EXPORTED),
+  'expenseExport.stages.': [...EXPENSE_STATUSES, 'reimbursed'],
   'previews.reasons.': REASONS,
 };
 

@@ -27,7 +27,8 @@ export function reach(viewer, module) {
   }
 }
 
-export function sees(viewer, { workspaceId, module, ownerIds }) {
+export function sees(viewer, { workspaceId, module, ownerIds, onlyFor }) {
+  if (onlyFor && onlyFor !== viewer.id) return false;
   const ids = reach(viewer, module);
   const isReached = (id) => ids.includes(id) || (id === workspaceId && ids.length > 0);
   return workspaceId === viewer.workspaceId && (ids === EVERYONE || ownerIds.some(isReached));

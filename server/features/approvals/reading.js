@@ -22,9 +22,10 @@ const authoritiesFor = (viewer, types) =>
     (module) => authorityOf(viewer, module),
   );
 
-async function present(viewer, requests, authorities) {
+async function present(viewer, types, requests, authorities) {
+  const typeNamed = (name) => types.find((type) => type.name === name);
   const extensionFor = (name) => {
-    const { extend, module } = requestTypes.get(name);
+    const { extend, module } = typeNamed(name);
     const rows = requests.filter(({ requestType }) => requestType === name);
     return extend?.(viewer, rows, authorities[module]);
   };
@@ -34,7 +35,7 @@ async function present(viewer, requests, authorities) {
     byKey(typeNames, extensionFor),
   ]);
   return requests.map((request) => {
-    const { reply, module, waiting, askedAt } = requestTypes.get(request.requestType);
+    const { reply, module, waiting, askedAt } = typeNamed(request.requestType);
     const waits = request.status === waiting;
     const extra = extensions[request.requestType]?.(request);
     return {
@@ -54,7 +55,7 @@ async function present(viewer, requests, authorities) {
 
 export async function presentRequests(viewer, type, requests) {
   const typed = requests.map((request) => ({ ...request, requestType: type.name }));
-  return present(viewer, typed, await authoritiesFor(viewer, [type]));
+  return present(viewer, [type], typed, await authoritiesFor(viewer, [type]));
 }
 
 export const presentRequest = async (viewer, type, request) =>
@@ -83,7 +84,7 @@ async function listAcross(viewer, types, query, { direction, toDecide }) {
     }),
   );
   const page = mergePages(pages, query, ['askedAt', direction]);
-  return { ...page, items: await present(viewer, page.items, authorities) };
+  return { ...page, items: await present(viewer, types, page.items, authorities) };
 }
 
 export const listRequests = (viewer, query, types = typesFor(viewer, 'read')) =>

@@ -1,6 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { writePeriod } from '@cadran/common/payslips.js';
 import { writeMoney } from '@cadran/common/money.js';
+import { writePeriod } from '@cadran/common/payslips.js';
 import sql from 'sql-template-tag';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
@@ -30,7 +30,9 @@ async function present(viewer, rows) {
   const nameOf = await namesIn(viewer, rows, ['actorId']);
   return rows.map(({ id, type, recordId, actorId, params, createdAt, readAt }) => {
     const period = params.period && writePeriod(params.period, viewer.locale);
-    const words = { ...spelt(params, viewer.locale), period, actor: nameOf(actorId) };
+    const amount = params.currency && writeMoney(params.amount, params.currency, viewer.locale);
+    const words = { ...spelt(params, viewer.locale), period, amount, actor: nameOf(actorId) };
+    if (words.excerpt?.key) words.excerpt = t(words.excerpt.key);
     const [title, body] = [t(`notifications.${type}.title`, words), t(`notifications.${type}.body`, words)];
     return { id, type, recordId, title, body, createdAt, readAt };
   });

@@ -7,6 +7,7 @@ export const messages = {
       completed_since: 'This task has been completed since then.',
       others_time: 'Colleagues have logged time on this task. Ask a manager to delete it.',
       no_timer: 'You have no timer on this task.',
+      project_has_expenses: 'This project has approved expenses. Mark it as done instead.',
       project_has_tasks: 'This project has tasks. Mark it as done instead, or move its tasks first.',
     },
     invalid: {
@@ -37,6 +38,7 @@ export const messages = {
       others_time:
         'Des collègues ont saisi du temps sur cette tâche. Demandez à un responsable de la supprimer.',
       no_timer: 'Vous n’avez pas de chrono sur cette tâche.',
+      project_has_expenses: 'Ce projet a des dépenses acceptées. Marquez-le plutôt comme terminé.',
       project_has_tasks: 'Ce projet contient des tâches. Marquez-le comme terminé, ou déplacez-les d’abord.',
     },
     invalid: {

@@ -6,6 +6,7 @@ import {
   DATEONLY,
   DECIMAL,
   INTEGER,
+  JSONB,
   key,
   optional,
   recordColumns,
@@ -26,6 +27,7 @@ export const Project = defineModel('projects', {
   status: required(TEXT),
   budget: optional(DECIMAL(16, 4)),
   spent: required(DECIMAL(16, 4)),
+  expenseTotals: required(JSONB),
   memberIds: required(ARRAY(UUID)),
 });
 

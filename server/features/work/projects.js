@@ -1,3 +1,4 @@
+import { byCurrency } from '@cadran/common/expenses/totals.js';
 import { fitsCurrency, inCurrency, percentage } from '@cadran/common/money.js';
 import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
@@ -13,20 +14,29 @@ import { totalsOf } from './tallies.js';
 
 const FIELDS = ['id', 'name', 'description', 'status', 'memberIds', 'createdById', 'createdAt'];
 
+const hasExpenses = ({ expenseTotals }) => Object.keys(expenseTotals).length > 0;
+
+function spendingOf({ spent, expenseTotals }, currency) {
+  const parts = [spent, expenseTotals[currency] ?? 0].map((amount) => inCurrency(amount, currency));
+  const [sum] = byCurrency(parts.map((amount) => ({ currency, amount })));
+  return { spent: sum.amount, spentEntered: parts[0], spentOnExpenses: parts[1] };
+}
+
 async function present(viewer, rows) {
   const { currency } = viewer.workspace;
   const totalsFor = await totalsOf(rows.map(({ id }) => id));
   const edit = may(viewer, 'projects.edit');
-  return rows.map(({ budget, spent, ...project }) => {
+  return rows.map(({ budget, ...project }) => {
     const totals = totalsFor(project.id);
+    const spending = spendingOf(project, currency);
     return {
       ...pick(project, FIELDS),
       ...totals,
       budget: budget && inCurrency(budget, currency),
-      spent: inCurrency(spent, currency),
-      budgetUse: budget > 0 ? percentage(spent, budget) : null,
+      ...spending,
+      budgetUse: budget > 0 ? percentage(spending.spent, budget) : null,
       progress: percentage(totals.tasksDone, totals.taskCount),
-      can: { edit, delete: edit && totals.taskCount === 0 },
+      can: { edit, delete: edit && totals.taskCount === 0 && !hasExpenses(project) },
     };
   });
 }
@@ -105,6 +115,7 @@ export const deleteProject = (viewer, id) =>
   transact(async (transaction) => {
     const project = await projects.find(viewer, id, { transaction, lock: true });
     if ((await totalsOf([id], transaction))(id).taskCount > 0) throw conflict('project_has_tasks');
+    if (hasExpenses(project)) throw conflict('project_has_expenses');
     await Project.destroy({ where: { id }, transaction });
     await retract(projects, [id], transaction);
     projects.announce(project, transaction);

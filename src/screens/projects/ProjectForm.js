@@ -9,6 +9,7 @@ import { Page } from '../../components/Page.js';
 import { showToast } from '../../components/Toasts.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { useData } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
@@ -30,8 +31,10 @@ const memberChanges = (before, after) => ({
   removeMemberIds: before.filter((id) => !after.includes(id)),
 });
 
-function ProjectForm({ project: { id, name, description, status, members, budget, spent }, onSaved }) {
+function ProjectForm({ project, onSaved }) {
+  const { id, name, description, status, members, budget, spentEntered, spentOnExpenses } = project;
   const t = useT();
+  const format = useFormat();
   const language = useLanguage();
   const { currency } = useMe().workspace;
   const typed = (amount) => (amount ? typeAmount(amount, language) : '');
@@ -46,7 +49,7 @@ function ProjectForm({ project: { id, name, description, status, members, budget
       memberIds: members,
       pickedFrom: null,
       budget: typed(budget),
-      spent: typed(spent),
+      spent: typed(spentEntered),
     },
     toInput,
     toChanges: ({ memberIds, ...changes }, { pickedFrom }) => ({
@@ -76,7 +79,17 @@ function ProjectForm({ project: { id, name, description, status, members, budget
       </Card>
       <Card title={t('projects.money', { currency })}>
         <AmountField form={form} name="budget" label={t('projects.budget')} />
-        <AmountField form={form} name="spent" label={t('projects.spent')} last />
+        <AmountField
+          form={form}
+          name="spent"
+          label={t('projects.spent')}
+          hint={
+            spentOnExpenses > 0
+              ? t('projects.plusExpenses', { amount: format.money(spentOnExpenses) })
+              : t('projects.spentHint')
+          }
+          last
+        />
       </Card>
     </Form>
   );

@@ -1,0 +1,72 @@
+import { categoryName } from '@cadran/common/expenses/categories.js';
+import { stageOf } from '@cadran/common/expenses/totals.js';
+import { dateIn } from '@cadran/common/time.js';
+import { sendCsv } from '../../core/csv.js';
+import { runtime } from '../../core/runtime.js';
+import { presentRequests } from '../approvals/reading.js';
+import { todayFor } from '../workspace/service.js';
+import { listExpenses } from './reading.js';
+import { selected } from './reimbursements.js';
+import { listedExpenses } from './requests.js';
+
+const ROWS_AT_ONCE = 1000;
+
+export const EXPORTED = {
+  date: 'date',
+  memberName: 'text',
+  category: 'text',
+  reason: 'text',
+  projectName: 'text',
+  amount: 'number',
+  currency: 'text',
+  stage: 'text',
+  receipt: 'text',
+  decidedByName: 'text',
+  decidedOn: 'date',
+  reimbursedOn: 'date',
+  id: 'text',
+};
+
+function sendExpenses(res, viewer, expenses, locale = viewer.locale) {
+  const t = runtime.translators[locale];
+  const dayOf = (instant) => instant && dateIn(instant, viewer.workspace.timeZone);
+
+  async function* rows() {
+    for await (const expense of expenses) {
+      yield {
+        ...expense,
+        category: categoryName(expense.category, locale),
+        stage: t(`expenseExport.stages.${stageOf(expense)}`),
+        receipt: t(expense.receiptId ? 'expenseExport.yes' : 'expenseExport.no'),
+        decidedOn: dayOf(expense.decidedAt),
+        reimbursedOn: dayOf(expense.reimbursedAt),
+      };
+    }
+  }
+
+  const columns = Object.entries(EXPORTED).map(([key, kind]) => ({
+    key,
+    kind,
+    heading: t(`expenseExport.columns.${key}`),
+  }));
+  const name = t('expenseExport.file', { date: todayFor(viewer) });
+  return sendCsv(res, { name, locale, columns, rows: rows() });
+}
+
+export async function exportFiltered(res, viewer, { locale, status = ['approved'], ...filters }) {
+  const read = (cursor) => listExpenses(viewer, { ...filters, status, cursor, limit: ROWS_AT_ONCE });
+  // Read before the answer starts, while a failure can still be told.
+  let page = await read();
+
+  async function* expenses() {
+    yield* page.items;
+    while (page.nextCursor) yield* (page = await read(page.nextCursor)).items;
+  }
+
+  await sendExpenses(res, viewer, expenses(), locale);
+}
+
+export async function exportSelected(res, viewer, { locale, expenseIds }) {
+  const expenses = await presentRequests(viewer, listedExpenses, await selected(viewer, expenseIds));
+  await sendExpenses(res, viewer, expenses, locale);
+}

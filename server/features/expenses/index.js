@@ -1,0 +1,6 @@
+import { makeDueDrafts } from './recurrences.js';
+
+export { messages } from './messages.js';
+export { routes } from './routes.js';
+
+export const jobs = [makeDueDrafts];

@@ -1,0 +1,100 @@
+const inEnglish = (title) => ({ title, body: '%{amount} on %{date}' });
+const inFrench = (title) => ({ title, body: '%{amount} le %{date}' });
+
+export const messages = {
+  en: {
+    errors: {
+      expense_approved: 'This expense has been approved, and can no longer change.',
+      expense_submitted: 'This expense is waiting for approval. Withdraw it to change it.',
+      others_expense: 'Only its author can change an expense.',
+      not_approved: 'Only approved expenses can be marked as reimbursed. Nothing was marked.',
+      already_reimbursed: 'Some of these have already been reimbursed. Nothing was marked.',
+    },
+    invalid: {
+      category: 'This is not one of the workspace’s categories. Choose another.',
+      recurrenceTooOld: 'This would make more than a year of drafts at once. Start from a later date.',
+      expense: 'One of these expenses does not exist, or is not yours to see.',
+    },
+    notifications: {
+      expense_requested: inEnglish('%{actor} submitted an expense'),
+      expense_approved: inEnglish('%{actor} approved your expense'),
+      expense_rejected: inEnglish('%{actor} rejected your expense'),
+      expense_drafted: inEnglish('A recurring expense is ready to submit'),
+    },
+    expenseExport: {
+      file: 'expenses-%{date}.csv',
+      yes: 'Yes',
+      no: 'No',
+      stages: {
+        draft: 'Draft',
+        submitted: 'Submitted',
+        approved: 'Approved',
+        rejected: 'Rejected',
+        reimbursed: 'Reimbursed',
+      },
+      columns: {
+        date: 'Date',
+        memberName: 'Member',
+        category: 'Category',
+        reason: 'Note',
+        projectName: 'Project',
+        amount: 'Amount',
+        currency: 'Currency',
+        stage: 'Status',
+        receipt: 'Receipt',
+        decidedByName: 'Decided by',
+        decidedOn: 'Decided on',
+        reimbursedOn: 'Reimbursed on',
+        id: 'Reference',
+      },
+    },
+  },
+  fr: {
+    errors: {
+      expense_approved: 'Cette dépense a été acceptée et ne peut plus changer.',
+      expense_submitted: 'Cette dépense attend une validation. Retirez-la pour la modifier.',
+      others_expense: 'Seul son auteur peut modifier une dépense.',
+      not_approved:
+        'Seules les dépenses acceptées peuvent être marquées comme remboursées. Rien n’a été marqué.',
+      already_reimbursed: 'Certaines ont déjà été remboursées. Rien n’a été marqué.',
+    },
+    invalid: {
+      category: 'Cette catégorie n’existe pas dans l’espace de travail. Choisissez-en une autre.',
+      recurrenceTooOld: 'Cela créerait d’un coup plus d’un an de brouillons. Partez d’une date plus récente.',
+      expense: 'L’une de ces dépenses n’existe pas, ou vous n’y avez pas accès.',
+    },
+    notifications: {
+      expense_requested: inFrench('%{actor} a soumis une dépense'),
+      expense_approved: inFrench('%{actor} a accepté votre dépense'),
+      expense_rejected: inFrench('%{actor} a refusé votre dépense'),
+      expense_drafted: inFrench('Une dépense récurrente est prête à être soumise'),
+    },
+    expenseExport: {
+      file: 'depenses-%{date}.csv',
+      yes: 'Oui',
+      no: 'Non',
+      stages: {
+        draft: 'Brouillon',
+        submitted: 'Soumise',
+        approved: 'Acceptée',
+        rejected: 'Refusée',
+        reimbursed: 'Remboursée',
+      },
+      columns: {
+        date: 'Date',
+        memberName: 'Membre',
+        category: 'Catégorie',
+        reason: 'Note',
+        projectName: 'Projet',
+        amount: 'Montant',
+        currency: 'Devise',
+        stage: 'Statut',
+        receipt: 'Justificatif',
+        decidedByName: 'Traitée par',
+        decidedOn: 'Traitée le',
+        reimbursedOn: 'Remboursée le',
+        id: 'Référence',
+      },
+    },
+  },
+};

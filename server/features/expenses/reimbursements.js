@@ -1,0 +1,52 @@
+import { transact } from '../../core/database/connection.js';
+import { update, updateAll } from '../../core/database/records.js';
+import { conflict, invalid } from '../../core/errors.js';
+import { presentRequest } from '../approvals/reading.js';
+import { recordAudit } from '../audit/service.js';
+import { Expense } from './models.js';
+import { expenses } from './policy.js';
+import { expenseRequests } from './requests.js';
+
+/** All of these expenses, or a refusal. Within a transaction they are locked, always in the same order. */
+export async function selected(viewer, ids, transaction) {
+  const order = [
+    ['date', 'DESC'],
+    ['id', 'DESC'],
+  ];
+  const lock = transaction?.LOCK.NO_KEY_UPDATE;
+  const rows = await expenses.all(viewer, { where: { id: ids }, order, transaction, lock });
+  if (rows.length < ids.length) throw invalid('expenseIds', 'invalid.expense');
+  return rows;
+}
+
+async function record(viewer, action, rows, transaction) {
+  const eventOf = (row) => ({
+    action,
+    recordId: row.id,
+    memberId: row.memberId,
+    details: expenseRequests.params(row),
+  });
+  await recordAudit(viewer, rows.map(eventOf), transaction);
+  for (const row of rows) expenses.announce(row, transaction);
+}
+
+/** All or none, so that whoever is about to pay hears that a colleague already has. */
+export const reimburse = (viewer, { expenseIds }) =>
+  transact(async (transaction) => {
+    const rows = await selected(viewer, expenseIds, transaction);
+    if (rows.some(({ status }) => status !== 'approved')) throw conflict('not_approved');
+    if (rows.some(({ reimbursedAt }) => reimbursedAt)) throw conflict('already_reimbursed');
+    await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date() }, transaction);
+    await record(viewer, 'expense.reimbursed', rows, transaction);
+    return { count: rows.length };
+  });
+
+export async function undoReimbursement(viewer, id) {
+  const expense = await transact(async (transaction) => {
+    const before = await expenses.find(viewer, id, { transaction });
+    if (!before.reimbursedAt) return before;
+    await record(viewer, 'expense.reimbursement_undone', [before], transaction);
+    return update(Expense, before, { reimbursedAt: null }, transaction);
+  });
+  return presentRequest(viewer, expenseRequests, expense);
+}

@@ -1,0 +1,24 @@
+// What expenses need of projects.
+import sql from 'sql-template-tag';
+import { rowsOf } from '../../core/database/statements.js';
+import { projects } from './policy.js';
+
+/** Adds an approved expense to its project, if it has one. Each currency is summed apart. */
+export async function chargeProject({ projectId, amount, currency }, transaction) {
+  if (!projectId) return;
+  const sum = sql`coalesce(("expenseTotals" ->> ${currency})::numeric, 0) + ${amount}`;
+  const [project] = await rowsOf(
+    sql`UPDATE projects SET "expenseTotals" = "expenseTotals" || jsonb_build_object(${currency}::text, (${sum})::text)
+      WHERE id = ${projectId} RETURNING id, "workspaceId", "createdById", "memberIds"`,
+    transaction,
+  );
+  projects.announce(project, transaction);
+}
+
+/** Gives a function from these records' `projectId` to its name, or to null if the viewer may not see it. */
+export async function projectNamesIn(viewer, records) {
+  const ids = [...new Set(records.map(({ projectId }) => projectId))].filter(Boolean);
+  const shown = sql`SELECT id, name FROM projects WHERE id = ANY(${ids}) AND ${projects.shows(viewer, 'projects')}`;
+  const names = new Map(ids.length > 0 ? (await rowsOf(shown)).map(({ id, name }) => [id, name]) : []);
+  return (id) => names.get(id) ?? null;
+}
