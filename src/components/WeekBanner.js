@@ -8,29 +8,45 @@ import { IconButton } from './Button.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+/** A period between two arrows. `previous` and `next` are each `{ label, onPress }`. */
+export function PeriodBanner({ title, caption, onPress, previous, next }) {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.banner, !caption && styles.slim, { backgroundColor: tones.blue.tint }]}>
+      <IconButton icon="chevron-left" tone="blue" {...previous} />
+      <Touchable onPress={onPress} style={styles.period}>
+        <Text variant="titleMedium" tone="blue" bold centred>
+          {title}
+        </Text>
+        {Boolean(caption) && (
+          <Text variant="labelMedium" tone="blue" centred>
+            {caption}
+          </Text>
+        )}
+      </Touchable>
+      <IconButton icon="chevron-right" tone="blue" {...next} />
+    </View>
+  );
+}
+
 /** Shows and changes the `week` of `useWeek`. */
 export function WeekBanner({ week }) {
   const t = useT();
   const format = useFormat();
-  const { tones } = useTheme();
   const move = (days) => () => week.show(addDays(week.from, days));
   return (
-    <View style={[styles.banner, { backgroundColor: tones.blue.tint }]}>
-      <IconButton icon="chevron-left" tone="blue" label={t('common.previousWeek')} onPress={move(-7)} />
-      <Touchable onPress={week.isCurrent ? undefined : week.show} style={styles.period}>
-        <Text variant="titleMedium" tone="blue" bold centred>
-          {format.dates(week.from, week.to)}
-        </Text>
-        <Text variant="labelMedium" tone="blue" centred>
-          {t(week.isCurrent ? 'common.thisWeek' : 'common.backToThisWeek')}
-        </Text>
-      </Touchable>
-      <IconButton icon="chevron-right" tone="blue" label={t('common.nextWeek')} onPress={move(7)} />
-    </View>
+    <PeriodBanner
+      title={format.dates(week.from, week.to)}
+      caption={t(week.isCurrent ? 'common.thisWeek' : 'common.backToThisWeek')}
+      onPress={week.isCurrent ? undefined : week.show}
+      previous={{ label: t('common.previousWeek'), onPress: move(-7) }}
+      next={{ label: t('common.nextWeek'), onPress: move(7) }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, borderRadius: RADIUS.md },
+  slim: { padding: 0 },
   period: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** Seven `days`, each `{ date, state, lateMinutes }`. */
+/** Seven `days`, each `{ date, state, lateMinutes, leave }`. */
 export function WeekStrip({ days, today, onPress }) {
   const t = useT();
   const format = useFormat();
@@ -18,12 +18,13 @@ export function WeekStrip({ days, today, onPress }) {
   const todayLook = { backgroundColor: tones.blue.tint, borderColor: tones.blue.color };
   return (
     <View style={styles.strip}>
-      {days.map(({ date, state, lateMinutes }) => {
+      {days.map(({ date, state, lateMinutes, leave }) => {
+        const halfOff = leave?.half && !['leave', 'holiday'].includes(state);
         const { icon, tone, label } = STATUSES.day[state === 'worked' && lateMinutes > 0 ? 'late' : state];
         return (
           <Touchable
             key={date}
-            aria-label={dotted(format.longDay(date), t(label))}
+            aria-label={dotted(format.longDay(date), t(label), halfOff && t('leave.halfDayOff'))}
             onPress={() => onPress(date)}
             style={[styles.cell, { backgroundColor: colors.surface }, date === today && todayLook]}
           >
@@ -33,7 +34,10 @@ export function WeekStrip({ days, today, onPress }) {
             <Text variant="labelLarge" bold maxFontSizeMultiplier={1.5}>
               {Number(date.slice(8))}
             </Text>
-            <Icon name={icon} tone={tone} size={18} />
+            <View style={styles.icons}>
+              <Icon name={icon} tone={tone} size={18} />
+              {halfOff && <Icon name={STATUSES.day.leave.icon} tone={STATUSES.day.leave.tone} size={14} />}
+            </View>
           </Touchable>
         );
       })}
@@ -43,6 +47,7 @@ export function WeekStrip({ days, today, onPress }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 3 },
+  icons: { flexDirection: 'row', alignItems: 'center' },
   cell: {
     flex: 1,
     alignItems: 'center',

@@ -1,5 +1,6 @@
 /** Each type of request's `path` on the server and its `icon`. The rest loads with the Approvals screen. */
 export const REQUESTS = {
+  leave: { path: '/leave/requests', icon: 'calendar-remove-outline' },
   shift_change: { path: '/shift-changes', icon: 'swap-horizontal' },
   correction: { path: '/attendance/corrections', icon: 'clock-edit-outline' },
 };

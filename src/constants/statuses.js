@@ -16,6 +16,13 @@ export const STATUSES = {
     absent: status('close-circle', 'red', 'status.absent'),
     expected: status('circle-outline', 'grey', 'status.expected'),
     off: status('minus', 'grey', 'status.off'),
+    leave: status('calendar-remove', 'blue', 'leave.onLeave'),
+    holiday: status('flag-variant', 'blue', 'holidays.single'),
+  },
+  leave: {
+    annual: status('beach', 'blue', 'leave.types.annual'),
+    sick: status('medical-bag', 'red', 'leave.types.sick'),
+    unpaid: status('cash-off', 'grey', 'leave.types.unpaid'),
   },
   request: {
     pending: status('timer-sand', 'orange', 'status.pending'),

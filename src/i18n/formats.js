@@ -14,6 +14,7 @@ const A_SUNDAY = '2023-12-31';
 export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   const t = translators[language];
   const twoDecimals = new Intl.NumberFormat(language, { minimumFractionDigits: 2 });
+  const plain = new Intl.NumberFormat(language);
   const oneDecimal = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
   function written(date, pattern) {
@@ -46,6 +47,9 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
     dayOf: (instant) => longDay(dateIn(instant, timeZone)),
     moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
     dates: (from, to) => range(date(from), date(to)),
+    shortMonth: (value) => capitalised(written(value, 'LLL')),
+    monthOfYear: (value) => capitalised(written(value, 'LLLL yyyy')),
+    number: (value) => plain.format(value),
     hours: (hours) => t('common.hours', { hours: twoDecimals.format(hours) }),
     money: (amount, code = currency) => writeMoney(amount, code, language),
     percent: (count) => t('common.percent', { count }),

@@ -6,6 +6,8 @@ import { comments } from './comments.js';
 import { common } from './common.js';
 import { files } from './files.js';
 import { home } from './home.js';
+import { leave } from './leave.js';
+import { leaveBalances } from './leaveBalances.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
 import { projects } from './projects.js';
@@ -31,6 +33,8 @@ export const catalogues = [
   files,
   tickets,
   home,
+  leave,
+  leaveBalances,
   members,
   notifications,
   reminders,

@@ -1,6 +1,7 @@
 import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
 import * as files from '../screens/files/navigation.js';
+import * as leave from '../screens/leave/navigation.js';
 import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
 import * as projects from '../screens/projects/navigation.js';
@@ -22,6 +23,7 @@ import * as viewer from '../screens/viewer/navigation.js';
 export const SCREENS = [
   notifications,
   attendance,
+  leave,
   tasks,
   projects,
   tickets,

@@ -5,8 +5,11 @@ import path from 'node:path';
 import { describe, test } from 'node:test';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
+import { CHANGE_KINDS } from '@cadran/common/leave/balances.js';
+import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { ROLES } from '@cadran/common/permissions.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
+import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
@@ -76,6 +79,11 @@ const ENDINGS = {
   'approvals.emptyMessage.': ['pending', 'decided'],
   'approvals.emptyTitle.': ['pending', 'decided'],
   'approvals.filters.': REQUEST_STATUSES,
+  'leave.halves.': HALVES,
+  'leave.history.kinds.': CHANGE_KINDS,
+  'leave.settings.fromHints.': ALLOWANCE_STARTS,
+  'leave.settings.starts.': ALLOWANCE_STARTS,
+  'leave.shortTypes.': LEAVE_TYPES,
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,

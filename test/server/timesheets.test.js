@@ -69,7 +69,7 @@ test('a manager sees who is in, late or absent today', async () => {
   await giveShift(company, absent, '06:00', '14:00');
 
   const presence = (group) => manager.api.get('/attendance/presence', { group });
-  assert.deepEqual((await presence('in')).counts, { in: 1, late: 2, absent: 1, out: 1 });
+  assert.deepEqual((await presence('in')).counts, { in: 1, late: 2, absent: 1, out: 1, leave: 0 });
   assert.deepEqual(idsOf(await presence('in')), [report.id]);
   assert.deepEqual(
     (await presence('late')).items.map(({ day }) => day.lateMinutes),

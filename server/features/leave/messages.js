@@ -57,7 +57,7 @@ export const messages = {
         'Ces dates ne comptent aucun jour ouvré. Les week-ends et les jours fériés ne se posent pas.',
       leave_over_balance: 'Ce congé demande plus de jours qu’il n’en reste sur le solde.',
       leave_overlap: 'Un congé en attente ou accepté couvre déjà certaines de ces dates.',
-      leave_begun: 'Ce congé a commencé : seule une personne qui valide les congés peut l’annuler.',
+      leave_begun: 'Ce congé a commencé : seule une personne qui valide les congés peut l’annuler.',
       already_cancelled: 'Ce congé a déjà été annulé.',
       holiday_exists: 'Cette date est déjà un jour férié.',
       holiday_in_use:

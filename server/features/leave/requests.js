@@ -16,7 +16,7 @@ import { holidaysOf } from './calendar.js';
 import { extend, isOwnToCancel, mayCancel } from './context.js';
 import { withLedger } from './ledger.js';
 import { LeaveRequest } from './models.js';
-import { requests, shareLeaveTurn } from './policy.js';
+import { people, requests, shareLeaveTurn } from './policy.js';
 import { requestFields } from './replies.js';
 
 // `count` picks the words for one date or for several.
@@ -85,8 +85,9 @@ async function add(viewer, row, { type, start, end, halfDay, half, reason }, tra
 /** Leave that an approver enters for someone. It is approved as it is stored. */
 export async function recordLeave(viewer, { id, memberId, ...input }) {
   const authority = await authorityOf(viewer, 'leave');
-  authority.demand(memberId);
+  await people.find(viewer, memberId);
   const stored = await createOnce(LeaveRequest, viewer, id, async (record, transaction) => {
+    authority.demand(memberId);
     await demandColleagues(viewer, [memberId], 'memberId', transaction);
     const verdict = { status: 'approved', decidedById: viewer.id, decidedAt: record.createdAt };
     const request = await add(viewer, { ...record, ...verdict, memberId }, input, transaction);

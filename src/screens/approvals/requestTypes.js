@@ -1,5 +1,6 @@
 import { hoursBetween } from '@cadran/common/attendance/entries.js';
 import { dotted } from '../../utils/text.js';
+import { leave } from '../leave/requestType.js';
 
 /**
  * For each type in constants/requests.js: its `module`, the `screen` that asks for it and its `askLabel`.
@@ -9,6 +10,8 @@ import { dotted } from '../../utils/text.js';
  * - `Actions`: shown under the decision in place of Withdraw, with `{ request, own, onWithdrawn }`.
  */
 export const REQUEST_TYPES = {
+  leave,
+
   shift_change: {
     module: 'attendance',
     screen: 'ShiftChange',

@@ -10,9 +10,10 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useNow, useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
+import { useLeaveWords } from '../leave/useLeaveWords.js';
 
 function EntryRow({ entry }) {
   const format = useFormat();
@@ -35,6 +36,7 @@ function EntryRow({ entry }) {
 function Day({ day, onFill }) {
   const t = useT();
   const format = useFormat();
+  const timeOff = useLeaveWords().timeOff(day);
   const blank = day.entries.length === 0;
   const fill =
     onFill && blank && !day.correctionAsked && ['absent', 'late'].includes(day.state)
@@ -49,7 +51,10 @@ function Day({ day, onFill }) {
           </Text>
           <Text variant="bodySmall" tone="grey">
             {dotted(
-              day.shift ? t('attendance.shift', { shift: format.shift(day.shift) }) : t('status.off'),
+              timeOff,
+              day.shift
+                ? t('attendance.shift', { shift: format.shift(day.shift) })
+                : !timeOff && t('status.off'),
               day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
               day.entries.length > 1 && t('attendance.dayTotal', { hours: format.hours(day.hours) }),
             )}
@@ -87,8 +92,12 @@ function Days({ title, days, onFill }) {
 /** The days so far, latest first, then those to come. `onFill(date)` supplies the hours of an absence. */
 export function DayList({ days, onFill }) {
   const t = useT();
-  const begun = days.filter((day) => !['off', 'expected'].includes(day.state)).reverse();
-  const coming = days.filter((day) => day.state === 'expected');
+  const today = useToday();
+  const listed = days.filter((day) => day.state !== 'off');
+  const coming = listed.filter(
+    (day) => day.state === 'expected' || (day.date > today && day.entries.length === 0),
+  );
+  const begun = listed.filter((day) => !coming.includes(day)).reverse();
   if (begun.length + coming.length === 0) {
     return (
       <EmptyState

@@ -13,6 +13,7 @@ import { Bell } from '../notifications/Bell.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
 import { Appear } from './Appear.js';
+import { TimeOff } from './TimeOff.js';
 import { Today } from './Today.js';
 import { WeekCard } from './WeekCard.js';
 import { WorkToday } from './WorkToday.js';
@@ -65,6 +66,7 @@ export function HomeScreen({ navigation }) {
           {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
           {may('requests.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}
+          <TimeOff sheet={sheet} />
           {me.mustChangePassword && (
             <Notice tone="orange" message={t('password.stillFirst')}>
               <Button

@@ -2,28 +2,31 @@ import { currentDay } from '@cadran/common/attendance/days.js';
 import { openEntryAt } from '@cadran/common/attendance/entries.js';
 import { dateIn } from '@cadran/common/time.js';
 import { StyleSheet, View } from 'react-native';
-import { Marks } from '../../components/Badge.js';
+import { Badge, Marks } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Stopwatch } from '../../components/Stopwatch.js';
 import { Text } from '../../components/Text.js';
+import { STATUSES } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
+import { useLeaveWords } from '../leave/useLeaveWords.js';
 import { ClockButton } from './ClockButton.js';
 
 function RunningHours({ day, openEntry }) {
   const t = useT();
   const format = useFormat();
   const hours = format.hours(day.hours);
+  const excused = ['leave', 'holiday'].includes(day.state);
   const caption = openEntry
     ? dotted(
         t('home.since', { time: format.time(openEntry.clockIn) }),
         day.hours > 0 && t('home.earlier', { hours }),
       )
-    : t(day.entries.length > 0 ? 'home.workedToday' : 'home.notClockedIn');
+    : t(day.entries.length > 0 ? 'home.workedToday' : excused ? 'home.noNeedToClockIn' : 'home.notClockedIn');
 
   return (
     <View style={styles.centred}>
@@ -48,6 +51,7 @@ export function Today({ sheet }) {
   const today = dateIn(now, timeZone);
   const day = currentDay(sheet, timeZone, now);
   const openEntry = openEntryAt(sheet.entries, now);
+  const timeOff = useLeaveWords().timeOff(day);
 
   return (
     <>
@@ -63,9 +67,14 @@ export function Today({ sheet }) {
             {day.date === today ? t('home.shift') : t('home.shiftOf', { date: format.date(day.date) })}
           </Text>
           <Text variant="titleLarge" tone={day.shift ? 'blue' : 'grey'} bold>
-            {day.shift ? format.shift(day.shift) : t('status.off')}
+            {day.shift ? format.shift(day.shift) : t(timeOff ? 'home.dayOff' : 'status.off')}
           </Text>
         </View>
+        {Boolean(timeOff) && (
+          <View style={styles.timeOff}>
+            <Badge {...STATUSES.day[day.holiday ? 'holiday' : 'leave']} text={timeOff} />
+          </View>
+        )}
       </Card>
       <View style={[styles.centred, styles.clock]}>
         {may('attendance.edit') && <ClockButton openEntry={openEntry} />}
@@ -78,6 +87,7 @@ export function Today({ sheet }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
   fact: { flexGrow: 1 },
+  timeOff: { width: '100%', alignItems: 'flex-start' },
   centred: { alignItems: 'center' },
   clock: { gap: SPACE.md, paddingTop: SPACE.sm },
   digits: { fontVariant: ['tabular-nums'] },

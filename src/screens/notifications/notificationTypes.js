@@ -13,6 +13,7 @@ const aboutTicketMoves = Object.entries(STATUSES.ticket).map(([status, { icon, t
   { icon, tone, screen: 'Ticket' },
 ]);
 
+const ABOUT_LEAVE = { icon: REQUESTS.leave.icon, screen: 'Request', params: { requestType: 'leave' } };
 const COMMENTED = { icon: 'comment-text-outline', tone: 'blue', params: { show: 'comments' } };
 
 /** For each type: its look, and the `screen` that opens with its record's `id` and any other `params`. */
@@ -33,6 +34,12 @@ export const NOTIFICATION_TYPES = {
   ticket_attached: { icon: 'paperclip', tone: 'blue', screen: 'Ticket' },
   ticket_commented: { ...COMMENTED, screen: 'Ticket' },
   ...Object.fromEntries(aboutTicketMoves),
+  leave_recorded: { ...ABOUT_LEAVE, tone: 'blue' },
+  leave_cancelled: { ...ABOUT_LEAVE, tone: 'red' },
+  leave_given_up: { ...ABOUT_LEAVE, tone: 'grey' },
+  leave_holiday_added: { ...ABOUT_LEAVE, tone: 'green' },
+  leave_holiday_removed: { ...ABOUT_LEAVE, tone: 'orange' },
+  leave_adjusted: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
   clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   clock_out_to_review: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   ...Object.fromEntries(aboutRequests),

@@ -12,12 +12,14 @@ import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
+import { useLeaveWords } from '../leave/useLeaveWords.js';
 
-const GROUP_TONES = { in: 'blue', late: 'orange', absent: 'red', out: 'grey' };
+const GROUP_TONES = { in: 'blue', late: 'orange', absent: 'red', leave: 'green', out: 'grey' };
 
 export function TeamTodayScreen({ navigation }) {
   const t = useT();
   const format = useFormat();
+  const words = useLeaveWords();
   const offline = useSelector((state) => !state.status.online);
   const [q, setQ] = useState();
   const [group, setGroup] = useState();
@@ -39,6 +41,7 @@ export function TeamTodayScreen({ navigation }) {
         leading={<Avatar name={name} />}
         title={name}
         lines={[
+          words.timeOff(day),
           day.shift && format.shift(day.shift),
           day.clockOut
             ? t('team.outAt', { time: format.time(day.clockOut) })

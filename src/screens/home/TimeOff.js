@@ -1,0 +1,48 @@
+import { addDays } from '@cadran/common/time.js';
+import { Card } from '../../components/Card.js';
+import { LinkRow } from '../../components/LinkRow.js';
+import { STATUSES } from '../../constants/statuses.js';
+import { useData } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useMay } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useT } from '../../hooks/useT.js';
+import { leaveApi } from '../../store/leaveApi.js';
+import { useLeaveWords } from '../leave/useLeaveWords.js';
+
+const HOLIDAY_DAYS_AHEAD = 30;
+
+/** The member's next approved leave, and a holiday that is near. A role that doesn't clock in has no `sheet`. */
+export function TimeOff({ sheet }) {
+  const t = useT();
+  const format = useFormat();
+  const words = useLeaveWords();
+  const today = useToday();
+  const hasLeave = useMay()('leave.read');
+  const { data: overview } = useData(leaveApi.leaveOverview, {}, { skip: Boolean(sheet) || !hasLeave });
+  const { leave = [], holidays = [] } = sheet ?? overview ?? {};
+
+  const next = hasLeave && leave.find(({ end, status }) => end >= today && status !== 'pending');
+  const holiday = holidays.find(({ date }) => date >= today && date <= addDays(today, HOLIDAY_DAYS_AHEAD));
+  if (!next && !holiday) return null;
+  return (
+    <Card rows title={t('leave.timeOff')}>
+      {next && (
+        <LinkRow
+          to="Leave"
+          icon={STATUSES.day.leave.icon}
+          title={words.typeOf(next)}
+          lines={[words.dates(next)]}
+        />
+      )}
+      {holiday && (
+        <LinkRow
+          to="Holidays"
+          icon={STATUSES.day.holiday.icon}
+          title={holiday.name}
+          lines={[format.longDay(holiday.date)]}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { StatusBadge } from '../../components/Badge.js';
+import { IconButton } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { ListPage } from '../../components/Page.js';
+import { Row } from '../../components/Row.js';
+import { useData, useList } from '../../hooks/useData.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useT } from '../../hooks/useT.js';
+import { leaveApi } from '../../store/leaveApi.js';
+import { dotted } from '../../utils/text.js';
+import { Balances } from './Balances.js';
+import { useLeaveWords } from './useLeaveWords.js';
+
+/** Balances and requests: one's own, or those of the `memberId` in the address. */
+export function LeaveScreen({ navigation, route }) {
+  const t = useT();
+  const me = useMe();
+  const words = useLeaveWords();
+  const { memberId } = route.params ?? {};
+  const { data: overview, refetch } = useData(leaveApi.leaveOverview, { memberId });
+  const list = useList(leaveApi.leaveRequests, { memberId: memberId ?? me.id });
+
+  const ask = { label: t('leave.ask'), onPress: () => navigation.navigate('NewLeave') };
+  const record = {
+    label: t('leave.record'),
+    onPress: () => navigation.navigate('RecordLeave', { memberId }),
+  };
+  const add = overview?.can.ask ? ask : overview?.can.record ? record : undefined;
+
+  const renderRequest = (request) => (
+    <Card rows>
+      <Row
+        title={words.dates(request)}
+        lines={[dotted(words.typeOf(request), words.days(request.days))]}
+        trailing={<StatusBadge of="request" status={request.status} />}
+        onPress={() => navigation.navigate('Request', { requestType: 'leave', id: request.id })}
+      />
+    </Card>
+  );
+
+  return (
+    <ListPage
+      title={(memberId && overview?.member.name) || t('leave.title')}
+      aside={
+        <IconButton
+          icon="history"
+          tone="blue"
+          label={t('leave.history.title')}
+          onPress={() => navigation.navigate('LeaveHistory', { memberId })}
+        />
+      }
+      list={{ ...list, refetch: () => Promise.all([refetch(), list.refetch()]) }}
+      add={add}
+      header={overview && <Balances overview={overview} />}
+      renderItem={renderRequest}
+      empty={{ icon: 'beach', title: t('leave.emptyTitle'), message: t('leave.emptyMessage'), action: add }}
+    />
+  );
+}
