@@ -11,7 +11,7 @@ import { migrateJobs, startJobs } from './core/jobs.js';
 import { createLog } from './core/log.js';
 import { runtime } from './core/runtime.js';
 import { loadViewer } from './features/auth/viewer.js';
-import { catalogues, jobs, routes } from './features/index.js';
+import { calls, catalogues, jobs, routes } from './features/index.js';
 import { loadWorkspace } from './features/workspace/service.js';
 
 /** Opens and migrates the database, after which services can be called. Gives the function that closes it. */
@@ -31,7 +31,7 @@ export async function startServer({ middleware = [], ...handed }) {
   const server = createHttpServer(routes, middleware);
   const stopBus = await startBus();
   const stopJobs = await startJobs(jobs);
-  const closeSockets = serveSockets(server);
+  const closeSockets = serveSockets(server, calls);
   const stopListening = await listen(server, handed.config);
 
   const { port } = server.address();

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LOCALES } from '../i18n/translator.js';
+import { MIB } from '../limits.js';
 import { ROLES } from '../permissions.js';
 import { newPassword } from './auth.js';
 import { email, id, listOf, name, search } from './fields.js';
@@ -21,3 +22,6 @@ export const memberCreate = z.object({
 export const memberUpdate = memberCreate.omit({ id: true }).partial();
 export const memberList = listOf({ role, department: search, managerId: id, active: z.stringbool() });
 export const profileUpdate = z.object({ locale: locale.optional() });
+export const directoryList = listOf({ department: search });
+export const photoUpdate = z.object({ attachmentId: id });
+export const PHOTO = { types: ['image/'], bytes: 10 * MIB };

@@ -4,6 +4,7 @@ import * as attachments from './attachments/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
 import * as auth from './auth/index.js';
+import * as chat from './chat/index.js';
 import * as drive from './drive/index.js';
 import * as expenses from './expenses/index.js';
 import * as home from './home/index.js';
@@ -19,7 +20,7 @@ import * as tickets from './tickets/index.js';
 import * as work from './work/index.js';
 import * as workspace from './workspace/index.js';
 
-// Each has `routes`, and may have `jobs` and `messages`.
+// Each has `routes`, and may have `calls`, `jobs` and `messages`.
 const features = [
   home,
   attendance,
@@ -27,6 +28,7 @@ const features = [
   leave,
   approvals,
   work,
+  chat,
   tickets,
   expenses,
   invoices,
@@ -42,5 +44,6 @@ const features = [
 ];
 
 export const routes = [...features.flatMap((feature) => feature.routes), ...systemRoutes(() => routes)];
+export const calls = features.flatMap((feature) => feature.calls ?? []);
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);
 export const catalogues = [messages, ...features.flatMap((feature) => feature.messages ?? [])];

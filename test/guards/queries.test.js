@@ -7,7 +7,7 @@ import { createCompany } from '../support/company.js';
 import { NOW, send, withValue } from '../support/inputs.js';
 import { addHoliday } from '../support/leave.js';
 import { serverForFile } from '../support/server.js';
-import { readingRoutes, worldOf } from '../support/world.js';
+import { named, readingRoutes, worldOf } from '../support/world.js';
 
 setClock(NOW);
 const withinRequest = new AsyncLocalStorage();
@@ -41,6 +41,11 @@ for (const route of readingRoutes) whenSmall.set(route, await measure(route));
 
 const hired = [await company.hire({ managerId: manager.id }), await company.hire({ managerId: manager.id })];
 await Promise.all([report, ...hired].map(world.populate));
+
+// These lists grow only with what colleagues do together.
+const { conversationId, seq } = await world.perform(named('POST /conversations/:id/messages'), report);
+await report.api.patch(`/conversations/${conversationId}`, { open: true, addMemberIds: [hired[0].id] });
+await hired[0].api.post(`/conversations/${conversationId}/read`, { seq });
 await addHoliday(company, '2027-01-01');
 
 for (const route of readingRoutes) {

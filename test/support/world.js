@@ -9,6 +9,8 @@ import { DOT_PNG, upload } from './uploads.js';
 /** The route that makes a record of a resource, where that isn't a POST to the resource. */
 const MAKERS = {
   '/attendance/entries': 'POST /attendance/clock-in',
+  '/channels': 'POST /conversations',
+  '/messages': 'POST /conversations/:id/messages',
   '/tasks/comments': 'POST /tasks/:id/comments',
   '/tickets/comments': 'POST /tickets/:id/comments',
   '/time-entries': 'POST /tasks/:id/time-entries',
@@ -16,6 +18,11 @@ const MAKERS = {
 
 /** The route that brings a new record into the state that another route needs. */
 const COMES_AFTER = {
+  'POST /expenses/:id/approve': 'POST /expenses/:id/submit',
+  'POST /expenses/:id/reject': 'POST /expenses/:id/submit',
+  'POST /expenses/:id/withdraw': 'POST /expenses/:id/submit',
+  'GET /expenses/:id': 'POST /expenses/:id/submit',
+  'DELETE /expenses/:id/reimbursement': 'POST /expenses/:id/approve',
   'POST /invoices/:id/pay': 'POST /invoices/:id/send',
   'POST /invoices/:id/reopen': 'POST /invoices/:id/pay',
 };
@@ -31,21 +38,24 @@ const REFERENCES = {
   memberIds: 'member',
   addMemberIds: 'member',
   removeMemberIds: 'member',
+  mentions: 'member',
+  replyToId: '/messages',
   reporterId: 'member',
   ticketHandlerId: 'member',
   entryId: '/attendance/entries',
   projectId: '/projects',
+  expenseIds: '/expenses/:id/approve',
   recordId: '/shifts',
   timeEntryId: '/tasks/:id/timer/start',
 };
 
 /** Resources whose records hold others. A member keeps one for all that goes under it, so its lists grow. */
-const HOLDERS = ['/tasks', '/tickets'];
+const HOLDERS = ['/conversations', '/messages', '/tasks', '/tickets'];
 
 /** What the administrator can do only to records of their own. */
 const ADMINS_OWN = ['PUT /files/:id/publication'];
 
-const named = (name) => routes.find((route) => route.name === name);
+export const named = (name) => routes.find((route) => route.name === name);
 
 export const closedRoutes = routes.filter((route) => !route.open);
 export const readingRoutes = closedRoutes.filter((route) => route.method === 'get');
@@ -58,6 +68,7 @@ export function worldOf({ admin }) {
   }
 
   async function newRecordId(resource, member) {
+    if (resource === '/directory') return member.id;
     if (resource === '/notifications') return newNotificationId(member);
     if (resource === '/attachments') return (await upload(member, `Of ${member.id}`, 'Notes')).id;
     if (resource === '/tickets/attachments')
@@ -80,6 +91,8 @@ export function worldOf({ admin }) {
     if (name === 'id' && COMES_AFTER[route.name])
       return (await perform(named(COMES_AFTER[route.name]), member)).id;
     if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
+    if (route.path === '/me/photo') return (await upload(member, 'Me.png', DOT_PNG)).id;
+    if (name === 'receiptId') return (await upload(member, `Of ${member.id}.png`, DOT_PNG)).id;
     const references = { ...REFERENCES, parentId: `/${route.path.split('/')[1]}` };
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : references[name];
     assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);

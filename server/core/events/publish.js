@@ -36,7 +36,7 @@ function gather({ ownerIds, ...about }) {
 
 /**
  * Sends an event to every server, after the commit if there is to be one. It is a change,
- * `{ workspaceId, module, id, ownerIds }`, or one of frames.js, `{ frame, id, ownerIds }`.
+ * `{ workspaceId, module, id, ownerIds }`, or one of frames.js, `{ frame, ownerIds, … }`.
  */
 export function publish(event, transaction) {
   if (transaction) transaction.afterCommit(() => gather(event));

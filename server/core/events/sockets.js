@@ -7,7 +7,9 @@ import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
 import { createAudience } from './audience.js';
 import { bus, isListening } from './bus.js';
-import { createCourier } from './frames.js';
+import { takeCalls } from './calls.js';
+import { hearFrame } from './frames.js';
+import { join, withViewer } from './outlets.js';
 
 const HEARTBEAT = 30 * SECOND;
 const GOING_AWAY = 1001;
@@ -26,10 +28,10 @@ function verifyClient({ req }, answer) {
   );
 }
 
-/** Serves `/ws?token=`. Gives the function that closes every socket. */
-export function serveSockets(server) {
+/** Serves `/ws?token=`, which takes these `calls`. Gives the function that closes every socket. */
+export function serveSockets(server, calls) {
   const audience = createAudience();
-  const courier = createCourier();
+  const listenTo = takeCalls(calls);
   const sockets = new WebSocketServer({
     noServer: true,
     path: '/ws',
@@ -39,19 +41,18 @@ export function serveSockets(server) {
   });
   const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
 
-  // While a socket's viewer is in doubt, events wait here for the viewer that decides which it may hear.
-  const held = new Map();
+  const inDoubt = new Set();
 
   function resume(socket, viewer) {
     audience.join(socket, viewer);
-    for (const event of held.get(socket).flat()) {
-      if (sees(viewer, event)) socket.send(changed(event.module, event.id));
-    }
+    socket.viewer = viewer;
+    for (const act of socket.waiting.splice(0)) act(viewer);
   }
 
   async function admit(socket) {
     audience.leave(socket);
-    if (!held.has(socket)) held.set(socket, []);
+    inDoubt.add(socket);
+    socket.viewer = null;
     const loading = (socket.loading = viewerFor(socket.claims));
     try {
       const viewer = await loading;
@@ -60,26 +61,30 @@ export function serveSockets(server) {
     } catch {
       socket.close(TRY_AGAIN);
     }
-    if (socket.loading === loading) held.delete(socket);
+    if (socket.loading === loading) inDoubt.delete(socket);
   }
 
-  function welcome(socket, { claims }) {
-    Object.assign(socket, { claims, answered: true });
+  function welcome(socket, { claims, socket: link }) {
+    Object.assign(socket, { claims, link, answered: true, waiting: [] });
     socket.on('pong', () => (socket.answered = true));
     socket.on('close', () => audience.leave(socket));
     socket.on('error', (error) => runtime.log.debug({ err: error }, 'socket failed'));
-    courier.join(socket);
+    join(socket);
+    listenTo(socket);
     admit(socket);
   }
 
-  function deliver(batch) {
-    batch.filter((event) => event.frame).forEach(courier.deliver);
-    const events = batch.filter((event) => !event.frame);
-    for (const batches of held.values()) batches.push(events);
+  function deliver(events, from) {
     for (const event of events) {
-      const frame = changed(event.module, event.id);
-      for (const socket of audience.of(event)) socket.send(frame);
+      if (event.frame) hearFrame(event, from);
+      else announce(event);
     }
+  }
+
+  function announce(event) {
+    const frame = changed(event.module, event.id);
+    for (const socket of audience.of(event)) socket.send(frame);
+    for (const socket of inDoubt) withViewer(socket, (viewer) => sees(viewer, event) && socket.send(frame));
   }
 
   function readmit(change) {

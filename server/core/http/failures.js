@@ -15,13 +15,17 @@ function asRefusal(error) {
   return refusalFor(error) ?? new ApiError(500, 'internal');
 }
 
-export function answerFailure(error, req, res, next) {
-  if (res.headersSent) return next(error);
-  const { status, code, params, fields, retryAfter } = asRefusal(error);
+/** An error as its caller is told of it: `{ status, code, message, fields? }`. One of the server's own is logged. */
+export function describeFailure(error, locale = DEFAULT_LOCALE) {
+  const { status, code, params, fields } = asRefusal(error);
   if (status >= 500) runtime.log.error({ err: error }, 'request failed');
-  if (retryAfter) res.set('Retry-After', retryAfter);
-  const t = runtime.translators[localeOf(req)];
-  return res.status(status).json({
-    error: { code, message: t(`errors.${code}`, params), fields: fields && translateFields(fields, t) },
-  });
+  const t = runtime.translators[locale];
+  return { status, code, message: t(`errors.${code}`, params), fields: fields && translateFields(fields, t) };
+}
+
+export function answerFailure(failure, req, res, next) {
+  if (res.headersSent) return next(failure);
+  const { status, ...error } = describeFailure(failure, localeOf(req));
+  if (failure.retryAfter) res.set('Retry-After', failure.retryAfter);
+  return res.status(status).json({ error });
 }

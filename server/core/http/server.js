@@ -16,6 +16,8 @@ const securityHeaders = helmet({
     useDefaults: false,
     directives: {
       defaultSrc: "'self'",
+      // The camera and the microphone hand their files over as such addresses.
+      connectSrc: ["'self'", 'blob:', 'data:'],
       imgSrc: ["'self'", 'data:'],
       styleSrc: ["'self'", "'unsafe-inline'"],
       baseUri: "'none'",

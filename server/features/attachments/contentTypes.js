@@ -22,6 +22,9 @@ const WITHIN = {
     '.ppt': 'application/vnd.ms-powerpoint',
     '.msg': 'application/vnd.ms-outlook',
   },
+  // Recorders label sound as they would a film.
+  'video/mp4': { '.m4a': 'audio/mp4' },
+  'video/webm': { '.weba': 'audio/webm' },
   'text/plain': {
     '.csv': 'text/csv',
     '.tsv': 'text/tab-separated-values',

@@ -12,6 +12,8 @@ const signed = (claims) => `${claims}_${signature('attachment link', claims).toS
 export const tokenFor = (viewer, attachmentId) =>
   signed([attachmentId, viewer.workspaceId, viewer.id, viewer.sessionId, periodNow()].join('_'));
 
+export const thumbnailOf = (viewer, id) => id && `/downloads/${tokenFor(viewer, id)}/thumbnail`;
+
 /** A token's `{ id, claims }`, or null if it is forged or has expired. */
 export function readToken(token) {
   const parts = token.split('_').slice(0, -1);

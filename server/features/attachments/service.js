@@ -31,7 +31,7 @@ export function present(viewer, row) {
   };
 }
 
-const heldBy = (holder, recordIds) => sql`holder = ${holder.name} AND "recordId" = ANY(${recordIds})`;
+export const heldBy = (holder, recordIds) => sql`holder = ${holder.name} AND "recordId" = ANY(${recordIds})`;
 
 /** Gives a record the viewer's own finished uploads, after those that it has. Gives their rows, in order. */
 export async function attach(viewer, { holder, record, ids = [], field }, transaction) {

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { boolean, id, shape, string } from '../../core/http/replies.js';
-import { profile } from '../members/replies.js';
+import { avatarUrl, profile } from '../members/replies.js';
 import { rights, workspace } from '../workspace/replies.js';
 
 export const me = profile.extend({
+  avatarUrl,
   needsCurrentPassword: boolean(),
   workspace,
   permissions: z.record(string(), rights),

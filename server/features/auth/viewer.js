@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { MINUTE, ms } from '@cadran/common/time.js';
 import { findAccount } from '../members/accounts.js';
+import { avatarOf } from '../members/directory.js';
 import { reportIdsOf } from '../members/hierarchy.js';
 import { profileOf } from '../members/service.js';
 import { presentWorkspace } from '../workspace/service.js';
@@ -13,7 +14,7 @@ export async function viewerOf(member, workspace) {
   const permissions = workspace.roles[member.role];
   const reportIds = await reportIdsOf(member);
   const accessVersion = hash('sha1', JSON.stringify([permissions, reportIds]), 'base64url');
-  return { ...profile, profile, workspace, permissions, reportIds, accessVersion };
+  return { ...profile, profile, photoId: member.photoId, workspace, permissions, reportIds, accessVersion };
 }
 
 export async function loadViewer({ sessionId, memberId }, workspace) {
@@ -29,6 +30,7 @@ export const needsCurrentPassword = ({ hasPassword, mustChangePassword, codeUsed
 
 export const presentMe = (viewer) => ({
   ...viewer.profile,
+  avatarUrl: avatarOf(viewer, viewer),
   needsCurrentPassword: needsCurrentPassword(viewer),
   workspace: presentWorkspace(viewer.workspace),
   permissions: viewer.permissions,

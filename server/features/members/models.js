@@ -20,6 +20,7 @@ export const Member = defineModel('members', {
   role: required(TEXT),
   department: required(TEXT),
   managerId: optional(UUID),
+  photoId: optional(UUID),
   // Empty until someone chooses, or until the first sign-in brings the device's language.
   locale: optional(TEXT),
   passwordHash: optional(TEXT),

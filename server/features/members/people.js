@@ -50,15 +50,24 @@ export async function listColleagues({ workspaceId }, query, ids) {
   return { ...page, items: page.items.map(presentPerson) };
 }
 
+export async function idsOfColleagues({ workspaceId }, q) {
+  const found = await Member.findAll({
+    attributes: ['id'],
+    where: allOf({ workspaceId }, matching(q, ['name'])),
+  });
+  return found.map(({ id }) => id);
+}
+
 const NAMES = 'SELECT id, name FROM members WHERE "workspaceId" = $1 AND id = ANY($2)';
 
 /** Gives a function from id to name, for the members that these columns of these records name. */
-export async function namesIn(viewer, records, columns) {
+export async function namesIn(viewer, records, columns, transaction) {
   const names = new Map([[viewer.id, viewer.name]]);
   const ids = new Set(records.flatMap((record) => columns.map((column) => record[column])));
   const unknown = [...ids].filter((id) => id && !names.has(id));
   if (unknown.length > 0) {
-    for (const { id, name } of await runPrepared(NAMES, [viewer.workspaceId, unknown])) names.set(id, name);
+    for (const { id, name } of await runPrepared(NAMES, [viewer.workspaceId, unknown], transaction))
+      names.set(id, name);
   }
   return (id) => names.get(id) ?? null;
 }

@@ -22,3 +22,17 @@ export const member = profile.extend({
 });
 
 export const person = profile.pick({ id: true, name: true, department: true });
+
+export const avatarUrl = string()
+  .nullable()
+  .describe("A path from the server's root, signed like an attachment's.");
+export const colleague = person.extend({ role: profile.shape.role, avatarUrl });
+export const colleagueInFull = colleague.extend({
+  email: string(),
+  active: boolean(),
+  manager: colleague.nullable(),
+  reports: colleague.array(),
+  can: abilities('message', 'changePhoto'),
+});
+
+export const face = shape({ id, name: string(), avatarUrl, active: boolean() });

@@ -1,20 +1,12 @@
-import { listOf } from '@cadran/common/schemas/fields.js';
 import { memberCreate, memberList, memberUpdate } from '@cadran/common/schemas/members.js';
-import { reach } from '../../core/access/policy.js';
 import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
-import { listColleagues } from './people.js';
-import { member, person } from './replies.js';
+import { directoryRoutes } from './directoryRoutes.js';
+import { member } from './replies.js';
 import * as members from './service.js';
 
 export const routes = [
-  route('GET /directory', {
-    summary: 'Active colleagues by name',
-    need: 'directory.read',
-    query: listOf(),
-    reply: pageOf(person),
-    handle: ({ viewer, query }) => listColleagues(viewer, query, reach(viewer, 'directory')),
-  }),
+  ...directoryRoutes,
   route('GET /members', {
     summary: 'Members by name',
     need: 'members.read',

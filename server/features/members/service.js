@@ -8,6 +8,7 @@ import { createOnce, insert, pick, update } from '../../core/database/records.js
 import { invalid } from '../../core/errors.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { hashPassword, withSignInsEnded } from './accounts.js';
+import { directory } from './directory.js';
 import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
@@ -61,6 +62,7 @@ async function afterChange(viewer, action, { before, after }, transaction) {
   const memberIds = [after.id, before.managerId, after.managerId].filter(Boolean);
   await accessChanged({ workspaceId: viewer.workspaceId, memberIds }, transaction);
   members.announce(after, transaction);
+  directory.announce(after, transaction);
 }
 
 export async function createMember(viewer, { id, password, ...profile }) {

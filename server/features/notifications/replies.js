@@ -5,6 +5,7 @@ export const notification = shape({
   id,
   type: string(),
   recordId: id,
+  seq: count.optional().describe('Of the message, when the record is a conversation.'),
   title: string(),
   body: string(),
   createdAt: instant,

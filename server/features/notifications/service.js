@@ -1,5 +1,5 @@
 // The one way to notify. All of it runs on the caller's transaction, and takes no other connection.
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { sees } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { defineFrame } from '../../core/events/frames.js';
@@ -22,23 +22,27 @@ const sendNotification = defineFrame('notification', (viewers, id) =>
 
 /**
  * Tells the members in `to` about a record, but for the `actor` (a viewer, or null for a job), those who have
- * left, can't see it or have turned its kind off.
+ * left, can't see it or have turned its kind off. Gives the ids of those told.
  *
  * - `params` fill the words, along with `actor`. One named `date` or `…Date` is spelt out as a day.
+ *   One named `seq` says where in the record it happened, and an `excerpt` may be a translation's `{ key }`.
+ * - One that `replaces` takes the place of a member's earlier ones of its type and record.
  * - With `once`, a member gets one notification of this type, record and `once`, however often it is sent.
  */
-export async function notify(actor, { type, record, to, params = {}, once = null }, transaction) {
+export async function notify(actor, { type, record, to, params = {}, once = null, replaces }, transaction) {
   const { kind, policy } = notificationTypes.get(type);
   const others = to.filter((id) => id && id !== actor?.id);
-  if (others.length === 0) return;
+  if (others.length === 0) return [];
 
   const { workspaceId } = record;
   const workspace = actor?.workspace ?? (await loadWorkspace(workspaceId, transaction));
   const about = { workspaceId, module: policy.module, ownerIds: policy.ownersOf(record) };
   const readers = (await accessOf(workspace, others, transaction)).filter((member) => sees(member, about));
 
+  const earlier = sql`WITH replaced AS (DELETE FROM notifications
+    WHERE "recordId" = ${record.id} AND "memberId" = ANY(${others}) AND type = ${type})`;
   const stored = await rowsOf(
-    sql`INSERT INTO notifications
+    sql`${replaces ? earlier : empty} INSERT INTO notifications
         (id, "workspaceId", "memberId", "actorId", type, "recordId", params, once, "createdAt")
       SELECT gen_random_uuid(), ${workspaceId}, reader, ${actor?.id ?? null}, ${type}, ${record.id},
         ${JSON.stringify(params, excerpt)}, ${once}, ${new Date()}
@@ -48,6 +52,7 @@ export async function notify(actor, { type, record, to, params = {}, once = null
     transaction,
   );
   for (const { id, memberId } of stored) sendNotification([memberId], id, transaction);
+  return stored.map(({ memberId }) => memberId);
 }
 
 // Clients choose ids, so records of two tables can share one.
@@ -75,3 +80,9 @@ export const reword = (policy, { record, once, params }, transaction) =>
 /** Marks as read, for all who got one, the notifications of these types that asked for what has now been done. */
 export const settle = (types, record, transaction) =>
   markRead(sql`"recordId" = ${record.id} AND type = ANY(${types})`, transaction);
+
+/** Marks as read the viewer's notifications of what happened in a record up to `seq`. */
+export const settleUpTo = (viewer, record, seq) =>
+  markRead(
+    sql`"recordId" = ${record.id} AND "memberId" = ${viewer.id} AND (params ->> 'seq')::int <= ${seq}`,
+  );

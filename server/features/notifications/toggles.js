@@ -10,6 +10,10 @@ import { notificationTypes } from './types.js';
 export const leftOn = (memberId, name) => sql`NOT EXISTS (SELECT FROM notification_toggles AS toggles
   WHERE toggles."memberId" = ${memberId} AND name = ${name} AND NOT enabled)`;
 
+/** The query for the members of a workspace who have turned a toggle off. */
+export const turnedOff = (workspaceId, name) => sql`SELECT "memberId" FROM notification_toggles AS toggles
+  WHERE toggles."workspaceId" = ${workspaceId} AND toggles.name = ${name} AND NOT enabled`;
+
 function offeredTo(viewer) {
   const theirs = [...notificationTypes.values()].filter(({ need }) => may(viewer, need));
   const kinds = NOTIFICATION_KINDS.filter((kind) => theirs.some((type) => type.kind === kind));

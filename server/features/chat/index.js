@@ -1,0 +1,3 @@
+export { calls } from './calls.js';
+export { messages } from './messages.js';
+export { routes } from './routes.js';
