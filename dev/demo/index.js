@@ -1,6 +1,7 @@
 import { attendance } from './attendance.js';
 import { corrections } from './corrections.js';
 import { drive } from './drive.js';
+import { expenses } from './expenses.js';
 import { leave } from './leave.js';
 import { members } from './members.js';
 import { routine } from './routine.js';
@@ -10,7 +11,7 @@ import { createTimeline } from './timeline.js';
 import { work } from './work.js';
 
 // Each puts its scenes on the timeline.
-const AREAS = [members, shifts, routine, attendance, corrections, leave, work, drive, tickets];
+const AREAS = [members, shifts, routine, attendance, corrections, leave, work, drive, tickets, expenses];
 
 /** Fills an empty database with the demo company as it stands at `now`. */
 export async function seedDemo(now = Date.now()) {

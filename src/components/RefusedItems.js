@@ -18,6 +18,7 @@ const TITLES = {
   add: 'tasks.refused.add',
   move: 'tasks.refused.move',
   ticket: 'tickets.refused',
+  expense: 'expenses.refused',
   comment: 'tasks.refused.comment',
   'timer-start': 'tasks.refused.start',
   'timer-stop': 'tasks.refused.stop',

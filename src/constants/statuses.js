@@ -29,6 +29,14 @@ export const STATUSES = {
     approved: status('check-circle', 'green', 'status.approved'),
     rejected: status('close-circle', 'red', 'status.rejected'),
     cancelled: status('cancel', 'grey', 'requests.cancelled'),
+    submitted: status('timer-sand', 'orange', 'status.pending'),
+  },
+  expense: {
+    draft: status('pencil-outline', 'grey', 'expenses.stages.draft'),
+    submitted: status('timer-sand', 'orange', 'expenses.stages.submitted'),
+    rejected: status('close-circle', 'red', 'status.rejected'),
+    approved: status('check-circle', 'green', 'status.approved'),
+    reimbursed: status('cash-check', 'blue', 'expenses.stages.reimbursed'),
   },
   task: {
     todo: status('circle-outline', 'grey', 'tasks.statuses.todo'),

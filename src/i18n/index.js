@@ -4,6 +4,7 @@ import { attendance } from './attendance.js';
 import { auth } from './auth.js';
 import { comments } from './comments.js';
 import { common } from './common.js';
+import { expenses } from './expenses.js';
 import { files } from './files.js';
 import { home } from './home.js';
 import { leave } from './leave.js';
@@ -11,6 +12,7 @@ import { leaveBalances } from './leaveBalances.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
 import { projects } from './projects.js';
+import { reimbursements } from './reimbursements.js';
 import { reminders } from './reminders.js';
 import { settings } from './settings.js';
 import { shifts } from './shifts.js';
@@ -32,6 +34,8 @@ export const catalogues = [
   time,
   files,
   tickets,
+  expenses,
+  reimbursements,
   home,
   leave,
   leaveBalances,

@@ -1,5 +1,6 @@
 import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
+import * as expenses from '../screens/expenses/navigation.js';
 import * as files from '../screens/files/navigation.js';
 import * as leave from '../screens/leave/navigation.js';
 import * as members from '../screens/members/navigation.js';
@@ -28,6 +29,7 @@ export const SCREENS = [
   projects,
   tickets,
   files,
+  expenses,
   approvals,
   team,
   members,

@@ -22,6 +22,8 @@ import { createContext, use } from 'react';
  *   `remove(name)` and `clear()`. That also has `compress.image` and maybe `.video`, which take
  *   `(from, to, { mime, signal })` and give the new size; `alone(id, work)`, which keeps other tabs waiting;
  *   and for sending chunks, either an axios `adapter` or `slice`, which is a `read` that loads nothing.
+ * - `uploads.pick(source, oneOf)` offers a single file, whose type starts with one of these.
+ * - `viewer.saveText(text, { name, mime })`: a `save` of what the app already holds.
  * - `viewer.dropCopies()` and a picked file's `discard()`, only on a phone: delete what was left in its cache.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */

@@ -22,10 +22,12 @@ export function createHttp({ server, adapter, getLanguage, onContact }) {
       'Accept-Language': getLanguage(),
       Authorization: token && `Bearer ${token}`,
     };
-    const { status, data } = await instance.request({ ...config, headers }).catch(() => ({}));
+    const answer = await instance.request({ ...config, headers }).catch(() => ({}));
+    const { status, data } = answer;
+    const isExport = /^text\/csv/.test(answer.headers?.['content-type']);
 
     // A hotel's Wi-Fi page or a proxy's own 404 is neither a success nor a refusal.
-    const succeeded = status === 204 || (status < 300 && typeof data === 'object');
+    const succeeded = status === 204 || (status < 300 && (typeof data === 'object' || isExport));
     const refused = status >= 400 && typeof data?.error?.code === 'string';
     if (!config.signal?.aborted) onContact(succeeded || refused);
     if (!succeeded) throw refused ? { status, ...data.error } : UNREACHABLE;

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { RECURRENCES } from '@cadran/common/expenses/recurrence.js';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { CHANGE_KINDS } from '@cadran/common/leave/balances.js';
@@ -84,6 +85,9 @@ const ENDINGS = {
   'leave.settings.fromHints.': ALLOWANCE_STARTS,
   'leave.settings.starts.': ALLOWANCE_STARTS,
   'leave.shortTypes.': LEAVE_TYPES,
+  'expenses.periods.': constant('EXPENSE_PERIODS'),
+  'expenses.recurrences.': RECURRENCES,
+  'expenses.totals.': [...EXPENSE_STATUSES, 'reimbursed'],
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,

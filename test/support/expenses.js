@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { DOT_PNG, upload } from './uploads.js';
 
 const LUNCH = { amount: '12.50', currency: 'EUR', category: 'meals', date: '2027-01-05' };
 
@@ -15,3 +16,11 @@ export const reimburse = ({ api }, ...expenses) =>
   api.post('/expenses/reimburse', { expenseIds: expenses.map(({ id }) => id) });
 
 export const rowsIn = (csv, delimiter = ',') => parse(csv, { bom: true, columns: true, delimiter });
+
+/** Gives the administrator an expense to decide, one to reimburse and a recurring draft, which it gives back. */
+export async function giveExpenses({ admin, report }) {
+  const receiptOf = async (member) => (await upload(member, 'Till.png', DOT_PNG)).id;
+  await approvedExpense(report, admin, { currency: 'CHF' });
+  await submitExpense(report, { receiptId: await receiptOf(report) });
+  return addExpense(admin, { date: '2099-01-31', recurrence: 'monthly', receiptId: await receiptOf(admin) });
+}

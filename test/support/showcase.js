@@ -7,6 +7,7 @@ import { askForShift } from './attendance.js';
 import { giveBilling } from './billing.js';
 import { createCompany, giveShift } from './company.js';
 import { addFile, addFolder, binItem, share } from './drive.js';
+import { giveExpenses } from './expenses.js';
 import { DOT_PNG, upload } from './uploads.js';
 
 const SOURCE = path.resolve(import.meta.dirname, '../../src');
@@ -113,6 +114,7 @@ export async function createShowcase(server) {
     'attachments/:id': (await upload(admin, 'Lobby plan.txt', 'The ceiling is 5 m high.')).id,
     'files/:id': folder.id,
     'tickets/:id': ticket.id,
+    'expenses/:id': (await giveExpenses(company)).id,
     ...(await giveBilling(company)),
   };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);

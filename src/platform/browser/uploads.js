@@ -8,10 +8,17 @@ const INPUTS = {
   camera: { accept: 'image/*', capture: 'environment' },
 };
 
+const forOneOf = (types) => ({
+  files: { accept: [...types.map((type) => type.replace(/\/$/, '/*')), '.heic,.heif'].join() },
+  photos: { accept: 'image/*,.heic,.heif' },
+  camera: INPUTS.camera,
+});
+
 // Expo's pickers load each file to measure it, and refuse them all if one has no type.
-function pick(source) {
+function pick(source, oneOf) {
+  const attributes = (oneOf ? forOneOf(oneOf) : INPUTS)[source];
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
-  for (const [name, value] of Object.entries(INPUTS[source])) input.setAttribute(name, value);
+  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () =>

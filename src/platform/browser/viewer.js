@@ -1,3 +1,4 @@
+import { MINUTE } from '@cadran/common/time.js';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
 const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0 };
@@ -36,11 +37,21 @@ function Player({ address, title, onError, onNoPicture }) {
   );
 }
 
+const save = async (href, { name }) =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+
+async function saveText(text, file) {
+  const address = URL.createObjectURL(new Blob([text], { type: file.mime }));
+  await save(address, file);
+  // Safari reads it only once its own question has been answered.
+  setTimeout(() => URL.revokeObjectURL(address), MINUTE);
+}
+
 export const viewer = {
   Frame,
   Player,
   // Most sites refuse to be framed, and a page can't tell which.
   openLink: async (address) => void window.open(address, '_blank', 'noopener,noreferrer'),
-  save: async (href, { name }) =>
-    Object.assign(document.createElement('a'), { href, download: name }).click(),
+  save,
+  saveText,
 };

@@ -26,8 +26,14 @@ const PICKERS = {
   camera: takePhoto,
 };
 
-export async function pick(source) {
-  const { assets } = await PICKERS[source]();
+const forOneOf = (types) => ({
+  files: () => getDocumentAsync({ type: types.map((type) => type.replace(/\/$/, '/*')) }),
+  photos: () => launchImageLibraryAsync({ mediaTypes: ['images'] }),
+  camera: takePhoto,
+});
+
+export async function pick(source, oneOf) {
+  const { assets } = await (oneOf ? forOneOf(oneOf) : PICKERS)[source]();
   return (assets ?? []).map(({ uri, name, fileName, mimeType, duration }) => {
     const file = new File(uri);
     return {

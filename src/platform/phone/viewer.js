@@ -44,14 +44,23 @@ function Player({ address, title, onError, onNoPicture }) {
 const copies = () => new Directory(Paths.cache, 'shared');
 const dropCopies = () => copies().exists && copies().delete();
 
-async function save(address, { id, name, mime }) {
+function placeFor({ id = 'text', name }) {
   // Android returns before the other app has read a copy, so each one stays until the next is made.
   dropCopies();
   const folder = new Directory(copies(), id);
   folder.create({ intermediates: true });
   const harmless = [...name.replace(/[\\/:*?"<>|%#[\]^]|^\.+$/g, '_')].slice(-LONGEST_NAME).join('');
-  const copy = await File.downloadFileAsync(address, new File(folder, harmless));
-  await shareAsync(copy.uri, { mimeType: mime, dialogTitle: name });
+  return new File(folder, harmless);
+}
+
+const share = (copy, { name, mime }) => shareAsync(copy.uri, { mimeType: mime, dialogTitle: name });
+
+const save = async (address, file) => share(await File.downloadFileAsync(address, placeFor(file)), file);
+
+async function saveText(text, file) {
+  const copy = placeFor(file);
+  await copy.write(text);
+  await share(copy, file);
 }
 
 export const viewer = {
@@ -59,6 +68,7 @@ export const viewer = {
   Player,
   shares: true,
   save,
+  saveText,
   dropCopies,
   openLink: (address) => openBrowserAsync(address),
 };

@@ -12,11 +12,11 @@ import { useT } from '../../hooks/useT.js';
 import { requestEndpoint } from '../../store/approvalsApi.js';
 
 /** Gives a function that does `verb` to the request, and says so. */
-function useVerb(verb, { id, requestType }) {
+function useVerb(verb, { id, requestType, askedAt }) {
   const t = useT();
   const send = useSend();
   return async (input) => {
-    await send(requestEndpoint(verb, requestType), { ...input, id });
+    await send(requestEndpoint(verb, requestType), { ...input, id, askedAt });
     showToast(t(`requests.done.${verb}`));
   };
 }

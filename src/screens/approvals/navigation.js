@@ -12,7 +12,7 @@ export const screens = [
   {
     name: 'Request',
     path: 'requests/:requestType/:id',
-    params: { requestType: (name) => Object.keys(REQUESTS).includes(name) },
+    params: { requestType: (name) => Object.keys(REQUESTS).includes(name) && !REQUESTS[name].screen },
   },
   {
     name: 'Approvals',

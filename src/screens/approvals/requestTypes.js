@@ -1,5 +1,6 @@
 import { hoursBetween } from '@cadran/common/attendance/entries.js';
 import { dotted } from '../../utils/text.js';
+import { expenseRequest } from '../expenses/requestType.js';
 import { leave } from '../leave/requestType.js';
 
 /**
@@ -41,4 +42,6 @@ export const REQUEST_TYPES = {
       };
     },
   },
+
+  expense: expenseRequest,
 };

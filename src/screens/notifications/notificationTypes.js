@@ -1,10 +1,10 @@
 import { REQUESTS } from '../../constants/requests.js';
 import { STATUSES } from '../../constants/statuses.js';
 
-const aboutRequests = Object.entries(REQUESTS).flatMap(([requestType, { icon }]) =>
+const aboutRequests = Object.entries(REQUESTS).flatMap(([requestType, { icon, screen }]) =>
   Object.entries({ requested: 'orange', approved: 'green', rejected: 'red' }).map(([event, tone]) => [
     `${requestType}_${event}`,
-    { icon, tone, screen: 'Request', params: { requestType } },
+    screen ? { icon, tone, screen } : { icon, tone, screen: 'Request', params: { requestType } },
   ]),
 );
 
@@ -40,6 +40,7 @@ export const NOTIFICATION_TYPES = {
   leave_holiday_added: { ...ABOUT_LEAVE, tone: 'green' },
   leave_holiday_removed: { ...ABOUT_LEAVE, tone: 'orange' },
   leave_adjusted: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
+  expense_drafted: { icon: 'repeat', tone: 'blue', screen: 'Expense' },
   clock_out_missed: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   clock_out_to_review: { icon: 'clock-alert-outline', tone: 'orange', screen: 'Entry' },
   ...Object.fromEntries(aboutRequests),

@@ -23,9 +23,10 @@ export const useUploads = (group) =>
  *
  * - `record`: `{ url, module, data }` of a record to create for each file, as surely as an outbox item.
  * - `accepts`: narrows the types and the size, as in common/uploads.js.
+ * - `single`: the picker offers one file, of those types.
  * - `admit(files)`: hears of the chosen files and their ids at once, and gives those to upload.
  */
-export function useUploader({ group, record, accepts, admit = (files) => files }) {
+export function useUploader({ group, record, accepts, single, admit = (files) => files }) {
   const t = useT();
   const dispatch = useDispatch();
   const device = usePlatform().uploads;
@@ -55,7 +56,11 @@ export function useUploader({ group, record, accepts, admit = (files) => files }
   }
 
   return {
-    pick: (source) => device.pick(source).then(upload).catch(explain),
+    pick: (source) =>
+      device
+        .pick(source, single && accepts.types)
+        .then(upload)
+        .catch(explain),
     sources: device.sources.map((source) => ({
       source,
       icon: SOURCES[source].icon,

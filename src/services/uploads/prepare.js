@@ -19,8 +19,10 @@ const formatFor = (files, { mime, size }) =>
   size > WORTH_COMPRESSING && FORMATS.find(({ from, kind }) => from.test(mime) && files.compress[kind]);
 
 /** What is stored of a picked file. Its size is not held against it yet if compressing may cure that. */
-export function describe(files, { id, name, mime, size, durationSec }, accepts) {
+export function describe(files, { id, name, mime: told, size, durationSec }, accepts) {
   const [, extension] = splitName(name);
+  // Some systems have no type for HEIC.
+  const mime = /^\.hei[cf]$/i.test(extension) && !told.startsWith('image/') ? 'image/heic' : told;
   const objection = objectionTo({ mime, size: formatFor(files, { mime, size }) ? 0 : size }, accepts);
   return {
     id,

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useLanguage, useT } from '../hooks/useT.js';
+import { saveExport } from '../store/exports.js';
+import { Chips } from './Chips.js';
+import { ConfirmDialog } from './Dialog.js';
+import { Labelled } from './form/Labelled.js';
+
+/** Saves the CSV that `requestFor(locale)` asks for. Someone's Excel may be in another language than their app. */
+export function ExportDialog({ name, message, requestFor, onClose }) {
+  const t = useT();
+  const dispatch = useDispatch();
+  const [locale, setLocale] = useState(useLanguage());
+  const options = [
+    { value: 'en', label: t('exports.english') },
+    { value: 'fr', label: t('exports.french') },
+  ];
+  return (
+    <ConfirmDialog
+      {...{ message, onClose }}
+      title={t('exports.title')}
+      tone="blue"
+      confirmLabel={t('exports.export')}
+      onConfirm={() => dispatch(saveExport(requestFor(locale), name))}
+    >
+      <Labelled label={t('exports.openedIn')}>
+        <Chips label={t('exports.openedIn')} options={options} value={locale} onChange={setLocale} />
+      </Labelled>
+    </ConfirmDialog>
+  );
+}

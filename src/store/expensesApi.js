@@ -1,0 +1,31 @@
+import { addEndpoints } from './api.js';
+import { queue } from './outbox.js';
+
+const expense = (id) => `/expenses/${id}`;
+
+export const expensesApi = addEndpoints(['expenses'], ({ read, list, write }) => ({
+  expenses: list('/expenses'),
+  expenseTotals: read('/expenses/totals'),
+  expense: read(expense),
+  changeExpense: write('patch', expense),
+  deleteExpense: write('delete', expense),
+  submitExpense: write('post', (id) => `${expense(id)}/submit`),
+  withdrawExpense: write('post', (id) => `${expense(id)}/withdraw`),
+  reimburseExpenses: write('post', '/expenses/reimburse'),
+  undoReimbursement: write('delete', (id) => `${expense(id)}/reimbursement`),
+}));
+
+export const { setExpenseCategories } = addEndpoints(['me'], ({ write }) => ({
+  setExpenseCategories: write('patch', '/workspace'),
+}));
+
+/** Saves through the outbox, once any `newReceipt` is in. `about` has its `title`, and the form's `values`. */
+export const saveExpense = ({ id, isNew, newReceipt, input, about }) =>
+  queue({
+    ...{ id, kind: 'expense', lane: `expense ${id}`, module: 'expenses', about: { ...about, id, isNew } },
+    ...(isNew ? { method: 'post', url: '/expenses' } : { method: 'patch', url: expense(id) }),
+    data: { ...input, id, attachmentIds: newReceipt ? [input.receiptId] : undefined },
+    dropsResult: true,
+  });
+
+export const isUnsentExpense = ({ kind, state }) => kind === 'expense' && state !== 'sent';
