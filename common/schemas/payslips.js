@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { addsUp } from '../payslips.js';
+import { addsUp, PERIOD } from '../payslips.js';
 import { amount, id, listOf, on } from './fields.js';
 
-const period = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'invalid.period');
+const period = z.string().regex(PERIOD, 'invalid.period');
 
 // Always all four. Were one checked against those that are stored, the answer would give them away.
 const contents = { gross: amount, deductions: amount, tax: amount, net: amount, attachmentId: id.nullish() };

@@ -61,6 +61,18 @@ export const STATUSES = {
     resolved: status('check-circle', 'green', 'tickets.statuses.resolved'),
     closed: status('archive-outline', 'grey', 'tickets.statuses.closed'),
   },
+  invoice: {
+    draft: status('pencil-outline', 'grey', 'invoices.statuses.draft'),
+    sent: status('send-outline', 'blue', 'invoices.statuses.sent'),
+    overdue: status('clock-alert', 'red', 'invoices.statuses.overdue'),
+    paid: status('check-circle', 'green', 'invoices.statuses.paid'),
+    void: status('cancel', 'grey', 'invoices.statuses.void'),
+  },
+  invoiceMail: {
+    queued: status('timer-sand', 'orange', 'invoices.mailStatuses.queued'),
+    sent: status('check-circle', 'green', 'invoices.mailStatuses.sent'),
+    failed: status('alert', 'red', 'invoices.mailStatuses.failed'),
+  },
   mark: {
     waiting: status('cloud-upload-outline', 'orange', 'status.waiting'),
     correctionAsked: status('timer-sand', 'orange', 'status.correctionAsked'),

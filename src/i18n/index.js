@@ -7,10 +7,12 @@ import { common } from './common.js';
 import { expenses } from './expenses.js';
 import { files } from './files.js';
 import { home } from './home.js';
+import { invoices } from './invoices.js';
 import { leave } from './leave.js';
 import { leaveBalances } from './leaveBalances.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
+import { payslips } from './payslips.js';
 import { projects } from './projects.js';
 import { reimbursements } from './reimbursements.js';
 import { reminders } from './reminders.js';
@@ -36,6 +38,8 @@ export const catalogues = [
   tickets,
   expenses,
   reimbursements,
+  invoices,
+  payslips,
   home,
   leave,
   leaveBalances,

@@ -5,6 +5,7 @@ export const settings = {
       groups: {
         mine: 'My work',
         team: 'My team',
+        finance: 'Finance',
         administration: 'Administration',
         account: 'Account',
       },
@@ -49,6 +50,7 @@ export const settings = {
       groups: {
         mine: 'Mon activité',
         team: 'Mon équipe',
+        finance: 'Finances',
         administration: 'Administration',
         account: 'Compte',
       },

@@ -2,9 +2,11 @@ import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
 import * as expenses from '../screens/expenses/navigation.js';
 import * as files from '../screens/files/navigation.js';
+import * as invoices from '../screens/invoices/navigation.js';
 import * as leave from '../screens/leave/navigation.js';
 import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
+import * as payslips from '../screens/payslips/navigation.js';
 import * as projects from '../screens/projects/navigation.js';
 import * as settings from '../screens/settings/navigation.js';
 import * as shifts from '../screens/shifts/navigation.js';
@@ -30,6 +32,8 @@ export const SCREENS = [
   tickets,
   files,
   expenses,
+  invoices,
+  payslips,
   approvals,
   team,
   members,

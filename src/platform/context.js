@@ -24,7 +24,9 @@ import { createContext, use } from 'react';
  *   and for sending chunks, either an axios `adapter` or `slice`, which is a `read` that loads nothing.
  * - `uploads.pick(source, oneOf)` offers a single file, whose type starts with one of these.
  * - `viewer.saveText(text, { name, mime })`: a `save` of what the app already holds.
- * - `viewer.dropCopies()` and a picked file's `discard()`, only on a phone: delete what was left in its cache.
+ * - `viewer.kept`: copies for reading offline, with `add(address, attachment)`, `ids()`, `remove(id)`, and
+ *   `read(id)`, which gives what `viewer.saveKept(copy, { id, name, mime })` takes.
+ * - `viewer.dropCopies()` deletes those and any others. So does a picked file's `discard()`, only on a phone.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

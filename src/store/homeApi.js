@@ -1,7 +1,18 @@
 import { addEndpoints } from './api.js';
 
 export const homeApi = addEndpoints(
-  ['me', 'notifications', 'attendance', 'shifts', 'tasks', 'tickets', 'files', 'projects', 'expenses'],
+  [
+    'me',
+    'notifications',
+    'attendance',
+    'shifts',
+    'tasks',
+    'tickets',
+    'files',
+    'projects',
+    'payslips',
+    'expenses',
+  ],
   ({ read, write }) => ({
     home: read('/home'),
     changePassword: write('put', '/me/password'),

@@ -2,8 +2,10 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { deviceShelf } from '../services/storage.js';
 import { api, TAGS } from './api.js';
+import { catchUpOnChat } from './chat/taps.js';
 import { draftDropped, draftKept } from './drafts.js';
 import { homeApi } from './homeApi.js';
+import { keepPayslips } from './payslipsApi.js';
 import { languageChosen, serverHasLanguage } from './preferences.js';
 import { keepReminders } from './reminders.js';
 import { accessChanged, HOME_KEY } from './saved.js';
@@ -58,6 +60,7 @@ const followMe = {
     if (me.locale !== before.locale) dispatch(serverHasLanguage(me.locale));
     if (me.accessVersion !== before.accessVersion) {
       dispatch(accessChanged());
+      dispatch(catchUpOnChat());
       dispatch(api.util.invalidateTags(TAGS));
     }
   },
@@ -87,6 +90,7 @@ export function createReactions(extra) {
     keepReplies,
     followMe,
     keepTasks,
+    keepPayslips,
     sendLanguage,
   ];
   if (extra.platform.reminders) reactions.push(keepReminders(extra.platform.reminders));

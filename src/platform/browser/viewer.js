@@ -1,5 +1,6 @@
 import { MINUTE } from '@cadran/common/time.js';
 import { useEffect, useImperativeHandle, useRef } from 'react';
+import { kept } from './kept.js';
 
 const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0 };
 
@@ -40,8 +41,8 @@ function Player({ address, title, onError, onNoPicture }) {
 const save = async (href, { name }) =>
   Object.assign(document.createElement('a'), { href, download: name }).click();
 
-async function saveText(text, file) {
-  const address = URL.createObjectURL(new Blob([text], { type: file.mime }));
+async function saveHeld(content, file) {
+  const address = URL.createObjectURL(new Blob([content], { type: file.mime }));
   await save(address, file);
   // Safari reads it only once its own question has been answered.
   setTimeout(() => URL.revokeObjectURL(address), MINUTE);
@@ -53,5 +54,8 @@ export const viewer = {
   // Most sites refuse to be framed, and a page can't tell which.
   openLink: async (address) => void window.open(address, '_blank', 'noopener,noreferrer'),
   save,
-  saveText,
+  saveText: saveHeld,
+  kept,
+  saveKept: saveHeld,
+  dropCopies: kept.clear,
 };

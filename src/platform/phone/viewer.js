@@ -5,6 +5,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { openBrowserAsync } from 'expo-web-browser';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { kept } from './kept.js';
 
 // The library hands an address that is not on this list to the system, without asking us.
 const ASK_ABOUT_ALL = ['*'];
@@ -63,13 +64,21 @@ async function saveText(text, file) {
   await share(copy, file);
 }
 
+async function saveKept(original, file) {
+  const copy = placeFor(file);
+  await original.copy(copy);
+  await share(copy, file);
+}
+
 export const viewer = {
   Frame,
   Player,
   shares: true,
   save,
   saveText,
-  dropCopies,
+  kept,
+  saveKept,
+  dropCopies: () => [dropCopies, kept.clear].forEach((drop) => drop()),
   openLink: (address) => openBrowserAsync(address),
 };
 

@@ -1,0 +1,75 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Row } from '../../components/Row.js';
+import { useList } from '../../hooks/useData.js';
+import { useLanguage, useT } from '../../hooks/useT.js';
+import { invoicesApi } from '../../store/invoicesApi.js';
+import { folded } from '../../utils/text.js';
+import { clientValues } from './invoiceValues.js';
+
+const MOST_OFFERED = 3;
+const DETAILS = ['clientAddress', 'clientEmail', 'clientTaxId'];
+
+/** Clients of earlier invoices whose name holds what is being typed. A tap fills in their latest details. */
+function KnownClients({ form }) {
+  const language = useLanguage();
+  const typed = useWatch({ control: form.control, name: 'client' }).trim();
+  const [settled, setSettled] = useState(typed);
+  const skip = typed === settled || typed.length < 2 || typed.length > LIMITS.name;
+  const { items } = useList(invoicesApi.invoices, { q: typed }, { skip });
+  if (skip) return null;
+
+  function take(invoice) {
+    setSettled(invoice.client);
+    for (const [name, value] of Object.entries(clientValues(invoice, language))) form.setValue(name, value);
+  }
+
+  return items
+    .filter(({ client }, index) => items.findIndex((each) => each.client === client) === index)
+    .filter(({ client }) => folded(client).includes(folded(typed)))
+    .slice(0, MOST_OFFERED)
+    .map((invoice) => (
+      <Row
+        key={invoice.id}
+        flush
+        icon="history"
+        tone="blue"
+        title={invoice.client}
+        lines={[invoice.clientAddress.replace(/\n+/g, ', ')]}
+        onPress={() => take(invoice)}
+      />
+    ));
+}
+
+export function ClientFields({ form }) {
+  const t = useT();
+  const hasDetails = useWatch({ control: form.control, name: DETAILS }).some(Boolean);
+  const [unfolded, setUnfolded] = useState(false);
+  if (hasDetails && !unfolded) setUnfolded(true);
+
+  return (
+    <Card>
+      <TextField form={form} name="client" kind="name" label={t('invoices.client')} />
+      <KnownClients form={form} />
+      {unfolded ? (
+        <>
+          <TextField form={form} name="clientAddress" kind="long" label={t('invoices.address')} />
+          <TextField form={form} name="clientEmail" kind="email" label={t('invoices.email')} />
+          <TextField
+            form={form}
+            name="clientTaxId"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            label={t('invoices.taxId')}
+          />
+        </>
+      ) : (
+        <Button look="plain" icon="plus" label={t('invoices.addDetails')} onPress={() => setUnfolded(true)} />
+      )}
+    </Card>
+  );
+}

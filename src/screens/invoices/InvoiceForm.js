@@ -1,0 +1,121 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { invoiceCreate, invoiceLine } from '@cadran/common/schemas/invoices.js';
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card.js';
+import { CurrencyField } from '../../components/form/CurrencyField.js';
+import { Form } from '../../components/form/Form.js';
+import { Pair } from '../../components/form/Labelled.js';
+import { TextField } from '../../components/form/TextField.js';
+import { Notice } from '../../components/Notice.js';
+import { Page } from '../../components/Page.js';
+import { showToast } from '../../components/Toasts.js';
+import { useData } from '../../hooks/useData.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useMe } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useLanguage, useT } from '../../hooks/useT.js';
+import { invoicesApi } from '../../store/invoicesApi.js';
+import { ClientFields } from './ClientFields.js';
+import { blankInvoice, copyOf, previewOf, toInput, valuesOf } from './invoiceValues.js';
+import { LinesField } from './LinesField.js';
+import { TermsFields } from './TermsFields.js';
+import { Totals } from './Totals.js';
+
+// The lines are one field of the form, which finds out for itself where their faults are.
+const WITHIN_LINES = Object.fromEntries(
+  Object.keys(invoiceLine.shape).flatMap((part) =>
+    Array.from({ length: LIMITS.invoiceLines }, (_, index) => [`lines.${index}.${part}`, 'lines']),
+  ),
+);
+
+function LiveTotals({ form }) {
+  const t = useT();
+  const [lines, taxRate, currency] = useWatch({
+    control: form.control,
+    name: ['lines', 'taxRate', 'currency'],
+  });
+  const totals = previewOf({ lines, taxRate, currency });
+  return totals ? <Totals totals={totals} /> : <Notice tone="orange" message={t('invoices.noTotal')} />;
+}
+
+function InvoiceForm({ id, ...options }) {
+  const t = useT();
+  const form = useRecordForm({
+    ...{ id, toInput, ...options },
+    schema: invoiceCreate,
+    fieldOf: () => WITHIN_LINES,
+    endpoint: id ? invoicesApi.changeInvoice : invoicesApi.addInvoice,
+  });
+  const currency = useWatch({ control: form.control, name: 'currency' });
+
+  return (
+    <Form form={form} label={t('invoices.saveDraft')}>
+      <ClientFields form={form} />
+      <LinesField form={form} currency={currency} />
+      <Card>
+        <Pair>
+          <TextField
+            form={form}
+            name="taxRate"
+            kind="amount"
+            placeholder="0"
+            label={t('invoices.taxRate')}
+            problem={t('invoices.badRate')}
+          />
+          <CurrencyField form={form} name="currency" label={t('invoices.currency')} />
+        </Pair>
+        <LiveTotals form={form} />
+      </Card>
+      <TermsFields form={form} isNew={!id} />
+    </Form>
+  );
+}
+
+const openOnceSaved = (navigation, t) => (invoice) => {
+  showToast(t('invoices.saved'));
+  if (navigation.isFocused()) navigation.replace('Invoice', { id: invoice.id });
+};
+
+export function NewInvoiceScreen({ navigation }) {
+  const t = useT();
+  const defaults = blankInvoice(useMe().workspace.currency, useLanguage(), useToday());
+  return (
+    <Page title={t('invoices.new')}>
+      <InvoiceForm draft="new invoice" defaults={defaults} onSaved={openOnceSaved(navigation, t)} />
+    </Page>
+  );
+}
+
+export function CopyInvoiceScreen({ navigation, route: { params } }) {
+  const t = useT();
+  const [language, today] = [useLanguage(), useToday()];
+  return (
+    <Page title={t('invoices.new')} query={useData(invoicesApi.invoice, { id: params.id })}>
+      {(invoice) => (
+        <InvoiceForm
+          draft={`copy of invoice ${invoice.id}`}
+          defaults={copyOf(invoice, language, today)}
+          onSaved={openOnceSaved(navigation, t)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function EditInvoiceScreen({ route: { params } }) {
+  const t = useT();
+  const [language, goBack] = [useLanguage(), useGoBack()];
+  return (
+    <Page title={t('invoices.edit')} query={useData(invoicesApi.invoice, { id: params.id })}>
+      {(invoice) => (
+        <InvoiceForm
+          id={invoice.id}
+          draft={`invoice ${invoice.id}`}
+          defaults={valuesOf(invoice, language)}
+          onSaved={() => goBack(t('invoices.saved'))}
+        />
+      )}
+    </Page>
+  );
+}

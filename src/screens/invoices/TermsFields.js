@@ -1,0 +1,45 @@
+import { LOCALES } from '@cadran/common/i18n/translator.js';
+import { addDays, isDate } from '@cadran/common/time.js';
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card.js';
+import { ChipsField } from '../../components/form/ChipsField.js';
+import { MomentField } from '../../components/form/MomentField.js';
+import { TextField } from '../../components/form/TextField.js';
+import { useT } from '../../hooks/useT.js';
+import { translators } from '../../i18n/index.js';
+
+const TERM_DAYS = [0, 15, 30, 60];
+const LANGUAGES = LOCALES.map((value) => ({ value, label: translators[value]('common.languageName') }));
+
+export function TermsFields({ form, isNew }) {
+  const t = useT();
+  const issueDate = useWatch({ control: form.control, name: 'issueDate' });
+  const terms =
+    isDate(issueDate) &&
+    TERM_DAYS.map((days) => ({
+      value: addDays(issueDate, days),
+      label: days ? t('invoices.inDays', { days }) : t('invoices.onReceipt'),
+    }));
+
+  return (
+    <>
+      <Card title={t('invoices.dates')}>
+        <MomentField form={form} name="issueDate" mode="date" label={t('invoices.issueDate')} />
+        <MomentField form={form} name="dueDate" mode="date" label={t('invoices.dueDate')} shortcuts={terms} />
+      </Card>
+      <Card title={t('invoices.document')}>
+        <TextField
+          form={form}
+          name="number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          label={t('invoices.number')}
+          hint={isNew && t('invoices.numberHint')}
+        />
+        <TextField form={form} name="reference" autoCorrect={false} label={t('invoices.reference')} />
+        <ChipsField form={form} name="locale" label={t('invoices.language')} options={LANGUAGES} />
+        <TextField form={form} name="notes" kind="long" label={t('invoices.notes')} />
+      </Card>
+    </>
+  );
+}

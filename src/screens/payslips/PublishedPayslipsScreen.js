@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { Avatar } from '../../components/Avatar.js';
+import { Card } from '../../components/Card.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
+import { Icon } from '../../components/Icon.js';
+import { MenuDialog } from '../../components/MenuDialog.js';
+import { ListPage } from '../../components/Page.js';
+import { Row } from '../../components/Row.js';
+import { SearchField } from '../../components/SearchField.js';
+import { showToast } from '../../components/Toasts.js';
+import { useList, useSend } from '../../hooks/useData.js';
+import { useT } from '../../hooks/useT.js';
+import { payslipsApi } from '../../store/payslipsApi.js';
+import { dotted } from '../../utils/text.js';
+import { PeriodPicker, usePeriod } from './PeriodPicker.js';
+import { usePayslipWords } from './usePayslipWords.js';
+
+function Publication({ payslip, onReplace }) {
+  const t = useT();
+  const send = useSend();
+  const words = usePayslipWords();
+  const [open, setOpen] = useState(null);
+  const { id, memberId, memberName: name } = payslip;
+  const dialog = { title: dotted(name, words.period(payslip)), onClose: () => setOpen(null) };
+  const choices = [
+    { icon: 'file-replace-outline', label: t('payslips.replace'), onPress: onReplace },
+    {
+      icon: 'trash-can-outline',
+      tone: 'red',
+      label: t('payslips.withdraw'),
+      onPress: () => setOpen('withdraw'),
+    },
+  ];
+
+  return (
+    <Card rows>
+      <Row
+        leading={<Avatar id={memberId} name={name} />}
+        title={name}
+        lines={[words.published(payslip)]}
+        trailing={<Icon name="dots-vertical" />}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && <MenuDialog {...dialog} choices={choices} />}
+      {open === 'withdraw' && (
+        <ConfirmDialog
+          {...dialog}
+          message={t('payslips.withdrawWarning', { name })}
+          confirmLabel={t('payslips.withdraw')}
+          onConfirm={() =>
+            send(payslipsApi.withdrawPayslip, { id }).then(() => showToast(t('payslips.withdrawn')))
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PublishedPayslipsScreen({ navigation }) {
+  const t = useT();
+  const period = usePeriod();
+  const [q, setQ] = useState();
+  const add = { label: t('payslips.new'), onPress: () => navigation.navigate('NewPayslip', { period }) };
+
+  return (
+    <ListPage
+      add={add}
+      title={t('payslips.published')}
+      list={useList(payslipsApi.publishedPayslips, { period, q })}
+      filtered={q}
+      renderItem={(payslip) => (
+        <Publication
+          payslip={payslip}
+          onReplace={() =>
+            navigation.navigate('ReplacePayslip', { period: payslip.period, memberId: payslip.memberId })
+          }
+        />
+      )}
+      empty={{
+        icon: 'account-cash-outline',
+        title: t('payslips.noneTitle'),
+        message: t('payslips.noneMessage'),
+        action: add,
+      }}
+      header={
+        <>
+          <PeriodPicker value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
+          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+        </>
+      }
+    />
+  );
+}
