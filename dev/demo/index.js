@@ -1,4 +1,5 @@
 import { attendance } from './attendance.js';
+import { billing } from './billing.js';
 import { corrections } from './corrections.js';
 import { drive } from './drive.js';
 import { expenses } from './expenses.js';
@@ -11,7 +12,19 @@ import { createTimeline } from './timeline.js';
 import { work } from './work.js';
 
 // Each puts its scenes on the timeline.
-const AREAS = [members, shifts, routine, attendance, corrections, leave, work, drive, tickets, expenses];
+const AREAS = [
+  members,
+  shifts,
+  routine,
+  attendance,
+  corrections,
+  leave,
+  work,
+  drive,
+  tickets,
+  billing,
+  expenses,
+];
 
 /** Fills an empty database with the demo company as it stands at `now`. */
 export async function seedDemo(now = Date.now()) {

@@ -6,6 +6,8 @@ const HEADINGS = 18;
 const SUM = 19;
 const TOTAL = 32;
 
+const lastPage = (pdf) => pdf.bufferedPageRange().count - 1;
+
 /** Figures take the room that they need, so that none is ever cut in two. The description has the rest. */
 function columnsFor(pdf, { headings, rows }) {
   let edge = RIGHT;
@@ -26,9 +28,13 @@ function drawHeadings(pdf, headings, columns, y) {
 
 function drawRow(pdf, [desc, ...figures], [first, ...others], keptWith) {
   makeRoom(pdf, heightOf(pdf, 'body', desc, first.width) + 2 * PADDING + keptWith);
-  const y = pdf.y + PADDING;
+  const [page, y] = [lastPage(pdf), pdf.y + PADDING];
+  const end = write(pdf, 'body', desc, { ...first, y }) + PADDING;
+  // The description may have run on to another page.
+  pdf.switchToPage(page);
   figures.forEach((figure, index) => write(pdf, 'body', figure, { ...others[index], y }));
-  pdf.y = write(pdf, 'body', desc, { ...first, y }) + PADDING;
+  pdf.switchToPage(lastPage(pdf));
+  pdf.y = end;
   rule(pdf, pdf.y);
 }
 
@@ -53,12 +59,12 @@ export function drawTable(pdf, wording) {
   const totalsHeight = 2 * PADDING + sums.length * SUM + TOTAL;
 
   makeRoom(pdf, 4 * HEADINGS);
-  const firstPages = pdf.bufferedPageRange().count;
+  const firstPage = lastPage(pdf);
   drawHeadings(pdf, headings, columns, pdf.y);
   for (const row of rows) drawRow(pdf, row, columns, row === rows.at(-1) ? totalsHeight : 0);
 
   const end = pdf.y;
-  for (let page = firstPages; page < pdf.bufferedPageRange().count; page += 1) {
+  for (let page = firstPage + 1; page <= lastPage(pdf); page += 1) {
     pdf.switchToPage(page);
     drawHeadings(pdf, headings, columns, MARGINS.top - HEADINGS);
   }

@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { apiClient, refused } from '../support/api.js';
+import { outcomesOf, times } from '../support/assertions.js';
+import { draftInvoice, publishPayslip, sentInvoice } from '../support/billing.js';
+import { createCompany } from '../support/company.js';
+import { spawnServer } from '../support/process.js';
+import { startTestServer } from '../support/server.js';
+
+const server = await startTestServer({ mail: false });
+const second = await spawnServer(server.env);
+after(() => second.stop().finally(server.stop));
+
+const onBoth = (member) => [member, { api: apiClient(second, { tokens: member.api.tokens }) }];
+const numberOf = async (member, number) => (await draftInvoice(member, { number })).number;
+
+test('invoices created together through two servers get each number once, with no gap', async () => {
+  const callers = onBoth((await createCompany(server)).finance);
+  const numbers = await Promise.all(times(40, (n) => numberOf(callers[n % 2])));
+  assert.deepEqual(
+    numbers.sort(),
+    times(40, (n) => `INV-${String(n + 1).padStart(4, '0')}`),
+  );
+});
+
+test('a number that is being typed never makes an unnumbered invoice fail', async () => {
+  const [here, there] = onBoth((await createCompany(server)).finance);
+  const typed = Promise.allSettled(times(9, (n) => numberOf(there, `INV-000${n + 1}`)));
+  const given = await Promise.all(times(9, () => numberOf(here)));
+  const numbers = [...given, ...(await typed).flatMap(({ value }) => value ?? [])];
+  assert.equal(new Set(numbers).size, numbers.length);
+});
+
+test('a typed number is used once in a workspace, whatever its letter case', async () => {
+  const [{ finance }, rival] = [await createCompany(server), await createCompany(server)];
+  const tries = times(6, (n) => numberOf(onBoth(finance)[n % 2], n < 3 ? 'A-7' : ' a-7 '));
+  assert.deepEqual(await outcomesOf(tries), { ok: 1, invoice_number_taken: 5 });
+  const { id } = await draftInvoice(finance);
+  await refused(finance.api.patch(`/invoices/${id}`, { number: 'A-7' }), 409, 'number');
+  assert.equal(await numberOf(rival.finance, 'A-7'), 'A-7');
+});
+
+test('the sequence goes on from a typed number with its prefix, and each prefix has its own', async () => {
+  const { admin } = await createCompany(server);
+  await numberOf(admin, 'CREDIT-50000');
+  await numberOf(admin, 'inv-9999');
+  assert.deepEqual([await numberOf(admin), await numberOf(admin)], ['INV-10000', 'INV-10001']);
+  await refused(admin.api.patch('/workspace', { invoicePrefix: 'F2028' }), 422, 'invoicePrefix');
+  await admin.api.patch('/workspace', { invoicePrefix: 'F2028/' });
+  assert.deepEqual([await numberOf(admin), await numberOf(admin)], ['F2028/0001', 'F2028/0002']);
+});
+
+test('deleting the latest draft leaves no gap, and a void invoice keeps its number', async () => {
+  const { finance } = await createCompany(server);
+  await finance.api.delete(`/invoices/${(await draftInvoice(finance)).id}`);
+  await finance.api.post(`/invoices/${(await draftInvoice(finance)).id}/void`);
+  assert.equal(await numberOf(finance), 'INV-0002');
+});
+
+test('of a payment and a voiding that arrive together, one wins', async () => {
+  const callers = onBoth((await createCompany(server)).finance);
+  const { id } = await sentInvoice(callers[0]);
+  const moves = times(8, (n) => callers[n % 2].api.post(`/invoices/${id}/${n % 2 ? 'pay' : 'void'}`));
+  assert.deepEqual(await outcomesOf(moves), { ok: 1, invoice_moved: 7 });
+});
+
+test('a month that is published twice at once makes one payslip', async () => {
+  const { admin, report } = await createCompany(server);
+  const tries = times(8, (n) => publishPayslip(onBoth(admin)[n % 2], report));
+  assert.deepEqual(await outcomesOf(tries), { ok: 1, payslip_exists: 7 });
+});
