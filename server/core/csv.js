@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 // Excel reads a file by its own regional settings. Where the comma is the decimal mark, it splits on semicolons.
@@ -14,7 +15,7 @@ const CELLS = {
 
 /**
  * Answers with a CSV file for the Excel of a `locale`. Each of its `columns` has a `key`, a `heading` and a `kind`
- * of cell, by default text. `rows` may be an async iterable, which is read as fast as the file is taken.
+ * of cell, by default text. `rows` may be an async iterable.
  */
 export async function sendCsv(res, { name, locale, columns, rows }) {
   const { stringify } = await import('csv-stringify');
@@ -33,7 +34,7 @@ export async function sendCsv(res, { name, locale, columns, rows }) {
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
   };
-  await pipeline(lines, stringify(format), res.attachment(name)).catch((error) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
+  // Sent only once whole, so that a failure is an error and never a file that lacks its last rows.
+  const file = await pipeline(lines, stringify(format), buffer);
+  res.attachment(name).send(file);
 }

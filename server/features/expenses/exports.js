@@ -53,18 +53,17 @@ function sendExpenses(res, viewer, expenses, locale = viewer.locale) {
   return sendCsv(res, { name, locale, columns, rows: rows() });
 }
 
-export async function exportFiltered(res, viewer, { locale, status = ['approved'], ...filters }) {
-  const read = (cursor) => listExpenses(viewer, { ...filters, status, cursor, limit: ROWS_AT_ONCE });
-  // Read before the answer starts, while a failure can still be told.
-  let page = await read();
-
-  async function* expenses() {
+async function* everyExpense(viewer, filters) {
+  let cursor;
+  do {
+    const page = await listExpenses(viewer, { ...filters, cursor, limit: ROWS_AT_ONCE });
     yield* page.items;
-    while (page.nextCursor) yield* (page = await read(page.nextCursor)).items;
-  }
-
-  await sendExpenses(res, viewer, expenses(), locale);
+    cursor = page.nextCursor;
+  } while (cursor);
 }
+
+export const exportFiltered = (res, viewer, { locale, status = ['approved'], ...filters }) =>
+  sendExpenses(res, viewer, everyExpense(viewer, { ...filters, status }), locale);
 
 export async function exportSelected(res, viewer, { locale, expenseIds }) {
   const expenses = await presentRequests(viewer, listedExpenses, await selected(viewer, expenseIds));
