@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { until } from './until.js';
 import { DOT_PNG, upload } from './uploads.js';
 
 const LUNCH = { amount: '12.50', currency: 'EUR', category: 'meals', date: '2027-01-05' };
@@ -24,3 +25,20 @@ export async function giveExpenses({ admin, report }) {
   await submitExpense(report, { receiptId: await receiptOf(report) });
   return addExpense(admin, { date: '2099-01-31', recurrence: 'monthly', receiptId: await receiptOf(admin) });
 }
+
+/** Gives the form's receipt field a file, through one of its buttons. */
+export async function pickReceipt(app, button, file) {
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap(button);
+  await (await choosing).setFiles(file);
+}
+
+/** Waits until the receipt's picture has been drawn. */
+export const seesReceipt = (app) =>
+  until(() =>
+    app
+      .button('Show the receipt')
+      .locator('img')
+      .last()
+      .evaluate((image) => image.naturalWidth),
+  );

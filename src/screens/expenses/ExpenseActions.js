@@ -30,7 +30,7 @@ export function NextStep({ expense }) {
       {can.withdraw && <Button look="outlined" label={t('requests.withdraw')} {...move} />}
       {can.edit && status === 'draft' && (
         <ButtonPair
-          secondary={{ label: t('expenses.change'), ...edit }}
+          secondary={{ label: t(expense.receiptId ? 'expenses.change' : 'expenses.complete'), ...edit }}
           primary={{ label: t('expenses.submit'), ...move }}
         />
       )}

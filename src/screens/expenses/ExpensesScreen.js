@@ -23,7 +23,10 @@ import { useExpenseWords } from './useExpenseWords.js';
 function Totals({ query: { status, reimbursed, ...query }, chosen, onChoose }) {
   const t = useT();
   const { sums } = useExpenseWords();
-  const totals = useData(expensesApi.expenseTotals, query).data?.items ?? [];
+  // All that was ever paid back is of interest only for a period, a project and the like.
+  const isNarrow = Object.entries(query).some(([name, value]) => value && name !== 'memberId');
+  const totals =
+    useData(expensesApi.expenseTotals, isNarrow ? query : { ...query, reimbursed: false }).data?.items ?? [];
   const figures = Object.entries(STATUSES.expense).flatMap(([stage, { tone }]) => {
     const amounts = totals.filter((total) => total.stage === stage);
     if (amounts.length === 0) return [];

@@ -1,6 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Filters } from '../../components/Filters.js';
 import { Icon } from '../../components/Icon.js';
 import { CardList } from '../../components/Page.js';
@@ -10,8 +10,8 @@ import { Touchable } from '../../components/Touchable.js';
 import { TOUCH } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useT } from '../../hooks/useT.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { expensesApi } from '../../store/expensesApi.js';
-import { membersApi } from '../../store/membersApi.js';
 import { queryOf } from '../../utils/filters.js';
 import { dotted } from '../../utils/text.js';
 import { ExpenseCard } from './ExpenseCard.js';
@@ -58,7 +58,7 @@ export function ReimbursementsScreen({ navigation }) {
     </Touchable>
   );
   const filters = [
-    { name: 'memberId', label: t('expenses.member'), source: { endpoint: membersApi.directory } },
+    { name: 'memberId', label: t('expenses.member'), source: { endpoint: directoryApi.directory } },
   ];
 
   return (
@@ -82,7 +82,12 @@ export function ReimbursementsScreen({ navigation }) {
               <Row
                 role="checkbox"
                 aria-checked={allTicked}
-                leading={<Tick ticked={allTicked} />}
+                leading={
+                  <View style={styles.all}>
+                    <Tick ticked={allTicked} />
+                  </View>
+                }
+                trailing={false}
                 title={t('reimbursements.all')}
                 lines={[dotted(...words.sums(owed))]}
                 onPress={toggleAll}
@@ -96,4 +101,7 @@ export function ReimbursementsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ tick: { width: TOUCH, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  all: { marginLeft: 14, marginRight: -2 },
+  tick: { width: TOUCH, alignItems: 'center', justifyContent: 'center' },
+});

@@ -25,7 +25,7 @@ async function adapter(config) {
   });
   const reply = await response.text();
   network.exchanges.push({ url, reply });
-  return { config, status: response.status, data: reply, headers: {} };
+  return { config, status: response.status, data: reply, headers: Object.fromEntries(response.headers) };
 }
 
 // A phone refuses text that is outside a `Text`. The test renderer lets it pass.
