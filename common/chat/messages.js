@@ -1,7 +1,9 @@
 // A body is plain text, in which `<@id>` mentions a member.
 const MENTION = /<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>/g;
 const TOO_LONG = /^(.{140}).+$/su;
-const FILE_KINDS = { image: 'photo', video: 'video', audio: 'voice' };
+const MEDIA = { image: 'photo', video: 'video', audio: 'voice' };
+
+export const FILE_KINDS = [...Object.values(MEDIA), 'file'];
 
 export const mentionOf = (memberId) => `<@${memberId}>`;
 
@@ -16,7 +18,7 @@ export const spelt = (body, names) =>
 
 /** `photo`, `video`, `voice`, or `file` for what can't be shown or played in place. */
 export function fileKindOf({ mime, width, durationSec }) {
-  const kind = FILE_KINDS[mime.split('/')[0]];
+  const kind = MEDIA[mime.split('/')[0]];
   return !kind || (kind === 'photo' && !width) || (kind === 'voice' && !durationSec) ? 'file' : kind;
 }
 

@@ -1,5 +1,6 @@
 import { attendance } from './attendance.js';
 import { billing } from './billing.js';
+import { chat } from './chat.js';
 import { corrections } from './corrections.js';
 import { drive } from './drive.js';
 import { expenses } from './expenses.js';
@@ -22,6 +23,7 @@ const AREAS = [
   work,
   drive,
   tickets,
+  chat,
   billing,
   expenses,
 ];

@@ -5,8 +5,8 @@ import { SPACE } from '../constants/themes.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { Text } from './Text.js';
 
-/** A bar under its label and its percentage, which may pass 100. */
-export function Meter({ label, percent, tone }) {
+/** A bar under its label and its percentage, which may pass 100, or another `figure`. `track` is the colour behind it. */
+export function Meter({ label, percent, figure, tone, track }) {
   const format = useFormat();
   const { tones } = useTheme();
   return (
@@ -16,7 +16,7 @@ export function Meter({ label, percent, tone }) {
           {label}
         </Text>
         <Text tone={tone} bold>
-          {format.percent(percent)}
+          {figure ?? format.percent(percent)}
         </Text>
       </View>
       <Bar
@@ -27,7 +27,7 @@ export function Meter({ label, percent, tone }) {
         height={SPACE.sm}
         borderWidth={0}
         color={tones[tone].color}
-        unfilledColor={tones.grey.tint}
+        unfilledColor={track ?? tones.grey.tint}
       />
     </View>
   );

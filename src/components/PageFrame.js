@@ -38,8 +38,11 @@ export function useScrolling({ query, add }) {
   };
 }
 
-/** What every screen sits in. A `root` screen has no way back; `add` is the round button's `{ label, onPress }`. */
-export function PageFrame({ title, root, aside, add, children }) {
+/**
+ * What every screen sits in. A `root` screen has no way back; `add` is the round button's `{ label, onPress }`.
+ * A `pinned` one has a field at its foot, which stays above the keyboard.
+ */
+export function PageFrame({ title, root, aside, add, pinned, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -50,7 +53,7 @@ export function PageFrame({ title, root, aside, add, children }) {
 
   return (
     <KeyboardAvoidingView
-      behavior={SCROLLS_CLEAR_OF_KEYBOARD ? undefined : 'padding'}
+      behavior={SCROLLS_CLEAR_OF_KEYBOARD && !pinned ? undefined : 'padding'}
       style={[styles.page, clear, { backgroundColor: colors.background }]}
     >
       <View style={[styles.column, styles.header]}>

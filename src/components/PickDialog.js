@@ -14,7 +14,7 @@ export const PEOPLE = {
   icon: 'account-outline',
   search: 'common.searchPeople',
   row: (person, t) => ({
-    leading: <Avatar name={person.name} />,
+    leading: <Avatar name={person.name} url={person.avatarUrl} />,
     lines: [dotted(person.role && t(`roles.${person.role}`), person.department)],
   }),
 };

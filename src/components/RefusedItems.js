@@ -1,9 +1,9 @@
+import { spelt } from '@cadran/common/chat/messages.js';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { SPACE } from '../constants/themes.js';
 import { useAction } from '../hooks/useAction.js';
 import { useFormat } from '../hooks/useFormat.js';
-import { useOutbox } from '../hooks/useOutbox.js';
 import { useT } from '../hooks/useT.js';
 import { UploadRows } from '../screens/uploads/Uploads.js';
 import { discard, retry } from '../store/outbox.js';
@@ -20,37 +20,55 @@ const TITLES = {
   ticket: 'tickets.refused',
   expense: 'expenses.refused',
   comment: 'tasks.refused.comment',
+  message: 'chat.refused.message',
+  edit: 'chat.refused.edit',
+  deletion: 'chat.refused.deletion',
+  reaction: 'chat.refused.reaction',
   'timer-start': 'tasks.refused.start',
   'timer-stop': 'tasks.refused.stop',
 };
 
-function Refused({ id, kind, about, data, deviceTime, error }) {
+/** The buttons that `forget` an item of the outbox, with its uploads, and that send it `again`. */
+export function useQueuedItem(id, attachmentIds) {
   const t = useT();
-  const format = useFormat();
   const dispatch = useDispatch();
   const forget = useAction(async () => {
     await dispatch(discard(id));
-    data.attachmentIds?.forEach((upload) => dispatch(cancelUpload(upload)));
+    attachmentIds?.forEach((upload) => dispatch(cancelUpload(upload)));
   });
   const again = useAction(() => dispatch(retry(id)));
+  return { forget: { ...forget, label: t('common.discard') }, again: { ...again, label: t('common.retry') } };
+}
+
+function Refused({ id, kind, about, data, shown, deviceTime, error }) {
+  const t = useT();
+  const format = useFormat();
+  const { forget, again } = useQueuedItem(id, data.attachmentIds);
   const written = data.body ?? data.description;
   const message = `${dotted(about.title, format.moment(deviceTime))}\n${describeError(error, t)}`;
   return (
     <Notice tone="red" title={t(TITLES[kind])} message={message}>
-      {Boolean(written) && <Folded text={written} />}
+      {Boolean(written) && <Folded text={spelt(written, shown?.mentionNames ?? {})} />}
       <UploadRows ids={data.attachmentIds} />
-      <ButtonPair
-        secondary={{ tone: 'red', label: t('common.discard'), ...forget }}
-        primary={{ tone: 'red', label: t('common.retry'), ...again }}
-      />
+      <ButtonPair secondary={{ tone: 'red', ...forget }} primary={{ tone: 'red', ...again }} />
     </Notice>
   );
 }
 
 /** Items of the outbox that were refused: all, or a module's, or a record's. They stay until discarded. */
 export function RefusedItems({ module, recordId, spaced }) {
-  const refused = useOutbox(({ state, kind }) => state === 'failed' && TITLES[kind]).filter(
-    (item) => (!module || item.module === module) && (!recordId || item.about.id === recordId),
+  // A refused message shows in its conversation, for as long as the member has that.
+  const showsElsewhere = ({ kind, about }, { chat }) =>
+    kind === 'message' && chat.summaries[about.conversationId];
+  const refused = useSelector(
+    (state) =>
+      state.outbox.filter(
+        (item) => item.state === 'failed' && TITLES[item.kind] && !showsElsewhere(item, state),
+      ),
+    shallowEqual,
+  ).filter(
+    (item) =>
+      (!module || item.module === module) && (!recordId || Object.values(item.about).includes(recordId)),
   );
   if (refused.length === 0) return null;
   return (

@@ -18,6 +18,7 @@ export function Row({
   trailing,
   button,
   flush,
+  style,
   onPress,
   children,
   ...props
@@ -25,7 +26,7 @@ export function Row({
   const row = (
     <Touchable
       onPress={onPress}
-      style={[styles.row, flush && styles.flush, button && styles.words]}
+      style={[styles.row, flush && styles.flush, button && styles.words, style]}
       {...props}
     >
       {icon ? <Icon name={icon} tone={tone} /> : leading}

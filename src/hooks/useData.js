@@ -21,9 +21,9 @@ export const useData = (endpoint, arg, { skip } = {}) =>
 
 const itemsIn = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
-/** The same for a paged list, with its `items` so far, `loadMore` and `loadAll`. */
-export function useList(endpoint, arg = {}, { skip } = {}) {
-  const query = endpoint.useInfiniteQuery(skip ? skipToken : arg);
+/** The same for a paged list, with its `items` so far, `loadMore` and `loadAll`. `afresh` is for one that no event renews. */
+export function useList(endpoint, arg = {}, { skip, afresh } = {}) {
+  const query = endpoint.useInfiniteQuery(skip ? skipToken : arg, { refetchOnMountOrArgChange: afresh });
   const { data, ...rest } = useWithSaved(endpoint, arg, query);
   const items = useMemo(() => itemsIn(data), [data]);
   const loadMore = () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage();

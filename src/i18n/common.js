@@ -56,6 +56,8 @@ export const common = {
       minutes: '%{minutes} min',
       nothingToChoose: 'Nothing to choose from yet',
       shortcuts: 'Shortcuts',
+      copied: 'Copied',
+      notCopied: 'This could not be copied.',
     },
     errors: {
       unreachable: 'The server cannot be reached. Check your connection and try again.',
@@ -154,6 +156,8 @@ export const common = {
       minutes: '%{minutes} min',
       nothingToChoose: 'Aucun choix pour le moment',
       shortcuts: 'Raccourcis',
+      copied: 'Copié',
+      notCopied: 'La copie a échoué.',
     },
     errors: {
       unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',

@@ -2,8 +2,10 @@ import { createTranslators } from '@cadran/common/i18n/translator.js';
 import { approvals } from './approvals.js';
 import { attendance } from './attendance.js';
 import { auth } from './auth.js';
+import { chat } from './chat.js';
 import { comments } from './comments.js';
 import { common } from './common.js';
+import { directory } from './directory.js';
 import { expenses } from './expenses.js';
 import { files } from './files.js';
 import { home } from './home.js';
@@ -29,7 +31,9 @@ export const catalogues = [
   approvals,
   attendance,
   auth,
+  chat,
   comments,
+  directory,
   common,
   projects,
   tasks,

@@ -8,6 +8,7 @@ export const settings = {
         finance: 'Finance',
         administration: 'Administration',
         account: 'Account',
+        company: 'Company',
       },
     },
     settings: {
@@ -53,6 +54,7 @@ export const settings = {
         finance: 'Finances',
         administration: 'Administration',
         account: 'Compte',
+        company: 'Entreprise',
       },
     },
     settings: {

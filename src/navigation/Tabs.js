@@ -3,12 +3,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon.js';
 import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
+import { load as loadChat } from '../screens/chat/navigation.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
+import { badgeText } from '../screens/notifications/useUnread.js';
 import { load as loadTasks } from '../screens/tasks/navigation.js';
+import { countUnread } from '../store/chat/slice.js';
 import { onDemand } from './onDemand.js';
 
 export const TABS = [
@@ -21,6 +25,7 @@ export const TABS = [
     label: 'tasks.title',
     need: 'tasks.read',
   },
+  { name: 'Chat', path: 'chat', load: loadChat, icon: 'chat', label: 'chat.title', need: 'chat.read' },
   { name: 'More', path: 'more', component: MoreScreen, icon: 'view-grid', label: 'more.title' },
 ].map((tab) => ({ ...tab, component: tab.component ?? onDemand(tab.name, tab.load) }));
 
@@ -40,6 +45,11 @@ export function Tabs() {
   const may = useMay();
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const count = useSelector(countUnread);
+  const unread = count > 0 && {
+    tabBarBadge: badgeText(count),
+    tabBarAccessibilityLabel: t('chat.tabUnread', { count }),
+  };
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
@@ -48,6 +58,7 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelStyle: fonts.labelMedium,
+        tabBarBadgeStyle: { color: colors.onError },
       }}
     >
       {TABS.filter(({ need }) => may(need)).map(({ name, component, icon, label }) => (
@@ -61,6 +72,7 @@ export function Tabs() {
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} />
             ),
+            ...(name === 'Chat' && unread),
           }}
         />
       ))}

@@ -1,5 +1,7 @@
 import * as approvals from '../screens/approvals/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
+import * as chat from '../screens/chat/navigation.js';
+import * as directory from '../screens/directory/navigation.js';
 import * as expenses from '../screens/expenses/navigation.js';
 import * as files from '../screens/files/navigation.js';
 import * as invoices from '../screens/invoices/navigation.js';
@@ -31,6 +33,8 @@ export const SCREENS = [
   projects,
   tickets,
   files,
+  chat,
+  directory,
   expenses,
   invoices,
   payslips,

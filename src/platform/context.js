@@ -27,6 +27,8 @@ import { createContext, use } from 'react';
  * - `viewer.kept`: copies for reading offline, with `add(address, attachment)`, `ids()`, `remove(id)`, and
  *   `read(id)`, which gives what `viewer.saveKept(copy, { id, name, mime })` takes.
  * - `viewer.dropCopies()` deletes those and any others. So does a picked file's `discard()`, only on a phone.
+ * - `uploads.fileAt(uri, mime)`: what the camera or the microphone made, as a picked file.
+ * - `openSettings()`, only on a phone; `atDesk`, only where there is a mouse and so a keyboard.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

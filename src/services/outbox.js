@@ -78,14 +78,16 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
   }
 
   async function deliver(item) {
-    const outcome = await send(requestFor(item)).then(
+    const outcome = await send(requestFor(item), item).then(
       (result) => ({ state: 'sent', result: item.dropsResult ? null : result }),
       (error) => (isRefusal(error) ? { state: 'failed', error } : Promise.reject(error)),
     );
+    if (outcome.state === 'sent' && item.leavesWhenSent) return remove(item.id);
     await amend(item.id, () => ({ ...outcome, settled: mark() }));
     if (!closed) onSettled(item);
     const sent = items.filter(({ state, module }) => state === 'sent' && module === item.module);
     for (const old of sent.slice(0, -SENT_ITEMS_KEPT)) await remove(old.id);
+    return undefined;
   }
 
   async function advance(name) {
@@ -108,7 +110,10 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     mark,
     remove,
 
-    /** Queues `{ id, kind, lane, module, method, url, data, holdFor?, dropsResult? }`. Resolves once it is stored. */
+    /**
+     * Queues `{ id, kind, lane, module, method, url, data, holdFor?, dropsResult?, leavesWhenSent? }`.
+     * Resolves once it is stored.
+     */
     add(fields) {
       const item = { holdFor: 0, ...fields, state: 'pending', deviceTime: iso(Date.now()), order: mark() };
       return edit(() => withStored(item));

@@ -1,4 +1,4 @@
-// An account is one member on one server: their client, their shelf of storage, their outbox and uploader.
+// An account is one member on one server: their client, shelf of storage, outbox, uploader and chat.
 // They are made together and closed together, so nothing of one member is ever sent as another.
 import { DEFAULT_LOCALE, LOCALES } from '@cadran/common/i18n/translator.js';
 import { LIMITS } from '@cadran/common/limits.js';
@@ -6,10 +6,12 @@ import { MINUTE } from '@cadran/common/time.js';
 import { createClient } from '../services/client.js';
 import { createHttp } from '../services/http.js';
 import { createOutbox } from '../services/outbox.js';
-import { accountShelf, deviceShelf } from '../services/storage.js';
+import { accountShelf, CHAT_CACHE, deviceShelf } from '../services/storage.js';
 import { afterUploads } from '../services/uploads/afterUploads.js';
 import { createUploader } from '../services/uploads/uploader.js';
 import { api } from './api.js';
+import { createChatLink } from './chat/link.js';
+import { chatActions } from './chat/slice.js';
 import { draftsRestored } from './drafts.js';
 import { homeApi } from './homeApi.js';
 import { stayLive } from './live.js';
@@ -63,9 +65,12 @@ export const openAccount =
       accessToken,
       onExpired: () => dispatch(leaveAccount({ expired: true })),
     });
+    const chat = createChatLink({ client, shelf, memberId, dispatch, getState });
+    const requestFor = (item) =>
+      item.module === 'chat' ? (config) => chat.deliver(item, config) : client.request;
     const outbox = createOutbox({
       shelf,
-      send: (config) => afterUploads(uploader, client.request, config),
+      send: (config, item) => afterUploads(uploader, requestFor(item), config),
       onChange: (items) => dispatch(outboxChanged(items)),
       onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
     });
@@ -78,18 +83,24 @@ export const openAccount =
       onRecorded: ({ module }) => dispatch(api.util.invalidateTags([module])),
     });
 
-    const [caches, drafts] = await Promise.all([shelf.readAll('cache/'), shelf.readAll('drafts/')]);
+    const [caches, drafts, chats] = await Promise.all([
+      shelf.readAll('cache/'),
+      shelf.readAll('drafts/'),
+      shelf.read(CHAT_CACHE),
+    ]);
     const replies = caches.flat();
     for (const { data } of replies) outbox.mark(data.asOf);
     await Promise.all([outbox.resume(), uploader.reload()]);
     dispatch(closeAccount());
     dispatch(savedRestored(replies));
     dispatch(draftsRestored(drafts));
+    dispatch(chatActions.chatRestored(chats));
 
-    const stopLiving = stayLive({ server, client, outbox, uploader }, dispatch, extra);
-    const close = () => [client.close, outbox.close, uploader.close, stopLiving].forEach((stop) => stop());
-    extra.account.current = { memberId, client, shelf, outbox, files, uploader, close };
+    const live = stayLive({ server, client, outbox, uploader, chat }, dispatch, extra);
+    const close = () => [client, outbox, uploader, chat, live].forEach((part) => part.close());
+    extra.account.current = { memberId, client, shelf, outbox, files, uploader, chat, close };
     dispatch(arrival);
+    chat.start(live.socket);
     // Home carries the member's permissions, so it is kept fresh whichever screen is showing.
     dispatch(homeApi.home.initiate());
   };

@@ -8,13 +8,21 @@ import { notificationsApi } from './notificationsApi.js';
 const MOST_WAITING = 2;
 
 // `since` is the server's time at the first reply. What is older was there before the app opened.
-const initialState = { since: null, known: {}, queue: [] };
+const initialState = { since: null, known: {}, queue: [], watchedId: null };
+
+/** Whether it only passes by, and is in no inbox. */
+export const isPassing = ({ type }) => type === 'channel_message';
 
 function add(state, notifications) {
-  const fresh = notifications.filter(({ id, readAt }) => !readAt && !state.known[id]);
+  const unknown = notifications.filter(({ id, readAt }) => !readAt && !state.known[id]);
+  for (const { id } of unknown.filter((each) => !isPassing(each))) state.known[id] = true;
+  const fresh = unknown.filter(({ recordId }) => recordId !== state.watchedId);
   if (fresh.length === 0) return;
-  for (const { id } of fresh) state.known[id] = true;
-  const [showing, ...waiting] = [...state.queue, ...fresh];
+  // A conversation's latest message takes the place of the one before.
+  const latest = new Map(
+    [...state.queue, ...fresh].map((each) => [each.seq ? each.type + each.recordId : each.id, each]),
+  );
+  const [showing, ...waiting] = latest.values();
   state.queue = [showing, ...waiting.slice(-MOST_WAITING)];
 }
 
@@ -27,6 +35,11 @@ export const banners = createSlice({
   initialState,
   reducers: {
     notificationPushed: (state, { payload }) => add(state, [payload]),
+    /** Takes the `id` of a record, and whether it `isOnScreen`. Its news then needs no banner. */
+    recordWatched(state, { payload: { id, isOnScreen } }) {
+      if (isOnScreen) state.queue = state.queue.filter(({ recordId }) => recordId !== id);
+      if (isOnScreen || state.watchedId === id) state.watchedId = isOnScreen ? id : null;
+    },
     /** Takes the id of a notification, or of a record for all of its own. */
     bannersDismissed(state, { payload }) {
       state.queue = state.queue.filter(({ id, recordId }) => id !== payload && recordId !== payload);
@@ -44,4 +57,4 @@ export const banners = createSlice({
       ),
 });
 
-export const { notificationPushed, bannersDismissed } = banners.actions;
+export const { notificationPushed, bannersDismissed, recordWatched } = banners.actions;

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api.js';
 import { banners } from './banners.js';
+import { chat } from './chat/slice.js';
 import { drafts } from './drafts.js';
 import { outbox } from './outbox.js';
 import { preferences } from './preferences.js';
@@ -17,7 +18,7 @@ import { uploads } from './uploads.js';
 export function createStore(handed) {
   const extra = { ...handed, account: { current: null } };
   return configureStore({
-    reducer: combineSlices(status, session, preferences, drafts, outbox, uploads, saved, banners, api),
+    reducer: combineSlices(status, session, preferences, drafts, outbox, uploads, saved, banners, chat, api),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
         .prepend(createReactions(extra))

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@cadran/common/time.js';
 import { followPushChannel } from '../services/pushChannel.js';
 import { openSocket } from '../services/socket.js';
 import { api, TAGS } from './api.js';
-import { notificationPushed } from './banners.js';
+import { isPassing, notificationPushed } from './banners.js';
 import { renewMentions, renewOldest } from './renewals.js';
 import { closeUndoWindows } from './taskTaps.js';
 
@@ -10,11 +10,11 @@ const REFETCH_EVERY = 2 * MINUTE;
 // An administrator hears of every punch in the company.
 const BETWEEN_HINTS = SECOND;
 // Their events name a member, as nearly every reply does.
-const ABOUT_MEMBERS = ['me', 'members', 'notifications'];
+const ABOUT_MEMBERS = ['me', 'members', 'directory', 'notifications'];
 
-/** Keeps what is on screen fresh and the outbox moving. Gives the function that stops it. */
+/** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, and `close`. */
 export function stayLive(
-  { server, client, outbox, uploader },
+  { server, client, outbox, uploader, chat },
   dispatch,
   { platform, WebSocket, openPushChannel },
 ) {
@@ -38,7 +38,9 @@ export function stayLive(
     frameListeners.forEach((listener) => listener({ type, data }));
     if (type === 'record.changed') hinted.add(data.module);
     if (type === 'record.changed' && !ABOUT_MEMBERS.includes(data.module)) changed.push(data.id);
-    if (type === 'notification') hinted.add('notifications');
+    if (type === 'notification' && data.seq) dispatch(notificationPushed(data));
+    if (type === 'notification' && !isPassing(data)) hinted.add('notifications');
+    chat.hear({ type, data });
     if (!resting) followHints();
   }
 
@@ -52,24 +54,37 @@ export function stayLive(
     push?.retry();
     outbox.resume();
     uploader.resume();
+    chat.catchUp();
     refetch(TAGS);
     dispatch(renewOldest());
   }
 
-  const socket = openSocket({ server, client, WebSocket, onFrame, onGap: catchUp });
+  const socket = openSocket({
+    server,
+    client,
+    WebSocket,
+    onFrame,
+    onGap: catchUp,
+    onFirstOpen: chat.catchUp,
+  });
   const timer = setInterval(catchUp, REFETCH_EVERY);
   const stopWatching = platform.onWake(() => {
     socket.hurry();
     catchUp();
   });
-  const stopWatchingSleep = platform.onSleep?.(() => dispatch(closeUndoWindows()));
+  const stopWatchingSleep = platform.onSleep?.(() => {
+    dispatch(closeUndoWindows());
+    chat.save();
+  });
 
-  return () => {
+  function close() {
     socket.close();
     push?.close();
     clearInterval(timer);
     clearTimeout(resting);
     stopWatching();
     stopWatchingSleep?.();
-  };
+  }
+
+  return { socket, close };
 }

@@ -4,7 +4,6 @@ const member = (id) => `/members/${id}`;
 
 export const membersApi = addEndpoints(['members'], ({ read, list, write }) => ({
   members: list('/members'),
-  directory: list('/directory'),
   member: read(member),
   addMember: write('post', '/members'),
   changeMember: write('patch', member),

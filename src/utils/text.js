@@ -15,3 +15,12 @@ export function initialsOf(name) {
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
   return ends.map((word) => [...word][0].toUpperCase()).join('');
 }
+
+const wordsIn = (text) => folded(text).split(/[\s'’-]+/);
+
+/** Whether a text has each word of a search in it. */
+export const holdsWords = (text, q) => wordsIn(q).every((word) => folded(text).includes(word));
+
+/** Whether each word of a search starts a word of a text. */
+export const startsWords = (text, q) =>
+  wordsIn(q).every((start) => wordsIn(text).some((word) => word.startsWith(start)));

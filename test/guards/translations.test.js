@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { FILE_KINDS } from '@cadran/common/chat/messages.js';
 import { RECURRENCES } from '@cadran/common/expenses/recurrence.js';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
@@ -88,6 +89,7 @@ const ENDINGS = {
   'expenses.periods.': constant('EXPENSE_PERIODS'),
   'expenses.recurrences.': RECURRENCES,
   'expenses.totals.': [...EXPENSE_STATUSES, 'reimbursed'],
+  'chat.files.': FILE_KINDS,
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,
@@ -107,6 +109,7 @@ const ENDINGS = {
 };
 
 const SERVER_ENDINGS = {
+  'chat.files.': FILE_KINDS,
   'errors.': server.errorCodes.flatMap(stringsOf),
   'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
   'expenseExport.columns.': Object.keys(EXPORTED),

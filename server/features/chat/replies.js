@@ -1,3 +1,4 @@
+import { FILE_KINDS } from '@cadran/common/chat/messages.js';
 import { CONVERSATION_KINDS } from '@cadran/common/schemas/chat.js';
 import * as z from 'zod';
 import {
@@ -17,7 +18,7 @@ const version = count.describe("Counts a conversation's messages, edits, deletio
 
 const written = {
   ...{ id, seq: count, version, authorId: id, authorName: string(), body: string() },
-  fileKind: oneOf(['photo', 'video', 'voice', 'file']).nullable(),
+  fileKind: oneOf(FILE_KINDS).nullable(),
 };
 const glimpse = shape({ ...written, deleted: boolean() });
 

@@ -1,7 +1,7 @@
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
-import { uploads } from './uploads.js';
+import { atDesk, uploads } from './uploads.js';
 import { viewer } from './viewer.js';
 
 const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
@@ -9,6 +9,7 @@ const keyOf = (memberId) => `cadran/1/credential/${memberId}`;
 export const platform = {
   server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
   links: { prefixes: [], path: 'app' },
+  atDesk,
   MomentInput,
   Pager,
   uploads,

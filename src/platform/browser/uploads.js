@@ -34,6 +34,12 @@ function pick(source, oneOf) {
   }).finally(() => input.remove());
 }
 
+async function fileAt(uri) {
+  const content = await (await fetch(uri)).blob();
+  URL.revokeObjectURL(uri);
+  return { content, size: content.size, mime: content.type.split(';')[0], discard: () => null };
+}
+
 const database = createStore('cadran-uploads', 'files');
 
 function openFiles(memberId) {
@@ -78,11 +84,12 @@ function openFiles(memberId) {
   };
 }
 
+export const atDesk = !window.matchMedia('(pointer: coarse)').matches;
+
 export const uploads = {
   // At a desk, asking for the camera would only open the file dialog again.
-  sources: window.matchMedia('(pointer: coarse)').matches
-    ? ['files', 'photos', 'camera']
-    : ['files', 'photos'],
+  sources: atDesk ? ['files', 'photos'] : ['files', 'photos', 'camera'],
   pick,
+  fileAt,
   openFiles,
 };

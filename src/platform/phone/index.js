@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
@@ -18,6 +18,7 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVIC
 export const platform = {
   server: { address: null, changeable: true, accepts: isPrivateLine },
   links: { prefixes: ['cadran://'] },
+  openSettings: () => Linking.openSettings(),
   MomentInput,
   Pager,
   reminders,

@@ -32,17 +32,25 @@ const forOneOf = (types) => ({
   camera: takePhoto,
 });
 
+export function fileAt(uri, mime) {
+  const content = new File(uri);
+  return {
+    content,
+    mime,
+    name: content.name,
+    size: content.size,
+    discard: () => content.exists && content.delete(),
+  };
+}
+
 export async function pick(source, oneOf) {
   const { assets } = await (oneOf ? forOneOf(oneOf) : PICKERS)[source]();
   return (assets ?? []).map(({ uri, name, fileName, mimeType, duration }) => {
-    const file = new File(uri);
+    const file = fileAt(uri, mimeType ?? '');
     return {
+      ...file,
       name: name ?? fileName ?? file.name,
-      mime: mimeType ?? '',
-      size: file.size,
       durationSec: duration ? duration / SECOND : undefined,
-      content: file,
-      discard: () => file.exists && file.delete(),
     };
   });
 }

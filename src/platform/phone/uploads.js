@@ -3,7 +3,7 @@ import axios from 'axios';
 import { fetch } from 'expo/fetch';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { pick, sources } from './pickers.js';
+import { fileAt, pick, sources } from './pickers.js';
 
 const VIDEO_SIDE = 1280;
 
@@ -73,4 +73,4 @@ function openFiles(memberId) {
   };
 }
 
-export const uploads = { sources, pick, openFiles };
+export const uploads = { sources, pick, fileAt, openFiles };

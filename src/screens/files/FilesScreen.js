@@ -13,7 +13,7 @@ import { useT } from '../../hooks/useT.js';
 import { filesApi, uploadInto } from '../../store/filesApi.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { Uploads } from '../uploads/Uploads.js';
-import { useUploader } from '../uploads/useUploader.js';
+import { choicesOf, useUploader } from '../uploads/useUploader.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { FileRow } from './FileRow.js';
 import { FolderNotice } from './FolderNotice.js';
@@ -42,12 +42,7 @@ export function FilesScreen({ navigation, route }) {
     onPress: () => setAdding('menu'),
   };
   const choices = [
-    ...uploader.sources.map(({ source, ...look }) => ({
-      ...look,
-      // iOS shows no picker over a dialog that is closing.
-      stays: true,
-      onPress: () => uploader.pick(source).then(() => setAdding(null)),
-    })),
+    ...Object.values(choicesOf(uploader, () => setAdding(null))),
     { icon: 'folder-plus-outline', label: t('files.newFolder'), onPress: () => setAdding('folder') },
   ];
   const aside = id

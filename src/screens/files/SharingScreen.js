@@ -14,8 +14,8 @@ import { Text } from '../../components/Text.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { useT } from '../../hooks/useT.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { filesApi } from '../../store/filesApi.js';
-import { membersApi } from '../../store/membersApi.js';
 import { dotted } from '../../utils/text.js';
 
 const rightOf = (canEdit, t) => t(canEdit ? 'sharing.canEdit' : 'sharing.canView');
@@ -100,7 +100,7 @@ function Sharing({ folder: { id, name, ownerId, published, sharedWith, shares, c
         <PickDialog
           several
           title={t('sharing.addPeople')}
-          endpoint={membersApi.directory}
+          endpoint={directoryApi.directory}
           except={[ownerId, ...sharedWith]}
           value={[]}
           onPick={add.onPress}

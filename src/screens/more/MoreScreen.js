@@ -12,7 +12,7 @@ import { dotted } from '../../utils/text.js';
 
 const GROUPS = ['mine', 'company', 'team', 'finance', 'administration', 'account'];
 
-export function MoreScreen() {
+export function MoreScreen({ navigation }) {
   const t = useT();
   const me = useMe();
   const may = useMay();
@@ -26,7 +26,8 @@ export function MoreScreen() {
     <Page root title={t('more.title')}>
       <Card rows>
         <Row
-          leading={<Avatar name={me.name} />}
+          leading={<Avatar name={me.name} url={me.avatarUrl} />}
+          onPress={may('directory.read') ? () => navigation.navigate('Profile', { id: me.id }) : undefined}
           title={me.name}
           lines={[dotted(t(`roles.${me.role}`), me.workspace.name)]}
         />

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { RADIUS, SPACE } from '../../constants/themes.js';
-import { bannersDismissed } from '../../store/banners.js';
+import { bannersDismissed, isPassing } from '../../store/banners.js';
 import { notificationsApi } from '../../store/notificationsApi.js';
 import { typeOf } from './notificationTypes.js';
 
@@ -13,13 +13,14 @@ import { typeOf } from './notificationTypes.js';
 export function NotificationRow({ notification, open, titleLines = 3, trailing, children }) {
   const dispatch = useDispatch();
   const { tones } = useTheme();
-  const { id, recordId, title, body, readAt } = notification;
-  const { icon, tone, screen, params } = typeOf(notification);
+  const { id, recordId, seq, title, body, readAt } = notification;
+  const { icon, tone, screen, params, isPrecise } = typeOf(notification);
 
   function onPress() {
     dispatch(bannersDismissed(id));
-    if (!readAt) dispatch(notificationsApi.readNotification.initiate({ id }, { track: false }));
-    open(screen, { ...params, id: recordId });
+    if (!readAt && !isPassing(notification))
+      dispatch(notificationsApi.readNotification.initiate({ id }, { track: false }));
+    open(screen, { ...params, id: recordId, ...(isPrecise && { seq }) });
   }
 
   return (

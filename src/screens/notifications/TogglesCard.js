@@ -9,6 +9,8 @@ import { useT } from '../../hooks/useT.js';
 import { notificationsApi } from '../../store/notificationsApi.js';
 
 const TOGGLE_ICONS = {
+  messages: 'chat-outline',
+  mentions: 'at',
   assignments: 'account-arrow-left-outline',
   comments: 'comment-text-outline',
   due_dates: 'calendar-today',

@@ -16,8 +16,15 @@ const aboutTicketMoves = Object.entries(STATUSES.ticket).map(([status, { icon, t
 const ABOUT_LEAVE = { icon: REQUESTS.leave.icon, screen: 'Request', params: { requestType: 'leave' } };
 const COMMENTED = { icon: 'comment-text-outline', tone: 'blue', params: { show: 'comments' } };
 
-/** For each type: its look, and the `screen` that opens with its record's `id` and any other `params`. */
+/**
+ * For each type: its look, and the `screen` that opens with its record's `id` and any other `params`.
+ * One that `isPrecise` also gives its `seq`.
+ */
 export const NOTIFICATION_TYPES = {
+  direct_message: { icon: 'chat-outline', tone: 'blue', screen: 'Conversation' },
+  channel_message: { icon: 'pound', tone: 'blue', screen: 'Conversation' },
+  mention: { icon: 'at', tone: 'blue', screen: 'Conversation', isPrecise: true },
+  reply: { icon: 'reply-outline', tone: 'blue', screen: 'Conversation', isPrecise: true },
   task_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Task' },
   task_completed: { icon: 'check-circle-outline', tone: 'green', screen: 'Task' },
   task_commented: { ...COMMENTED, screen: 'Task' },

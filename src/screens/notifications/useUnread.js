@@ -10,4 +10,4 @@ export const useUnread = () => useData(homeApi.home).data?.notifications ?? NONE
 /** Whether the server stopped counting. */
 export const isPartial = (count) => count === LIMITS.unreadCounted;
 
-export const badgeText = (count) => (isPartial(count) ? `${count - 1}+` : count);
+export const badgeText = (count) => (count >= LIMITS.unreadCounted ? `${LIMITS.unreadCounted - 1}+` : count);

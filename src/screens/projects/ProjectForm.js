@@ -14,7 +14,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
-import { membersApi } from '../../store/membersApi.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { workApi } from '../../store/workApi.js';
 import { readAmount, typeAmount } from '../../utils/typedAmount.js';
 
@@ -70,7 +70,7 @@ function ProjectForm({ project, onSaved }) {
           form={form}
           name="memberIds"
           label={t('projects.members')}
-          endpoint={membersApi.directory}
+          endpoint={directoryApi.directory}
           several
           onChanging={(before) =>
             form.setValue('pickedFrom', form.getValues('pickedFrom') ?? before.map((member) => member.id))

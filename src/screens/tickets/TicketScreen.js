@@ -14,7 +14,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useResting } from '../../hooks/useResting.js';
 import { useT } from '../../hooks/useT.js';
-import { membersApi } from '../../store/membersApi.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { isDenial } from '../../store/saved.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
 import { Comments } from '../comments/Comments.js';
@@ -93,7 +93,7 @@ export function TicketScreen({ navigation, route }) {
             <AssigneeDetail
               record={ticket}
               label={t('tickets.assignee')}
-              people={{ endpoint: membersApi.directory, first: me }}
+              people={{ endpoint: directoryApi.directory, first: me }}
               endpoint={ticket.can.assign && ticketsApi.changeTicket}
               onAssigned={async () => isDenial((await query.refetch()).error) && goBack()}
             />

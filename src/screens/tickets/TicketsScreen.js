@@ -16,7 +16,7 @@ import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
-import { membersApi } from '../../store/membersApi.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
 import { queryOf } from '../../utils/filters.js';
 import { dotted } from '../../utils/text.js';
@@ -59,7 +59,7 @@ export function TicketsScreen({ navigation }) {
   const [q, setQ] = useState();
   const [view, setView] = useState(NO_FILTERS);
   const query = queryOf(view);
-  const people = { endpoint: membersApi.directory, first: useMe() };
+  const people = { endpoint: directoryApi.directory, first: useMe() };
   const filters = [
     { name: 'status', label: t('tasks.status'), options: optionsOf('ticket', t), several: true },
     { name: 'priority', label: t('tasks.priority'), options: optionsOf('priority', t), several: true },

@@ -1,9 +1,7 @@
-import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
 import { Icon } from '../../components/Icon.js';
+import { Picture } from '../../components/Picture.js';
 import { RADIUS, TOUCH } from '../../constants/themes.js';
 
 const LOOKS = [
@@ -21,23 +19,12 @@ const LOOKS = [
 /** A file's thumbnail, or else the icon of its type. */
 export function FileTile({ file: { mime, thumbnailUrl } }) {
   const { tones } = useTheme();
-  const server = useSelector((state) => state.session.server);
-  const [broken, setBroken] = useState(null);
   const { icon, tone } = LOOKS.find(({ types }) => types.test(mime));
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
-      {thumbnailUrl && thumbnailUrl !== broken ? (
-        <Image
-          alt=""
-          source={server + thumbnailUrl}
-          // A copy on disk would outlast signing out.
-          cachePolicy="memory"
-          onError={() => setBroken(thumbnailUrl)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      <Picture url={thumbnailUrl}>
         <Icon name={icon} tone={tone} />
-      )}
+      </Picture>
     </View>
   );
 }

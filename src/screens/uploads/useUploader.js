@@ -68,3 +68,12 @@ export function useUploader({ group, record, accepts, single, admit = (files) =>
     })),
   };
 }
+
+/** An uploader's sources as the choices of a menu, by name. iOS shows no picker over a dialog that is closing. */
+export const choicesOf = ({ sources, pick }, closeMenu) =>
+  Object.fromEntries(
+    sources.map(({ source, ...look }) => [
+      source,
+      { ...look, stays: true, onPress: () => pick(source).then(closeMenu) },
+    ]),
+  );

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { IconButton } from '../../../components/Button.js';
+import { Text } from '../../../components/Text.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { RADIUS, TOUCH } from '../../../constants/themes.js';
+import { useT } from '../../../hooks/useT.js';
+import { useReacting } from './Reactions.js';
+
+const USUAL = '👍 ❤️ 😂 🎉 🙏 ✅'.split(' ');
+const OTHERS = '😀 😊 😉 😍 😮 😢 😅 🤔 😬 😡 👎 👏 🙌 💪 🤝 👋 👌 👀 🔥 ⭐ 💯 🚀 ☕ 🎂 💡 ⚠️ ❓ ❌ 📌'.split(
+  ' ',
+);
+
+export function EmojiPicker({ message, onPicked }) {
+  const t = useT();
+  const { tones } = useTheme();
+  const { gave, toggle } = useReacting(message);
+  const [showsAll, setShowsAll] = useState(false);
+
+  function pick(emoji) {
+    toggle(emoji);
+    onPicked();
+  }
+
+  return (
+    <View style={styles.grid}>
+      {(showsAll ? [...USUAL, ...OTHERS] : USUAL).map((emoji) => (
+        <Touchable
+          key={emoji}
+          aria-label={t(gave(emoji) ? 'chat.unreact' : 'chat.react', { emoji })}
+          onPress={() => pick(emoji)}
+          style={[styles.cell, gave(emoji) && { backgroundColor: tones.blue.tint }]}
+        >
+          <Text variant="headlineSmall" allowFontScaling={false}>
+            {emoji}
+          </Text>
+        </Touchable>
+      ))}
+      {!showsAll && (
+        <IconButton icon="plus" label={t('chat.moreReactions')} onPress={() => setShowsAll(true)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  cell: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

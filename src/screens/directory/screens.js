@@ -1,0 +1,2 @@
+export { DirectoryScreen } from './DirectoryScreen.js';
+export { ProfileScreen } from './ProfileScreen.js';
