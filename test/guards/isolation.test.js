@@ -44,6 +44,7 @@ const pointers = (route) =>
 
 /** A list with no item and no count, or a board of such lists. */
 const isEmpty = (body) => body?.columns?.every(isEmpty) ?? (body?.items?.length === 0 && !body.count);
+const isOnlyHeadings = (csv) => typeof csv === 'string' && /^.+\r\n$/.test(csv);
 
 function assertTellsNothing({ body }, complaint) {
   const told = [victim.id, victim.name, victim.email].filter((secret) =>
@@ -81,7 +82,8 @@ for (const route of closedRoutes) {
       const input = await home.input(route, subject);
       for (const { slot, value } of aims) {
         const answer = await send(caller, route, withValue(input, slot, value));
-        const isRefusal = [403, 404, 422].includes(answer.status) || isEmpty(answer.body);
+        const isRefusal =
+          [403, 404, 422].includes(answer.status) || isEmpty(answer.body) || isOnlyHeadings(answer.body);
         assert.ok(isRefusal, `${who} got ${answer.status} for someone else's ${slot.name}`);
         assertTellsNothing(answer, `${who} was told of someone else through ${slot.name}`);
       }

@@ -80,7 +80,8 @@ function plainValue(field, member) {
 
 /** A request about a member, with every field but the optional filters. `idFor(slot)` gives its ids. */
 export async function inputFor(route, member, idFor) {
-  const example = EXAMPLES[route.name]?.(member) ?? {};
+  // A decision with a made-up `askedAt` would be refused.
+  const example = { askedAt: undefined, ...EXAMPLES[route.name]?.(member) };
   const input = { params: {}, query: {}, body: route.body && {}, raw: route.takes && 'x' };
   for (const slot of fieldsOf(route)) {
     const { place, name, field } = slot;
