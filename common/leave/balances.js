@@ -80,6 +80,12 @@ export function renewed(balance, renewedOn, approved, settings) {
   };
 }
 
+/** The days that a renewal would not carry over, if no more leave were approved before it. */
+export function daysLapsing(...renewal) {
+  const year = renewed(...renewal).closedYears.at(-1);
+  return asDays(Big(year.daysLeft).minus(carriedFrom(year)));
+}
+
 /** A balance moved by as much as its allowance has, but not below the days that are used. */
 export function regranted(balance, before, after) {
   const setting = ALLOWANCES[balance.type];

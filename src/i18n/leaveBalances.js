@@ -11,6 +11,7 @@ export const leaveBalances = {
         carriesAll: 'On %{date} balances renew, and unused annual leave is carried over.',
         carriesSome: 'On %{date} balances renew, and up to %{days} of annual leave can be carried over.',
         carriesNone: 'On %{date} balances renew, and unused days are lost.',
+        lapsing: '%{days} of annual leave will be lost if not taken before %{date}.',
         adjust: 'Adjust',
         newTotal: 'Total days this leave year',
         alreadyUsed: 'Already used: %{days}',
@@ -85,6 +86,7 @@ export const leaveBalances = {
         carriesSome:
           'Le %{date}, les soldes sont renouvelés et les congés payés non pris sont reportés, dans la limite de %{days}.',
         carriesNone: 'Le %{date}, les soldes sont renouvelés et les jours non pris sont perdus.',
+        lapsing: 'Congés payés à prendre avant le %{date} pour ne pas les perdre : %{days}.',
         adjust: 'Ajuster',
         newTotal: 'Total de jours pour cette année',
         alreadyUsed: 'Déjà pris : %{days}',

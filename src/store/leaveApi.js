@@ -15,6 +15,7 @@ export const leaveApi = {
   ...addEndpoints(['leave', 'attendance'], ({ write }) => ({
     recordLeave: write('post', '/leave/records'),
     cancelLeave: write('post', (id) => `/leave/requests/${id}/cancel`),
+    cancelAsApprover: write('post', (id) => `/leave/records/${id}/cancel`),
     adjustBalance: write('put', (id, { type }) => `/leave/balances/${id}/${type}`),
     changeLeaveSettings: write('patch', '/workspace'),
     addHoliday: write('post', '/holidays'),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { affords, charged, renewalAfter, renewed } from '@cadran/common/leave/balances.js';
+import { affords, charged, daysLapsing, renewalAfter, renewed } from '@cadran/common/leave/balances.js';
 import { costOf, daysIn, overlap, refundOf } from '@cadran/common/leave/days.js';
 import { monthOf } from '@cadran/common/time.js';
 import fc from 'fast-check';
@@ -102,6 +102,14 @@ test('days that a closed year cannot cover come out of the running one, as far a
     [affords(balance, until('2027-12-08')), affords(balance, until('2027-12-09'))],
     [true, false],
   );
+});
+
+test('the days that lapse are those over the cap, and booking next year saves none of them', () => {
+  const settings = { annualAllowance: '25', carryOverCap: '5' };
+  const balance = { type: 'annual', daysTotal: '25', daysUsed: '17', closedYears: [] };
+  const lapsingWith = (cost) => daysLapsing(charged(balance, cost), '2028-01-01', cost, settings);
+  assert.equal(lapsingWith([]), '3.00');
+  assert.equal(lapsingWith(costOf({ start: '2027-12-31', end: '2028-01-06' }, [])), '2.00');
 });
 
 test('a month and the next renewal are where the wall calendar has them', () => {

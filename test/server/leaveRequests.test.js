@@ -164,6 +164,15 @@ test('an approver records leave for someone in their team, and nobody else does'
   assert.equal((await admin.api.get('/audit', { recordId: leave.id })).items[0].action, 'leave.recorded');
 });
 
+test('an approver whose role asks for no leave still records and cancels it', async () => {
+  const { admin, manager, report } = await onMarchFirst();
+  await admin.api.put('/permissions/manager/leave', { canEdit: false });
+  const sick = { memberId: report.id, type: 'sick', start: '2027-03-01', end: '2027-03-01' };
+  const { id, can } = await manager.api.post('/leave/records', sick);
+  assert.equal(can.cancel, true);
+  assert.equal((await manager.api.post(`/leave/records/${id}/cancel`)).status, 'cancelled');
+});
+
 test('the approver sees the balance, and who else in the team is away then', async () => {
   const company = await onMarchFirst();
   const { admin, manager, report, outsider, hire } = company;
@@ -186,6 +195,18 @@ test('the approver sees the balance, and who else in the team is away then', asy
   }
   assert.equal((await outlookFor(manager, afternoon)).othersAwayCount, 0);
   assert.equal(await outlookFor(report, leave), null);
+});
+
+test('those who have no manager are a team, and a manager is also in that of their reports', async () => {
+  const { admin, manager, report, outsider } = await onMarchFirst();
+  await askForLeave(outsider, '2027-03-08');
+  await askForLeave(report, '2027-03-09');
+  const { id } = await askForLeave(manager, '2027-03-08', '2027-03-09');
+  const { othersAway } = (await admin.api.get(`/leave/requests/${id}`)).outlook;
+  assert.deepEqual(
+    othersAway.map(({ memberId }) => memberId),
+    [outsider.id, report.id],
+  );
 });
 
 test("who else is away names nobody outside the approver's scope", async () => {

@@ -1,5 +1,5 @@
 import { isWeekday } from '@cadran/common/leave/days.js';
-import { datesBetween } from '@cadran/common/time.js';
+import { addDays, dateIn, datesBetween } from '@cadran/common/time.js';
 
 export const askForLeave = ({ api }, start, end = start, more) =>
   api.post('/leave/requests', { type: 'annual', start, end, ...more });
@@ -24,6 +24,15 @@ export const balanceOf = async ({ api }, type = 'annual') =>
 export async function figuresOf(member, type) {
   const { daysTotal, daysUsed } = await balanceOf(member, type);
   return [Number(daysTotal), Number(daysUsed)];
+}
+
+/** For the showcase: a holiday, the administrator's approved leave, and a request that waits for them. */
+export async function giveLeave(company) {
+  const { admin, report, workspace } = company;
+  const inDays = (days) => addDays(dateIn(Date.now(), workspace.timeZone), days);
+  await addHoliday(company, inDays(10));
+  await approve(admin, await askForLeave(admin, inDays(8), inDays(12)));
+  await askForLeave(report, inDays(0), inDays(3));
 }
 
 const HALF_DAYS = datesBetween('2027-06-17', '2029-12-31')

@@ -8,6 +8,7 @@ import { giveBilling } from './billing.js';
 import { createCompany, giveShift } from './company.js';
 import { addFile, addFolder, binItem, share } from './drive.js';
 import { giveExpenses } from './expenses.js';
+import { giveLeave } from './leave.js';
 import { DOT_PNG, upload } from './uploads.js';
 
 const SOURCE = path.resolve(import.meta.dirname, '../../src');
@@ -102,6 +103,7 @@ export async function createShowcase(server) {
   await admin.api.post(`/shift-changes/${(await askForShift(company.finance)).id}/reject`);
   const { project, task } = await giveWork(company);
   const { folder, ticket } = await giveFiles(company);
+  await giveLeave(company);
 
   const values = {
     ':requestType': request.requestType,

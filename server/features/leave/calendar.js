@@ -34,8 +34,10 @@ export const approvedLeaveOf = (memberIds, dates, transaction) =>
  * That someone is off sick is only for those who may see their leave.
  */
 export async function timeOffOf(viewer, memberIds, dates) {
+  // For a whole company, the workspace's index is the shorter way.
+  const wanted = every(APPROVED, memberIds.length > 1 && sql`"workspaceId" = ${viewer.workspaceId}`);
   const [{ leave, holidays }] = await rowsOf(sql`SELECT
-    (SELECT coalesce(json_agg(found), '[]') FROM (${leaveWithin(memberIds, dates, APPROVED)}) AS found) AS leave,
+    (SELECT coalesce(json_agg(found), '[]') FROM (${leaveWithin(memberIds, dates, wanted)}) AS found) AS leave,
     (SELECT coalesce(json_agg(found), '[]') FROM (${holidaysWithin(viewer.workspaceId, dates)}) AS found) AS holidays`);
   const leaveOf = indexBy(leave, 'memberId');
   return (memberId) => ({

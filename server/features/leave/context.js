@@ -1,60 +1,77 @@
 // What a request's reply says beyond its own row: who may cancel it, and what an approver weighs.
 import { charged, daysLeftIn, affords } from '@cadran/common/leave/balances.js';
-import { costOf, hasBegun } from '@cadran/common/leave/days.js';
+import { costOf, hasBegun, overlap } from '@cadran/common/leave/days.js';
 import sql from 'sql-template-tag';
-import { may } from '../../core/access/policy.js';
-import { indexBy, pick } from '../../core/database/records.js';
+import { may, reaches } from '../../core/access/policy.js';
+import { indexBy } from '../../core/database/records.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { namesIn } from '../members/people.js';
-import { teammatesOf } from '../members/teams.js';
+import { membersOfTeam, teamsOf } from '../members/teams.js';
 import { holidaysOf } from './calendar.js';
 import { balancesOf } from './ledger.js';
-import { requests, STANDS } from './policy.js';
-import { absence } from './replies.js';
+import { STANDS } from './policy.js';
 
 const OTHERS_NAMED = 5;
 
 export const isOwnToCancel = (viewer, request) =>
   request.memberId === viewer.id &&
+  may(viewer, 'leave.edit') &&
   (request.status === 'pending' ||
     (request.status === 'approved' && !hasBegun(request, viewer.workspace.timeZone, Date.now())));
 
 export const mayCancel = ({ viewer, covers }, request) =>
-  may(viewer, 'leave.edit') &&
-  (isOwnToCancel(viewer, request) || (request.status === 'approved' && covers(request.memberId)));
+  isOwnToCancel(viewer, request) || (request.status === 'approved' && covers(request.memberId));
 
-const othersAwayDuring = (viewer, waiting) =>
-  rowsOf(sql`SELECT asked.id AS "askedId", others.* FROM leave_requests AS asked, LATERAL (
-      SELECT other.*, mate.name AS "memberName", count(*) OVER ()::int AS count
-      FROM (${teammatesOf(sql`asked."memberId"`)}) AS mate, LATERAL (
-        SELECT id, "memberId", status, type, start, "end", half FROM leave_requests AS other
-        WHERE "memberId" = mate.id AND ${STANDS} AND "end" >= asked.start AND start <= asked."end"
-          AND coalesce(half = asked.half, true) AND ${requests.shows(viewer, 'other')}
-        ORDER BY "end"
-      ) AS other
-      ORDER BY start, id LIMIT ${OTHERS_NAMED}
-    ) AS others
-    WHERE asked.id = ANY(${waiting.map(({ id }) => id)})`);
+// Read once for each team, however many of its members are asking.
+const leaveInTeamsOf = (waiting) =>
+  rowsOf(sql`SELECT "askedIds", (
+      SELECT coalesce(json_agg(found), '[]') FROM (
+        SELECT id, "memberId", status, type, start, "end", half FROM leave_requests
+        WHERE "memberId" = ANY(ARRAY(${membersOfTeam(sql`"teamId"`)}))
+          AND ${STANDS} AND "end" >= "from" AND start <= "to"
+      ) AS found
+    ) AS leave
+    FROM (
+      SELECT "teamId", json_agg(asked.id) AS "askedIds", min(start) AS "from", max("end") AS "to"
+      FROM leave_requests AS asked, LATERAL (${teamsOf(sql`asked."memberId"`)}) AS theirs
+      WHERE asked.id = ANY(${waiting.map(({ id }) => id)}) GROUP BY "teamId"
+    ) AS teams`);
+
+/** Gives a function from a request to the leave that its member's teammates have on its dates. */
+async function othersAwayDuring(viewer, waiting) {
+  const teams = await leaveInTeamsOf(waiting);
+  const during = (request) =>
+    teams
+      .flatMap(({ askedIds, leave }) => (askedIds.includes(request.id) ? leave : []))
+      .filter((other) => other.memberId !== request.memberId && overlap(other, request))
+      .filter(({ memberId }) => reaches(viewer, 'leave', memberId))
+      .sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
+  const others = new Map(waiting.map((request) => [request, during(request)]));
+  const firstOf = (request) => others.get(request).slice(0, OTHERS_NAMED);
+  const nameOf = await namesIn(viewer, waiting.flatMap(firstOf), ['memberId']);
+  return (request) => ({
+    othersAway: firstOf(request).map((other) => ({ ...other, memberName: nameOf(other.memberId) })),
+    othersAwayCount: others.get(request).length,
+  });
+}
 
 async function weighing(viewer, waiting) {
   const dates = waiting.flatMap(({ start, end }) => [start, end]).sort();
-  const [balances, holidays, others] = await Promise.all([
+  const [balances, holidays, othersDuring] = await Promise.all([
     balancesOf(viewer, [...new Set(waiting.map(({ memberId }) => memberId))]),
     holidaysOf(viewer.workspaceId, { from: dates[0], to: dates.at(-1) }),
     othersAwayDuring(viewer, waiting),
   ]);
-  const [balancesFor, othersFor] = [indexBy(balances, 'memberId'), indexBy(others, 'askedId')];
+  const balancesFor = indexBy(balances, 'memberId');
 
   return (request) => {
     const balance = balancesFor(request.memberId).find(({ type }) => type === request.type);
     const cost = costOf(request, holidays);
-    const away = othersFor(request.id);
     return {
       daysLeft: daysLeftIn(balance),
       daysLeftAfter: daysLeftIn(charged(balance, cost)),
       affordable: affords(balance, cost),
-      othersAway: away.map((other) => pick(other, Object.keys(absence.shape))),
-      othersAwayCount: away[0]?.count ?? 0,
+      ...othersDuring(request),
     };
   };
 }

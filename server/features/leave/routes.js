@@ -50,6 +50,13 @@ const requestRoutes = [
     reply,
     handle: ({ viewer, params, body }) => cancelLeave(viewer, params.id, body),
   }),
+  route('POST /leave/records/:id/cancel', {
+    summary: 'Cancel approved leave as an approver, whether or not the role may ask for leave',
+    need: 'leave.approve',
+    body: schemas.leaveCancel,
+    reply,
+    handle: ({ viewer, params, body }) => cancelLeave(viewer, params.id, body),
+  }),
   route('GET /leave/absences', {
     summary: 'Approved and pending leave that touches some dates, by its last day',
     need: 'leave.read',

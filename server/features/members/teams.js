@@ -1,17 +1,18 @@
+// A team is a manager and their reports, and goes by the manager's id. Those who have no manager are a team
+// that goes by the workspace's.
 import sql from 'sql-template-tag';
 import { Member } from './models.js';
 
 export const nameOfMember = async (id, transaction) =>
   (await Member.findByPk(id, { attributes: ['name'], transaction })).name;
 
-/**
- * A query for the `id` and `name` of those who work beside the member whom the expression `memberId` names:
- * their manager, their reports, and whoever has the same manager or, like them, none.
- */
-export const teammatesOf = (memberId) => sql`SELECT mate.id, mate.name FROM members AS one, LATERAL (
-    SELECT * FROM members WHERE id = one."managerId"
-    UNION ALL SELECT * FROM members WHERE "managerId" IN (one.id, one."managerId")
-    UNION ALL SELECT * FROM members
-      WHERE one."managerId" IS NULL AND "managerId" IS NULL AND "workspaceId" = one."workspaceId"
-  ) AS mate
-  WHERE one.id = ${memberId} AND mate.id <> one.id AND mate."deactivatedAt" IS NULL`;
+/** A query for each `teamId` of the member whom an expression names: the one they are in, and any that they lead. */
+export const teamsOf = (memberId) =>
+  sql`SELECT coalesce("managerId", "workspaceId") AS "teamId" FROM members WHERE id = ${memberId}
+    UNION ALL (SELECT "managerId" FROM members WHERE "managerId" = ${memberId} GROUP BY "managerId")`;
+
+/** A query for the ids of the active members of the team that an expression names. */
+export const membersOfTeam = (teamId) => sql`SELECT id FROM (
+    SELECT * FROM members WHERE id = ${teamId} OR "managerId" = ${teamId}
+    UNION ALL SELECT * FROM members WHERE "managerId" IS NULL AND "workspaceId" = ${teamId}
+  ) AS team WHERE "deactivatedAt" IS NULL`;

@@ -18,7 +18,8 @@ export function TimeOff({ sheet }) {
   const format = useFormat();
   const words = useLeaveWords();
   const today = useToday();
-  const hasLeave = useMay()('leave.read');
+  const may = useMay();
+  const hasLeave = may('leave.read');
   const { data: overview } = useData(leaveApi.leaveOverview, {}, { skip: Boolean(sheet) || !hasLeave });
   const { leave = [], holidays = [] } = sheet ?? overview ?? {};
 

@@ -1,18 +1,25 @@
+import { daysLapsing } from '@cadran/common/leave/balances.js';
+import { costOf } from '@cadran/common/leave/days.js';
+import { daysBetween } from '@cadran/common/time.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
+import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { STATUSES } from '../../constants/statuses.js';
 import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
 import { AdjustDialog } from './AdjustDialog.js';
 import { useLeaveWords } from './useLeaveWords.js';
+
+const WARNING_DAYS = 90;
 
 function Balance({ balance, onAdjust }) {
   const t = useT();
@@ -67,13 +74,32 @@ function Balance({ balance, onAdjust }) {
   );
 }
 
-export function Balances({ overview: { member, balances, can } }) {
+function Lapsing({ balance, leave, holidays }) {
+  const t = useT();
+  const format = useFormat();
+  const words = useLeaveWords();
+  const today = useToday();
+  const approved = leave
+    .filter(({ status, type }) => status === 'approved' && type === balance.type)
+    .flatMap((each) => costOf(each, holidays));
+  const days = daysLapsing(balance, balance.renewsOn, approved, useMe().workspace);
+  if (days <= 0 || daysBetween(today, balance.renewsOn) > WARNING_DAYS) return null;
+  return (
+    <Notice
+      tone="orange"
+      message={t('leave.balances.lapsing', { days: words.days(days), date: format.date(balance.renewsOn) })}
+    />
+  );
+}
+
+export function Balances({ overview: { member, balances, leave, holidays, can } }) {
   const t = useT();
   const format = useFormat();
   const words = useLeaveWords();
   const { carryOverCap } = useMe().workspace;
   const [adjusting, setAdjusting] = useState(null);
-  const { renewsOn, daysCarried } = balances.find(({ type }) => type === 'annual');
+  const annual = balances.find(({ type }) => type === 'annual');
+  const { renewsOn, daysCarried } = annual;
   const remarks = [
     daysCarried > 0 && t('leave.balances.carried', { days: words.days(daysCarried) }),
     t(
@@ -91,6 +117,7 @@ export function Balances({ overview: { member, balances, can } }) {
 
   return (
     <Card style={styles.card}>
+      <Lapsing balance={annual} leave={leave} holidays={holidays} />
       {balances.map((balance) => (
         <Balance
           key={balance.type}

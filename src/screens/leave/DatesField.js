@@ -46,8 +46,15 @@ export function DatesField({ form, single, leave, holidays }) {
   }
 
   const field = (name, label) => <MomentField form={form} name={name} mode="date" label={label} />;
+  // The fields come last because they grow as they fill, which would move the month between two taps.
   return (
     <>
+      <Month
+        shown={paged?.start === start ? paged.date : isDate(start) ? start : today}
+        onShow={(date) => setPaged({ start, date })}
+        describe={describe}
+        onPress={pick}
+      />
       {single ? (
         field('start', t('common.date'))
       ) : (
@@ -56,12 +63,6 @@ export function DatesField({ form, single, leave, holidays }) {
           {field('end', t('leave.form.lastDay'))}
         </Pair>
       )}
-      <Month
-        shown={paged?.start === start ? paged.date : isDate(start) ? start : today}
-        onShow={(date) => setPaged({ start, date })}
-        describe={describe}
-        onPress={pick}
-      />
     </>
   );
 }

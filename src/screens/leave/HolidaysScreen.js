@@ -49,7 +49,8 @@ export function HolidaysScreen() {
   const t = useT();
   const format = useFormat();
   const today = useToday();
-  const keeps = useMay()('workspace.edit');
+  const may = useMay();
+  const keeps = may('workspace.edit');
   const [year, setYear] = useState(yearOf(today));
   const [editing, setEditing] = useState(null);
   const add = keeps ? { label: t('holidays.add'), onPress: () => setEditing({}) } : undefined;

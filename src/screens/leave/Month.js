@@ -23,7 +23,7 @@ function Cell({ date, today, says, chosen, tinted, muted, mark, onPress }) {
       style={[
         styles.cell,
         (chosen || tinted) && { backgroundColor: blue.tint },
-        chosen && { borderColor: blue.color },
+        chosen ? { borderColor: blue.color } : tinted && styles.within,
       ]}
     >
       <Text
@@ -92,7 +92,7 @@ export function Month({ shown, onShow, describe, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', marginTop: 2 },
   weekday: { flex: 1, paddingVertical: 6 },
   cell: {
     flex: 1,
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  within: { borderRadius: 0 },
   today: { textDecorationLine: 'underline' },
   mark: {
     minHeight: 16,
