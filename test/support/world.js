@@ -104,7 +104,7 @@ export function worldOf({ admin }) {
   const input = (route, member) => inputFor(route, member, (slot) => idFor(route, slot, member));
   // Nobody decides on their own.
   const callerFor = ({ need }, member) =>
-    !need || (allows(member.permissions, need) && !need.endsWith('.approve')) ? member : admin;
+    !need || (allows(member.permissions, need) && !/approve|settle/.test(need)) ? member : admin;
 
   /** Calls a route about a member, as them if they may and else as the administrator, and has it succeed. */
   async function perform(route, member) {
