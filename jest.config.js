@@ -3,6 +3,7 @@ const UNCOMPILED = [
   '@?(react-native|expo|react-navigation)',
   'standard-navigation',
   '@reduxjs',
+  '@shopify/flash-list',
   'immer',
   'react-redux',
 ];
@@ -12,7 +13,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/phone'],
   testEnvironment: '<rootDir>/test/phone/support/environment.mjs',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/@react-native/babel-preset/'],
 });

@@ -29,7 +29,8 @@ import { createContext, use } from 'react';
  * - `viewer.dropCopies()` deletes those and any others. So does a picked file's `discard()`, only on a phone.
  * - `uploads.fileAt(uri, mime)`: what the camera or the microphone made, as a picked file.
  * - `openSettings()`, only on a phone; `atDesk`, only where there is a mouse and so a keyboard.
- * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
+ * - `onOtherTab(listener)`, `keepForOffline()`, `describePage({ language, dark })` and a recycling list's
+ *   `ListCell`: only where there is a page.
  */
 export const PlatformContext = createContext(null);
 

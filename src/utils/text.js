@@ -3,12 +3,16 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
+// Unicode doesn't take these apart.
+const PLAINLY = { æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
 /** Without letter case and accents, for searching. */
 export const folded = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æœßøłđı]/g, (letter) => PLAINLY[letter]);
 
 export function initialsOf(name) {
   const words = name.split(/\s+/);

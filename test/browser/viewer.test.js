@@ -8,6 +8,7 @@ import { containerOf, documentOf, pdfOf, workbookOf } from '../support/documents
 import { serverForFile } from '../support/server.js';
 import { until } from '../support/until.js';
 import { upload } from '../support/uploads.js';
+import { recordVideo } from '../support/video.js';
 
 const traffic = { fileBytes: 0, refusesPages: false };
 
@@ -138,19 +139,6 @@ test('a picture zooms by double tap and by pinch', async (t) => {
   for (const x of [200, 202]) await touch('touchStart', x).then(() => touch('touchEnd'));
   await reaches(390);
 });
-
-async function recordVideo() {
-  const canvas = document.createElement('canvas');
-  const recorder = new MediaRecorder(canvas.getContext('2d').canvas.captureStream());
-  recorder.start();
-  for (let step = 0; step < 90; step++) {
-    canvas.getContext('2d').fillRect(step, 0, 1, 100);
-    await new Promise(requestAnimationFrame);
-  }
-  recorder.stop();
-  const { data } = await new Promise((resolve) => (recorder.ondataavailable = resolve));
-  return [...new Uint8Array(await data.arrayBuffer())];
-}
 
 test('a video seeks, and stays where it is through a refetch', async (t) => {
   const { page, view, refetch } = await openViewer(t);

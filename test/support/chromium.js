@@ -9,12 +9,12 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-/** Starts the Chromium or Chrome that is installed. */
+/** Starts the Chromium or Chrome that is installed, with a made-up camera and microphone. */
 export function launchChromium() {
   const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     COMMANDS.map((name) => path.join(folder, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? [...onPath, ...USUAL_PLACES].find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or name it in CHROMIUM_PATH.');
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: ['--use-fake-device-for-media-stream'] });
 }

@@ -53,7 +53,7 @@ function memoryFiles(kept, memberId, compress) {
 export async function openDevice(
   t,
   server,
-  { languages = ['en'], reminders, openPushChannel, compress } = {},
+  { languages = ['en'], reminders, openPushChannel, compress, Socket } = {},
 ) {
   const line = await openLine(server);
   const [stored, secrets, files, wakers] = [new Map(), new Map(), new Map(), new Set()];
@@ -102,7 +102,7 @@ export async function openDevice(
       store?.dispatch(closeAccount());
       store = createStore({
         platform,
-        WebSocket: OwnSocket,
+        WebSocket: Socket ?? OwnSocket,
         openPushChannel,
         adapter,
         storage: memoryStorage(stored, device),

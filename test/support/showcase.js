@@ -5,6 +5,7 @@ import path from 'node:path';
 import { addDays, dateIn, instantAt, iso } from '@cadran/common/time.js';
 import { askForShift } from './attendance.js';
 import { giveBilling } from './billing.js';
+import { giveChat } from './chat.js';
 import { createCompany, giveShift } from './company.js';
 import { addFile, addFolder, binItem, share } from './drive.js';
 import { giveExpenses } from './expenses.js';
@@ -116,6 +117,8 @@ export async function createShowcase(server) {
     'attachments/:id': (await upload(admin, 'Lobby plan.txt', 'The ceiling is 5 m high.')).id,
     'files/:id': folder.id,
     'tickets/:id': ticket.id,
+    'chat/:id': (await giveChat(company)).id,
+    'directory/:id': report.id,
     'expenses/:id': (await giveExpenses(company)).id,
     ...(await giveBilling(company)),
   };

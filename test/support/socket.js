@@ -11,12 +11,16 @@ export async function openSocket({ url, tokens }) {
   ws.on('close', (code) => (closeCode = code));
   await once(ws, 'open');
 
+  const all = (wanted) => frames.filter(({ type }) => type === wanted).map(({ data }) => data);
   const heard = (module, id) =>
     frames.some(({ type, data }) => type === 'record.changed' && data.module === module && data.id === id);
   return {
     ws,
     frames,
     heard,
+    send: (type, data) => ws.send(JSON.stringify({ type, data })),
+    all,
+    gets: (type, isIt = () => true) => until(() => all(type).find(isIt), `a frame of type ${type}`),
     hears: (module, id) => until(() => heard(module, id), `a change to ${module} ${id}`),
     closed: () => until(() => closeCode, 'the socket to close'),
   };

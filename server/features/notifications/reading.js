@@ -34,7 +34,7 @@ async function present(viewer, rows) {
     const words = { ...spelt(params, viewer.locale), period, amount, actor: nameOf(actorId) };
     if (words.excerpt?.key) words.excerpt = t(words.excerpt.key);
     const [title, body] = [t(`notifications.${type}.title`, words), t(`notifications.${type}.body`, words)];
-    return { id, type, recordId, title, body, createdAt, readAt };
+    return { id, type, recordId, seq: params.seq, title, body, createdAt, readAt };
   });
 }
 

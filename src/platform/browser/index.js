@@ -1,4 +1,5 @@
 import { isPrivateLine } from '../../services/address.js';
+import { ListCell } from './ListCell.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
 import { atDesk, uploads } from './uploads.js';
@@ -10,6 +11,7 @@ export const platform = {
   server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
   links: { prefixes: [], path: 'app' },
   atDesk,
+  ListCell,
   MomentInput,
   Pager,
   uploads,

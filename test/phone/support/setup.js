@@ -39,6 +39,7 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
 }));
 jest.mock('expo-video/build/NativeVideoModule', () => require('./video.js').nativeModule);
+jest.mock('expo-audio/build/AudioModule', () => require('./audio.js').nativeModule);
 // jest-expo passes for Expo Go, and these tests are of the built app.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { RADIUS, SHADOW, SPACE } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
+import { usePlatform } from '../../../platform/context.js';
 import { markRead } from '../../../store/chat/taps.js';
 import { Count } from '../Count.js';
 import { MessageRow } from './MessageRow.js';
@@ -17,6 +18,8 @@ const IN_HISTORY = { startRenderingFromBottom: true };
 const AT_LATEST = { ...IN_HISTORY, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
 const VIEWABLE = { minimumViewTime: 100 };
 
+const isAtEnd = ({ contentOffset, layoutMeasurement, contentSize }) =>
+  contentSize.height - contentOffset.y - layoutMeasurement.height < SPACE.xl;
 const keyOf = ({ message }) => message.id;
 const indexOf = (rows, seq) => rows.findIndex(({ message }) => message.seq >= seq);
 
@@ -48,6 +51,11 @@ function Messages({ conversation, thread, isOnScreen, onChoose }) {
     else list.current.scrollToIndex({ index, viewPosition: place.marked ? 0.3 : 0 });
   }, [place, opening]);
 
+  // The keyboard and a growing field take their room from the top of the list.
+  const restsAtEnd = useRef(opening.index < 0);
+  const keepAtEnd = () =>
+    restsAtEnd.current && isLatest && list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+
   // What has been in view is read.
   const furthest = Math.max(0, ...inView.map(({ seq = 0 }) => seq));
   useEffect(() => {
@@ -63,11 +71,14 @@ function Messages({ conversation, thread, isOnScreen, onChoose }) {
   });
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={keepAtEnd}>
       <FlashList
         ref={list}
         data={rows}
         keyExtractor={keyOf}
+        CellRendererComponent={usePlatform().ListCell}
+        onScroll={({ nativeEvent }) => void (restsAtEnd.current = isAtEnd(nativeEvent))}
+        style={styles.list}
         renderItem={useCallback(
           ({ item }) => (
             <MessageRow {...item} onChoose={onChoose} onJump={jumpTo} />
@@ -114,6 +125,8 @@ export function MessageList(props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The list keeps its own place. A browser would shift it a second time.
+  list: { overflowAnchor: 'none' },
   waiting: { flex: 1, justifyContent: 'center', padding: SPACE.md, overflow: 'hidden' },
   toLatest: {
     position: 'absolute',

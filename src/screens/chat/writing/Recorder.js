@@ -23,7 +23,7 @@ const VOICE = {
   ...RecordingPresets.HIGH_QUALITY,
   numberOfChannels: 1,
   bitRate: 64_000,
-  web: { mimeType: MIME, bitsPerSecond: 64_000 },
+  web: { mimeType: MIME },
 };
 const LOOK_EVERY_MS = 200;
 const LONGEST = LIMITS.voiceNoteSeconds;
