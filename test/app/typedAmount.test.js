@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Big from 'big.js';
 import fc from 'fast-check';
-import { amountsIn, readAmount, typeAmount } from '../../src/utils/typedAmount.js';
+import { amountsIn, readAmount, readPercent, typeAmount } from '../../src/utils/typedAmount.js';
 
 test('an amount is read as people type it in either language', () => {
   const meanings = {
@@ -43,4 +43,9 @@ test('a stored amount goes into a field and comes out the same', () => {
     ),
     { examples: [['1.234', 'fr']] },
   );
+});
+
+test('a percentage with three decimals has one meaning, and none is over 100', () => {
+  const typed = ['9.975', '9,975', '5,5 %', '', '100', '101', 'ten', '-5'];
+  assert.deepEqual(typed.map(readPercent), ['9.975', '9.975', '5.5', '0', '100', null, null, null]);
 });

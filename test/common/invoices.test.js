@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { CURRENCIES, decimalsOf } from '@cadran/common/currencies.js';
 import { lineAmount, percentAsRate, rateAsPercent, statusOn, totalsOf } from '@cadran/common/invoices.js';
 import { writeMoney } from '@cadran/common/money.js';
-import { addPeriods, addsUp } from '@cadran/common/payslips.js';
+import { addPeriods, addsUp, yearUpTo } from '@cadran/common/payslips.js';
 import fc from 'fast-check';
 import { always } from './arbitraries.js';
 
@@ -102,4 +102,29 @@ test('every currency is written with all of its decimals, whatever the device wo
 
 test('periods run over the end of a year', () => {
   assert.deepEqual([addPeriods('2027-01', -1), addPeriods('2027-12', 1)], ['2026-12', '2028-01']);
+});
+
+test("a year's pay so far leaves out later months, other years and other currencies", () => {
+  const paid = (period, currency = 'EUR') => ({
+    period,
+    currency,
+    gross: '0.3',
+    deductions: '0.1',
+    tax: '0',
+    net: '0.2',
+  });
+  const payslips = [
+    paid('2027-04'),
+    paid('2027-03'),
+    paid('2027-02', 'CHF'),
+    paid('2027-01'),
+    paid('2026-12'),
+  ];
+  assert.deepEqual(yearUpTo(payslips[1], payslips), {
+    gross: '0.6',
+    deductions: '0.2',
+    tax: '0',
+    net: '0.4',
+    count: 2,
+  });
 });

@@ -9,7 +9,7 @@ import { useList } from '../../hooks/useData.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
 import { folded } from '../../utils/text.js';
-import { clientValues } from './invoiceValues.js';
+import { clientValues, isBlank } from './invoiceValues.js';
 
 const MOST_OFFERED = 3;
 const DETAILS = ['clientAddress', 'clientEmail', 'clientTaxId'];
@@ -25,7 +25,10 @@ function KnownClients({ form }) {
 
   function take(invoice) {
     setSettled(invoice.client);
-    for (const [name, value] of Object.entries(clientValues(invoice, language))) form.setValue(name, value);
+    const { currency, taxRate, ...details } = clientValues(invoice, language);
+    // Prices that are already typed must not change their meaning.
+    const pricing = form.getValues('lines').every(isBlank) && { currency, taxRate };
+    for (const [name, value] of Object.entries({ ...details, ...pricing })) form.setValue(name, value);
   }
 
   return items

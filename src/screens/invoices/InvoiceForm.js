@@ -1,5 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { invoiceCreate, invoiceLine } from '@cadran/common/schemas/invoices.js';
+import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { CurrencyField } from '../../components/form/CurrencyField.js';
@@ -31,11 +32,9 @@ const WITHIN_LINES = Object.fromEntries(
 
 function LiveTotals({ form }) {
   const t = useT();
-  const [lines, taxRate, currency] = useWatch({
-    control: form.control,
-    name: ['lines', 'taxRate', 'currency'],
-  });
-  const totals = previewOf({ lines, taxRate, currency });
+  // A keystroke shows first, and doesn't wait for hundreds of lines to be added up.
+  const typed = useDeferredValue(useWatch({ control: form.control, name: ['lines', 'taxRate', 'currency'] }));
+  const totals = useMemo(() => previewOf(...typed), [typed]);
   return totals ? <Totals totals={totals} /> : <Notice tone="orange" message={t('invoices.noTotal')} />;
 }
 

@@ -19,9 +19,12 @@ import { SellerNotice } from './SellerScreen.js';
 import { Totals } from './Totals.js';
 import { useStanding } from './useStanding.js';
 
+const LONG_AMOUNT = 15;
+
 function Summary({ invoice, children }) {
   const format = useFormat();
   const { status, words, tone } = useStanding()(invoice);
+  const total = format.money(invoice.total, invoice.currency);
   const details = [invoice.clientAddress, invoice.clientEmail, invoice.clientTaxId].filter(Boolean);
   return (
     <Card>
@@ -29,8 +32,8 @@ function Summary({ invoice, children }) {
         <StatusBadge of="invoice" status={status} />
         <Text tone={tone}>{words}</Text>
       </View>
-      <Text selectable variant="headlineMedium" bold>
-        {format.money(invoice.total, invoice.currency)}
+      <Text selectable variant={total.length > LONG_AMOUNT ? 'titleLarge' : 'headlineMedium'} bold>
+        {total}
       </Text>
       <View>
         <Text selectable variant="titleMedium">

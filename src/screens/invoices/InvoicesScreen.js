@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
@@ -82,7 +82,15 @@ export function InvoicesScreen({ navigation }) {
             {totals.data && <Owed totals={totals.data.items} status={status} onStatus={setStatus} />}
             <View style={styles.controls}>
               <SearchField label={t('invoices.search')} onSearch={setQ} />
-              <Chips label={t('tasks.status')} options={statuses} value={status} onChange={setStatus} />
+              <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.toTheEdges}
+                contentContainerStyle={styles.statuses}
+              >
+                <Chips label={t('tasks.status')} options={statuses} value={status} onChange={setStatus} />
+              </ScrollView>
             </View>
           </>
         )
@@ -93,6 +101,8 @@ export function InvoicesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.sm },
+  toTheEdges: { marginHorizontal: -SPACE.md },
+  statuses: { paddingHorizontal: SPACE.md },
   card: { gap: SPACE.xs, paddingVertical: 12 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   fill: { flex: 1 },

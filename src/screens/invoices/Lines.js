@@ -54,7 +54,11 @@ export const LineRow = memo(function LineRow({ index, currency, faulty, onOpen, 
     <Row
       title={line.desc || t('invoices.line', { number: index + 1 })}
       titleLines={onOpen && 2}
-      lines={[priced && `${writeNumber(line.qty, language)} × ${format.money(line.unitPrice, currency)}`]}
+      lines={[
+        priced &&
+          line.qty !== '1' &&
+          `${writeNumber(line.qty, language)} × ${format.money(line.unitPrice, currency)}`,
+      ]}
       trailing={
         priced ? (
           <Text variant="bodyLarge">{format.money(lineAmount(line, currency), currency)}</Text>

@@ -8,11 +8,12 @@ import { ButtonPair } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { useT } from '../../hooks/useT.js';
+import { translators } from '../../i18n/index.js';
 import { BLANK_LINE, isBlank, readLine } from './invoiceValues.js';
 import { LineEditor } from './LineEditor.js';
 import { LinePager, LineRow, pageAround } from './Lines.js';
 
-/** One line is open for typing and the others are rows, so a keystroke costs the same however many there are. */
+/** One line is open for typing and the others are rows, so a keystroke draws the same however many there are. */
 export function LinesField({ form, currency }) {
   const t = useT();
   const {
@@ -43,7 +44,8 @@ export function LinesField({ form, currency }) {
   }
 
   function add(discount) {
-    onChange([...lines, { ...BLANK_LINE, discount }]);
+    const desc = discount ? translators[form.getValues('locale')]('invoices.discount') : '';
+    onChange([...lines, { ...BLANK_LINE, desc, discount }]);
     setPlace({ index: lines.length, open: true, added: true });
   }
 

@@ -8,7 +8,7 @@ import { TextField } from '../../components/form/TextField.js';
 import { useT } from '../../hooks/useT.js';
 import { translators } from '../../i18n/index.js';
 
-const TERM_DAYS = [0, 15, 30, 60];
+const TERM_DAYS = [0, 30, 60];
 const LANGUAGES = LOCALES.map((value) => ({ value, label: translators[value]('common.languageName') }));
 
 export function TermsFields({ form, isNew }) {

@@ -26,7 +26,7 @@ const typeLine = ({ desc, qty, unitPrice }, language) => ({
 export const isPriced = (line) => /\d/.test(line.qty) && /\d/.test(line.unitPrice) && isSmallEnough(line);
 
 /** The totals so far, or null while a number that has been typed can't be read. */
-export function previewOf({ lines, taxRate, currency }) {
+export function previewOf(lines, taxRate, currency) {
   const typed = lines.map(readLine).filter(({ unitPrice }) => unitPrice);
   const percent = readPercent(taxRate);
   if (!percent || !typed.every(isPriced)) return null;

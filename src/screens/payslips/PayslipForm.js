@@ -14,7 +14,7 @@ import { useList } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useT } from '../../hooks/useT.js';
-import { membersApi } from '../../store/membersApi.js';
+import { directoryApi } from '../../store/directoryApi.js';
 import { payslipsApi, sendPayslip } from '../../store/payslipsApi.js';
 import { BLANK_CONTENTS, PayslipFields, readFigures } from './PayslipFields.js';
 import { PeriodPicker, usePeriod } from './PeriodPicker.js';
@@ -51,7 +51,7 @@ export function NewPayslipScreen() {
             form={form}
             name="memberId"
             label={t('payslips.member')}
-            endpoint={membersApi.directory}
+            endpoint={directoryApi.directory}
           />
           <Labelled label={t('payslips.period')} error={fieldState.error}>
             <PeriodPicker value={field.value} onChange={field.onChange} />
@@ -67,12 +67,12 @@ export function NewPayslipScreen() {
 function ReplaceForm({ payslip }) {
   const t = useT();
   const words = usePayslipWords();
-  const { id, memberId, memberName: name } = payslip;
+  const { id, memberName: name } = payslip;
   const form = usePayslipForm({ id });
   return (
     <Form form={form} label={t('payslips.replace')}>
       <Card rows>
-        <Row leading={<Avatar id={memberId} name={name} />} title={name} lines={[words.period(payslip)]} />
+        <Row leading={<Avatar name={name} />} title={name} lines={[words.period(payslip)]} />
       </Card>
       <Notice tone="orange" message={t('payslips.replaceWarning')} />
       <PayslipFields form={form} />

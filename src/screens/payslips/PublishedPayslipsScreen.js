@@ -20,7 +20,7 @@ function Publication({ payslip, onReplace }) {
   const send = useSend();
   const words = usePayslipWords();
   const [open, setOpen] = useState(null);
-  const { id, memberId, memberName: name } = payslip;
+  const { id, memberName: name } = payslip;
   const dialog = { title: dotted(name, words.period(payslip)), onClose: () => setOpen(null) };
   const choices = [
     { icon: 'file-replace-outline', label: t('payslips.replace'), onPress: onReplace },
@@ -35,7 +35,7 @@ function Publication({ payslip, onReplace }) {
   return (
     <Card rows>
       <Row
-        leading={<Avatar id={memberId} name={name} />}
+        leading={<Avatar name={name} />}
         title={name}
         lines={[words.published(payslip)]}
         trailing={<Icon name="dots-vertical" />}
