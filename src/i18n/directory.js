@@ -13,6 +13,7 @@ export const directory = {
       changePhoto: 'Change the photo',
       choosePhoto: 'Choose a photo',
       removePhoto: 'Remove the photo',
+      department: 'Department',
     },
   },
   fr: {
@@ -29,6 +30,7 @@ export const directory = {
       changePhoto: 'Changer de photo',
       choosePhoto: 'Choisir une photo',
       removePhoto: 'Retirer la photo',
+      department: 'Service',
     },
   },
 };

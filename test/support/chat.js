@@ -36,7 +36,7 @@ export async function fillHistory(server, { id, workspaceId }, conversation, cou
   await server.sql(
     `WITH filled AS (
       INSERT INTO messages (id, "workspaceId", "createdById", "createdAt", "writtenAt", "conversationId", seq, version, body)
-      SELECT gen_random_uuid(), $1, $2, at, at, $3, n, n, 'Message ' || n || '.' || repeat(' And so on.', n * n % 13)
+      SELECT gen_random_uuid(), $1, $2, at, at, $3, n, n, 'Message ' || n || '.' || repeat(' And so on.', n * 7 % 13)
       FROM generate_series(1, $4) AS n, LATERAL (SELECT now() - ($4 - n) * interval '1 minute' AS at) AS sent
     ), read AS (UPDATE read_receipts SET seq = $4 WHERE "conversationId" = $3)
     UPDATE conversations SET "lastSeq" = $4, version = $4 WHERE id = $3`,

@@ -31,7 +31,7 @@ export function DirectoryScreen() {
   const { departments = [] } = useData(directoryApi.departments).data ?? {};
   const filter = {
     name: 'department',
-    label: t('members.department'),
+    label: t('directory.department'),
     options: [...new Set([...departments, ...view.department])].map((value) => ({ value, label: value })),
   };
 
