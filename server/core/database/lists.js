@@ -1,5 +1,4 @@
 import * as fields from '@cadran/common/schemas/fields.js';
-import { ms } from '@cadran/common/time.js';
 import { literal, Op } from 'sequelize';
 import * as z from 'zod';
 import { invalid } from '../errors.js';
@@ -52,17 +51,6 @@ export async function findPage(model, { limit, cursor }, { where, order, attribu
     limit: limit + 1,
   });
   return pageFrom(rows, limit, key);
-}
-
-/** One page out of pages of several tables, each read from the same cursor, in the order of an instant. */
-export function mergePages(pages, { limit }, [key, direction]) {
-  const sign = direction === 'DESC' ? -1 : 1;
-  const rows = pages.flatMap((page) => page.items);
-  const items = rows
-    .sort((a, b) => sign * (ms(a[key]) - ms(b[key]) || (a.id < b.id ? -1 : 1)))
-    .slice(0, limit);
-  const more = rows.length > limit || pages.some((page) => page.nextCursor);
-  return { items, nextCursor: more ? cursorOf(items.at(-1), key) : null };
 }
 
 /** Rows whose columns hold every word of `q`, whatever the letter case and accents. */

@@ -11,7 +11,7 @@ export const newRecord = (viewer, id = randomUUID()) => ({
 
 const columnLists = new Map();
 
-function columnsOf(model) {
+export function columnsOf(model) {
   if (!columnLists.has(model)) columnLists.set(model, quoted(Object.keys(model.getAttributes())));
   return columnLists.get(model);
 }

@@ -6,5 +6,10 @@ import { runPrepared } from './connection.js';
 export const every = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
 export const anyOf = (...conditions) => join([sql`false`, ...conditions.filter(Boolean)], ' OR ', '(', ')');
 
+/** As `matching` in lists.js, for the expression `text`. */
+export const holdsWords = (text, q) =>
+  q &&
+  sql`NOT EXISTS (SELECT FROM unnest(${q.split(/\s+/)}::text[]) AS word WHERE strpos(folded(${text}), folded(word)) = 0)`;
+
 export const rowsOf = ({ text, values }, transaction, options) =>
   runPrepared(text, values, transaction, options);

@@ -1,9 +1,8 @@
-import { Op } from 'sequelize';
 import sql, { join, raw } from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
-import { allOf, filtersOf, matching, mergePages } from '../../core/database/lists.js';
-import { pick } from '../../core/database/records.js';
-import { every, rowsOf } from '../../core/database/statements.js';
+import { pageFrom, readCursor } from '../../core/database/lists.js';
+import { columnsOf, indexBy, pick } from '../../core/database/records.js';
+import { every, holdsWords, rowsOf } from '../../core/database/statements.js';
 import { namesIn } from '../members/people.js';
 import { authorityOf } from './authority.js';
 import { requestTypes } from './types.js';
@@ -64,27 +63,51 @@ export const presentRequest = async (viewer, type, request) =>
 export const getRequest = async (viewer, type, id) =>
   presentRequest(viewer, type, await type.policy.find(viewer, id));
 
+// The status is one of a few fixed words. Spelt out, it lets a plan that is kept use a partial index.
+const hasStatus = ({ waiting }, status) => raw(`status = '${status === 'pending' ? waiting : status}'`);
+const isToDecide = ({ viewer, covers }) => !covers(viewer.id) && sql`"memberId" <> ${viewer.id}`;
+
+/** The type, id and `askedAt` of a page's requests, so that no more rows are read in full than it holds. */
+function keysOf(viewer, types, { status, memberId, q, cursor, limit }, direction, authorities) {
+  const [at, id] = cursor ? readCursor(cursor, 'DATE') : [];
+  const first = sql`ORDER BY "askedAt" ${raw(direction)}, id ${raw(direction)} LIMIT ${limit + 1}`;
+  const ofType = (type) => {
+    const askedAt = raw(`"${type.askedAt}"`);
+    const wanted = every(
+      // A draft has not been asked for yet.
+      status ? hasStatus(type, status) : sql`${askedAt} IS NOT NULL`,
+      memberId && sql`"memberId" = ${memberId}`,
+      holdsWords(sql`coalesce(reason, '')`, q),
+      authorities && isToDecide(authorities[type.module]),
+      cursor && sql`(${askedAt}, id) ${raw(direction === OLDEST_FIRST ? '>' : '<')} (${at}, ${id})`,
+    );
+    const select = (owned) => sql`SELECT ${type.name}::text AS name, id, ${askedAt} AS "askedAt"
+      FROM ${raw(type.model.tableName)} WHERE ${owned} AND ${wanted} ${first}`;
+    return sql`(${type.policy.byOwner(viewer, select, { memberId })})`;
+  };
+  return rowsOf(sql`SELECT * FROM (${join(types.map(ofType), ' UNION ALL ')}) AS requests ${first}`);
+}
+
 async function listAcross(viewer, types, query, { direction, toDecide }) {
+  if (types.length === 0) return { items: [], nextCursor: null };
   const authorities = await authoritiesFor(viewer, types);
-  const pages = await Promise.all(
-    types.map(async ({ name, module, policy, waiting, askedAt }) => {
-      const status = query.status === 'pending' ? waiting : query.status;
-      const where = allOf(
-        filtersOf({ ...query, status }, ['memberId', 'status']),
-        // A draft has not been asked for yet.
-        !status && { [askedAt]: { [Op.ne]: null } },
-        matching(query.q, ['reason']),
-        toDecide && authorities[module].where,
-      );
-      const page = await policy.page(viewer, query, { where, order: [askedAt, direction] });
-      return {
-        ...page,
-        items: page.items.map((row) => ({ ...row, requestType: name, askedAt: row[askedAt] })),
-      };
-    }),
+  const keys = await keysOf(viewer, types, query, direction, toDecide && authorities);
+  const { items, nextCursor } = pageFrom(keys, query.limit, 'askedAt');
+  const keysFor = indexBy(items, 'name');
+  const rows = await byKey(
+    items.map(({ name }) => name),
+    (name) => {
+      const { model } = requestTypes.get(name);
+      const ids = keysFor(name).map(({ id }) => id);
+      return rowsOf(sql`SELECT ${raw(columnsOf(model))}, ${name}::text AS "requestType"
+        FROM ${raw(model.tableName)} WHERE id = ANY(${ids})`);
+    },
   );
-  const page = mergePages(pages, query, ['askedAt', direction]);
-  return { ...page, items: await present(viewer, types, page.items, authorities) };
+  // One that was withdrawn between the two reads is left out.
+  const requests = items.flatMap(({ name, id, askedAt }) =>
+    rows[name].filter((row) => row.id === id && row[requestTypes.get(name).askedAt] === askedAt),
+  );
+  return { items: await present(viewer, types, requests, authorities), nextCursor };
 }
 
 export const listRequests = (viewer, query, types = typesFor(viewer, 'read')) =>
@@ -100,14 +123,9 @@ export async function countApprovals(viewer) {
   const types = typesFor(viewer, 'approve');
   if (types.length === 0) return 0;
   const authorities = await authoritiesFor(viewer, types);
-  // The status is spelt out, so that a plan kept for any values can still use a partial index.
   const counts = types.map(
-    ({ model, module, policy, waiting }) => sql`(SELECT count(*) FROM ${raw(model.tableName)} AS request
-      WHERE ${every(
-        policy.shows(viewer, 'request'),
-        raw(`status = '${waiting}'`),
-        !authorities[module].covers(viewer.id) && sql`"memberId" <> ${viewer.id}`,
-      )})`,
+    (type) => sql`(SELECT count(*) FROM ${raw(type.model.tableName)} AS request
+      WHERE ${every(type.policy.shows(viewer, 'request'), hasStatus(type, 'pending'), isToDecide(authorities[type.module]))})`,
   );
   return (await rowsOf(sql`SELECT (${join(counts, ' + ')})::int AS count`))[0].count;
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@cadran/common/limits.js';
 import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
 import { useState } from 'react';
 import { Chips } from '../../components/Chips.js';
@@ -11,8 +12,8 @@ import { RequestCard } from './RequestCard.js';
 export function ApprovalsScreen() {
   const t = useT();
   const [status, setStatus] = useState('pending');
-  const list = useList(approvalsApi.approvals, { status });
-  const resting = useResting(list.items.length, (count, before) => count < before);
+  const list = useList(approvalsApi.approvals, { status, limit: LIMITS.shortPage });
+  const resting = useResting(list.items.map(({ id }) => id).join(), (ids, before) => !ids.startsWith(before));
   const options = REQUEST_STATUSES.map((value) => ({ value, label: t(`approvals.filters.${value}`) }));
   const [words, other] = status === 'pending' ? ['pending', 'approved'] : ['decided', 'pending'];
 
