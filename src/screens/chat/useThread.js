@@ -29,11 +29,19 @@ function useHeldThread(id) {
   return { data, error, refetch };
 }
 
+/** The `seq` after which messages are new: those unread on opening, or that came while nobody was looking. */
+function useNewAfter({ readSeq, unreadCount }, isOnScreen) {
+  const [newAfter, setNewAfter] = useState(unreadCount > 0 ? readSeq : Infinity);
+  if (!isOnScreen && unreadCount > 0 && newAfter !== readSeq) setNewAfter(readSeq);
+  return newAfter;
+}
+
 /**
  * The `messages` that a conversation's screen shows, and the ways to move through them. The list is to show its
  * `place`: a `seq`, maybe `marked`, or with none the end. A new `key` means another stretch of the thread.
+ * One that `isPassing` only shows until the right one has been fetched.
  */
-export function useThread({ id, readSeq, unreadCount }, params) {
+export function useThread({ id, readSeq, unreadCount }, params, isOnScreen) {
   const t = useT();
   const me = useMe();
   const store = useStore();
@@ -44,7 +52,10 @@ export function useThread({ id, readSeq, unreadCount }, params) {
     () => ({ seq: Number(params.seq ?? firstUnread), marked: Boolean(params.seq) }),
     [params, firstUnread],
   );
-  const [place, setPlace] = useState({ key: 0, ...(wanted.seq >= query.data?.from && wanted) });
+  const [place, setPlace] = useState({
+    key: 0,
+    ...(wanted.seq >= query.data?.from ? wanted : { isPassing: Boolean(wanted.seq) }),
+  });
 
   const stretch = useMemo(() => query.data && stretchAround(query.data, place.seq), [query.data, place.seq]);
   const messages = useMemo(() => stretch && withQueued(stretch, items, me), [stretch, items, me]);
@@ -56,10 +67,14 @@ export function useThread({ id, readSeq, unreadCount }, params) {
         const failure = await store
           .dispatch(fetchPage(id, next.seq + LIMITS.page / 2))
           .catch((error) => error);
-        if (failure) return next.marked && showToast(describeError(failure, t), 'error');
+        if (failure && next.marked) showToast(describeError(failure, t), 'error');
+        if (failure) return setPlace((before) => (before.isPassing ? { key: before.key } : before));
       }
       const startOf = ({ seq }) => held() && stretchAround(held(), seq).messages[0];
-      return setPlace((before) => ({ ...next, key: before.key + Number(startOf(before) !== startOf(next)) }));
+      return setPlace((before) => ({
+        ...next,
+        key: before.key + Number(before.isPassing || startOf(before) !== startOf(next)),
+      }));
     },
     [store, id, t],
   );
@@ -85,6 +100,7 @@ export function useThread({ id, readSeq, unreadCount }, params) {
   const hasOlder = stretch?.messages[0]?.seq > 1;
   return {
     ...{ query, messages, place, hasOlder },
+    newAfter: useNewAfter({ readSeq, unreadCount }, isOnScreen),
     isLatest: stretch?.isLatest,
     jumpTo: useCallback((seq) => goTo({ seq, marked: true }), [goTo]),
     goToLatest: useCallback(() => goTo({}), [goTo]),

@@ -38,7 +38,7 @@ function Messages({ conversation, thread, isOnScreen, onChoose }) {
   const dispatch = useDispatch();
   const { id, unreadCount } = conversation;
   const { place, isLatest, jumpTo, loadOlder, loadNewer } = thread;
-  const rows = useRows(conversation, thread, isOnScreen);
+  const rows = useRows(conversation, thread);
   const online = useSelector((state) => state.status.online);
   const list = useRef();
   const [opening] = useState({ place, index: indexOf(rows, place.seq) });
@@ -58,9 +58,8 @@ function Messages({ conversation, thread, isOnScreen, onChoose }) {
 
   // What has been in view is read.
   const furthest = Math.max(0, ...inView.map(({ seq = 0 }) => seq));
-  useEffect(() => {
-    if (isOnScreen && unreadCount > 0) dispatch(markRead(id, furthest));
-  }, [dispatch, id, furthest, isOnScreen, unreadCount]);
+  const isReading = isOnScreen && unreadCount > 0 && !place.isPassing;
+  useEffect(() => void (isReading && dispatch(markRead(id, furthest))), [dispatch, id, furthest, isReading]);
 
   const shows = (row) => inView.some((message) => message.id === row?.message.id);
   const [atStart, atEnd] = [shows(rows[0]), rows.slice(-2).some(shows)];

@@ -12,13 +12,6 @@ const days = new WeakMap();
 const dayOf = (message, timeZone) =>
   days.get(message) ?? days.set(message, dateIn(message.createdAt, timeZone)).get(message);
 
-/** The `seq` after which messages are new: those unread on opening, or that came while nobody was looking. */
-function useNewAfter({ readSeq, unreadCount }, isOnScreen) {
-  const [newAfter, setNewAfter] = useState(unreadCount > 0 ? readSeq : Infinity);
-  if (!isOnScreen && unreadCount > 0 && newAfter !== readSeq) setNewAfter(readSeq);
-  return newAfter;
-}
-
 function useMarked(place) {
   const [faded, setFaded] = useState(null);
   useEffect(() => {
@@ -29,14 +22,13 @@ function useMarked(place) {
 }
 
 /** The props of each `MessageRow`. They are plain values, so that a row is drawn again only when it changes. */
-export function useRows(conversation, { messages, place }, isOnScreen) {
+export function useRows(conversation, { messages, place, newAfter }) {
   const t = useT();
   const me = useMe();
   const format = useFormat();
   const today = useToday();
   const { id, kind, seenSeq, can } = conversation;
   const members = useMembers(id).items;
-  const newAfter = useNewAfter(conversation, isOnScreen);
   const marked = useMarked(place);
 
   return useMemo(() => {
