@@ -36,9 +36,13 @@ CREATE TABLE expenses (
     ON DELETE SET NULL ("projectId")
 );
 CREATE INDEX ON expenses ("memberId", date, id);
+CREATE INDEX ON expenses ("memberId", date, id) WHERE status = 'draft';
 CREATE INDEX ON expenses ("workspaceId", date, id);
 CREATE INDEX ON expenses ("workspaceId", status, date, id) WHERE "reimbursedAt" IS NULL;
-CREATE INDEX ON expenses ("memberId", status, "submittedAt");
+CREATE INDEX ON expenses ("workspaceId", date, id) WHERE "reimbursedAt" IS NOT NULL;
+CREATE INDEX ON expenses ("workspaceId", date, id) WHERE recurrence <> 'none';
+CREATE INDEX ON expenses ("memberId", "submittedAt", id);
+CREATE INDEX ON expenses ("memberId", status, "submittedAt", id);
 CREATE INDEX ON expenses ("workspaceId", "submittedAt", id);
 CREATE INDEX ON expenses ("workspaceId", status, "submittedAt", id) INCLUDE ("memberId");
 CREATE INDEX ON expenses ("workspaceId", "nextDate") WHERE "nextDate" IS NOT NULL;

@@ -38,8 +38,9 @@ export async function listExpenses(viewer, { cursor, limit, ...filters }) {
   const latest = sql`ORDER BY date DESC, id DESC LIMIT ${limit + 1}`;
   const select = (owned) =>
     sql`SELECT ${raw(columnsOf(Expense))} FROM expenses WHERE ${owned} AND ${wanted} ${latest}`;
+  const whose = filters.status?.join() === 'draft' ? { memberId: viewer.id } : filters;
   const rows = await rowsOf(
-    sql`SELECT * FROM (${expenses.byOwner(viewer, select, filters)}) AS shown ${latest}`,
+    sql`SELECT * FROM (${expenses.byOwner(viewer, select, whose)}) AS shown ${latest}`,
   );
   const page = pageFrom(rows, limit, 'date');
   return { ...page, items: await presentRequests(viewer, listedExpenses, page.items) };

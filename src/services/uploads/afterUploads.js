@@ -2,8 +2,8 @@
 export async function afterUploads(uploader, request, config) {
   if (!config.data.attachmentIds) return request(config);
   const attachmentIds = await uploader.whenSent(config.data.attachmentIds);
-  // An expense names its one upload again as `receiptId`, and goes without it if it was cancelled.
-  const receiptId = config.data.receiptId && (attachmentIds[0] ?? null);
+  // An expense names its one upload again as `receiptId`. One that was cancelled, or sent by another tab, is left out.
+  const receiptId = config.data.receiptId && attachmentIds[0];
   const saved = await request({ ...config, data: { ...config.data, attachmentIds, receiptId } });
   for (const id of attachmentIds) await uploader.forget(id);
   return saved;
