@@ -19,7 +19,7 @@ export function OpenSwitch({ value, onChange }) {
     <SwitchRow
       icon={value ? 'pound' : 'lock-outline'}
       title={t('chat.open')}
-      lines={[t(value ? 'chat.openHint' : 'chat.privateHint')]}
+      lines={[t('chat.openHint')]}
       {...{ value, onChange }}
     />
   );

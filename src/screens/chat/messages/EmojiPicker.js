@@ -8,8 +8,8 @@ import { RADIUS, TOUCH } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
 import { useReacting } from './Reactions.js';
 
-const USUAL = '👍 ❤️ 😂 🎉 🙏 ✅'.split(' ');
-const OTHERS = '😀 😊 😉 😍 😮 😢 😅 🤔 😬 😡 👎 👏 🙌 💪 🤝 👋 👌 👀 🔥 ⭐ 💯 🚀 ☕ 🎂 💡 ⚠️ ❓ ❌ 📌'.split(
+const USUAL = '👍 ❤️ 😂 🎉 🙏'.split(' ');
+const OTHERS = '✅ 😀 😊 😉 😍 😮 😢 😅 🤔 😬 😡 👎 👏 🙌 💪 🤝 👋 👌 👀 🔥 ⭐ 💯 🚀 ☕ 🎂 💡 ⚠️ ❓ ❌ 📌'.split(
   ' ',
 );
 
