@@ -6,7 +6,7 @@ import { may, reaches } from '../../core/access/policy.js';
 import { indexBy } from '../../core/database/records.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { namesIn } from '../members/people.js';
-import { membersOfTeam, teamsOf } from '../members/teams.js';
+import { membersOfTeam, nameOfMember, teamsOf } from '../members/teams.js';
 import { holidaysOf } from './calendar.js';
 import { balancesOf } from './ledger.js';
 import { STANDS } from './policy.js';
@@ -26,7 +26,8 @@ export const mayCancel = ({ viewer, covers }, request) =>
 const leaveInTeamsOf = (waiting) =>
   rowsOf(sql`SELECT "askedIds", (
       SELECT coalesce(json_agg(found), '[]') FROM (
-        SELECT id, "memberId", status, type, start, "end", half FROM leave_requests
+        SELECT id, "memberId", status, type, start, "end", half, (${nameOfMember(sql`"memberId"`)}) AS "memberName"
+        FROM leave_requests
         WHERE "memberId" = ANY(ARRAY(${membersOfTeam(sql`"teamId"`)}))
           AND ${STANDS} AND "end" >= "from" AND start <= "to"
       ) AS found
@@ -37,41 +38,32 @@ const leaveInTeamsOf = (waiting) =>
       WHERE asked.id = ANY(${waiting.map(({ id }) => id)}) GROUP BY "teamId"
     ) AS teams`);
 
-/** Gives a function from a request to the leave that its member's teammates have on its dates. */
-async function othersAwayDuring(viewer, waiting) {
-  const teams = await leaveInTeamsOf(waiting);
-  const during = (request) =>
-    teams
-      .flatMap(({ askedIds, leave }) => (askedIds.includes(request.id) ? leave : []))
-      .filter((other) => other.memberId !== request.memberId && overlap(other, request))
-      .filter(({ memberId }) => reaches(viewer, 'leave', memberId))
-      .sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
-  const others = new Map(waiting.map((request) => [request, during(request)]));
-  const firstOf = (request) => others.get(request).slice(0, OTHERS_NAMED);
-  const nameOf = await namesIn(viewer, waiting.flatMap(firstOf), ['memberId']);
-  return (request) => ({
-    othersAway: firstOf(request).map((other) => ({ ...other, memberName: nameOf(other.memberId) })),
-    othersAwayCount: others.get(request).length,
-  });
-}
+const othersAwayDuring = (request, teams, viewer) =>
+  teams
+    .flatMap(({ askedIds, leave }) => (askedIds.includes(request.id) ? leave : []))
+    .filter((other) => other.memberId !== request.memberId && overlap(other, request))
+    .filter(({ memberId }) => reaches(viewer, 'leave', memberId))
+    .sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
 
 async function weighing(viewer, waiting) {
   const dates = waiting.flatMap(({ start, end }) => [start, end]).sort();
-  const [balances, holidays, othersDuring] = await Promise.all([
+  const [balances, holidays, teams] = await Promise.all([
     balancesOf(viewer, [...new Set(waiting.map(({ memberId }) => memberId))]),
     holidaysOf(viewer.workspaceId, { from: dates[0], to: dates.at(-1) }),
-    othersAwayDuring(viewer, waiting),
+    leaveInTeamsOf(waiting),
   ]);
   const balancesFor = indexBy(balances, 'memberId');
 
   return (request) => {
     const balance = balancesFor(request.memberId).find(({ type }) => type === request.type);
     const cost = costOf(request, holidays);
+    const others = othersAwayDuring(request, teams, viewer);
     return {
       daysLeft: daysLeftIn(balance),
       daysLeftAfter: daysLeftIn(charged(balance, cost)),
       affordable: affords(balance, cost),
-      ...othersDuring(request),
+      othersAway: others.slice(0, OTHERS_NAMED),
+      othersAwayCount: others.length,
     };
   };
 }

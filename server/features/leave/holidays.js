@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import { transact } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
 import { ApiError, notFound } from '../../core/errors.js';
 import { publish } from '../../core/events/publish.js';
 import { difference, recordAudit } from '../audit/service.js';
@@ -59,7 +60,7 @@ async function recount(viewer, before, after, transaction) {
       requests.announce(request, transaction);
       if (request.status !== 'approved') continue;
       if (!affords(ledger.of(request), cost)) {
-        const name = await nameOfMember(request.memberId, transaction);
+        const [{ name }] = await rowsOf(nameOfMember(request.memberId), transaction);
         throw new ApiError(409, 'holiday_in_use', { params: { name } });
       }
       ledger.enter(charged(ledger.of(request), cost), {

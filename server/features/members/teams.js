@@ -1,10 +1,9 @@
 // A team is a manager and their reports, and goes by the manager's id. Those who have no manager are a team
 // that goes by the workspace's.
 import sql from 'sql-template-tag';
-import { Member } from './models.js';
 
-export const nameOfMember = async (id, transaction) =>
-  (await Member.findByPk(id, { attributes: ['name'], transaction })).name;
+/** A query for the `name` of the member whom an expression names. */
+export const nameOfMember = (memberId) => sql`SELECT name FROM members WHERE id = ${memberId}`;
 
 /** A query for each `teamId` of the member whom an expression names: the one they are in, and any that they lead. */
 export const teamsOf = (memberId) =>
