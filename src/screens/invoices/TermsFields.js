@@ -1,4 +1,3 @@
-import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { addDays, isDate } from '@cadran/common/time.js';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
@@ -6,10 +5,8 @@ import { ChipsField } from '../../components/form/ChipsField.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useT } from '../../hooks/useT.js';
-import { translators } from '../../i18n/index.js';
 
 const TERM_DAYS = [0, 30, 60];
-const LANGUAGES = LOCALES.map((value) => ({ value, label: translators[value]('common.languageName') }));
 
 export function TermsFields({ form, isNew }) {
   const t = useT();
@@ -20,6 +17,10 @@ export function TermsFields({ form, isNew }) {
       value: addDays(issueDate, days),
       label: days ? t('invoices.inDays', { days }) : t('invoices.onReceipt'),
     }));
+  const languages = [
+    { value: 'en', label: t('invoices.english') },
+    { value: 'fr', label: t('invoices.french') },
+  ];
 
   return (
     <>
@@ -37,7 +38,7 @@ export function TermsFields({ form, isNew }) {
           hint={isNew && t('invoices.numberHint')}
         />
         <TextField form={form} name="reference" autoCorrect={false} label={t('invoices.reference')} />
-        <ChipsField form={form} name="locale" label={t('invoices.language')} options={LANGUAGES} />
+        <ChipsField form={form} name="locale" label={t('invoices.language')} options={languages} />
         <TextField form={form} name="notes" kind="long" label={t('invoices.notes')} />
       </Card>
     </>

@@ -2,7 +2,7 @@ import { isZero, percentage } from '@cadran/common/money.js';
 import { yearUpTo } from '@cadran/common/payslips.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Meter } from '../../components/Meter.js';
@@ -14,6 +14,7 @@ import { useData, useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
+import { UNREACHABLE } from '../../services/http.js';
 import { ALL_PAYSLIPS, payslipsApi } from '../../store/payslipsApi.js';
 import { isDenial } from '../../store/saved.js';
 import { AFRESH, viewerApi } from '../../store/viewerApi.js';
@@ -38,8 +39,11 @@ function PdfButton({ id, title }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { kept, saveKept } = usePlatform().viewer;
+  const online = useSelector((state) => state.status.online);
   const open = useAction(async () => {
-    const { error } = await dispatch(viewerApi.viewedFile.initiate({ id }, AFRESH));
+    const { error } = online
+      ? await dispatch(viewerApi.viewedFile.initiate({ id }, AFRESH))
+      : { error: UNREACHABLE };
     if (!error) return navigation.isFocused() && navigation.navigate('Viewer', { id });
     const copy = !isDenial(error) && (await kept.read(id));
     if (!copy) throw error;
