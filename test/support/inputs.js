@@ -18,6 +18,7 @@ const EXAMPLES = {
   'POST /auth/otp': ({ credentials }) => ({ workspace: credentials.workspace, code: undefined }),
   'POST /auth/refresh': ({ api }) => ({ refreshToken: api.tokens.refreshToken, sessionId: undefined }),
   'POST /conversations': () => ({ kind: 'channel' }),
+  'PATCH /conversations/:id': () => ({ removeMemberIds: undefined }),
   'POST /conversations/:id/messages': () => ({ replyToId: undefined }),
   'POST /messages/:id/reactions': () => ({ emoji: '👍' }),
   'DELETE /messages/:id/reactions': () => ({ emoji: '🎉' }),

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Umzug } from 'umzug';
 import { StartError } from '../errors.js';
 import { sequelize, takeTurn, transact } from './connection.js';
 
@@ -20,19 +19,11 @@ export const migrate = () =>
     await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
     const applied = (await run('SELECT name FROM migrations')).map((row) => row.name);
 
-    const umzug = new Umzug({
-      migrations: {
-        glob: ['*.sql', { cwd: FOLDER }],
-        resolve: (file) => ({ name: file.name, up: async () => run(await readFile(file.path, 'utf8')) }),
-      },
-      storage: {
-        executed: async () => applied,
-        logMigration: ({ name }) => run('INSERT INTO migrations VALUES ($1)', [name]),
-        unlogMigration: ({ name }) => run('DELETE FROM migrations WHERE name = $1', [name]),
-      },
-    });
-    if ((await umzug.executed()).length < applied.length) {
+    const known = (await readdir(FOLDER)).filter((name) => /^\d+-.+\.sql$/.test(name)).sort();
+    if (applied.some((name) => !known.includes(name)))
       throw new StartError('A later version of Cadran has migrated this database. Run that version.');
+    for (const name of known.filter((each) => !applied.includes(each))) {
+      await run(await readFile(path.join(FOLDER, name), 'utf8'));
+      await run('INSERT INTO migrations VALUES ($1)', [name]);
     }
-    await umzug.up();
   });
