@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
-import { namesIn } from '../members/people.js';
+import { facesOf } from '../members/directory.js';
 import { settleUpTo } from '../notifications/service.js';
 import { deliver } from './delivery.js';
 import { Receipt } from './models.js';
@@ -53,11 +53,14 @@ export async function listReaders(viewer, messageId, { cursor, limit }) {
   const rows = await rowsOf(sql`SELECT "memberId" AS id, seq, "lastReadAt" FROM read_receipts
     WHERE ${every(read, sql`"memberId" <> ${authorId}`, cursor && after(cursor))} ORDER BY 1 LIMIT ${limit + 1}`);
   const page = pageFrom(rows, limit, 'seq');
-  const nameOf = await namesIn(viewer, page.items, ['id']);
+  const faceOf = await facesOf(
+    viewer,
+    page.items.map(({ id }) => id),
+  );
   const items = page.items.map(({ id, ...place }) => ({
     conversationId,
     memberId: id,
-    memberName: nameOf(id),
+    memberName: faceOf(id).name,
     ...place,
   }));
   return { ...page, items };
