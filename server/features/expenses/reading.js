@@ -33,14 +33,15 @@ function before(cursor) {
   return sql`(date, id) < (${date}, ${id})`;
 }
 
-export async function listExpenses(viewer, { cursor, limit, ...filters }) {
+export async function listExpenses(viewer, { cursor, limit, ...query }) {
+  // Saying whose drafts they are changes no result, and spares reading everyone's.
+  const filters = query.status?.join() === 'draft' ? { memberId: viewer.id, ...query } : query;
   const wanted = every(matches(filters), cursor && before(cursor));
   const latest = sql`ORDER BY date DESC, id DESC LIMIT ${limit + 1}`;
   const select = (owned) =>
     sql`SELECT ${raw(columnsOf(Expense))} FROM expenses WHERE ${owned} AND ${wanted} ${latest}`;
-  const whose = filters.status?.join() === 'draft' ? { memberId: viewer.id } : filters;
   const rows = await rowsOf(
-    sql`SELECT * FROM (${expenses.byOwner(viewer, select, whose)}) AS shown ${latest}`,
+    sql`SELECT * FROM (${expenses.byOwner(viewer, select, filters)}) AS shown ${latest}`,
   );
   const page = pageFrom(rows, limit, 'date');
   return { ...page, items: await presentRequests(viewer, listedExpenses, page.items) };
