@@ -51,7 +51,7 @@ test('a manager runs a project to 100% with a colleague, each seeing the other w
   await marc.tap('Add task');
   await marc.sees('Tasks done: 0 of 2');
 
-  await helene.choose(/1 unread/, 'button');
+  await helene.choose(/2 unread/, 'button');
   await helene.text('Marc Morel assigned you a task').first().click();
   await helene.fill({ 'New subtask': 'Drill the ceiling' });
   await helene.page.keyboard.press('Enter');
