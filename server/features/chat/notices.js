@@ -36,11 +36,11 @@ export function passingNotices(room, messages, toldIds = []) {
   const frames = {};
 
   function noticeOf(message, t) {
-    const { channel, seq, excerpt } = wordsOf(room, message);
+    const { body, seq, fileKind } = glimpseOf(message);
     return encode('notification', {
       ...{ id: message.id, type: 'channel_message', recordId: room.id, seq },
-      title: t('chat.posted', { actor: message.authorName, channel }),
-      body: excerpt.key ? t(excerpt.key) : excerpt,
+      title: t('chat.posted', { actor: message.authorName, channel: room.name }),
+      body: body || t(`chat.files.${fileKind}`),
       createdAt: message.createdAt,
       readAt: null,
     });

@@ -18,13 +18,8 @@ import { useTyping, wordsOf } from './words.js';
 import { draftKeyOf } from './writing/writing.js';
 
 export function ConversationAvatar({ conversation: { kind, name, open, avatarUrl }, size }) {
-  return (
-    <Avatar
-      {...{ name, size }}
-      url={avatarUrl}
-      icon={kind === 'channel' && (open ? 'pound' : 'lock-outline')}
-    />
-  );
+  const isChannel = kind === 'channel';
+  return <Avatar {...{ name, size }} url={avatarUrl} icon={isChannel && (open ? 'pound' : 'lock-outline')} />;
 }
 
 /** The line under a conversation's name: its `text`, and maybe a `tone` and the `tick` of one's own message. */
