@@ -44,6 +44,7 @@ test('Home takes one request, after which one more saves the tasks', async (t) =
     'POST /auth/login',
     'GET /home',
     'GET /tasks/board',
+    'GET /payslips',
   ]);
 });
 

@@ -55,6 +55,7 @@ export function wordingOf(invoice, workspace, locale = invoice.locale) {
 
   return {
     ...{ locale, title, number, status, dueDate },
+    createdAt: invoice.createdAt,
     fileName: safeName(`${title}.pdf`),
     kind: t('printed.kind'),
     stamp: { draft: t('printed.draft'), paid: t('printed.paid'), void: t('printed.void') }[status],

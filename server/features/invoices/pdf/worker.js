@@ -105,7 +105,13 @@ export default function draw(wording) {
     bufferPages: true,
     lang: wording.locale,
     displayTitle: true,
-    info: { Title: wording.title, Author: wording.seller.name, Creator: 'Cadran' },
+    // Not the time of drawing, so that the same invoice is always the same bytes.
+    info: {
+      Title: wording.title,
+      Author: wording.seller.name,
+      Creator: 'Cadran',
+      CreationDate: new Date(wording.createdAt),
+    },
   });
   for (const part of [drawHead, drawParties, drawFacts, drawTable, drawSections, drawFeet])
     part(pdf, wording);
