@@ -43,7 +43,7 @@ export async function getProfile(viewer, id) {
     attributes: [...attributes, 'email', 'managerId', 'deactivatedAt'],
   });
   const related = async (where) =>
-    (await directory.all(viewer, { where: { ...where, ...ACTIVE }, attributes, order: [BY_NAME] })).map(
+    (await directory.all(viewer, { where: { ...where, ...ACTIVE }, attributes, order: [BY_NAME, 'id'] })).map(
       (each) => present(viewer, each),
     );
   const [[manager = null], reports] = await Promise.all([
