@@ -13,7 +13,7 @@ import { ROLES } from '@cadran/common/permissions.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
-import { REQUEST_STATUSES } from '@cadran/common/schemas/requests.js';
+import { REQUEST_STATUSES, REQUEST_TYPE_NAMES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { TICKET_STATUSES } from '@cadran/common/schemas/tickets.js';
 import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
@@ -81,6 +81,7 @@ const ENDINGS = {
   'approvals.emptyMessage.': ['pending', 'decided'],
   'approvals.emptyTitle.': ['pending', 'decided'],
   'approvals.filters.': REQUEST_STATUSES,
+  'approvals.types.': REQUEST_TYPE_NAMES,
   'leave.halves.': HALVES,
   'leave.history.kinds.': CHANGE_KINDS,
   'leave.settings.fromHints.': ALLOWANCE_STARTS,
@@ -93,6 +94,7 @@ const ENDINGS = {
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,
+  'payslips.signInChanges.': ['password', 'email', 'both'],
   'requests.decidedBy.': REQUEST_STATUSES.filter((status) => status !== 'pending'),
   'requests.done.': ['approve', 'reject', 'withdraw'],
   'roles.': ROLES,

@@ -88,7 +88,8 @@ function keysOf(viewer, types, { status, memberId, q, cursor, limit }, direction
   return rowsOf(sql`SELECT * FROM (${join(types.map(ofType), ' UNION ALL ')}) AS requests ${first}`);
 }
 
-async function listAcross(viewer, types, query, { direction, toDecide }) {
+async function listAcross(viewer, allowed, query, { direction, toDecide }) {
+  const types = allowed.filter(({ name }) => query.requestType?.includes(name) ?? true);
   if (types.length === 0) return { items: [], nextCursor: null };
   const authorities = await authoritiesFor(viewer, types);
   const keys = await keysOf(viewer, types, query, direction, toDecide && authorities);

@@ -1,4 +1,4 @@
-import { decision, requestList } from '@cadran/common/schemas/requests.js';
+import { decision, mixedRequestList, requestList } from '@cadran/common/schemas/requests.js';
 import * as z from 'zod';
 import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
@@ -56,13 +56,13 @@ const anyRequest = z.lazy(() => z.union([...requestTypes.values()].map((type) =>
 export const routes = [
   route('GET /approvals', {
     summary: 'Requests of every type that wait for the caller to decide',
-    query: requestList,
+    query: mixedRequestList,
     reply: pageOf(anyRequest),
     handle: ({ viewer, query }) => listApprovals(viewer, query),
   }),
   route('GET /requests', {
     summary: 'Requests of every type that the caller sees, newest first',
-    query: requestList,
+    query: mixedRequestList,
     reply: pageOf(anyRequest),
     handle: ({ viewer, query }) => listRequests(viewer, query),
   }),
