@@ -30,3 +30,14 @@ export function nextDatesOf(expense, count) {
   const next = count > 0 && nextDateOf(expense);
   return next ? [next, ...nextDatesOf({ ...expense, lastDraftDate: next }, count - 1)] : [];
 }
+
+/** The dates of the drafts that are still to be made, up to `today`. */
+export function dueDatesOf(expense, today) {
+  const dates = [];
+  let next = nextDateOf(expense);
+  while (next && next <= today) {
+    dates.push(next);
+    next = nextDateOf({ ...expense, lastDraftDate: next });
+  }
+  return dates;
+}

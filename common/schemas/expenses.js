@@ -26,6 +26,7 @@ export const expenseUpdate = z
   .object({
     ...needed,
     reason: text.describe("Its author's note. The reply's `note` is the approver's."),
+    note: text.nullable().describe('Stored as `reason`, unless that is given.'),
     projectId: id.nullable(),
     receiptId: id.nullable(),
     recurrence: z.enum(RECURRENCES),
@@ -45,6 +46,7 @@ export const expenseList = listOf({
   recurrence: someOf(RECURRENCES),
   category,
   currency,
+  date,
   from: date,
   to: date,
 });

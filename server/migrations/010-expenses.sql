@@ -27,11 +27,15 @@ CREATE TABLE expenses (
   "originId" uuid REFERENCES expenses ON DELETE SET NULL,
   "submittedAt" timestamptz,
   "reimbursedAt" timestamptz,
+  "rejectedById" uuid,
+  "rejectedAt" timestamptz,
+  "rejectionNote" text,
   CHECK (("nextDate" IS NULL) = (recurrence = 'none')),
   CHECK (("submittedAt" IS NULL) = (status = 'draft')),
   CHECK ("reimbursedAt" IS NULL OR status = 'approved'),
   FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId"),
   FOREIGN KEY ("decidedById", "workspaceId") REFERENCES members (id, "workspaceId"),
+  FOREIGN KEY ("rejectedById", "workspaceId") REFERENCES members (id, "workspaceId"),
   CONSTRAINT expenses_project FOREIGN KEY ("projectId", "workspaceId") REFERENCES projects (id, "workspaceId")
     ON DELETE SET NULL ("projectId")
 );

@@ -7,7 +7,7 @@ import { ConfirmDialog } from './Dialog.js';
 import { Labelled } from './form/Labelled.js';
 
 /** Saves the CSV that `requestFor(locale)` asks for. Someone's Excel may be in another language than their app. */
-export function ExportDialog({ name, message, requestFor, onClose }) {
+export function ExportDialog({ name, message, requestFor, onSaved, onClose }) {
   const t = useT();
   const dispatch = useDispatch();
   const [locale, setLocale] = useState(useLanguage());
@@ -21,7 +21,7 @@ export function ExportDialog({ name, message, requestFor, onClose }) {
       title={t('exports.title')}
       tone="blue"
       confirmLabel={t('exports.export')}
-      onConfirm={() => dispatch(saveExport(requestFor(locale), name))}
+      onConfirm={() => dispatch(saveExport(requestFor(locale), name)).then(onSaved)}
     >
       <Labelled label={t('exports.openedIn')}>
         <Chips label={t('exports.openedIn')} options={options} value={locale} onChange={setLocale} />

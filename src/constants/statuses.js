@@ -33,7 +33,7 @@ export const STATUSES = {
   },
   expense: {
     draft: status('pencil-outline', 'grey', 'expenses.stages.draft'),
-    submitted: status('timer-sand', 'orange', 'expenses.stages.submitted'),
+    submitted: status('timer-sand', 'orange', 'status.pending'),
     rejected: status('close-circle', 'red', 'status.rejected'),
     approved: status('check-circle', 'green', 'status.approved'),
     reimbursed: status('cash-check', 'blue', 'expenses.stages.reimbursed'),

@@ -1,4 +1,4 @@
-import { addEndpoints } from './api.js';
+import { addEndpoints, api } from './api.js';
 import { queue } from './outbox.js';
 
 const expense = (id) => `/expenses/${id}`;
@@ -14,6 +14,18 @@ export const expensesApi = addEndpoints(['expenses'], ({ read, list, write }) =>
   reimburseExpenses: write('post', '/expenses/reimburse'),
   undoReimbursement: write('delete', (id) => `${expense(id)}/reimbursement`),
 }));
+
+// A read, but with more ids than an address can hold.
+export const { alreadyReimbursed } = api.injectEndpoints({
+  overrideExisting: true,
+  endpoints: (build) => ({
+    alreadyReimbursed: build.query({
+      query: (data) => ({ method: 'post', url: '/expenses/already-reimbursed', data, unsaved: true }),
+      providesTags: ['expenses'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+}).endpoints;
 
 export const { setExpenseCategories } = addEndpoints(['me'], ({ write }) => ({
   setExpenseCategories: write('patch', '/workspace'),

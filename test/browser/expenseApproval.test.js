@@ -39,7 +39,7 @@ test("an expense with a receipt is approved from the queue, and the employee's P
   await employee.fill({ Amount: '12,50', 'Note (optional)': 'Lunch on site' });
   await employee.choose('Meals');
   await employee.tap('Submit');
-  await employee.sees('Submitted');
+  await employee.sees('Pending');
 
   await boss.choose(/pprovals.*1/, 'button');
   await boss.sees('€12.50');

@@ -51,12 +51,14 @@ test('only these routes are open to all', () => {
 
 test("a write needs a right to edit or approve, unless it is to one's own account", () => {
   const unguarded = ({ method, path, need = '' }) =>
-    method !== 'get' && !/^\/(auth|me)(\/|$)/.test(path) && !/\.(edit|approve)$/.test(need);
-  // These change only what the caller follows, and how far they have read.
+    method !== 'get' && !/^\/(auth|me)(\/|$)/.test(path) && !/\.(edit|approve|settle)$/.test(need);
+  // These change only what the caller follows, and how far they have read. Those of expenses only read.
   assert.deepEqual(namesOf(unguarded), [
     'POST /channels/:id/join',
     'POST /channels/:id/leave',
     'POST /conversations/:id/read',
+    'POST /expenses/already-reimbursed',
+    'POST /expenses/export',
     'PUT /conversations/:id/mute',
   ]);
 });

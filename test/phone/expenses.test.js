@@ -30,7 +30,7 @@ test('a receipt is one photo or PDF, from the library, the files or the camera',
   await type('Amount', '12,50');
   fireEvent.press(screen.getByRole('radio', { name: 'Meals' }));
   await tap('Submit');
-  await sees('Submitted');
+  await sees('Pending');
   expect((await api.get('/expenses')).items).toMatchObject([
     { amount: '12.50', receiptId: expect.any(String) },
   ]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { refused } from '../support/api.js';
+import { idsOf, refused } from '../support/api.js';
 import { assertHas, times } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
 import { actOn, addExpense, approvedExpense, reimburse, rowsIn, submitExpense } from '../support/expenses.js';
@@ -61,7 +61,7 @@ test('an expense outlives its project, and does not name one that its approver m
   await admin.api.put('/permissions/manager/projects', { scope: 'own' });
   const project = await admin.api.post('/projects', { name: 'Merger', memberIds: [report.id] });
   const expense = await submitExpense(report, { projectId: project.id });
-  assertHas((await manager.api.get('/approvals')).items[0], { projectName: null });
+  assertHas((await manager.api.get('/approvals')).items[0], { projectId: project.id, projectName: null });
   await admin.api.delete(`/projects/${project.id}`);
   assertHas(await actOn(manager, expense, 'approve'), { status: 'approved', projectId: null });
 });
@@ -75,6 +75,8 @@ test('finance marks approved expenses as reimbursed, all or none, and can take a
   assert.deepEqual(await reimburse(finance, first, first), { count: 1 });
   await refused(reimburse(finance, first, second), 409, 'already_reimbursed');
   assert.deepEqual([await isPaid(first), await isPaid(second)], [true, false]);
+  const paid = await finance.api.post('/expenses/already-reimbursed', { expenseIds: [first.id, second.id] });
+  assert.deepEqual(idsOf(paid), [first.id]);
 
   await finance.api.delete(`/expenses/${first.id}/reimbursement`);
   assert.equal(await isPaid(first), false);
@@ -82,6 +84,17 @@ test('finance marks approved expenses as reimbursed, all or none, and can take a
     (await admin.api.get('/audit', { recordId: first.id })).items.map(({ action }) => action),
     ['expense.reimbursement_undone', 'expense.reimbursed', 'expense.approved'],
   );
+});
+
+test('nobody takes back the reimbursement of their own expense', async () => {
+  const { admin, finance } = await createCompany(server);
+  const own = await approvedExpense(finance, admin);
+  const path = `/expenses/${own.id}`;
+  await reimburse(finance, own);
+  assert.equal((await finance.api.get(path)).can.reimburse, false);
+  await refused(finance.api.delete(`${path}/reimbursement`), 403, 'own_decision');
+  assert.equal((await admin.api.get(path)).can.reimburse, true);
+  assertHas(await admin.api.delete(`${path}/reimbursement`), { reimbursedAt: null });
 });
 
 test('an export suits English or French Excel, with text as text and amounts as numbers', async () => {
@@ -95,6 +108,7 @@ test('an export suits English or French Excel, with text as text and amounts as 
   assertHas(rowsIn(bytes)[0], {
     Date: '2027-01-05',
     Member: 'Hélène Roux',
+    'E-mail address': report.credentials.email,
     Category: 'Meals',
     Note: "'=1+1",
     Amount: '1234.50',

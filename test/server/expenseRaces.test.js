@@ -56,7 +56,7 @@ test('the same expenses are reimbursed once', async () => {
   assert.deepEqual(await outcomesOf(payments), { ok: 1, already_reimbursed: 5 });
 });
 
-test('two servers that catch up together make each draft, and announce it, once', async () => {
+test('two servers that catch up together make each draft once, and announce each catch-up once', async () => {
   const { report, workspace } = await createCompany(server);
   const date = addDays(dateIn(Date.now(), workspace.timeZone), -73);
   const origins = await Promise.all(
@@ -74,5 +74,6 @@ test('two servers that catch up together make each draft, and announce it, once'
     origins.flatMap(({ id }) => times(10, (n) => `${id} ${addDays(date, 7 * (n + 1))}`)).sort(),
   );
   const told = (await everyItem(report.api, '/notifications', {})).items;
-  assert.deepEqual(told.map(({ recordId }) => recordId).sort(), drafts.map(({ id }) => id).sort());
+  const latest = drafts.filter((draft) => draft.date === addDays(date, 70));
+  assert.deepEqual(told.map(({ recordId }) => recordId).sort(), latest.map(({ id }) => id).sort());
 });

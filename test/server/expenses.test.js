@@ -5,7 +5,7 @@ import { everyItem, idsOf, refused } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
 import { askForShift } from '../support/attendance.js';
 import { createCompany } from '../support/company.js';
-import { actOn, addExpense, approvedExpense, submitExpense } from '../support/expenses.js';
+import { actOn, addExpense, approvedExpense, inDays, submitExpense } from '../support/expenses.js';
 import { inboxOf, toldTo } from '../support/notifications.js';
 import { isUpright, PORTRAIT_HEIC } from '../support/photos.js';
 import { serverForFile } from '../support/server.js';
@@ -31,6 +31,9 @@ test('an expense with a receipt is submitted and approved, and each side is told
   const queue = await manager.api.get('/approvals');
   assert.deepEqual(idsOf(queue), [shift.id, draft.id]);
   assert.equal((await manager.api.get('/home')).pendingApprovals, 2);
+  for (const path of ['/approvals', '/requests'])
+    assert.deepEqual(idsOf(await manager.api.get(path, { requestType: 'leave,expense' })), [draft.id]);
+  await refused(manager.api.get('/approvals', { requestType: 'holiday' }), 422, 'requestType');
   assert.deepEqual((await download(server, queue.items[1].receipt.url)).bytes, DOT_PNG);
   assertHas((await inboxOf(manager)).items[0], {
     title: 'Hélène Roux submitted an expense',
@@ -56,6 +59,24 @@ test('an amount is over 0, at most 100,000, and no finer than its currency', asy
     assert.equal((await addExpense(report, { amount, currency })).amount, stored);
   await refused(addExpense(report, { currency: 'ABC' }), 422, 'currency');
   await refused(edit(report, await addExpense(report), { currency: 'JPY' }), 422, 'amount');
+});
+
+test('a date lies at most 5 years back and a year ahead', async () => {
+  const { report } = await createCompany(server);
+  const expense = await addExpense(report, { date: inDays(360) });
+  await edit(report, expense, { date: inDays(-1820) });
+  assert.match((await refused(addExpense(report, { date: inDays(370) }), 422)).fields.date, /a year ahead/);
+  assert.match(
+    (await refused(edit(report, expense, { date: inDays(-1830) }), 422)).fields.date,
+    /5 years ago/,
+  );
+});
+
+test("its author's text can be sent as `note`", async () => {
+  const { report } = await createCompany(server);
+  const expense = await addExpense(report, { note: 'Taxi' });
+  assert.equal(expense.reason, 'Taxi');
+  assertHas(await edit(report, expense, { note: 'Train' }), { reason: 'Train', note: null });
 });
 
 test("a draft is its author's alone, in every route, event and link", async () => {
@@ -98,6 +119,7 @@ test('a withdrawn expense is a draft again, and what the approver held of it is 
   const { manager, report } = await createCompany(server);
   const sent = await submitExpense(report, { receiptId: await receiptOf(report) });
   const { receipt } = await read(manager, sent);
+  await refused(report.api.delete(`/expenses/${sent.id}`), 409, 'expense_submitted');
   assertHas(await actOn(report, sent, 'withdraw'), { status: 'draft', askedAt: null });
   assert.deepEqual(await toldTo(manager), []);
   for (const link of [receipt.url, receipt.thumbnailUrl, receipt.previewUrl])
@@ -118,10 +140,16 @@ test('a rejected expense is corrected and sent again, and an approved one cannot
   const { admin, manager, report } = await createCompany(server);
   const expense = await submitExpense(report);
   await refused(edit(admin, expense, { amount: '1' }), 403, 'others_expense');
-  await actOn(manager, expense, 'reject', { note: 'No receipt' });
+  const { decidedAt } = await actOn(manager, expense, 'reject', { note: 'No receipt' });
   const correction = { amount: '11', receiptId: await receiptOf(report) };
   assertHas(await edit(report, expense, correction), { status: 'draft', note: 'No receipt' });
   assertHas(await actOn(report, expense, 'submit'), { status: 'submitted', note: null, decidedAt: null });
+  for (const verb of ['withdraw', 'submit']) await actOn(report, expense, verb);
+  assertHas((await admin.api.get('/approvals')).items[0], {
+    rejectedByName: 'Marc Morel',
+    rejectedAt: decidedAt,
+    rejectionNote: 'No receipt',
+  });
 
   await actOn(manager, expense, 'approve');
   for (const changes of [{ amount: '99' }, { receiptId: null }, { reason: 'x' }, { recurrence: 'weekly' }])
@@ -228,6 +256,7 @@ test('the list runs from the latest date, page after page, and takes filters', a
     [{ memberId: report.id, reimbursed: false }, [hotel, taxi]],
     [{ reimbursed: true }, []],
     [{ from: '2027-01-04', to: '2027-01-04' }, [own]],
+    [{ date: '2027-01-02' }, [taxi]],
     [{ category: 'travel' }, [taxi]],
     [{ currency: 'CHF' }, [hotel]],
     [{ q: 'AEROPORT taxi' }, [taxi]],

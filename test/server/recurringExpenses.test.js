@@ -103,8 +103,41 @@ test('a member gets no drafts for the time that they were deactivated', async ()
 
 test('one that starts in the past catches up at once, by up to a year', async () => {
   const { report } = await createCompany(server);
-  await refused(addExpense(report, { ...WEEKLY, date: '2017-01-31' }), 422, 'recurrence');
+  await refused(addExpense(report, { ...WEEKLY, date: '2025-01-31' }), 422, 'recurrence');
   const origin = await addExpense(report, { ...MONTHLY, date: '2026-11-30' });
   await until(async () => (await draftDatesOf(origin)).length === 2);
   assert.deepEqual(await draftDatesOf(origin), ['2026-12-30', '2027-01-30']);
+  assert.deepEqual(
+    (await inboxOf(report)).items.map(({ title, body }) => [title, body]),
+    [['2 recurring expenses are ready to submit', '€12.50 each, the last on 30 January']],
+  );
+});
+
+test('one of its drafts stops a recurrence, and starts no second one', async () => {
+  const { report } = await createCompany(server);
+  const origin = await addExpense(report, WEEKLY);
+  await runAt('2027-02-08T09:00:00+01:00');
+  const path = `/expenses/${(await report.api.get('/expenses')).items[0].id}`;
+  await refused(report.api.patch(path, { recurrence: 'weekly' }), 422, 'recurrence');
+  await report.api.patch(path, { amount: '13' });
+  await runAt('2027-02-15T09:00:00+01:00');
+  await report.api.patch(path, { recurrence: 'none' });
+  await runAt('2027-03-20T09:00:00+01:00');
+  assert.deepEqual(await draftDatesOf(origin), ['2027-02-07', '2027-02-14']);
+});
+
+test('whoever has left a project neither submits to it nor gets drafts on it', async () => {
+  const { manager, report } = await createCompany(server);
+  const { id: projectId } = await manager.api.post('/projects', { name: 'Lobby', memberIds: [report.id] });
+  await addExpense(report, { ...WEEKLY, projectId });
+  await runAt('2027-02-08T09:00:00+01:00');
+  await manager.api.patch(`/projects/${projectId}`, { memberIds: [] });
+  await runAt('2027-02-15T09:00:00+01:00');
+  const [after, before] = (await report.api.get('/expenses')).items;
+  assert.deepEqual([before.projectId, after.projectId], [projectId, null]);
+  await refused(actOn(report, before, 'submit'), 422, 'projectId');
+  await refused(report.api.patch(`/expenses/${before.id}`, { submit: true }), 422, 'projectId');
+  assertHas(await report.api.patch(`/expenses/${before.id}`, { projectId: null, submit: true }), {
+    status: 'submitted',
+  });
 });

@@ -1,8 +1,11 @@
+import { DAY, iso } from '@cadran/common/time.js';
 import { parse } from 'csv-parse/sync';
 import { until } from './until.js';
 import { DOT_PNG, upload } from './uploads.js';
 
 const LUNCH = { amount: '12.50', currency: 'EUR', category: 'meals', date: '2027-01-05' };
+
+export const inDays = (days) => iso(Date.now() + days * DAY).slice(0, 10);
 
 export const addExpense = ({ api }, fields) => api.post('/expenses', { ...LUNCH, ...fields });
 export const submitExpense = (member, fields) => addExpense(member, { ...fields, submit: true });
@@ -23,7 +26,7 @@ export async function giveExpenses({ admin, report }) {
   const receiptOf = async (member) => (await upload(member, 'Till.png', DOT_PNG)).id;
   await approvedExpense(report, admin, { currency: 'CHF' });
   await submitExpense(report, { receiptId: await receiptOf(report) });
-  return addExpense(admin, { date: '2099-01-31', recurrence: 'monthly', receiptId: await receiptOf(admin) });
+  return addExpense(admin, { date: inDays(30), recurrence: 'monthly', receiptId: await receiptOf(admin) });
 }
 
 /** Gives the form's receipt field a file, through one of its buttons. */

@@ -4,6 +4,7 @@ import { dateIn } from '@cadran/common/time.js';
 import { sendCsv } from '../../core/csv.js';
 import { runtime } from '../../core/runtime.js';
 import { presentRequests } from '../approvals/reading.js';
+import { peopleIn } from '../members/people.js';
 import { todayFor } from '../workspace/service.js';
 import { listExpenses } from './reading.js';
 import { selected } from './reimbursements.js';
@@ -14,6 +15,7 @@ const ROWS_AT_ONCE = 1000;
 export const EXPORTED = {
   date: 'date',
   memberName: 'text',
+  memberEmail: 'text',
   category: 'text',
   reason: 'text',
   projectName: 'text',
@@ -26,6 +28,15 @@ export const EXPORTED = {
   reimbursedOn: 'date',
   id: 'text',
 };
+
+const directory = peopleIn('directory').policy;
+
+async function withEmails(viewer, expenses) {
+  const where = { id: [...new Set(expenses.map(({ memberId }) => memberId))] };
+  const members = await directory.all(viewer, { attributes: ['id', 'email'], where });
+  const emails = new Map(members.map(({ id, email }) => [id, email]));
+  return expenses.map((expense) => ({ ...expense, memberEmail: emails.get(expense.memberId) ?? null }));
+}
 
 function sendExpenses(res, viewer, expenses, locale = viewer.locale) {
   const t = runtime.translators[locale];
@@ -57,7 +68,7 @@ async function* everyExpense(viewer, filters) {
   let cursor;
   do {
     const page = await listExpenses(viewer, { ...filters, cursor, limit: ROWS_AT_ONCE });
-    yield* page.items;
+    yield* await withEmails(viewer, page.items);
     cursor = page.nextCursor;
   } while (cursor);
 }
@@ -67,5 +78,5 @@ export const exportFiltered = (res, viewer, { locale, status = ['approved'], ...
 
 export async function exportSelected(res, viewer, { locale, expenseIds }) {
   const expenses = await presentRequests(viewer, listedExpenses, await selected(viewer, expenseIds));
-  await sendExpenses(res, viewer, expenses, locale);
+  await sendExpenses(res, viewer, await withEmails(viewer, expenses), locale);
 }

@@ -13,13 +13,20 @@ export const messages = {
     invalid: {
       category: 'This is not one of the workspace’s categories. Choose another.',
       recurrenceTooOld: 'This would make more than a year of drafts at once. Start from a later date.',
+      secondRecurrence: 'A recurring expense made this one. Change how the first repeats, or add a new one.',
       expense: 'One of these expenses does not exist, or is not yours to see.',
     },
     notifications: {
       expense_requested: inEnglish('%{actor} submitted an expense'),
       expense_approved: inEnglish('%{actor} approved your expense'),
       expense_rejected: inEnglish('%{actor} rejected your expense'),
-      expense_drafted: inEnglish('A recurring expense is ready to submit'),
+      expense_drafted: {
+        title: {
+          one: 'A recurring expense is ready to submit',
+          other: '%{count} recurring expenses are ready to submit',
+        },
+        body: { one: '%{amount} on %{date}', other: '%{amount} each, the last on %{date}' },
+      },
     },
     expenseExport: {
       file: 'expenses-%{date}.csv',
@@ -27,7 +34,7 @@ export const messages = {
       no: 'No',
       stages: {
         draft: 'Draft',
-        submitted: 'Submitted',
+        submitted: 'Pending',
         approved: 'Approved',
         rejected: 'Rejected',
         reimbursed: 'Reimbursed',
@@ -35,6 +42,7 @@ export const messages = {
       columns: {
         date: 'Date',
         memberName: 'Member',
+        memberEmail: 'E-mail address',
         category: 'Category',
         reason: 'Note',
         projectName: 'Project',
@@ -61,13 +69,21 @@ export const messages = {
     invalid: {
       category: 'Cette catégorie n’existe pas dans l’espace de travail. Choisissez-en une autre.',
       recurrenceTooOld: 'Cela créerait d’un coup plus d’un an de brouillons. Partez d’une date plus récente.',
+      secondRecurrence:
+        'Cette dépense vient d’une dépense récurrente. Modifiez la première, ou ajoutez-en une nouvelle.',
       expense: 'L’une de ces dépenses n’existe pas, ou vous n’y avez pas accès.',
     },
     notifications: {
       expense_requested: inFrench('%{actor} a soumis une dépense'),
       expense_approved: inFrench('%{actor} a accepté votre dépense'),
       expense_rejected: inFrench('%{actor} a refusé votre dépense'),
-      expense_drafted: inFrench('Une dépense récurrente est prête à être soumise'),
+      expense_drafted: {
+        title: {
+          one: 'Une dépense récurrente est prête à être soumise',
+          other: '%{count} dépenses récurrentes sont prêtes à être soumises',
+        },
+        body: { one: '%{amount} le %{date}', other: '%{amount} chacune, la dernière le %{date}' },
+      },
     },
     expenseExport: {
       file: 'depenses-%{date}.csv',
@@ -75,7 +91,7 @@ export const messages = {
       no: 'Non',
       stages: {
         draft: 'Brouillon',
-        submitted: 'Soumise',
+        submitted: 'En attente',
         approved: 'Acceptée',
         rejected: 'Refusée',
         reimbursed: 'Remboursée',
@@ -83,6 +99,7 @@ export const messages = {
       columns: {
         date: 'Date',
         memberName: 'Membre',
+        memberEmail: 'Adresse e-mail',
         category: 'Catégorie',
         reason: 'Note',
         projectName: 'Projet',

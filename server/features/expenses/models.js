@@ -19,6 +19,10 @@ export const Expense = defineModel('expenses', {
   originId: optional(UUID),
   submittedAt: optional(DATE),
   reimbursedAt: optional(DATE),
+  // The last rejection after which it was sent again.
+  rejectedById: optional(UUID),
+  rejectedAt: optional(DATE),
+  rejectionNote: optional(TEXT),
 });
 
 onViolation('expenses_project', () => invalid('projectId', 'invalid.project'));

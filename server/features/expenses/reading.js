@@ -16,7 +16,7 @@ function matches({ q, status, recurrence, from, to, ...query }) {
   // Only an approved expense is ever reimbursed.
   const { reimbursed = status?.includes('approved') === false ? false : undefined } = query;
   return every(
-    ...['memberId', 'projectId', 'category', 'currency'].map(
+    ...['memberId', 'projectId', 'category', 'currency', 'date'].map(
       (column) => query[column] && sql`${raw(quoted([column]))} = ${query[column]}`,
     ),
     isOneOf('status', status),

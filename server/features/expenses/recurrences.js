@@ -1,18 +1,19 @@
-import { nextDateOf } from '@cadran/common/expenses/recurrence.js';
+import { dueDatesOf, nextDateOf } from '@cadran/common/expenses/recurrence.js';
 import { dateIn } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
 import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
-import { insert, newRecord, pick, update } from '../../core/database/records.js';
+import { insertAll, newRecord, pick, update } from '../../core/database/records.js';
 import { accessOf } from '../members/people.js';
 import { notify } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
+import { seesProject } from '../work/spending.js';
 import { allWorkspaces, loadWorkspace } from '../workspace/service.js';
 import { Expense } from './models.js';
 import { expenses } from './policy.js';
 import { expenseRequests } from './requests.js';
 
-const REPEATED = ['memberId', 'amount', 'currency', 'category', 'reason', 'projectId'];
+const REPEATED = ['memberId', 'amount', 'currency', 'category', 'reason'];
 
 const drafted = defineNotification({
   name: 'expense_drafted',
@@ -21,7 +22,7 @@ const drafted = defineNotification({
   need: 'expenses.edit',
 });
 
-async function draftFrom(origin, transaction) {
+async function draftFrom(origin, dates, transaction) {
   const [owner] = await accessOf(
     await loadWorkspace(origin.workspaceId, transaction),
     [origin.memberId],
@@ -29,24 +30,28 @@ async function draftFrom(origin, transaction) {
   );
   // Their dates pass all the same, so that someone who comes back finds no pile of drafts.
   if (!owner || !may(owner, 'expenses.edit')) return;
-  const row = { ...newRecord(owner), ...pick(origin, REPEATED), date: origin.nextDate, originId: origin.id };
-  const record = await insert(Expense, row, { transaction });
-  await notify(
-    null,
-    { type: drafted, record, to: [owner.id], params: expenseRequests.params(record) },
-    transaction,
-  );
+  const onProject = origin.projectId && (await seesProject(owner, origin.projectId, transaction));
+  const copy = {
+    ...pick(origin, REPEATED),
+    originId: origin.id,
+    projectId: onProject ? origin.projectId : null,
+  };
+  const rows = dates.map((date) => ({ ...newRecord(owner), ...copy, date }));
+  const record = (await insertAll(Expense, rows, { transaction })).at(-1);
+  const params = { ...expenseRequests.params(record), count: dates.length };
+  await notify(null, { type: drafted, record, to: [owner.id], params }, transaction);
   expenses.announce(record, transaction);
 }
 
-// The draft and the move of `nextDate` commit together, under the origin's lock, so neither happens twice.
-const draftOne = (workspaceId, today) =>
+// The drafts and the move of `nextDate` commit together, under the origin's lock, so neither happens twice.
+const catchUpOne = (workspaceId, today) =>
   transact(async (transaction) => {
     const where = { workspaceId, nextDate: { [Op.lte]: today } };
     const origin = await Expense.findOne({ where, transaction, lock: true, skipLocked: true });
     if (!origin) return false;
-    await draftFrom(origin, transaction);
-    const lastDraftDate = origin.nextDate;
+    const dates = [origin.nextDate, ...dueDatesOf({ ...origin, lastDraftDate: origin.nextDate }, today)];
+    await draftFrom(origin, dates, transaction);
+    const lastDraftDate = dates.at(-1);
     await update(
       Expense,
       origin,
@@ -64,7 +69,7 @@ export const makeDueDrafts = {
   async run() {
     for (const { id, timeZone } of await allWorkspaces()) {
       let more = true;
-      while (more) more = await draftOne(id, dateIn(Date.now(), timeZone));
+      while (more) more = await catchUpOne(id, dateIn(Date.now(), timeZone));
     }
   },
 };

@@ -1,11 +1,12 @@
 import { transact } from '../../core/database/connection.js';
 import { update, updateAll } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
-import { presentRequest } from '../approvals/reading.js';
+import { authorityOf } from '../approvals/authority.js';
+import { presentRequest, presentRequests } from '../approvals/reading.js';
 import { recordAudit } from '../audit/service.js';
 import { Expense } from './models.js';
 import { expenses } from './policy.js';
-import { expenseRequests } from './requests.js';
+import { expenseRequests, listedExpenses } from './requests.js';
 
 /** All of these expenses, or a refusal. Within a transaction they are locked, always in the same order. */
 export async function selected(viewer, ids, transaction) {
@@ -19,16 +20,17 @@ export async function selected(viewer, ids, transaction) {
   return rows;
 }
 
-async function record(viewer, action, rows, transaction) {
-  const eventOf = (row) => ({
-    action,
-    recordId: row.id,
-    memberId: row.memberId,
-    details: expenseRequests.params(row),
-  });
-  await recordAudit(viewer, rows.map(eventOf), transaction);
-  for (const row of rows) expenses.announce(row, transaction);
+export async function reimbursedAmong(viewer, { expenseIds }) {
+  const paid = (await selected(viewer, expenseIds)).filter(({ reimbursedAt }) => reimbursedAt);
+  return { items: await presentRequests(viewer, listedExpenses, paid) };
 }
+
+const eventOf = (action, row) => ({
+  action,
+  recordId: row.id,
+  memberId: row.memberId,
+  details: expenseRequests.params(row),
+});
 
 /** All or none, so that whoever is about to pay hears that a colleague already has. */
 export const reimburse = (viewer, { expenseIds }) =>
@@ -37,15 +39,21 @@ export const reimburse = (viewer, { expenseIds }) =>
     if (rows.some(({ status }) => status !== 'approved')) throw conflict('not_approved');
     if (rows.some(({ reimbursedAt }) => reimbursedAt)) throw conflict('already_reimbursed');
     await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date() }, transaction);
-    await record(viewer, 'expense.reimbursed', rows, transaction);
+    const events = rows.map((row) => eventOf('expense.reimbursed', row));
+    await recordAudit(viewer, events, transaction);
+    for (const row of rows) expenses.announce(row, transaction);
     return { count: rows.length };
   });
 
+/** This has the expense paid again, so it takes as much authority as approving it. */
 export async function undoReimbursement(viewer, id) {
+  const authority = await authorityOf(viewer, 'expenses');
   const expense = await transact(async (transaction) => {
     const before = await expenses.find(viewer, id, { transaction });
     if (!before.reimbursedAt) return before;
-    await record(viewer, 'expense.reimbursement_undone', [before], transaction);
+    authority.demand(before.memberId);
+    await authority.log(eventOf('expense.reimbursement_undone', before), transaction);
+    expenses.announce(before, transaction);
     return update(Expense, before, { reimbursedAt: null }, transaction);
   });
   return presentRequest(viewer, expenseRequests, expense);

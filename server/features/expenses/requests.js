@@ -8,29 +8,33 @@ import { amount, boolean, date, id, instant, oneOf, string } from '../../core/ht
 import { defineRequestType } from '../approvals/types.js';
 import { attachment } from '../attachments/replies.js';
 import { attachmentsOf } from '../attachments/service.js';
+import { namesIn } from '../members/people.js';
 import { chargeProject, projectNamesIn } from '../work/spending.js';
 import { Expense } from './models.js';
 import { expenses, holder } from './policy.js';
 
 export const isOpenToChange = ({ status }) => status === 'draft' || status === 'rejected';
 
-function abilitiesOver(viewer, expense) {
+function abilitiesOver({ viewer, covers }, expense) {
   const own = expense.memberId === viewer.id && may(viewer, 'expenses.edit');
   return {
     edit: own && isOpenToChange(expense),
     stop: own && expense.recurrence !== 'none',
-    reimburse: expense.status === 'approved' && may(viewer, 'expenses.settle'),
+    reimburse:
+      expense.status === 'approved' &&
+      may(viewer, 'expenses.settle') &&
+      (!expense.reimbursedAt || covers(expense.memberId)),
   };
 }
 
-async function briefly(viewer, rows) {
+async function briefly(viewer, rows, authority) {
   const projectNameOf = await projectNamesIn(viewer, rows);
   return (row) => ({
     amount: inCurrency(row.amount, row.currency),
     projectName: projectNameOf(row.projectId),
     // It may still be a draft.
     originId: row.memberId === viewer.id ? row.originId : null,
-    can: abilitiesOver(viewer, row),
+    can: abilitiesOver(authority, row),
   });
 }
 
@@ -41,15 +45,17 @@ const withTwins = (ids) =>
     WHERE (twin."memberId", twin.date, twin.amount, twin.currency) = (one."memberId", one.date, one.amount, one.currency)
       AND twin.id <> one.id AND twin.status IN ('submitted', 'approved') LIMIT 1)`);
 
-async function inFull(viewer, rows) {
+async function inFull(viewer, rows, authority) {
   const ids = rows.map((row) => row.id);
-  const [brief, receiptsOf, twinned] = await Promise.all([
-    briefly(viewer, rows),
+  const [brief, receiptsOf, twinned, nameOf] = await Promise.all([
+    briefly(viewer, rows, authority),
     attachmentsOf(viewer, holder, ids),
     withTwins(ids),
+    namesIn(viewer, rows, ['rejectedById']),
   ]);
   return (row) => ({
     ...brief(row),
+    rejectedByName: nameOf(row.rejectedById),
     receipt: receiptsOf(row.id)[0] ?? null,
     possibleDuplicate: twinned.some((each) => each.id === row.id),
   });
@@ -79,6 +85,9 @@ export const expenseRequests = defineRequestType({
     originId: id.nullable().describe('The recurring expense that made this one. For its author alone.'),
     askedAt: instant.nullable(),
     reimbursedAt: instant.nullable(),
+    rejectedAt: instant.nullable().describe('Of the last rejection after which it was sent again.'),
+    rejectedByName: string().nullable(),
+    rejectionNote: string().nullable(),
     possibleDuplicate: boolean().describe('Its author has sent in another for the same amount and date.'),
   },
   extend: inFull,
@@ -93,6 +102,12 @@ export const expenseRequests = defineRequestType({
 /** The same for a long list, in which receipts' links would weigh more than all the rest. */
 export const listedExpenses = {
   ...expenseRequests,
-  reply: expenseRequests.reply.omit({ receipt: true, possibleDuplicate: true }),
+  reply: expenseRequests.reply.omit({
+    receipt: true,
+    possibleDuplicate: true,
+    rejectedAt: true,
+    rejectedByName: true,
+    rejectionNote: true,
+  }),
   extend: briefly,
 };

@@ -5,7 +5,7 @@ import { getRequest } from '../approvals/reading.js';
 import { decisionRoutes } from '../approvals/routes.js';
 import { exportFiltered, exportSelected } from './exports.js';
 import { listExpenses, totalExpenses } from './reading.js';
-import { reimburse, undoReimbursement } from './reimbursements.js';
+import { reimburse, reimbursedAmong, undoReimbursement } from './reimbursements.js';
 import { expenseRequests, listedExpenses } from './requests.js';
 import { createExpense, deleteExpense, submitExpense, updateExpense, withdrawExpense } from './service.js';
 
@@ -68,7 +68,7 @@ export const routes = [
     handle: ({ viewer, params, body }) => updateExpense(viewer, params.id, body),
   }),
   route('DELETE /expenses/:id', {
-    summary: "Delete one's expense, unless it has been approved",
+    summary: "Delete one's draft or rejected expense",
     need: 'expenses.edit',
     handle: ({ viewer, params }) => deleteExpense(viewer, params.id),
   }),
@@ -91,6 +91,13 @@ export const routes = [
     body: schemas.expenseSelection,
     reply: shape({ count }),
     handle: ({ viewer, body }) => reimburse(viewer, body),
+  }),
+  route('POST /expenses/already-reimbursed', {
+    summary: 'Those of these expenses that are marked as reimbursed. It changes nothing',
+    need: 'expenses.read',
+    body: schemas.expenseSelection,
+    reply: shape({ items: listedExpenses.reply.array() }),
+    handle: ({ viewer, body }) => reimbursedAmong(viewer, body),
   }),
   route('DELETE /expenses/:id/reimbursement', {
     summary: 'Take back the mark of an expense that was not in fact reimbursed',

@@ -7,6 +7,7 @@ import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
 import { conflict, forbidden, invalid } from '../../core/errors.js';
 import { enqueue } from '../../core/jobs.js';
+import { demandNear } from '../approvals/dates.js';
 import { presentRequest } from '../approvals/reading.js';
 import { demandWaiting, tellApprovers } from '../approvals/service.js';
 import { attach, detach } from '../attachments/service.js';
@@ -22,11 +23,15 @@ import { expenseRequests, isOpenToChange } from './requests.js';
 const UNSENT = { status: 'draft', submittedAt: null };
 const UNDECIDED = { decidedById: null, decidedAt: null, note: null };
 
+const withReason = ({ note = null, ...input }) => (note === null ? input : { reason: note, ...input });
+
 const locked = ({ status }) => conflict(status === 'approved' ? 'expense_approved' : 'expense_submitted');
 
 /** Checks the fields that differ from `before`, and settles the receipt and the recurrence. Gives the next date. */
 async function takeIn(viewer, before, after, transaction) {
   const isNew = (field) => (after[field] ?? null) !== (before[field] ?? null);
+  if (isNew('date')) demandNear(viewer, after, 'date', LIMITS.expenseYears);
+  if (isNew('recurrence') && after.originId) throw invalid('recurrence', 'invalid.secondRecurrence');
   if (isNew('category') && !viewer.workspace.expenseCategories.includes(after.category))
     throw invalid('category', 'invalid.category');
   if (isNew('projectId') && after.projectId) await projectNamed(viewer, after.projectId, transaction);
@@ -44,7 +49,11 @@ async function takeIn(viewer, before, after, transaction) {
 }
 
 async function send(viewer, expense, transaction) {
-  const changes = { ...UNDECIDED, status: 'submitted', submittedAt: new Date() };
+  const { projectId, decidedById, decidedAt, note } = expense;
+  // Its author may have left the project since they chose it.
+  if (projectId) await projectNamed(viewer, projectId, transaction);
+  const rejection = decidedAt && { rejectedById: decidedById, rejectedAt: decidedAt, rejectionNote: note };
+  const changes = { ...UNDECIDED, ...rejection, status: 'submitted', submittedAt: new Date() };
   const sent = await update(Expense, expense, changes, transaction);
   await tellApprovers(viewer, expenseRequests, sent, transaction);
   return sent;
@@ -52,7 +61,7 @@ async function send(viewer, expense, transaction) {
 
 export async function createExpense(viewer, { id, submit, ...input }) {
   const expense = await createOnce(Expense, viewer, id, async (record, transaction) => {
-    const row = { recurrence: 'none', ...record, ...input, memberId: viewer.id };
+    const row = { recurrence: 'none', ...record, ...withReason(input), memberId: viewer.id };
     const nextDate = await takeIn(viewer, {}, row, transaction);
     const draft = await insert(Expense, { ...row, nextDate }, { transaction });
     const saved = submit ? await send(viewer, draft, transaction) : draft;
@@ -99,11 +108,16 @@ async function correct(viewer, before, input, transaction) {
 }
 
 /** Safe to repeat, as the app does when a reply is lost. */
-export const updateExpense = (viewer, id, { submit, ...input }) =>
-  changeOwn(viewer, id, async (before, transaction) => {
-    const after = await correct(viewer, before, input, transaction);
+export async function updateExpense(viewer, id, { submit, ...input }) {
+  const saved = await changeOwn(viewer, id, async (before, transaction) => {
+    const after = await correct(viewer, before, withReason(input), transaction);
     return submit && isOpenToChange(after) ? send(viewer, after, transaction) : after;
   });
+  // In a transaction of its own, since deleting an origin locks the two the other way round.
+  if (saved.originId && input.recurrence === 'none')
+    await updateExpense(viewer, saved.originId, { recurrence: 'none' });
+  return saved;
+}
 
 export const submitExpense = (viewer, id) =>
   changeOwn(viewer, id, (expense, transaction) => {
@@ -122,7 +136,7 @@ export const withdrawExpense = (viewer, id) =>
 export const deleteExpense = (viewer, id) =>
   transact(async (transaction) => {
     const expense = await lockOwn(viewer, id, transaction);
-    if (expense.status === 'approved') throw locked(expense);
+    if (!isOpenToChange(expense)) throw locked(expense);
     await Expense.destroy({ where: { id }, transaction });
     if (expense.receiptId) await detach(holder, [id], transaction);
     await retract(expenses, [id], transaction);

@@ -22,3 +22,6 @@ export async function projectNamesIn(viewer, records) {
   const names = new Map(ids.length > 0 ? (await rowsOf(shown)).map(({ id, name }) => [id, name]) : []);
   return (id) => names.get(id) ?? null;
 }
+
+export const seesProject = async (viewer, id, transaction) =>
+  (await projects.all(viewer, { attributes: ['id'], where: { id }, transaction })).length > 0;

@@ -11,6 +11,7 @@ import { PickField } from '../../components/form/PickField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { PROJECTS, UNFINISHED } from '../tasks/choices.js';
 import { ReceiptField } from './ReceiptField.js';
@@ -22,6 +23,7 @@ function RecurrenceField({ form, lastDraftDate }) {
   const t = useT();
   const format = useFormat();
   const [date, recurrence] = useWatch({ control: form.control, name: ['date', 'recurrence'] });
+  const catchUp = useExpenseWords().catchUp({ date, recurrence, lastDraftDate }, useToday());
   const next = isDate(date) ? nextDatesOf({ date, recurrence, lastDraftDate }, DATES_PREVIEWED) : [];
   return (
     <ChipsField
@@ -29,7 +31,9 @@ function RecurrenceField({ form, lastDraftDate }) {
       name="recurrence"
       label={t('expenses.repeat')}
       options={RECURRENCES.map((value) => ({ value, label: t(`expenses.recurrences.${value}`) }))}
-      hint={next.length > 0 && t('expenses.draftsOn', { dates: next.map(format.date).join(', ') })}
+      hint={
+        catchUp || (next.length > 0 && t('expenses.draftsOn', { dates: next.map(format.date).join(', ') }))
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { expenseCreate } from '@cadran/common/schemas/expenses.js';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
 import { Form } from '../../components/form/Form.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
@@ -31,7 +32,7 @@ const valuesOf = (
 ) => ({
   ...{ currency, category, date, reason, receiptId, recurrence },
   amount: typeAmount(amount, language),
-  projectId: projectId ? [{ id: projectId, name: projectName ?? '…' }] : [],
+  projectId: projectId ? [{ id: projectId, name: projectName }] : [],
 });
 
 const BLANK = { amount: '', category: '', reason: '', projectId: [], receiptId: null, recurrence: 'none' };
@@ -41,12 +42,15 @@ function ExpenseForm({ id, expense, defaults, onSaved }) {
   const dispatch = useDispatch();
   const words = useExpenseWords();
   const demandUploads = useDemandUploads();
+  const today = useToday();
+  const [question, setQuestion] = useState(null);
   const form = useForm({
     draft: `expense ${id ?? 'new'}`,
     schema: expenseCreate,
     defaults: { ...defaults, submit: true },
     editing: Boolean(id),
-    toInput,
+    // On one that a recurrence made, `none` would stop that recurrence.
+    toInput: (values) => toInput(expense?.originId ? { ...values, recurrence: undefined } : values),
     async submit(input, { id: newId, values }) {
       demandUploads([input.receiptId]);
       const newReceipt = input.receiptId && input.receiptId !== expense?.receiptId;
@@ -56,9 +60,10 @@ function ExpenseForm({ id, expense, defaults, onSaved }) {
     },
   });
 
-  const saving = (submit) => () => {
+  const saving = (submit) => async () => {
     form.setValue('submit', submit);
-    return form.save();
+    const catchUp = words.catchUp({ ...expense, ...form.getValues() }, today);
+    return catchUp && (await form.trigger()) ? setQuestion(catchUp) : form.save();
   };
 
   return (
@@ -67,6 +72,16 @@ function ExpenseForm({ id, expense, defaults, onSaved }) {
         <ExpenseFields form={form} expense={expense} />
       </Form>
       <Button look="plain" label={t('expenses.saveDraft')} disabled={form.busy} onPress={saving(false)} />
+      {question && (
+        <ConfirmDialog
+          title={t('expenses.catchUpTitle')}
+          message={question}
+          tone="blue"
+          confirmLabel={t('expenses.catchUpAction')}
+          onConfirm={form.save}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </>
   );
 }
@@ -88,6 +103,7 @@ export function EditExpenseScreen({ route }) {
   const t = useT();
   const goBack = useGoBack();
   const language = useLanguage();
+  const words = useExpenseWords();
   const { id } = route.params;
   const unsent = useUnsent(id);
   const [refused] = useState(unsent?.state === 'failed' ? unsent : null);
@@ -96,7 +112,8 @@ export function EditExpenseScreen({ route }) {
     // A second change would take the place of the one that is on its way.
     if (unsent?.state === 'pending') return <UnsentExpense item={unsent} />;
     if (!expense.can.edit) return <Notice message={t('expenses.locked')} />;
-    const defaults = refused?.about.values ?? valuesOf(expense, language);
+    const defaults =
+      refused?.about.values ?? valuesOf({ ...expense, projectName: words.project(expense) }, language);
     return <ExpenseForm {...{ id, expense, defaults }} onSaved={goBack} />;
   }
 

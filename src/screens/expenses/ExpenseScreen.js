@@ -47,10 +47,12 @@ function Recurrence({ expense }) {
   );
 }
 
-function History({ expense: { id, status, askedAt, decidedAt, decidedByName, note, reimbursedAt, can } }) {
+function History({ expense }) {
+  const { id, status, askedAt, decidedAt, decidedByName, note, reimbursedAt, can } = expense;
   const t = useT();
   const format = useFormat();
   const steps = [
+    ['rejected', expense.rejectedAt, expense.rejectedByName, expense.rejectionNote],
     ['submitted', askedAt],
     [status, decidedAt, decidedByName, status === 'approved' && note],
     ['reimbursed', reimbursedAt],
@@ -59,8 +61,9 @@ function History({ expense: { id, status, askedAt, decidedAt, decidedByName, not
     <Card title={t('expenses.history')}>
       {steps.map(([stage, at, by, said]) => {
         const { label, ...look } = STATUSES.expense[stage];
+        const title = t(stage === 'submitted' ? 'expenses.sent' : label);
         return (
-          <Row key={stage} flush {...look} title={t(label)} lines={[dotted(format.moment(at), by), said]} />
+          <Row key={stage + at} flush {...look} title={title} lines={[dotted(format.moment(at), by), said]} />
         );
       })}
       {can.reimburse && Boolean(reimbursedAt) && (

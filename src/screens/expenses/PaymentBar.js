@@ -1,62 +1,61 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ButtonPair } from '../../components/Button.js';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, ButtonPair, IconButton } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { ExportDialog } from '../../components/ExportDialog.js';
+import { FootBar } from '../../components/FootBar.js';
+import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { showToast } from '../../components/Toasts.js';
-import { PAGE_WIDTH, SPACE } from '../../constants/themes.js';
 import { useSend } from '../../hooks/useData.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
-import { expensesApi } from '../../store/expensesApi.js';
+import { alreadyReimbursed, expensesApi } from '../../store/expensesApi.js';
 import { dotted } from '../../utils/text.js';
 import { useExpenseWords } from './useExpenseWords.js';
 
-/** What the `chosen` expenses come to, and the two steps of paying them. */
-export function PaymentBar({ chosen, onPaid }) {
+/** What the batch comes to, and the two steps of paying it. */
+function Steps({ batch: { items, expenseIds, clear, noteExport } }) {
   const t = useT();
   const send = useSend();
   const today = useToday();
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
   const [step, setStep] = useState(null);
-  const expenseIds = chosen.map(({ id }) => id);
   const summary = dotted(
-    t('reimbursements.count', { count: chosen.length }),
-    ...useExpenseWords().sums(chosen),
+    t('reimbursements.count', { count: items.length }),
+    ...useExpenseWords().sums(items),
   );
   const dialog = { message: summary, onClose: () => setStep(null) };
+  const tickedSince = items.filter(({ exported }) => !exported).length;
+  const warning = tickedSince > 0 && tickedSince < items.length && (
+    <Notice tone="orange" message={t('reimbursements.notExported', { count: tickedSince })} />
+  );
 
   async function mark() {
     const { count } = await send(expensesApi.reimburseExpenses, { expenseIds });
     showToast(t('reimbursements.marked', { count }));
-    onPaid();
+    clear();
   }
 
   return (
-    <View
-      style={[
-        styles.bar,
-        { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: bottom },
-      ]}
-    >
-      <View style={styles.content}>
-        <Text variant="bodyLarge" bold centred aria-live="polite">
+    <>
+      <View style={styles.line}>
+        <Text variant="bodyLarge" bold aria-live="polite" style={styles.summary}>
           {summary}
         </Text>
-        <ButtonPair
-          secondary={{ label: t('exports.title'), onPress: () => setStep('export') }}
-          primary={{ label: t('reimbursements.mark'), onPress: () => setStep('mark') }}
-        />
+        <IconButton icon="close" label={t('reimbursements.clear')} onPress={clear} />
       </View>
+      {warning}
+      <ButtonPair
+        secondary={{ label: t('exports.title'), onPress: () => setStep('export') }}
+        primary={{ label: t('reimbursements.mark'), onPress: () => setStep('mark') }}
+      />
       {step === 'export' && (
         <ExportDialog
           {...dialog}
           name={t('expenses.file', { date: today })}
           requestFor={(locale) => ({ method: 'post', url: '/expenses/export', data: { expenseIds, locale } })}
+          onSaved={noteExport}
         />
       )}
       {step === 'mark' && (
@@ -66,20 +65,54 @@ export function PaymentBar({ chosen, onPaid }) {
           tone="blue"
           confirmLabel={t('reimbursements.confirm')}
           onConfirm={mark}
-        />
+        >
+          {warning}
+        </ConfirmDialog>
       )}
-    </View>
+    </>
+  );
+}
+
+function AlreadyPaid({ paid, onRemove }) {
+  const t = useT();
+  const format = useFormat();
+  const { money } = useExpenseWords();
+  const count = paid.length;
+  return (
+    <Notice
+      tone="red"
+      title={t('reimbursements.alreadyPaid', { count })}
+      message={t('reimbursements.payOnce')}
+    >
+      <ScrollView style={styles.names}>
+        {paid.map((expense) => (
+          <Text key={expense.id}>
+            {dotted(expense.memberName, money(expense), format.date(expense.date))}
+          </Text>
+        ))}
+      </ScrollView>
+      <Button look="outlined" tone="red" label={t('reimbursements.untick', { count })} onPress={onRemove} />
+    </Notice>
+  );
+}
+
+/** A batch goes no further while it holds an expense that someone has marked in the meantime. */
+export function PaymentBar({ batch }) {
+  const paid =
+    alreadyReimbursed.useQuery({ expenseIds: batch.expenseIds }).data?.items.filter(batch.has) ?? [];
+  return (
+    <FootBar>
+      {paid.length > 0 ? (
+        <AlreadyPaid paid={paid} onRemove={() => batch.remove(paid)} />
+      ) : (
+        <Steps batch={batch} />
+      )}
+    </FootBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  content: {
-    width: '100%',
-    maxWidth: PAGE_WIDTH,
-    alignSelf: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 12,
-  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+  names: { maxHeight: 110 },
 });

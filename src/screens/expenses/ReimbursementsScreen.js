@@ -16,6 +16,7 @@ import { queryOf } from '../../utils/filters.js';
 import { dotted } from '../../utils/text.js';
 import { ExpenseCard } from './ExpenseCard.js';
 import { PaymentBar } from './PaymentBar.js';
+import { useBatch } from './useBatch.js';
 import { OWED } from './useExpenseView.js';
 import { useExpenseWords } from './useExpenseWords.js';
 
@@ -28,33 +29,25 @@ export function ReimbursementsScreen({ navigation }) {
   const t = useT();
   const words = useExpenseWords();
   const [view, setView] = useState({ memberId: [] });
-  const [ticked, setTicked] = useState(new Set());
+  const batch = useBatch();
   const query = { ...OWED, ...queryOf(view) };
   const list = useList(expensesApi.expenses, { ...query, limit: LIMITS.pageMax });
   const owed = useData(expensesApi.expenseTotals, query).data?.items ?? [];
-  const chosen = list.items.filter(({ id }) => ticked.has(id));
   const allTicked =
-    chosen.length >= LIMITS.expensesAtOnce || (!list.hasMore && chosen.length === list.items.length);
+    batch.items.length >= LIMITS.expensesAtOnce || (!list.hasMore && list.items.every(batch.has));
 
-  function toggle(id) {
-    const next = new Set(ticked);
-    setTicked(next.delete(id) ? next : next.add(id));
-  }
-
-  async function toggleAll() {
-    const all = allTicked ? [] : await list.loadAll();
-    setTicked(new Set(all.slice(0, LIMITS.expensesAtOnce).map(({ id }) => id)));
-  }
+  const toggle = (expense) => (batch.has(expense) ? batch.remove : batch.add)([expense]);
+  const toggleAll = async () => (allTicked ? batch.remove : batch.add)(await list.loadAll());
 
   const tickFor = (expense) => (
     <Touchable
       role="checkbox"
-      aria-checked={ticked.has(expense.id)}
+      aria-checked={batch.has(expense)}
       aria-label={dotted(expense.memberName, words.money(expense))}
-      onPress={() => toggle(expense.id)}
+      onPress={() => toggle(expense)}
       style={styles.tick}
     >
-      <Tick ticked={ticked.has(expense.id)} />
+      <Tick ticked={batch.has(expense)} />
     </Touchable>
   );
   const filters = [
@@ -96,7 +89,7 @@ export function ReimbursementsScreen({ navigation }) {
           </>
         }
       />
-      {chosen.length > 0 && <PaymentBar chosen={chosen} onPaid={() => setTicked(new Set())} />}
+      {batch.items.length > 0 && <PaymentBar batch={batch} />}
     </PageFrame>
   );
 }

@@ -27,6 +27,16 @@ export function Claim({ request: expense }) {
         <Facts facts={words.facts(expense)} />
       </View>
       {isUndecided && expense.possibleDuplicate && <Notice tone="orange" message={t('expenses.duplicate')} />}
+      {expense.status === 'submitted' && expense.rejectedAt && (
+        <Notice
+          tone="orange"
+          title={t('expenses.rejectedBefore', {
+            name: expense.rejectedByName,
+            moment: format.moment(expense.rejectedAt),
+          })}
+          message={expense.rejectionNote ?? t('expenses.noReason')}
+        />
+      )}
       {expense.receipt && <Receipt receipt={expense.receipt} />}
     </>
   );
