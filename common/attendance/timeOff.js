@@ -2,12 +2,18 @@
 import { covers } from '../leave/days.js';
 import { MINUTE, ms, timeIn } from '../time.js';
 
-/** The name of a date's `holiday` and its `leave`, `{ type, half }`. Either may be null. */
+/**
+ * The name of a date's `holiday` and its `leave`, `{ type, half }`. Either may be null.
+ * Two halves make a whole day, with an `afternoonType` if their types differ.
+ */
 export function timeOffOn({ leave = [], holidays = [] }, date) {
-  const [first, otherHalf] = leave.filter((each) => covers(each, date));
+  const [first, otherHalf] = leave
+    .filter((each) => covers(each, date))
+    .sort((a, b) => (a.half < b.half ? -1 : 1));
+  const mixed = otherHalf && otherHalf.type !== first.type && { afternoonType: otherHalf.type };
   return {
     holiday: holidays.find((holiday) => holiday.date === date)?.name ?? null,
-    leave: first ? { type: first.type, half: otherHalf ? null : first.half } : null,
+    leave: first ? { type: first.type, half: otherHalf ? null : first.half, ...mixed } : null,
   };
 }
 

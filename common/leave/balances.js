@@ -1,5 +1,6 @@
 // A balance is `{ type, daysTotal, daysUsed, closedYears }`, with its days as decimal strings. Each closed year,
 // oldest first, is `{ renewedOn, daysLeft, cap }`: what it left, and how much of that could be carried over.
+// `daysGranted` is how much of the total is this year's allowance.
 import Big from 'big.js';
 import { daysIn } from './days.js';
 
@@ -77,6 +78,7 @@ export function renewed(balance, renewedOn, approved, settings) {
     closedYears: [...balance.closedYears, year],
     daysTotal: asDays(Big(settings[ALLOWANCES[balance.type]]).plus(carriedFrom(year))),
     daysUsed: asDays(ahead),
+    daysGranted: asDays(settings[ALLOWANCES[balance.type]]),
   };
 }
 
@@ -86,9 +88,12 @@ export function daysLapsing(...renewal) {
   return asDays(Big(year.daysLeft).minus(carriedFrom(year)));
 }
 
-/** A balance moved by as much as its allowance has, but not below the days that are used. */
-export function regranted(balance, before, after) {
-  const setting = ALLOWANCES[balance.type];
-  const moved = Big(balance.daysTotal).plus(after[setting]).minus(before[setting]);
-  return { ...balance, daysTotal: asDays(most(moved, least(balance.daysUsed, balance.daysTotal))) };
+/** A balance with today's allowance in place of the one that it was granted, but not below the days that are used. */
+export function regranted(balance, settings) {
+  const rest = Big(balance.daysTotal).minus(balance.daysGranted);
+  const total = most(
+    rest.plus(settings[ALLOWANCES[balance.type]]),
+    least(balance.daysUsed, balance.daysTotal),
+  );
+  return { ...balance, daysTotal: asDays(total), daysGranted: asDays(Big(total).minus(rest)) };
 }

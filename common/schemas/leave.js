@@ -64,6 +64,7 @@ export const leaveSettings = z.object({
   allowancesFrom: z
     .enum(ALLOWANCE_STARTS)
     .describe(
-      'With `now`, running balances move by as much as their allowance. By default they wait to renew.',
+      'With `now`, running balances get the allowances in place of those granted. By default they wait to renew.',
     ),
+  renewEarly: z.boolean().describe('Confirms a `leaveYearMonth` that cuts the running leave year short.'),
 });

@@ -60,6 +60,8 @@ CREATE TABLE leave_balances (
   type text NOT NULL,
   "daysTotal" numeric(8, 2) NOT NULL CHECK ("daysTotal" >= 0),
   "daysUsed" numeric(8, 2) NOT NULL DEFAULT 0 CHECK ("daysUsed" >= 0),
+  -- How much of the total is this year's allowance.
+  "daysGranted" numeric(8, 2) NOT NULL,
   "closedYears" jsonb NOT NULL DEFAULT '[]',
   "renewedUpTo" timestamptz NOT NULL,
   PRIMARY KEY ("memberId", type),
@@ -92,8 +94,8 @@ CREATE FUNCTION open_leave_balances(member members, since timestamptz) RETURNS v
   WITH terms AS (
     SELECT * FROM workspaces WHERE id = member."workspaceId" FOR SHARE
   ), opened AS (
-    INSERT INTO leave_balances ("workspaceId", "memberId", type, "daysTotal", "renewedUpTo")
-    SELECT terms.id, member.id, type, days, since
+    INSERT INTO leave_balances ("workspaceId", "memberId", type, "daysTotal", "daysGranted", "renewedUpTo")
+    SELECT terms.id, member.id, type, days, days, since
     FROM terms, LATERAL (
       VALUES ('unpaid', "unpaidAllowance"), ('sick', "sickAllowance"), ('annual', "annualAllowance")
     ) AS allowance (type, days)

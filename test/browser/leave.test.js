@@ -87,6 +87,20 @@ test('leave is picked on the month, approved with the team in view and cancelled
   assert.deepEqual(await figuresOf(report), [25, 0]);
 });
 
+test('on a small phone, Home shows both halves of a date and the cost stays in view as dates are picked', async (t) => {
+  const company = await team();
+  await takeLeave(company, day(4), day(4), { half: 'am' });
+  await takeLeave(company, day(4), day(4), { half: 'pm', type: 'sick' });
+  const app = await openAppAs(t, server, company.report, { viewport: { width: 320, height: 640 } });
+  for (const type of ['Annual leave', 'Sick leave']) await app.sees(type);
+  await app.open('leave');
+  await app.tap('Request leave');
+  await app.tap('Next month');
+  await tapDay(app, day(0));
+  const { y, height } = await app.text('This takes 1 day').boundingBox();
+  assert.ok(y > 0 && y + height < 640);
+});
+
 test('a manager records sick leave, which shows on the member’s Home and in their week', async (t) => {
   const company = await team();
   const { manager, report } = company;
@@ -127,7 +141,11 @@ test('an administrator keeps holidays, changes an allowance and adjusts a balanc
   await app.tap('Save');
   await app.sees('Enter from 0 to 999 days, such as 12.5.');
   await app.fill({ 'Annual leave': '27,5' });
+  await app.choose(today.endsWith('06-01') ? 'Jul' : 'Jun');
+  app.expectRefusal(409);
   await app.tap('Save');
+  await app.sees(/^On 1 Ju\w+ \d+ everyone would get a full new allowance/);
+  await app.tap('Cut it short');
   await app.sees('Leave settings saved.');
 
   await app.open('leave/members');

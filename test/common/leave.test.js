@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { affords, charged, daysLapsing, renewalAfter, renewed } from '@cadran/common/leave/balances.js';
+import {
+  affords,
+  charged,
+  daysLapsing,
+  regranted,
+  renewalAfter,
+  renewed,
+} from '@cadran/common/leave/balances.js';
 import { costOf, daysIn, overlap, refundOf } from '@cadran/common/leave/days.js';
 import { monthOf } from '@cadran/common/time.js';
 import fc from 'fast-check';
@@ -90,6 +97,16 @@ test('a balance ends as a year-by-year count gives, whenever its leave was appro
       used = [...standing].reduce((sum, { leave }) => sum + countOnFingers(leave, holidays, now), 0);
     }
     assert.deepEqual([Number(balance.daysTotal), Number(balance.daysUsed)], [total, used]);
+  });
+});
+
+test('after any allowances, going back to the first restores a balance', () => {
+  const days = fc.nat(8000).map((hundredths) => (hundredths / 100).toFixed(2));
+  always(days, days, days, fc.array(days), (daysGranted, one, other, allowances) => {
+    const [daysUsed, daysTotal] = [one, other].sort((a, b) => a - b);
+    const balance = { type: 'annual', daysGranted, daysUsed, daysTotal };
+    const grant = (before, annualAllowance) => regranted(before, { annualAllowance });
+    assert.deepEqual([...allowances, daysGranted].reduce(grant, balance), balance);
   });
 });
 

@@ -45,6 +45,11 @@ test('the half that is not off can still be missed, and both halves make a day o
   assertHas(monday({ leave: [...leave, off(1, 1, 'pm')] }, '15:00'), { state: 'leave', shift: null });
 });
 
+test('two halves of different types each keep theirs', () => {
+  const { leave } = monday({ leave: [{ ...off(1, 1, 'pm'), type: 'sick' }, off(1, 1, 'am')] }, '15:00');
+  assert.deepEqual(leave, { type: 'annual', afternoonType: 'sick', half: null });
+});
+
 test('a morning off is the first half of a night shift', () => {
   const { shift: left } = monday({ shifts: [shift('22:00', '06:00')], leave: [off(1, 1, 'am')] }, '12:00');
   assertHas(left, { start: '02:00', end: '06:00', startsAt: new Date(march(2, '02:00')) });

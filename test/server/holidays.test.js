@@ -4,7 +4,7 @@ import { idsOf, refused } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
 import { march, work } from '../support/attendance.js';
 import { setClock } from '../support/clock.js';
-import { createCompany, giveShift } from '../support/company.js';
+import { giveShift } from '../support/company.js';
 import {
   addHoliday,
   approve,
@@ -14,17 +14,9 @@ import {
   setTotal,
   takeLeave,
 } from '../support/leave.js';
+import { onMarchFirst } from '../support/march.js';
 import { toldTo } from '../support/notifications.js';
-import { serverForFile } from '../support/server.js';
 import { openSocket } from '../support/socket.js';
-
-setClock(march(1, '08:00'));
-const server = await serverForFile({ mail: false });
-
-function onMarchFirst() {
-  setClock(march(1, '08:00'));
-  return createCompany(server);
-}
 
 const daysOf = async ({ api }, { id }) => (await api.get(`/leave/requests/${id}`)).days;
 

@@ -147,6 +147,48 @@ test('an allowance that applies now moves each balance by as much, but not below
   assert.deepEqual(await figuresOf(report, 'sick'), [10, 0]);
 });
 
+test('an allowance that applies now replaces the one granted, and tells those whose balance moves', async () => {
+  const company = await inNovember();
+  const { admin, report, hire } = company;
+  const set = (annualAllowance, allowancesFrom) =>
+    admin.api.patch('/workspace', { annualAllowance, allowancesFrom });
+  await takeLeave(company, '2027-11-01', '2027-11-26');
+  await set('2', 'now');
+  await set('25', 'now');
+  assert.deepEqual(await figuresOf(report), [25, 20]);
+  await set('30');
+  await set('28', 'now');
+  assert.deepEqual(await figuresOf(report), [28, 20]);
+
+  await set('27');
+  const newcomer = await hire();
+  await set(undefined, 'now');
+  assert.deepEqual(await figuresOf(report), [27, 20]);
+  assert.deepEqual(await figuresOf(newcomer), [27, 0]);
+  assert.deepEqual(await toldTo(newcomer), []);
+  assert.equal((await toldTo(report)).filter((title) => title.endsWith('leave allowance')).length, 4);
+
+  await set('30');
+  await later(company, NEW_YEAR);
+  await set('31', 'now');
+  assert.deepEqual(await figuresOf(report), [38, 0]);
+});
+
+test('a leave year is cut short only once that has been confirmed', async () => {
+  const company = await inNovember();
+  const { admin, report } = company;
+  const move = (leaveYearMonth, renewEarly) => admin.api.patch('/workspace', { leaveYearMonth, renewEarly });
+  await later(company, '2028-01-08T09:00:00Z');
+  const { message } = await refused(move(2), 409, 'early_renewal');
+  assert.match(message, /^On 1 February 2028 everyone would get a full new allowance/);
+  assertHas(await balanceOf(report), { renewsOn: '2029-01-01' });
+  await move(2, true);
+  assertHas(await balanceOf(report), { renewsOn: '2028-02-01' });
+  await refused(move(3), 409, 'early_renewal');
+  await move(1);
+  assertHas(await balanceOf(report), { daysTotal: '50.00', renewsOn: '2029-01-01' });
+});
+
 test('moving the leave year renews nothing until its month next comes round', async () => {
   const company = await inNovember();
   await later(company, '2028-08-01T09:00:00Z');

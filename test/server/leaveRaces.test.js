@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addDays } from '@cadran/common/time.js';
+import { addDays, dateIn, weekOf } from '@cadran/common/time.js';
 import { apiClient } from '../support/api.js';
 import { outcomesOf, times } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
@@ -23,8 +23,10 @@ after(() => second.stop().finally(server.stop));
 /** The member on one server or the other, in turn. */
 const via = (turn, member) => (turn % 2 ? { api: apiClient(second, { tokens: member.api.tokens }) } : member);
 
+const MONDAY = weekOf(addDays(dateIn(Date.now(), 'UTC'), 400), 1).from;
+
 /** A day of one of the weeks from a far-off Monday. */
-const day = (week, weekday = 0) => addDays('2080-01-01', 7 * week + weekday);
+const day = (week, weekday = 0) => addDays(MONDAY, 7 * week + weekday);
 
 const changesOf = async ({ api }, wanted) =>
   (await api.get('/leave/changes', { type: 'annual' })).items.filter(({ kind }) => kind === wanted).length;

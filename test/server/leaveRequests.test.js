@@ -4,7 +4,6 @@ import { idsOf, refused } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
 import { march } from '../support/attendance.js';
 import { setClock } from '../support/clock.js';
-import { createCompany } from '../support/company.js';
 import {
   addHoliday,
   approve,
@@ -15,16 +14,8 @@ import {
   setTotal,
   takeLeave,
 } from '../support/leave.js';
+import { onMarchFirst } from '../support/march.js';
 import { inboxOf, toldTo, unreadOf } from '../support/notifications.js';
-import { serverForFile } from '../support/server.js';
-
-setClock(march(1, '08:00'));
-const server = await serverForFile({ mail: false });
-
-function onMarchFirst() {
-  setClock(march(1, '08:00'));
-  return createCompany(server);
-}
 
 test('leave counts weekdays less holidays, over a clock change and over the new year', async () => {
   const company = await onMarchFirst();
@@ -241,5 +232,20 @@ test('the calendar counts each member in scope once a working day', async () => 
   assert.deepEqual(
     idsOf(await manager.api.get('/leave/absences', { from: '2027-03-02', to: '2027-03-09' })),
     [long.id],
+  );
+
+  await admin.api.post(`/members/${report.id}/deactivate`);
+  assert.deepEqual(await busyDays(admin), ['02: 1+0']);
+  assert.deepEqual(idsOf(await manager.api.get('/leave/absences')), []);
+});
+
+test('leave lies at most 2 years back and 3 ahead, whoever enters it', async () => {
+  const { manager, report } = await onMarchFirst();
+  for (const date of ['2025-03-03', '2030-03-01']) await askForLeave(report, date);
+  const old = askForLeave(manager, '2025-02-28', '2025-02-28', { memberId: report.id });
+  assert.match((await refused(old, 422)).fields.start, /2 years ago/);
+  assert.match(
+    (await refused(askForLeave(report, '2030-02-28', '2030-03-04'), 422)).fields.end,
+    /3 years ahead/,
   );
 });

@@ -64,7 +64,10 @@ export const day = shape({
   lateMinutes: count,
   hours: decimal,
   shift: shape({ start: time, end: time }).nullable().describe('What leave and holidays leave of it.'),
-  leave: timeOff.leave.element.pick({ type: true, half: true }).nullable(),
+  leave: timeOff.leave.element
+    .pick({ type: true, half: true })
+    .extend({ afternoonType: timeOff.leave.element.shape.type.optional() })
+    .nullable(),
   holiday: string().nullable(),
   clockIn: instant.nullable(),
   clockOut: instant.nullable(),

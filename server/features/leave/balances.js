@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { asDays, carriedFrom, daysLeftIn, LEAVE_SETTINGS, regranted } from '@cadran/common/leave/balances.js';
+import { asDays, carriedFrom, daysLeftIn } from '@cadran/common/leave/balances.js';
 import { LIMITS } from '@cadran/common/limits.js';
 import { addDays } from '@cadran/common/time.js';
 import sql from 'sql-template-tag';
@@ -14,11 +14,10 @@ import { difference, recordAudit } from '../audit/service.js';
 import { namesIn, presentPerson } from '../members/people.js';
 import { notify } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
-import { beforeSettingsChange, todayFor } from '../workspace/service.js';
+import { todayFor } from '../workspace/service.js';
 import { holidaysOf, standingLeaveOf } from './calendar.js';
 import { balancesOf, renewalOf, withLedger } from './ledger.js';
-import { Balance } from './models.js';
-import { changes, people, shareLeaveTurn, takeLeaveTurn } from './policy.js';
+import { changes, people, shareLeaveTurn } from './policy.js';
 import { change } from './replies.js';
 
 const adjusted = defineNotification({ name: 'leave_adjusted', kind: 'decisions', policy: changes });
@@ -33,7 +32,7 @@ async function presentBalances(viewer, memberIds) {
       WHERE "memberId" = ANY(${memberIds}) AND status = 'pending' GROUP BY "memberId", type`),
   ]);
   const pendingOf = indexBy(pending, 'memberId');
-  return balances.map(({ workspaceId, renewedUpTo, ...balance }) => ({
+  return balances.map(({ workspaceId, renewedUpTo, daysGranted, ...balance }) => ({
     ...balance,
     daysLeft: daysLeftIn(balance),
     daysPending: asDays(pendingOf(balance.memberId).find(({ type }) => type === balance.type)?.days ?? 0),
@@ -111,19 +110,3 @@ export async function adjustBalance(viewer, { memberId, type }, { daysTotal, rea
   });
   return (await presentBalances(viewer, [memberId])).find((balance) => balance.type === type);
 }
-
-// A renewal that is due goes by the settings that held on its day.
-beforeSettingsChange(async (viewer, before, after, transaction) => {
-  if (LEAVE_SETTINGS.every((setting) => before[setting] === after[setting])) return;
-  await takeLeaveTurn(before.id, transaction);
-  await withLedger(before, null, transaction, (ledger) => {
-    if (after.allowancesFrom !== 'now') return;
-    for (const balance of ledger.all()) {
-      const moved = regranted(balance, before, after);
-      if (moved.daysTotal !== balance.daysTotal) ledger.enter(moved, { kind: 'allowance', author: viewer });
-    }
-  });
-  // The running year lasts until the new month next comes round.
-  if (before.leaveYearMonth !== after.leaveYearMonth)
-    await Balance.update({ renewedUpTo: new Date() }, { where: { workspaceId: before.id }, transaction });
-});

@@ -54,8 +54,8 @@ async function save({ entries, of }, transaction) {
   const changed = [...new Set(entries.map(of))];
   await rowsOf(
     sql`UPDATE leave_balances AS kept
-      SET ("daysTotal", "daysUsed", "closedYears", "renewedUpTo") =
-        (given."daysTotal", given."daysUsed", given."closedYears", given."renewedUpTo")
+      SET ("daysTotal", "daysUsed", "daysGranted", "closedYears", "renewedUpTo") =
+        (given."daysTotal", given."daysUsed", given."daysGranted", given."closedYears", given."renewedUpTo")
       FROM json_populate_recordset(NULL::leave_balances, ${JSON.stringify(changed)}) AS given
       WHERE kept."memberId" = ANY(${changed.map(({ memberId }) => memberId)})
         AND (kept."memberId", kept.type) = (given."memberId", given.type)`,

@@ -13,6 +13,10 @@ export const messages = {
       leave_cancelled: { title: '%{actor} cancelled your leave', body: DATES.en },
       leave_given_up: { title: '%{actor} cancelled their leave', body: DATES.en },
       leave_adjusted: { title: '%{actor} adjusted your leave balance', body: '%{reason}' },
+      leave_allowance: {
+        title: '%{actor} changed this year’s leave allowance',
+        body: 'Your balance history shows by how much.',
+      },
       leave_holiday_added: {
         title: 'A public holiday falls in your leave',
         body: '%{date} (%{name}) no longer counts against your balance.',
@@ -28,6 +32,8 @@ export const messages = {
       leave_overlap: 'Some of these dates already have leave that is pending or approved.',
       leave_begun: 'This leave has begun, so only an approver can cancel it.',
       already_cancelled: 'This leave has already been cancelled.',
+      early_renewal:
+        'On 1 %{month} everyone would get a full new allowance, less than a year after the last. Unused days would be carried over or lost, as at any renewal. To make this leave year longer instead, change the month after that day.',
       holiday_exists: 'This date is already a public holiday.',
       holiday_in_use:
         '%{name} is on leave that day, and has no day left to cover it. Adjust their balance first.',
@@ -43,6 +49,10 @@ export const messages = {
       leave_cancelled: { title: '%{actor} a annulé votre congé', body: DATES.fr },
       leave_given_up: { title: '%{actor} a annulé son congé', body: DATES.fr },
       leave_adjusted: { title: '%{actor} a ajusté votre solde de congés', body: '%{reason}' },
+      leave_allowance: {
+        title: '%{actor} a modifié les droits à congés de cette année',
+        body: 'L’historique de vos soldes indique de combien.',
+      },
       leave_holiday_added: {
         title: 'Un jour férié tombe pendant votre congé',
         body: 'Le %{date} (%{name}) n’est plus décompté de votre solde.',
@@ -59,6 +69,8 @@ export const messages = {
       leave_overlap: 'Un congé en attente ou accepté couvre déjà certaines de ces dates.',
       leave_begun: 'Ce congé a commencé : seule une personne qui valide les congés peut l’annuler.',
       already_cancelled: 'Ce congé a déjà été annulé.',
+      early_renewal:
+        'Le 1er %{month}, chacun recevrait de nouveau une année entière de droits, moins d’un an après la précédente. Les jours non pris seraient reportés ou perdus, comme à tout renouvellement. Pour plutôt allonger l’année en cours, changez de mois après cette date.',
       holiday_exists: 'Cette date est déjà un jour férié.',
       holiday_in_use:
         '%{name} est en congé ce jour-là, et son solde ne permet pas de le décompter. Ajustez d’abord ce solde.',

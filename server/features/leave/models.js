@@ -43,6 +43,7 @@ export const Balance = defineModel('leave_balances', {
   type: key(TEXT),
   daysTotal: days(),
   daysUsed: days(),
+  daysGranted: days(),
   closedYears: required(JSONB),
   renewedUpTo: required(DATE),
 });

@@ -1,12 +1,13 @@
 import { isWeekday } from '@cadran/common/leave/days.js';
 import { LIMITS } from '@cadran/common/limits.js';
 import { addDays, datesBetween, monthOf } from '@cadran/common/time.js';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import sql from 'sql-template-tag';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { presentRequests } from '../approvals/reading.js';
 import { namesIn } from '../members/people.js';
+import { isActiveMember } from '../members/teams.js';
 import { todayFor } from '../workspace/service.js';
 import { holidaysOf } from './calendar.js';
 import { people, requests, STANDING, STANDS } from './policy.js';
@@ -21,12 +22,15 @@ export async function listLeave(viewer, query) {
 // Leave that has begun by a date has ended by this one, which bounds a read of the index on its end.
 const lastEndFor = (date) => addDays(date, LIMITS.leaveDays);
 
+const STILL_HERE = isActiveMember(sql`"memberId"`);
+
 export async function listAbsences(viewer, { from = todayFor(viewer), to, ...query }) {
   const page = await requests.page(viewer, query, {
     attributes: ['id', 'memberId', 'status', 'type', 'start', 'end', 'half'],
     where: allOf(
       { status: STANDING, end: { [Op.gte]: from } },
       to && { start: { [Op.lte]: to }, end: { [Op.lte]: lastEndFor(to) } },
+      literal(STILL_HERE.sql),
       await people.searched(viewer, query.q),
     ),
     order: ['end', 'ASC'],
@@ -48,7 +52,7 @@ export async function getCalendar(viewer, { date: chosen = todayFor(viewer) }) {
         FROM leave_requests AS leave
         WHERE ${requests.shows(viewer, 'leave')} AND ${STANDS}
           AND "end" BETWEEN ${from} AND ${lastEndFor(to)} AND start <= ${to}
-        GROUP BY "memberId", status
+        GROUP BY "memberId", status HAVING ${STILL_HERE}
       ) AS months GROUP BY status`),
   ]);
   const counted = (wanted, index) =>

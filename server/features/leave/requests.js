@@ -1,10 +1,12 @@
 import { affords, charged } from '@cadran/common/leave/balances.js';
 import { costOf, daysIn, refundOf } from '@cadran/common/leave/days.js';
+import { LIMITS } from '@cadran/common/limits.js';
 import { daysBetween } from '@cadran/common/time.js';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
 import { ApiError, conflict, forbidden } from '../../core/errors.js';
 import { authorityOf } from '../approvals/authority.js';
+import { demandNear } from '../approvals/dates.js';
 import { presentRequest } from '../approvals/reading.js';
 import { tellApprovers } from '../approvals/service.js';
 import { defineRequestType } from '../approvals/types.js';
@@ -68,6 +70,7 @@ const tell = (viewer, type, to, record, transaction) =>
 /** Stores new leave, unless it costs nothing, overlaps other leave or costs more than is left. */
 async function add(viewer, row, { type, start, end, halfDay, half, reason }, transaction) {
   const asked = { ...row, type, start, end, half: half ?? (halfDay ? 'am' : null), reason: reason ?? '' };
+  for (const field of ['start', 'end']) demandNear(viewer, asked, field, LIMITS.leaveYears);
   await shareLeaveTurn(viewer.workspaceId, transaction);
   const cost = await costFor(asked, transaction);
   if (cost.length === 0)

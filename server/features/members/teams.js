@@ -5,6 +5,10 @@ import sql from 'sql-template-tag';
 /** A query for the `name` of the member whom an expression names. */
 export const nameOfMember = (memberId) => sql`SELECT name FROM members WHERE id = ${memberId}`;
 
+/** The condition that the member whom an expression names has not been deactivated. */
+export const isActiveMember = (memberId) =>
+  sql`(SELECT "deactivatedAt" IS NULL FROM members WHERE id = ${memberId})`;
+
 /** A query for each `teamId` of the member whom an expression names: the one they are in, and any that they lead. */
 export const teamsOf = (memberId) =>
   sql`SELECT coalesce("managerId", "workspaceId") AS "teamId" FROM members WHERE id = ${memberId}

@@ -87,7 +87,7 @@ export const updateWorkspace = (viewer, settings) =>
       lock: transaction.LOCK.NO_KEY_UPDATE,
     });
     for (const follow of followers) await follow(viewer, before, { ...before, ...settings }, transaction);
-    const { allowancesFrom, ...columns } = settings;
+    const { allowancesFrom, renewEarly, ...columns } = settings;
     const slug = slugOf(settings.name ?? before.name);
     const after = await update(Workspace, before, { ...columns, slug }, transaction);
     const details = difference(before, after, [...SETTINGS, ...SELLER]);

@@ -23,19 +23,22 @@ export function TimeOff({ sheet }) {
   const { data: overview } = useData(leaveApi.leaveOverview, {}, { skip: Boolean(sheet) || !hasLeave });
   const { leave = [], holidays = [] } = sheet ?? overview ?? {};
 
-  const next = hasLeave && leave.find(({ end, status }) => end >= today && status !== 'pending');
+  const coming = leave.filter(({ end, status }) => hasLeave && end >= today && status !== 'pending');
+  // The two halves of a date are two requests.
+  const next = coming.filter(({ start }) => start === coming[0].start);
   const holiday = holidays.find(({ date }) => date >= today && date <= addDays(today, HOLIDAY_DAYS_AHEAD));
-  if (!next && !holiday) return null;
+  if (next.length === 0 && !holiday) return null;
   return (
     <Card rows title={t('leave.timeOff')}>
-      {next && (
+      {next.map((each) => (
         <LinkRow
+          key={each.half}
           to="Leave"
           icon={STATUSES.day.leave.icon}
-          title={words.typeOf(next)}
-          lines={[words.dates(next)]}
+          title={words.typeOf(each)}
+          lines={[words.dates(each)]}
         />
-      )}
+      ))}
       {holiday && (
         <LinkRow
           to="Holidays"

@@ -3,6 +3,7 @@ import { leaveCreate } from '@cadran/common/schemas/leave.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
+import { FootBar } from '../../components/FootBar.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
@@ -24,7 +25,8 @@ function spanOf({ type, length, start, end }) {
   return length === WHOLE ? { type, start, end } : { type, start, end: start, halfDay: true, half: length };
 }
 
-function LeaveForm({ overview: { member, balances, leave, holidays }, recording }) {
+function LeaveForm({ page, recording }) {
+  const { member, balances, leave, holidays } = page.query.data;
   const t = useT();
   const words = useLeaveWords();
   const send = useSend();
@@ -63,7 +65,7 @@ function LeaveForm({ overview: { member, balances, leave, holidays }, recording 
     ...HALVES.map((value) => ({ value, label: t(`leave.halves.${value}`) })),
   ];
 
-  return (
+  const fields = () => (
     <Form form={form} label={t(recording ? 'leave.record' : 'requests.send')}>
       <Card title={recording && member.name}>
         <ChipsField
@@ -75,11 +77,6 @@ function LeaveForm({ overview: { member, balances, leave, holidays }, recording 
         />
         <ChipsField form={form} name="length" label={t('leave.form.length')} options={lengths} />
         <DatesField form={form} single={length !== WHOLE} {...known} />
-        <Cost
-          asked={leaveCreate.safeParse(spanOf({ type, length, start, end })).data}
-          balance={balance}
-          {...known}
-        />
         <TextField
           form={form}
           name="reason"
@@ -90,18 +87,26 @@ function LeaveForm({ overview: { member, balances, leave, holidays }, recording 
       </Card>
     </Form>
   );
+
+  return (
+    <>
+      <Page {...page}>{fields}</Page>
+      <FootBar>
+        <Cost
+          asked={leaveCreate.safeParse(spanOf({ type, length, start, end })).data}
+          balance={balance}
+          {...known}
+        />
+      </FootBar>
+    </>
+  );
 }
 
 /** Asks for one's own leave, or records that of the `memberId` in the address. */
 export function NewLeaveScreen({ route }) {
   const t = useT();
   const { memberId } = route.params ?? {};
-  return (
-    <Page
-      title={t(memberId ? 'leave.record' : 'leave.ask')}
-      query={useData(leaveApi.leaveOverview, { memberId })}
-    >
-      {(overview) => <LeaveForm overview={overview} recording={Boolean(memberId)} />}
-    </Page>
-  );
+  const query = useData(leaveApi.leaveOverview, { memberId });
+  const page = { query, title: t(memberId ? 'leave.record' : 'leave.ask') };
+  return query.data ? <LeaveForm page={page} recording={Boolean(memberId)} /> : <Page {...page} />;
 }

@@ -1,7 +1,8 @@
 import { ALLOWANCES, renewalAfter } from '@cadran/common/leave/balances.js';
 import { ALLOWANCE_STARTS, leaveSettings } from '@cadran/common/schemas/leave.js';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { LinkRow } from '../../components/LinkRow.js';
@@ -19,6 +20,28 @@ import { useLeaveWords } from './useLeaveWords.js';
 
 const IN_DAYS = [...Object.values(ALLOWANCES), 'carryOverCap'];
 const eachInDays = (valueOf) => Object.fromEntries(IN_DAYS.map((name) => [name, valueOf(name)]));
+
+/** Puts the server's warning as a question. The field holds the month that was agreed to, so another asks again. */
+function EarlyRenewal({ form }) {
+  const t = useT();
+  const { error } = useController({ control: form.control, name: 'renewEarly' }).fieldState;
+
+  function confirm() {
+    form.setValue('renewEarly', form.getValues('leaveYearMonth'));
+    return form.save();
+  }
+
+  if (!error) return null;
+  return (
+    <ConfirmDialog
+      title={t('leave.settings.earlyTitle')}
+      message={error.message}
+      confirmLabel={t('leave.settings.renewEarly')}
+      onConfirm={confirm}
+      onClose={() => form.trigger()}
+    />
+  );
+}
 
 export function LeaveSettingsScreen() {
   const t = useT();
@@ -39,8 +62,13 @@ export function LeaveSettingsScreen() {
       ...eachInDays((name) => (workspace[name] ? typeDays(workspace[name], language) : '')),
       leaveYearMonth: workspace.leaveYearMonth,
       allowancesFrom: 'renewal',
+      renewEarly: null,
     },
-    toInput: (values) => ({ ...values, ...eachInDays((name) => readAmount(values[name])) }),
+    toInput: (values) => ({
+      ...values,
+      ...eachInDays((name) => readAmount(values[name])),
+      renewEarly: values.renewEarly === values.leaveYearMonth,
+    }),
     onSaved: () => goBack(t('leave.settings.saved')),
   });
 
@@ -94,6 +122,7 @@ export function LeaveSettingsScreen() {
           />
         </Card>
       </Form>
+      <EarlyRenewal form={form} />
     </Page>
   );
 }

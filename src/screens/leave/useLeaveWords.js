@@ -10,6 +10,10 @@ export function useLeaveWords() {
   // Whoever sees only a member's attendance isn't told the type.
   const typeOf = ({ type }) => t(type ? STATUSES.leave[type].label : 'leave.onLeave');
   const halfOf = ({ half }) => half && t(`leave.halves.${half}`);
+  const partsOf = ({ type, half, afternoonType }) =>
+    afternoonType
+      ? [partsOf({ type, half: 'am' }), partsOf({ type: afternoonType, half: 'pm' })].join(', ')
+      : dotted(typeOf({ type }), halfOf({ half }));
 
   return {
     typeOf,
@@ -20,6 +24,6 @@ export function useLeaveWords() {
         ? dotted(format.day(start), halfOf({ half }))
         : `${format.day(start)} – ${format.day(end)}`,
     /** Why a working day is off, wholly or by half, if it is. */
-    timeOff: ({ holiday, leave }) => holiday ?? (leave && dotted(typeOf(leave), halfOf(leave))),
+    timeOff: ({ holiday, leave }) => holiday ?? (leave && partsOf(leave)),
   };
 }
