@@ -20,3 +20,21 @@ CREATE TABLE payslips (
 );
 CREATE INDEX ON payslips ("workspaceId", "publishedAt", id);
 CREATE INDEX ON payslips ("workspaceId", period, "publishedAt", id);
+
+ALTER TABLE members ADD "hasSignedIn" boolean NOT NULL DEFAULT false;
+-- A first sign-in leaves a language.
+UPDATE members SET "hasSignedIn" = true WHERE locale IS NOT NULL;
+
+-- Its creator gave its member another password or address, and so could read their payslips.
+CREATE TABLE sign_in_changes (
+  id uuid PRIMARY KEY,
+  "workspaceId" uuid NOT NULL,
+  "createdById" uuid NOT NULL,
+  "createdAt" timestamptz NOT NULL,
+  "memberId" uuid NOT NULL,
+  "byName" text NOT NULL,
+  changed text NOT NULL CHECK (changed IN ('password', 'email', 'both')),
+  FOREIGN KEY ("createdById", "workspaceId") REFERENCES members (id, "workspaceId"),
+  FOREIGN KEY ("memberId", "workspaceId") REFERENCES members (id, "workspaceId")
+);
+CREATE INDEX ON sign_in_changes ("memberId", "createdAt");

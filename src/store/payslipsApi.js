@@ -13,6 +13,7 @@ export const payslipsApi = addEndpoints(['payslips'], ({ read, list, write }) =>
   payslips: list('/payslips'),
   payslip: read(payslip, { unsaved: true }),
   publishedPayslips: list('/payslips/published'),
+  missingPayslips: list('/payslips/missing'),
   publishPayslip: write('post', '/payslips'),
   replacePayslip: write('patch', payslip),
   withdrawPayslip: write('delete', payslip),
@@ -27,10 +28,19 @@ export const sendPayslip =
   async (dispatch, getState, { account }) => {
     const { uploader } = account.current;
     const upload = getState().uploads.find(({ id }) => id === input.attachmentId);
-    if (upload && !getState().status.online) throw UNREACHABLE;
-    const [attachmentId] = upload ? await uploader.whenSent([upload.id]) : [];
-    const sent = await dispatch(endpoint.initiate({ ...input, attachmentId }, { track: false })).unwrap();
-    if (upload) await uploader.forget(upload.id);
+    const send = (attachmentId) =>
+      dispatch(endpoint.initiate({ ...input, attachmentId }, { track: false })).unwrap();
+    if (!upload) return send();
+
+    async function sendOnceIn() {
+      if (!getState().status.online) throw UNREACHABLE;
+      return send(...(await uploader.whenSent([upload.id])));
+    }
+
+    // After a lost reply the file may be the member's already, and its publisher can't ask whether it is there.
+    const ifDropped = (error) => (error.fields?.attachmentId ? sendOnceIn() : Promise.reject(error));
+    const sent = await (upload.state === 'sent' ? send(upload.id).catch(ifDropped) : sendOnceIn());
+    await uploader.forget(upload.id);
     return sent;
   };
 

@@ -94,3 +94,21 @@ test('payslips that were never opened can be read offline, and leave with their 
     async () => (await filesIn(app, 'cadran-kept')) === 0 && !(await storedText(app)).includes(PAY.net),
   );
 });
+
+test("whoever still lacks a payslip is a tap away from one, and another month's draft stays there", async (t) => {
+  const app = await openAppAs(t, server, (await createCompany(server)).admin);
+  await app.open('payslips/new?period=2027-04');
+  await app.fill({ 'Gross pay': '1234' });
+  await app.open('payslips/new?period=2027-05');
+  assert.equal(await app.field('Gross pay').inputValue(), '');
+
+  await app.open('payslips/published?period=2027-05');
+  await app.choose('Still to publish');
+  await app.choose(/^Hélène Roux/, 'button');
+  await app.fill({ 'Gross pay': '10', Deductions: '0', Tax: '0', 'Net pay': '10' });
+  await app.tap('Publish');
+  await app.sees('Marc Morel');
+  await app.stopsSeeing('Hélène Roux');
+  await app.choose('Published');
+  await app.sees('Hélène Roux');
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { everyItem, idsOf, refused } from '../support/api.js';
-import { assertHas } from '../support/assertions.js';
+import { assertHas, outcomesOf, times } from '../support/assertions.js';
 import { PAY, publishPayslip, uploadPdf } from '../support/billing.js';
 import { createCompany } from '../support/company.js';
 import { serverForFile } from '../support/server.js';
@@ -57,7 +57,7 @@ test('its owner is told when a payslip is published, replaced and withdrawn', as
   assert.deepEqual(await inboxOf(report), ['Your payslip is ready. For January 2027']);
 
   await refused(
-    admin.api.patch(`/payslips/${id}`, { ...RAISED, attachmentId: first.fileId }),
+    admin.api.patch(`/payslips/${id}`, { ...RAISED, attachmentId: (await uploadPdf(report)).id }),
     422,
     'attachmentId',
   );
@@ -91,11 +91,65 @@ test('a publisher lists member, period and date, within their workspace', async 
   const february = await publishPayslip(admin, manager, { period: '2027-02' });
   const listed = (query) => admin.api.get('/payslips/published', query);
 
-  assert.deepEqual(Object.keys(january), ['id', 'memberId', 'period', 'publishedAt', 'memberName']);
+  assert.deepEqual(Object.keys(january), [
+    'id',
+    'memberId',
+    'period',
+    'currency',
+    'publishedAt',
+    'memberName',
+  ]);
   assert.deepEqual((await listed({ q: 'helene' })).items, [january]);
   assert.deepEqual(idsOf(await listed({ period: '2027-02' })), [february.id]);
   await refused(manager.api.get('/payslips/published'), 403);
   assert.deepEqual(idsOf(await rival.admin.api.get('/payslips/published')), []);
   await refused(rival.admin.api.patch(`/payslips/${january.id}`, PAY), 404);
   await refused(rival.admin.api.delete(`/payslips/${january.id}`), 404);
+});
+
+test('a month that is published twice at once makes one payslip', async () => {
+  const { admin, report } = await createCompany(server);
+  assert.deepEqual(await outcomesOf(times(8, () => publishPayslip(admin, report))), {
+    ok: 1,
+    payslip_exists: 7,
+  });
+});
+
+test('a repeated replacement keeps its PDF, and leaves the same trace whether or not its figures are the same', async () => {
+  const { admin, report } = await createCompany(server);
+  const { id } = await publishPayslip(admin, report);
+  const attachmentId = (await uploadPdf(admin)).id;
+  for (const figures of [PAY, PAY, RAISED])
+    await admin.api.patch(`/payslips/${id}`, { ...figures, attachmentId });
+  const { net, attachment } = await report.api.get(`/payslips/${id}`);
+  assert.deepEqual([net, (await download(server, attachment.url)).status], ['3499.50', 200]);
+  assert.equal((await admin.api.get('/audit', { action: 'payslip.replaced' })).items.length, 3);
+});
+
+test('a PDF can be given as `fileId`', async () => {
+  const { admin, report } = await createCompany(server);
+  const [fileId, attachmentId] = [(await uploadPdf(admin)).id, (await uploadPdf(admin)).id];
+  await refused(publishPayslip(admin, report, { fileId, attachmentId }), 422, 'fileId');
+  const { id } = await publishPayslip(admin, report, { fileId });
+  assert.equal((await report.api.get(`/payslips/${id}`)).attachment.id, fileId);
+});
+
+test("a replacement keeps the payslip's currency", async () => {
+  const { admin, report } = await createCompany(server);
+  const { id } = await publishPayslip(admin, report);
+  await admin.api.patch('/workspace', { currency: 'JPY' });
+  await admin.api.patch(`/payslips/${id}`, RAISED);
+  assertHas(await report.api.get(`/payslips/${id}`), { currency: 'EUR', net: '3499.50' });
+});
+
+test('a publisher sees which active members lack a payslip for a month', async () => {
+  const { admin, report, manager, finance, outsider } = await createCompany(server);
+  await admin.api.post(`/members/${outsider.id}/deactivate`);
+  await publishPayslip(admin, report);
+  await publishPayslip(admin, manager, { period: '2027-02' });
+  assert.deepEqual(idsOf(await admin.api.get('/payslips/missing', { period: '2027-01' })), [
+    admin.id,
+    finance.id,
+    manager.id,
+  ]);
 });

@@ -16,15 +16,17 @@ export const uploadPdf = (member, name = 'Pay.pdf') => upload(member, name, `%PD
 export const publishPayslip = ({ api }, member, fields) =>
   api.post('/payslips', { memberId: member.id, period: '2027-01', ...PAY, ...fields });
 
+const NO_FILE = { attachmentId: undefined, fileId: undefined };
+
 let periodsUsed = 0;
 
 /** What the guards send to these routes, beyond what the schemas tell. */
 export const BILLING_EXAMPLES = {
   'POST /invoices': ({ id }) => ({ number: undefined, lines: [line('1', '1', `Of ${id}`)] }),
-  'PATCH /invoices/:id': () => ({ number: undefined }),
-  'POST /invoices/:id/send': () => ({ to: undefined }),
-  'POST /payslips': () => ({ ...PAY, period: addPeriods('2000-01', periodsUsed++), attachmentId: undefined }),
-  'PATCH /payslips/:id': () => ({ ...PAY, attachmentId: undefined }),
+  'PATCH /invoices/:id': () => ({ number: undefined, revision: undefined }),
+  'POST /invoices/:id/send': () => ({ to: undefined, message: undefined, revision: undefined }),
+  'POST /payslips': () => ({ ...PAY, period: addPeriods('2000-01', periodsUsed++), ...NO_FILE }),
+  'PATCH /payslips/:id': () => ({ ...PAY, ...NO_FILE }),
 };
 
 /** Gives the administrator invoices and a payslip, and the values that the addresses of their screens take. */

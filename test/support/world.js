@@ -32,6 +32,7 @@ const REFERENCES = {
   actorId: 'member',
   assigneeId: 'member',
   attachmentId: '/attachments',
+  fileId: '/attachments',
   attachmentIds: '/attachments',
   managerId: 'member',
   memberId: 'member',

@@ -9,6 +9,7 @@ import {
   findAccount,
   findByPassword,
   hashPassword,
+  storeFirstSignIn,
   storeLocale,
   storeOwnPassword,
 } from '../members/accounts.js';
@@ -28,7 +29,7 @@ export async function signIn(caller, { workspace, email, password, code }) {
     code ? redeemCode(account, code) : findByPassword(account, password),
   );
   if (!member) throw unauthenticated(code ? 'wrong_code' : 'wrong_password');
-  if (!member.locale) await storeLocale(member, caller.locale);
+  if (!member.hasSignedIn) await storeFirstSignIn(member, caller.locale);
   return openSession(member, { byCode: Boolean(code) });
 }
 

@@ -32,3 +32,6 @@ export const storeOwnPassword = (member, passwordHash, transaction) =>
   );
 
 export const storeLocale = (member, locale, transaction) => update(Member, member, { locale }, transaction);
+
+export const storeFirstSignIn = (member, deviceLocale) =>
+  update(Member, member, { hasSignedIn: true, locale: member.locale ?? deviceLocale });

@@ -1,6 +1,7 @@
 import { enqueue } from '../../core/jobs.js';
 import { runtime } from '../../core/runtime.js';
 import { findAccount } from './accounts.js';
+import { mailSignInChange } from './signInChanges.js';
 
 const sendInvitation = {
   name: 'sendInvitation',
@@ -24,4 +25,4 @@ export async function invite(viewer, member, transaction) {
   await enqueue(sendInvitation.name, { memberId: member.id, ...from }, transaction);
 }
 
-export const jobs = [sendInvitation];
+export const jobs = [sendInvitation, mailSignInChange];

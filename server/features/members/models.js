@@ -27,7 +27,16 @@ export const Member = defineModel('members', {
   mustChangePassword: required(BOOLEAN),
   // A sign-in holds while it has the member's epoch, so moving the epoch on ends them all.
   signInEpoch: required(INTEGER),
+  hasSignedIn: required(BOOLEAN),
   deactivatedAt: optional(DATE),
+});
+
+export const SignInChange = defineModel('sign_in_changes', {
+  ...recordColumns(),
+  memberId: required(UUID),
+  // As it was then, since an administrator can rename themselves.
+  byName: required(TEXT),
+  changed: required(TEXT),
 });
 
 onViolation('members_email', () => conflict('email_taken', 'email'));

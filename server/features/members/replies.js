@@ -1,6 +1,6 @@
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { ROLES } from '@cadran/common/permissions.js';
-import { abilities, boolean, id, oneOf, shape, string } from '../../core/http/replies.js';
+import { abilities, boolean, id, instant, oneOf, shape, string } from '../../core/http/replies.js';
 
 export const profile = shape({
   id,
@@ -36,3 +36,9 @@ export const colleagueInFull = colleague.extend({
 });
 
 export const face = shape({ id, name: string(), avatarUrl, active: boolean() });
+
+export const signInChange = shape({
+  changed: oneOf(['password', 'email', 'both']),
+  byName: string(),
+  createdAt: instant,
+});

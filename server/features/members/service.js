@@ -13,6 +13,7 @@ import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
 import { BY_NAME, namesIn } from './people.js';
+import { tellOfSignInChange } from './signInChanges.js';
 
 const members = definePolicy({ model: Member, module: 'members', owners: ['id'] });
 
@@ -59,6 +60,7 @@ async function afterChange(viewer, action, { before, after }, transaction) {
   const details = difference(before, after, PROFILE);
   if (after.passwordHash && after.passwordHash !== before.passwordHash) details.passwordSet = true;
   await recordAudit(viewer, { action, recordId: after.id, memberId: after.id, details }, transaction);
+  await tellOfSignInChange(viewer, { before, after }, transaction);
   const memberIds = [after.id, before.managerId, after.managerId].filter(Boolean);
   await accessChanged({ workspaceId: viewer.workspaceId, memberIds }, transaction);
   members.announce(after, transaction);

@@ -1,17 +1,20 @@
 // What a payslip's owner reads. Nothing else selects a figure.
 import { filtersOf } from '../../core/database/lists.js';
 import { attachmentsOf } from '../attachments/service.js';
+import { signInChangesOf } from '../members/signInChanges.js';
 import { holder, payslips } from './policy.js';
 import { payslip } from './replies.js';
 
 const attributes = Object.keys(payslip.shape);
 
-export const listPayslips = (viewer, query) =>
-  payslips.page(viewer, query, {
+export const listPayslips = async (viewer, query) => ({
+  ...(await payslips.page(viewer, query, {
     attributes,
     where: filtersOf(query, ['period']),
     order: ['period', 'DESC'],
-  });
+  })),
+  signInChanges: await signInChangesOf(viewer),
+});
 
 export async function getPayslip(viewer, id) {
   const found = await payslips.find(viewer, id, { attributes });

@@ -1,7 +1,8 @@
 import * as schemas from '@cadran/common/schemas/payslips.js';
 import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
-import { listPublished, publishPayslip, replacePayslip, withdrawPayslip } from './publishing.js';
+import { person, signInChange } from '../members/replies.js';
+import { listMissing, listPublished, publishPayslip, replacePayslip, withdrawPayslip } from './publishing.js';
 import { getPayslip, listPayslips } from './reading.js';
 import { payslip, payslipInFull, publication } from './replies.js';
 
@@ -10,7 +11,7 @@ export const routes = [
     summary: "One's own payslips, latest period first",
     need: 'payslips.read',
     query: schemas.payslipList,
-    reply: pageOf(payslip),
+    reply: pageOf(payslip).extend({ signInChanges: signInChange.array() }),
     handle: ({ viewer, query }) => listPayslips(viewer, query),
   }),
   route('GET /payslips/published', {
@@ -19,6 +20,13 @@ export const routes = [
     query: schemas.publishedList,
     reply: pageOf(publication),
     handle: ({ viewer, query }) => listPublished(viewer, query),
+  }),
+  route('GET /payslips/missing', {
+    summary: 'Active members who have no payslip for a period, by default this month',
+    need: 'payslips.edit',
+    query: schemas.missingList,
+    reply: pageOf(person),
+    handle: ({ viewer, query }) => listMissing(viewer, query),
   }),
   route('POST /payslips', {
     summary: 'Publish a payslip, which only its member can then read',

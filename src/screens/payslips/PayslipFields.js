@@ -6,7 +6,6 @@ import { AmountField } from '../../components/form/AmountField.js';
 import { Labelled, Pair } from '../../components/form/Labelled.js';
 import { Text } from '../../components/Text.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { readAmount } from '../../utils/typedAmount.js';
 import { UploadRow } from '../uploads/UploadRow.js';
@@ -46,17 +45,18 @@ function FileField({ form }) {
   );
 }
 
-function ExpectedNet({ form }) {
+function ExpectedNet({ form, currency }) {
   const t = useT();
   const format = useFormat();
   const { net, ...parts } = readFigures(useWatch({ control: form.control }));
   if (!Object.values(parts).every((amount) => /\d/.test(amount))) return null;
-  return <Text tone="grey">{t('payslips.expectedNet', { amount: format.money(netOf(parts)) })}</Text>;
+  return (
+    <Text tone="grey">{t('payslips.expectedNet', { amount: format.money(netOf(parts), currency) })}</Text>
+  );
 }
 
-export function PayslipFields({ form }) {
+export function PayslipFields({ form, currency }) {
   const t = useT();
-  const { currency } = useMe().workspace;
   return (
     <Card title={t('payslips.figures', { currency })}>
       <Pair>
@@ -67,7 +67,7 @@ export function PayslipFields({ form }) {
         <AmountField form={form} name="tax" label={t('payslips.tax')} />
         <AmountField form={form} name="net" label={t('payslips.net')} />
       </Pair>
-      <ExpectedNet form={form} />
+      <ExpectedNet form={form} currency={currency} />
       <FileField form={form} />
     </Card>
   );

@@ -10,9 +10,10 @@ import { PickField } from '../../components/form/PickField.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
-import { useList } from '../../hooks/useData.js';
+import { useData, useList } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
+import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
 import { payslipsApi, sendPayslip } from '../../store/payslipsApi.js';
@@ -21,12 +22,12 @@ import { PeriodPicker, usePeriod } from './PeriodPicker.js';
 import { usePayslipWords } from './usePayslipWords.js';
 
 /** With an `id`, the form replaces that payslip. */
-function usePayslipForm({ id, defaults }) {
+function usePayslipForm({ id, draft = `payslip ${id}`, defaults }) {
   const t = useT();
   const dispatch = useDispatch();
   const goBack = useGoBack();
   return useForm({
-    draft: `payslip ${id ?? 'new'}`,
+    draft,
     schema: id ? payslipReplacement : payslipCreate,
     defaults: { ...defaults, ...BLANK_CONTENTS },
     toInput: (values) => ({ ...values, ...readFigures(values), memberId: values.memberId?.[0]?.id }),
@@ -38,28 +39,42 @@ function usePayslipForm({ id, defaults }) {
   });
 }
 
-export function NewPayslipScreen() {
+function NewForm({ member }) {
   const t = useT();
-  const form = usePayslipForm({ defaults: { memberId: [], period: usePeriod() } });
+  const period = usePeriod();
+  const { currency } = useMe().workspace;
+  const form = usePayslipForm({
+    draft: `payslip of ${period} for ${member?.id ?? 'anyone'}`,
+    defaults: { memberId: member ? [{ id: member.id, name: member.name }] : [], period },
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'period' });
   return (
-    <Page title={t('payslips.new')}>
-      <Form form={form} label={t('payslips.publish')}>
-        <Card>
-          <PickField
-            required
-            form={form}
-            name="memberId"
-            label={t('payslips.member')}
-            endpoint={directoryApi.directory}
-          />
-          <Labelled label={t('payslips.period')} error={fieldState.error}>
-            <PeriodPicker value={field.value} onChange={field.onChange} />
-          </Labelled>
-        </Card>
-        <PayslipFields form={form} />
-        <Notice message={t('payslips.publishWarning')} />
-      </Form>
+    <Form form={form} label={t('payslips.publish')}>
+      <Card>
+        <PickField
+          required
+          form={form}
+          name="memberId"
+          label={t('payslips.member')}
+          endpoint={directoryApi.directory}
+        />
+        <Labelled label={t('payslips.period')} error={fieldState.error}>
+          <PeriodPicker value={field.value} onChange={field.onChange} />
+        </Labelled>
+      </Card>
+      <PayslipFields form={form} currency={currency} />
+      <Notice message={t('payslips.publishWarning')} />
+    </Form>
+  );
+}
+
+export function NewPayslipScreen({ route }) {
+  const t = useT();
+  const id = route.params?.memberId;
+  const query = useData(directoryApi.profile, { id }, { skip: !id });
+  return (
+    <Page title={t('payslips.new')} query={id && query}>
+      {id ? (member) => <NewForm member={member} /> : <NewForm />}
     </Page>
   );
 }
@@ -75,7 +90,7 @@ function ReplaceForm({ payslip }) {
         <Row leading={<Avatar name={name} />} title={name} lines={[words.period(payslip)]} />
       </Card>
       <Notice tone="orange" message={t('payslips.replaceWarning')} />
-      <PayslipFields form={form} />
+      <PayslipFields form={form} currency={payslip.currency} />
     </Form>
   );
 }

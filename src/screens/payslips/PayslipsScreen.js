@@ -1,4 +1,5 @@
 import { Card } from '../../components/Card.js';
+import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
@@ -13,11 +14,18 @@ export function PayslipsScreen({ navigation }) {
   const format = useFormat();
   const words = usePayslipWords();
   const list = useList(payslipsApi.payslips, ALL_PAYSLIPS);
+  const changes = (list.data?.signInChanges ?? []).map(({ changed, byName, createdAt }) =>
+    t(`payslips.signInChanges.${changed}`, { name: byName, when: format.moment(createdAt) }),
+  );
+  const warning = [...changes, t('payslips.signInAdvice')].join('\n');
 
   return (
     <ListPage
       title={t('payslips.title')}
       list={list}
+      header={
+        changes.length > 0 && <Notice tone="orange" title={t('payslips.signInChanged')} message={warning} />
+      }
       renderItem={(payslip) => (
         <Card rows>
           <Row

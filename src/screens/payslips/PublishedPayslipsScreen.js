@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
+import { Chips } from '../../components/Chips.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { Icon } from '../../components/Icon.js';
 import { MenuDialog } from '../../components/MenuDialog.js';
@@ -60,32 +61,65 @@ export function PublishedPayslipsScreen({ navigation }) {
   const t = useT();
   const period = usePeriod();
   const [q, setQ] = useState();
-  const add = { label: t('payslips.new'), onPress: () => navigation.navigate('NewPayslip', { period }) };
+  const [shown, setShown] = useState('published');
+  const publishFor = (memberId) =>
+    navigation.navigate('NewPayslip', { period, ...(memberId && { memberId }) });
+  const add = { label: t('payslips.new'), onPress: () => publishFor() };
 
-  return (
-    <ListPage
-      add={add}
-      title={t('payslips.published')}
-      list={useList(payslipsApi.publishedPayslips, { period, q })}
-      filtered={q}
-      renderItem={(payslip) => (
+  const views = {
+    published: {
+      list: useList(payslipsApi.publishedPayslips, { period, q }, { skip: shown !== 'published' }),
+      renderItem: (payslip) => (
         <Publication
           payslip={payslip}
           onReplace={() =>
             navigation.navigate('ReplacePayslip', { period: payslip.period, memberId: payslip.memberId })
           }
         />
-      )}
-      empty={{
+      ),
+      empty: {
         icon: 'account-cash-outline',
         title: t('payslips.noneTitle'),
         message: t('payslips.noneMessage'),
         action: add,
-      }}
+      },
+    },
+    missing: {
+      list: useList(payslipsApi.missingPayslips, { period, q }, { skip: shown !== 'missing', afresh: true }),
+      renderItem: ({ id, name, department }) => (
+        <Card rows>
+          <Row
+            leading={<Avatar name={name} />}
+            title={name}
+            lines={[department]}
+            trailing={<Icon name="plus" tone="blue" />}
+            onPress={() => publishFor(id)}
+          />
+        </Card>
+      ),
+      empty: { icon: 'check-circle-outline', title: t('payslips.noneMissing') },
+    },
+  };
+
+  return (
+    <ListPage
+      {...views[shown]}
+      add={add}
+      title={t('payslips.published')}
+      filtered={q}
       header={
         <>
           <PeriodPicker value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
           <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <Chips
+            label={t('payslips.title')}
+            options={[
+              { value: 'published', label: t('payslips.done') },
+              { value: 'missing', label: t('payslips.missing') },
+            ]}
+            value={shown}
+            onChange={setShown}
+          />
         </>
       }
     />

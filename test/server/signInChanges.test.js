@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { apiClient } from '../support/api.js';
+import { createCompany } from '../support/company.js';
+import { jobsDone } from '../support/jobs.js';
+import { randomSecret, serverForFile } from '../support/server.js';
+
+const server = await serverForFile();
+const { admin, report, workspace } = await createCompany(server);
+
+async function shownTo(credentials) {
+  const api = apiClient(server);
+  await api.signIn({ workspace: workspace.name, ...credentials });
+  return (await api.get('/payslips')).signInChanges.map(({ changed, byName }) => `${changed} by ${byName}`);
+}
+
+test('nothing is said of a change before the first sign-in', async () => {
+  const { id } = await admin.api.post('/members', {
+    name: 'Inès',
+    role: 'employee',
+    email: 'inse@example.com',
+    password: randomSecret(),
+    locale: 'fr',
+  });
+  const credentials = { email: 'ines@example.com', password: randomSecret() };
+  await admin.api.patch(`/members/${id}`, credentials);
+  await jobsDone(server);
+  assert.deepEqual([await shownTo(credentials), server.mailbox.unread], [[], []]);
+});
+
+test('a member is told who changed their password or address, by mail and for 30 days', async () => {
+  const [email, password] = ['other@example.com', randomSecret()];
+  await admin.api.patch(`/members/${report.id}`, { department: 'Sales', email: report.email });
+  await admin.api.patch(`/members/${report.id}`, { password });
+  assert.match((await server.mailbox.next(report.email)).text, /Alice Aubert has set a new password/);
+  await admin.api.patch(`/members/${report.id}`, { email });
+  assert.match((await server.mailbox.next(report.email)).text, /Alice Aubert has changed .* to other@/);
+
+  await admin.api.patch(`/members/${admin.id}`, { name: 'Someone' });
+  assert.deepEqual(await shownTo({ email, password }), ['email by Alice Aubert', 'password by Alice Aubert']);
+  await server.sql(
+    `UPDATE sign_in_changes SET "createdAt" = now() - interval '1 day' * CASE changed WHEN 'email' THEN 29 ELSE 31 END`,
+  );
+  assert.deepEqual(await shownTo({ email, password }), ['email by Alice Aubert']);
+});
