@@ -48,16 +48,30 @@ const described = z
   })
   .partial();
 
-export const invoiceUpdate = described;
+const revision = z
+  .int32()
+  .min(1)
+  .optional()
+  .describe('The one that was read. If it is stale, the answer is 409.');
+
+export const invoiceUpdate = described.extend({ revision });
 export const invoiceCreate = described
   .required({ client: true, lines: true, dueDate: true })
   .extend({ id: id.optional() })
   .refine(({ issueDate, dueDate }) => !(issueDate > dueDate), on('dueDate', 'invalid.dueBeforeIssue'));
 
-export const invoiceList = listOf({ status: someOf(INVOICE_STATUSES), currency });
+export const invoiceList = listOf({
+  status: someOf(INVOICE_STATUSES),
+  currency,
+  number: code.min(1),
+  client: name,
+});
 export const invoiceLanguage = described.pick({ locale: true });
 export const invoiceMail = z.object({ to: email, message: text.optional() });
-export const invoiceSending = invoiceMail.partial();
+export const invoiceSending = invoiceMail
+  .partial()
+  .extend({ revision })
+  .refine(({ to, message }) => to || !message, on('to', 'invalid.required'));
 export const invoicePayment = z.object({ paidDate: date.optional() });
 
 /** The workspace's settings that its invoices print. */

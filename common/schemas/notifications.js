@@ -13,8 +13,11 @@ export const NOTIFICATION_KINDS = [
   'requests',
   'decisions',
   'recurring_expenses',
+  'invoices',
   'payslips',
 ];
+/** The type that is only ever a frame, and is in no inbox. */
+export const PASSING_TYPE = 'channel_message';
 export const DIGEST = 'digest';
 export const TOGGLES = [...NOTIFICATION_KINDS, DIGEST];
 export const PLATFORMS = ['ios', 'android', 'web'];

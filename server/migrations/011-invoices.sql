@@ -38,8 +38,9 @@ CREATE TABLE invoices (
   -- The seller's details as they were when it stopped being a draft.
   seller jsonb CHECK ((seller IS NULL) = (status = 'draft')),
   "paidDate" date CHECK (("paidDate" IS NOT NULL) = (status = 'paid')),
-  -- A digest of all that its stored PDF says.
-  "pdfDigest" text,
+  revision integer NOT NULL DEFAULT 1,
+  -- For each language, the id of its stored PDF and a digest of all that it says.
+  pdfs jsonb NOT NULL DEFAULT '{}',
   words tsvector NOT NULL GENERATED ALWAYS AS (
     searchable(number || ' ' || coalesce(place_in_series(number)::text, '') || ' ' || client || ' ' || reference)
   ) STORED,
@@ -50,6 +51,7 @@ CREATE UNIQUE INDEX invoices_number ON invoices ("workspaceId", lower(number));
 CREATE INDEX ON invoices ("workspaceId", series_of(number), place_in_series(number));
 CREATE INDEX ON invoices ("workspaceId", "createdAt", id);
 CREATE INDEX ON invoices ("workspaceId", status, "createdAt", id);
+CREATE INDEX ON invoices ("workspaceId", lower(client), "createdAt", id);
 CREATE INDEX ON invoices ("createdById", "createdAt", id);
 CREATE INDEX ON invoices ("workspaceId", "dueDate", id) INCLUDE (currency, total, "createdById") WHERE status = 'sent';
 CREATE INDEX ON invoices USING gin (words);
@@ -64,6 +66,9 @@ CREATE TABLE invoice_mails (
   "replyTo" text NOT NULL,
   message text NOT NULL,
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'sent', 'failed')),
+  -- It failed because the mail server turned it away.
+  refused boolean NOT NULL DEFAULT false,
   FOREIGN KEY ("createdById", "workspaceId") REFERENCES members (id, "workspaceId")
 );
 CREATE INDEX ON invoice_mails ("invoiceId", "createdAt");
+CREATE INDEX ON invoice_mails ("workspaceId", "to", "createdAt");

@@ -21,6 +21,12 @@ function openDraft(store, key) {
     restored: found?.values,
     keep: (values) => change({ values: JSON.parse(withoutSecrets(values)) }),
     drop: () => change({ values: undefined }),
+    /** Once it is saved or discarded, what is typed next is another record. */
+    end: () => change({ values: undefined, unanswered: undefined }),
+
+    /** What is known of attempts to create a record whose outcome is unknown. */
+    unanswered: () => draft.unanswered,
+    keepUnanswered: (unanswered) => change({ unanswered }),
 
     /** For a field that stays after sending, where the same words again are a new record. */
     forgetSent() {

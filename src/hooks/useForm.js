@@ -23,7 +23,7 @@ const differs = (values, original) => Object.keys(changesIn(values, original)).l
  * A form that is checked with the server's own `schema`.
  *
  * - `toInput(values)` makes the request's body, and `fieldOf(values)` maps its fields to the form's.
- * - `submit(input, { id, original, values })` saves. The `id` is for a new record.
+ * - `submit(input, { id, original, values, draft })` saves. The `id` is for a new record.
  * - With a `draft` key, what was typed is kept on the device until it is saved or discarded.
  * - When `editing` a record, the fields that weren't touched follow `defaults` as the record changes.
  *   Otherwise all fields stay as they are from the first touch, so that "today" doesn't move at midnight.
@@ -79,8 +79,8 @@ export function useForm({
   async function save(input) {
     setFailure(null);
     try {
-      await submit(input, { id: draft.idFor(input), original, values: getValues() });
-      draft.drop();
+      await submit(input, { id: draft.idFor(input), original, values: getValues(), draft });
+      draft.end();
     } catch (error) {
       const beside = placed(error.fields ?? {}, getValues()).filter(([field]) => field in original);
       for (const [field, problem] of beside) form.setError(field, problem, { shouldFocus: true });
@@ -90,7 +90,7 @@ export function useForm({
 
   function discard() {
     form.reset(original);
-    draft.drop();
+    draft.end();
     setRestored(false);
   }
 

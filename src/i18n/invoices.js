@@ -69,6 +69,14 @@ export const invoices = {
       notes: 'Notes for the client',
       saveDraft: 'Save the draft',
       saved: 'Draft saved',
+      overtaken:
+        'Someone has changed these lines meanwhile. Bring in their changes, and check the result before you save.',
+      combine: 'Bring in the changes',
+      notDraft: 'This invoice is no longer a draft',
+      open: 'Open the invoice',
+      alreadyOverdue:
+        'Its due date (%{was}) has passed, so it will be overdue at once. Dated today, it would be due on %{would}.',
+      dateToday: 'Date it today',
       moreActions: 'More actions',
       viewPdf: 'View the PDF',
       pdfInEnglish: 'View the PDF in English',
@@ -189,6 +197,14 @@ export const invoices = {
       notes: 'Remarques pour le client',
       saveDraft: 'Enregistrer',
       saved: 'Brouillon enregistré',
+      overtaken:
+        'Ces lignes ont été modifiées entre-temps. Intégrez ces modifications, puis vérifiez le résultat avant d’enregistrer.',
+      combine: 'Les intégrer',
+      notDraft: 'Cette facture n’est plus un brouillon',
+      open: 'Ouvrir la facture',
+      alreadyOverdue:
+        'Échue le %{was}, cette facture sera aussitôt en retard. L’échéance passe au %{would} si vous la datez d’aujourd’hui.',
+      dateToday: 'Dater d’aujourd’hui',
       moreActions: 'Autres actions',
       viewPdf: 'Voir le PDF',
       pdfInEnglish: 'Voir le PDF en anglais',

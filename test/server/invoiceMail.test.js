@@ -6,6 +6,7 @@ import { assertHas, times } from '../support/assertions.js';
 import { draftInvoice, sentInvoice } from '../support/billing.js';
 import { createCompany } from '../support/company.js';
 import { jobsDone, runJob } from '../support/jobs.js';
+import { toldTo } from '../support/notifications.js';
 import { pagesOf } from '../support/pdf.js';
 import { serverForFile } from '../support/server.js';
 import { until } from '../support/until.js';
@@ -55,13 +56,21 @@ test('text that was typed adds no recipient', async () => {
   assert.deepEqual((await server.mailbox.next('one@example.com')).to, ['one@example.com']);
 });
 
-test('an address that the mail server refuses shows on the invoice', async (t) => {
+test('an address that the mail server refuses is reported, and no longer offered', async (t) => {
   t.mock.method(runtime.mailer, 'send', () =>
     Promise.reject(Object.assign(new Error('No such user'), { responseCode: 550 })),
   );
   const invoice = await mail(await draftInvoice(finance), 'nobody@example.com');
   await jobsDone(server);
   assert.deepEqual(await statusesOf(invoice), ['failed']);
+  assert.deepEqual(await toldTo(finance), [`Invoice ${invoice.number} was not mailed`]);
+  assertHas(await finance.api.get(`/invoices/${invoice.id}`), { mailTo: null });
+  assertHas(await draftInvoice(finance, { clientEmail: 'nobody@example.com' }), { mailTo: null });
+  assertHas(await draftInvoice(finance, { clientEmail: 'new@example.com' }), { mailTo: 'new@example.com' });
+});
+
+test('a message needs an address', async () => {
+  await refused(mail(await draftInvoice(finance), undefined, 'Hello'), 422, 'to');
 });
 
 test('a mail waits out an outage, unless its invoice is voided meanwhile', async (t) => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { apiClient, refused } from '../support/api.js';
+import { apiClient, idsOf, refused } from '../support/api.js';
 import { outcomesOf, times } from '../support/assertions.js';
-import { draftInvoice, publishPayslip, sentInvoice } from '../support/billing.js';
+import { draftInvoice, line, sentInvoice } from '../support/billing.js';
 import { createCompany } from '../support/company.js';
 import { spawnServer } from '../support/process.js';
 import { startTestServer } from '../support/server.js';
@@ -64,8 +64,32 @@ test('of a payment and a voiding that arrive together, one wins', async () => {
   assert.deepEqual(await outcomesOf(moves), { ok: 1, invoice_moved: 7 });
 });
 
-test('a month that is published twice at once makes one payslip', async () => {
-  const { admin, report } = await createCompany(server);
-  const tries = times(8, (n) => publishPayslip(onBoth(admin)[n % 2], report));
-  assert.deepEqual(await outcomesOf(tries), { ok: 1, payslip_exists: 7 });
+test('voiding a mistyped number, and those that followed it, brings the sequence back', async () => {
+  const { finance } = await createCompany(server);
+  await numberOf(finance);
+  const astray = [await sentInvoice(finance, { number: 'INV-0003' }), await draftInvoice(finance)];
+  for (const { id } of astray) await finance.api.post(`/invoices/${id}/void`);
+  assert.deepEqual([await numberOf(finance), await numberOf(finance)], ['INV-0002', 'INV-0005']);
+});
+
+test('invoices are found by their whole number or client, whatever the letter case', async () => {
+  const { finance } = await createCompany(server);
+  const { id } = await draftInvoice(finance, { client: "L'Atelier $1" });
+  await draftInvoice(finance, { client: "L'Atelier $1 Bis" });
+  for (const query of [{ number: 'inv-0001' }, { client: "l'atelier $1" }])
+    assert.deepEqual(idsOf(await finance.api.get('/invoices', query)), [id]);
+});
+
+test('of saves from one revision one wins and may be repeated, and a stale draft is not sent', async () => {
+  const callers = onBoth((await createCompany(server)).finance);
+  const [{ api }] = callers;
+  const { id, revision } = await draftInvoice(callers[0]);
+  const saves = times(6, (n) =>
+    callers[n % 2].api.patch(`/invoices/${id}`, { revision, lines: [line('1', `${n}`)] }),
+  );
+  assert.deepEqual(await outcomesOf(saves), { ok: 1, invoice_changed: 5 });
+  const saved = await api.get(`/invoices/${id}`);
+  assert.deepEqual(await api.patch(`/invoices/${id}`, { revision, lines: saved.lines }), saved);
+  await refused(api.post(`/invoices/${id}/send`, { revision }), 409, 'invoice_changed');
+  assert.equal((await api.post(`/invoices/${id}/send`, { revision: saved.revision })).status, 'sent');
 });

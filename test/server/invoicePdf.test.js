@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { refused } from '../support/api.js';
 import { times } from '../support/assertions.js';
 import { draftInvoice, line, sentInvoice } from '../support/billing.js';
 import { createCompany } from '../support/company.js';
@@ -90,6 +91,45 @@ test('Latin, Greek and Cyrillic names and currency signs come out as they were t
   assertSays(page, [names.join(' '), ...names.map((name) => `For ${name}`), '₹6.00', 'DRAFT']);
 });
 
+test('symbols are drawn in their place, on any part of the page', async () => {
+  const { admin } = await createCompany(server);
+  const desc = 'Paris → Lyon ≥ 2 ≈ 3 ✓';
+  await admin.api.patch('/workspace', { sellerName: '★ Valmont ★' });
+  const lines = [line('1', '1', `${desc}\ufe0f`), line('1', '1', `${desc} `.repeat(20))];
+  const pages = await printed(
+    admin,
+    await draftInvoice(admin, { number: 'A → 1', lines, notes: '☐ One\n☐\n\n☐ Two' }),
+  );
+  assertSays(pages[0], [`${desc} 1 €1.00`, 'Invoice A → 1 DRAFT', '★ Valmont ★']);
+  const [first, ...others] = pages[0].boxes.filter(({ str }) => str.startsWith('☐'));
+  assert.deepEqual(
+    others.map(({ left, bottom }) => [left, Math.round(first.bottom - bottom)]),
+    [
+      [50, 13],
+      [50, 39],
+    ],
+  );
+  assertTidy(pages);
+});
+
+test('a character that cannot be drawn is refused on its field, by name', async () => {
+  const { admin } = await createCompany(server, { name: '東京 Lamps' });
+  const { fields } = await refused(
+    draftInvoice(admin, {
+      client: 'שלום',
+      notes: 'مرحبا',
+      lines: [line('1', '1'), line('1', '1', 'To 東京')],
+    }),
+    422,
+  );
+  assert.deepEqual(Object.keys(fields), ['client', 'notes', 'lines.1.desc']);
+  assert.match(fields['lines.1.desc'], /“東” in line 2/);
+  const { id } = await draftInvoice(admin);
+  await refused(admin.api.patch(`/invoices/${id}`, { clientAddress: '東京' }), 422, 'clientAddress');
+  await refused(admin.api.patch('/workspace', { sellerTerms: '東京' }), 422, 'sellerTerms');
+  await refused(admin.api.post(`/invoices/${id}/send`), 422, 'sellerName');
+});
+
 test('500 lines run over numbered pages, each under the headings', async () => {
   const { admin } = await createCompany(server);
   const lines = times(500, (n) => line('1', '2', `Lamp ${n};`));
@@ -136,6 +176,9 @@ test("the viewer's copy is drawn again only when the invoice changes, and is see
   const open = () => finance.api.get(`/invoices/${id}/document`);
   const [first, again] = await Promise.all([open(), open()]);
   assert.deepEqual([again.id, (await open()).id, first.name], [first.id, first.id, 'Invoice 2027_1.pdf']);
+
+  const french = await admin.api.get(`/invoices/${id}/document`, { locale: 'fr' });
+  assert.deepEqual([french.name, (await download(server, first.url)).status], ['Facture 2027_1.pdf', 200]);
 
   await finance.api.patch(`/invoices/${id}`, { client: 'Bolt' });
   const { url } = await open();

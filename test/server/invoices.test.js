@@ -92,7 +92,8 @@ test('an invoice is sent, paid and voided in that order only, and once sent it c
   await refused(finance.api.patch(`/invoices/${id}`, { client: 'Other' }), 409, 'invoice_not_draft');
   await refused(finance.api.delete(`/invoices/${id}`), 409, 'invoice_not_draft');
 
-  await refused(act('pay', { paidDate: '2027-03-02' }), 422, 'paidDate');
+  for (const paidDate of ['2001-01-01', '2027-02-28', '2027-03-02'])
+    await refused(act('pay', { paidDate }), 422, 'paidDate');
   assertHas(await act('pay'), { status: 'paid', paidDate: '2027-03-01' });
   await refused(act('void'), 409, 'invoice_moved');
   assertHas(await act('reopen'), { status: 'sent', paidDate: null });

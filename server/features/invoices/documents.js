@@ -18,27 +18,32 @@ const POOL = {
 
 let pool;
 
-export async function drawPdf(wording) {
+/** Calls what pdf/worker.js exports under `name`. */
+export async function inThread(name, input) {
   pool ??= import('piscina').then(({ Piscina }) => new Piscina(POOL));
-  return Buffer.from(await (await pool).run(wording));
+  return (await pool).run(input, { name });
 }
 
-/** An invoice's PDF as an attachment, which the viewer opens like any other. It is drawn again when its words change. */
+export const drawPdf = async (wording) => Buffer.from(await inThread('default', wording));
+
+/** An invoice's PDF as an attachment, for the viewer. Each language's is kept until its words change. */
 export async function documentOf(viewer, id, locale) {
   const invoice = await invoices.find(viewer, id);
   const wording = wordingOf(invoice, viewer.workspace, locale);
-  const pdfDigest = hash('sha256', JSON.stringify(wording));
-  const drawn =
-    invoice.pdfDigest !== pdfDigest && (await uploadWhole(viewer, wording.fileName, await drawPdf(wording)));
+  const digest = hash('sha256', JSON.stringify(wording));
+  const isOutdated = ({ pdfs }) => pdfs[wording.locale]?.digest !== digest;
+  const drawn = isOutdated(invoice) && (await uploadWhole(viewer, wording.fileName, await drawPdf(wording)));
 
   return transact(async (transaction) => {
     const record = await invoices.find(viewer, id, { transaction });
-    if (drawn && record.pdfDigest !== pdfDigest) {
-      await detach(holder, [id], transaction);
+    let kept = record.pdfs[wording.locale];
+    if (drawn && isOutdated(record)) {
+      if (kept) await detach(holder, [id], transaction, [kept.id]);
       await attach(viewer, { holder, record, ids: [drawn] }, transaction);
-      await update(Invoice, record, { pdfDigest }, transaction);
+      kept = { id: drawn, digest };
+      await update(Invoice, record, { pdfs: { ...record.pdfs, [wording.locale]: kept } }, transaction);
     }
-    return (await attachmentsOf(viewer, holder, [id], transaction))(id)[0];
+    return (await attachmentsOf(viewer, holder, [id], transaction))(id).find((file) => file.id === kept.id);
   });
 }
 

@@ -1,10 +1,13 @@
 import { statusOn } from '@cadran/common/invoices.js';
 import { DAY, MINUTE, ms } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
+import { transact } from '../../core/database/connection.js';
 import { insert, newRecord, update } from '../../core/database/records.js';
 import { conflict } from '../../core/errors.js';
 import { enqueue } from '../../core/jobs.js';
 import { runtime } from '../../core/runtime.js';
+import { notify } from '../notifications/service.js';
+import { defineNotification } from '../notifications/types.js';
 import { loadWorkspace, todayFor } from '../workspace/service.js';
 import { drawPdf } from './documents.js';
 import { Invoice, InvoiceMail } from './models.js';
@@ -13,6 +16,13 @@ import { wordingOf } from './wording.js';
 
 const A_REPEAT_WITHIN = 5 * MINUTE;
 const TRIED_FOR = DAY;
+
+const UNMAILED = defineNotification({
+  name: 'invoice_unmailed',
+  kind: 'invoices',
+  policy: invoices,
+  need: 'invoices.edit',
+});
 
 async function letterFor(invoice, { to, replyTo, message }) {
   const workspace = await loadWorkspace(invoice.workspaceId);
@@ -38,16 +48,16 @@ async function letterFor(invoice, { to, replyTo, message }) {
   };
 }
 
-/** Gives the mail's new status, or throws to be tried again. */
-async function deliver(mail) {
-  const invoice = await Invoice.findByPk(mail.invoiceId);
-  if (invoice.status === 'void') return 'failed';
+/** Gives what became of the mail, or throws to be tried again. */
+async function deliver(invoice, mail) {
+  if (invoice.status === 'void') return { status: 'failed' };
   try {
     await runtime.mailer.send(await letterFor(invoice, mail));
-    return 'sent';
+    return { status: 'sent' };
   } catch (error) {
     // In SMTP a code from 500 up is final.
-    if (error.responseCode >= 500 || Date.now() - ms(mail.createdAt) > TRIED_FOR) return 'failed';
+    const refused = error.responseCode >= 500;
+    if (refused || Date.now() - ms(mail.createdAt) > TRIED_FOR) return { status: 'failed', refused };
     throw error;
   }
 }
@@ -57,8 +67,15 @@ const mailInvoice = {
   async run({ id }) {
     const mail = await InvoiceMail.findOne({ where: { id, status: 'queued' } });
     if (!mail) return;
-    await update(InvoiceMail, mail, { status: await deliver(mail) });
-    invoices.announce(await Invoice.findByPk(mail.invoiceId));
+    const record = await Invoice.findByPk(mail.invoiceId);
+    const outcome = await deliver(record, mail);
+    await transact(async (transaction) => {
+      await update(InvoiceMail, mail, outcome, transaction);
+      invoices.announce(record, transaction);
+      if (outcome.status === 'sent' || record.status === 'void') return;
+      const params = { number: record.number, address: mail.to };
+      await notify(null, { type: UNMAILED, record, to: [mail.createdById], params }, transaction);
+    });
   },
 };
 

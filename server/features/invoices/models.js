@@ -1,6 +1,8 @@
 import {
+  BOOLEAN,
   DATEONLY,
   DECIMAL,
+  INTEGER,
   JSONB,
   optional,
   recordColumns,
@@ -32,7 +34,8 @@ export const Invoice = defineModel('invoices', {
   status: required(TEXT),
   seller: optional(JSONB),
   paidDate: optional(DATEONLY),
-  pdfDigest: optional(TEXT),
+  revision: required(INTEGER),
+  pdfs: required(JSONB),
   words: required(TSVECTOR),
 });
 
@@ -43,6 +46,7 @@ export const InvoiceMail = defineModel('invoice_mails', {
   replyTo: required(TEXT),
   message: required(TEXT),
   status: required(TEXT),
+  refused: required(BOOLEAN),
 });
 
 onViolation('invoices_number', () => conflict('invoice_number_taken', 'number'));

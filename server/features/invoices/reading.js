@@ -1,7 +1,8 @@
 import { statusOn, totalsOf, UNPAID } from '@cadran/common/invoices.js';
 import { inCurrency } from '@cadran/common/money.js';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import sql from 'sql-template-tag';
+import { sequelize } from '../../core/database/connection.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { rowsOf } from '../../core/database/statements.js';
@@ -21,12 +22,19 @@ function withStatus(statuses, today) {
   return { [Op.or]: [(sent || overdue) && unpaid, others.length > 0 && { status: others }].filter(Boolean) };
 }
 
+const inAnyCase = ([column, text]) => literal(`lower(${column}) = lower(${sequelize.escape(text)})`);
+
 export async function listInvoices(viewer, query) {
   const today = todayFor(viewer);
   const { status } = query;
   const page = await invoices.page(viewer, query, {
     attributes: FIELDS,
-    where: allOf(filtersOf(query, ['currency']), status && withStatus(status, today), withWords(query.q)),
+    where: allOf(
+      filtersOf(query, ['currency']),
+      ...Object.entries(filtersOf(query, ['number', 'client'])).map(inAnyCase),
+      status && withStatus(status, today),
+      withWords(query.q),
+    ),
     order: status?.every((each) => UNPAID.includes(each)) ? ['dueDate', 'ASC'] : ['createdAt', 'DESC'],
   });
   return { ...page, items: page.items.map((invoice) => present(invoice, today)) };
@@ -44,16 +52,32 @@ export async function listOwed(viewer) {
   return { items, nextCursor: null };
 }
 
-export const presentInFull = async (viewer, invoice) => ({
-  ...present(invoice, todayFor(viewer)),
-  ...pick(invoice, ['reference', 'notes', 'lines']),
-  ...totalsOf(invoice),
-  mails: await InvoiceMail.findAll({
+/** The first of these addresses whose latest mail, of any invoice, was not refused. */
+async function firstWorking({ workspaceId }, addresses) {
+  if (addresses.length === 0) return null;
+  const [found] = await rowsOf(
+    sql`SELECT address FROM unnest(${addresses}::text[]) WITH ORDINALITY AS known (address, place)
+      WHERE (SELECT refused FROM invoice_mails WHERE "workspaceId" = ${workspaceId} AND "to" = address
+        ORDER BY "createdAt" DESC LIMIT 1) IS NOT TRUE
+      ORDER BY place LIMIT 1`,
+  );
+  return found?.address ?? null;
+}
+
+export async function presentInFull(viewer, invoice) {
+  const mails = await InvoiceMail.findAll({
     attributes: Object.keys(replies.mail.shape),
     where: { invoiceId: invoice.id },
     order: [['createdAt', 'DESC']],
-  }),
-  can: abilitiesFor(viewer, invoice),
-});
+  });
+  return {
+    ...present(invoice, todayFor(viewer)),
+    ...pick(invoice, ['revision', 'reference', 'notes', 'lines']),
+    ...totalsOf(invoice),
+    mails,
+    mailTo: await firstWorking(viewer, [...mails.map(({ to }) => to), invoice.clientEmail].filter(Boolean)),
+    can: abilitiesFor(viewer, invoice),
+  };
+}
 
 export const getInvoice = async (viewer, id) => presentInFull(viewer, await invoices.find(viewer, id));

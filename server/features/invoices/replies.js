@@ -39,6 +39,7 @@ export const mail = shape({
 });
 
 export const invoiceInFull = invoice.extend({
+  revision: count.describe('Goes up with each change of the draft.'),
   reference: string(),
   notes: string(),
   lines: shape({ desc: string(), qty: amount, unitPrice: amount }).array(),
@@ -46,6 +47,7 @@ export const invoiceInFull = invoice.extend({
   subtotal: amount,
   tax: amount,
   mails: mail.array().describe('Latest first.'),
+  mailTo: string().nullable().describe('The address to offer for its next mail.'),
   can: abilities(...Object.keys(POSSIBLE_IN)),
 });
 

@@ -14,18 +14,21 @@ const MALFORMED = { date: 'invalid.typedDate', time: 'invalid.typedTime' };
 const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
 
 /** Picks a `date` (YYYY-MM-DD) or a `time` (HH:mm), as `mode` says. Empty is ''. `shortcuts` are chips beneath it. */
-export function MomentField({ form, name, mode, label, hint, optional, shortcuts }) {
+export function MomentField({ form, name, mode, label, hint, optional, shortcuts, onPicked }) {
   const { MomentInput } = usePlatform();
   const t = useT();
   const format = useFormat();
   const suggestions = { date: useToday(), time: format.time(useNow()) };
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { value } = field;
   const malformed = value && !(mode === 'time' ? isTime : isDate)(value);
   const error = fieldState.error && malformed ? { message: t(MALFORMED[mode]) } : fieldState.error;
   const shown = mode === 'time' ? value : isDate(value) ? format.longDay(value) : '';
+
+  function onChange(picked) {
+    field.onChange(picked);
+    onPicked?.(picked);
+  }
 
   return (
     <Labelled

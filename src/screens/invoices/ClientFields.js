@@ -14,21 +14,25 @@ import { clientValues, isBlank } from './invoiceValues.js';
 const MOST_OFFERED = 3;
 const DETAILS = ['clientAddress', 'clientEmail', 'clientTaxId'];
 
-/** Clients of earlier invoices whose name holds what is being typed. A tap fills in their latest details. */
-function KnownClients({ form }) {
+/** Clients of earlier invoices whose name holds what is being typed. A tap fills the untouched fields. */
+function KnownClients({ form, defaults }) {
   const language = useLanguage();
   const typed = useWatch({ control: form.control, name: 'client' }).trim();
   const [settled, setSettled] = useState(typed);
+  const [filled, setFilled] = useState({});
   const skip = typed === settled || typed.length < 2 || typed.length > LIMITS.name;
   const { items } = useList(invoicesApi.invoices, { q: typed }, { skip });
   if (skip) return null;
 
   function take(invoice) {
     setSettled(invoice.client);
-    const { currency, taxRate, ...details } = clientValues(invoice, language);
+    const { client, currency, taxRate, ...details } = clientValues(invoice, language);
     // Prices that are already typed must not change their meaning.
     const pricing = form.getValues('lines').every(isBlank) && { currency, taxRate };
-    for (const [name, value] of Object.entries({ ...details, ...pricing })) form.setValue(name, value);
+    const isUntouched = ([name]) => [defaults[name], filled[name]].includes(form.getValues(name));
+    const taken = Object.entries({ ...details, ...pricing }).filter(isUntouched);
+    for (const [name, value] of [['client', client], ...taken]) form.setValue(name, value);
+    setFilled({ ...filled, ...Object.fromEntries(taken) });
   }
 
   return items
@@ -48,7 +52,7 @@ function KnownClients({ form }) {
     ));
 }
 
-export function ClientFields({ form }) {
+export function ClientFields({ form, defaults }) {
   const t = useT();
   const hasDetails = useWatch({ control: form.control, name: DETAILS }).some(Boolean);
   const [unfolded, setUnfolded] = useState(false);
@@ -57,7 +61,7 @@ export function ClientFields({ form }) {
   return (
     <Card>
       <TextField form={form} name="client" kind="name" label={t('invoices.client')} />
-      <KnownClients form={form} />
+      <KnownClients form={form} defaults={defaults} />
       {unfolded ? (
         <>
           <TextField form={form} name="clientAddress" kind="long" label={t('invoices.address')} />

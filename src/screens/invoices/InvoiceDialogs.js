@@ -10,16 +10,36 @@ import { useForm } from '../../hooks/useForm.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
+import { useSending } from './useSending.js';
 
-function MailDialog({ invoice: { id, clientEmail, mails, status }, onClose }) {
+function SendDialog({ invoice, onClose }) {
   const t = useT();
-  const send = useSend();
+  const { send, warning } = useSending(invoice);
+  const title = t('invoices.markSent');
+  return (
+    <ConfirmDialog
+      {...{ title, onClose }}
+      tone="blue"
+      message={t('invoices.sendWarning')}
+      confirmLabel={title}
+      closeLabel={t('common.back')}
+      onConfirm={send}
+    >
+      {warning}
+    </ConfirmDialog>
+  );
+}
+
+function MailDialog({ invoice, onClose }) {
+  const { id, mailTo, status } = invoice;
+  const t = useT();
+  const { send, warning } = useSending(invoice);
   const form = useForm({
     draft: `mail of invoice ${id}`,
     schema: invoiceMail,
-    defaults: { to: mails[0]?.to ?? clientEmail ?? '', message: '' },
+    defaults: { to: mailTo ?? '', message: '' },
     async submit(input) {
-      await send(invoicesApi.sendInvoice, { ...input, id });
+      await send(input);
       showToast(t('invoices.mailing', { to: input.to }));
       onClose();
     },
@@ -31,6 +51,7 @@ function MailDialog({ invoice: { id, clientEmail, mails, status }, onClose }) {
       action={{ label: t('invoices.send') }}
       onClose={onClose}
     >
+      {warning}
       <TextField form={form} name="to" kind="email" label={t('invoices.email')} />
       <TextField
         form={form}
@@ -79,10 +100,7 @@ const confirming = (endpoint, tone, { title, message }) =>
 export const DIALOGS = {
   mail: MailDialog,
   pay: PayDialog,
-  send: confirming(invoicesApi.sendInvoice, 'blue', {
-    title: 'invoices.markSent',
-    message: 'invoices.sendWarning',
-  }),
+  send: SendDialog,
   reopen: confirming(invoicesApi.reopenInvoice, 'blue', {
     title: 'invoices.markUnpaid',
     message: 'invoices.unpaidWarning',

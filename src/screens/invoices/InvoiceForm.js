@@ -1,8 +1,9 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { invoiceCreate, invoiceLine } from '@cadran/common/schemas/invoices.js';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { CurrencyField } from '../../components/form/CurrencyField.js';
 import { Form } from '../../components/form/Form.js';
 import { Pair } from '../../components/form/Labelled.js';
@@ -20,6 +21,7 @@ import { invoicesApi } from '../../store/invoicesApi.js';
 import { ClientFields } from './ClientFields.js';
 import { blankInvoice, copyOf, previewOf, toInput, valuesOf } from './invoiceValues.js';
 import { LinesField } from './LinesField.js';
+import { isOvertaken } from './sharedLines.js';
 import { TermsFields } from './TermsFields.js';
 import { Totals } from './Totals.js';
 
@@ -38,20 +40,33 @@ function LiveTotals({ form }) {
   return totals ? <Totals totals={totals} /> : <Notice tone="orange" message={t('invoices.noTotal')} />;
 }
 
-function InvoiceForm({ id, ...options }) {
+function InvoiceForm({ id, revision, defaults, ...options }) {
   const t = useT();
+  const stored = id && { revision, lines: defaults.lines };
+  // A new invoice that was saved unawares may have been changed since. That is said once, before it is overwritten.
+  const [known, setKnown] = useState(1);
   const form = useRecordForm({
     ...{ id, toInput, ...options },
+    defaults: { ...defaults, linesFrom: null },
     schema: invoiceCreate,
     fieldOf: () => WITHIN_LINES,
-    endpoint: id ? invoicesApi.changeInvoice : invoicesApi.addInvoice,
+    endpoint: invoicesApi.changeInvoice,
+    adding: invoicesApi.addInvoice,
+    toChanges: (changes, { linesFrom }) => ({
+      ...changes,
+      revision: changes.lines && (isOvertaken(linesFrom, stored) ? linesFrom : stored).revision,
+    }),
+    toAmendment(changes, invoice) {
+      setKnown(invoice.revision);
+      return { ...changes, revision: changes.lines && known };
+    },
   });
   const currency = useWatch({ control: form.control, name: 'currency' });
 
   return (
     <Form form={form} label={t('invoices.saveDraft')}>
-      <ClientFields form={form} />
-      <LinesField form={form} currency={currency} />
+      <ClientFields form={form} defaults={defaults} />
+      <LinesField form={form} stored={stored} currency={currency} />
       <Card>
         <Pair>
           <TextField
@@ -102,19 +117,31 @@ export function CopyInvoiceScreen({ navigation, route: { params } }) {
   );
 }
 
-export function EditInvoiceScreen({ route: { params } }) {
+export function EditInvoiceScreen({ navigation, route: { params } }) {
   const t = useT();
   const [language, goBack] = [useLanguage(), useGoBack()];
   return (
     <Page title={t('invoices.edit')} query={useData(invoicesApi.invoice, { id: params.id })}>
-      {(invoice) => (
-        <InvoiceForm
-          id={invoice.id}
-          draft={`invoice ${invoice.id}`}
-          defaults={valuesOf(invoice, language)}
-          onSaved={() => goBack(t('invoices.saved'))}
-        />
-      )}
+      {(invoice) =>
+        invoice.can.edit ? (
+          <InvoiceForm
+            id={invoice.id}
+            revision={invoice.revision}
+            draft={`invoice ${invoice.id}`}
+            defaults={valuesOf(invoice, language)}
+            onSaved={() => goBack(t('invoices.saved'))}
+          />
+        ) : (
+          <EmptyState
+            icon="lock-outline"
+            title={t('invoices.notDraft')}
+            action={{
+              label: t('invoices.open'),
+              onPress: () => navigation.popTo('Invoice', { id: invoice.id }),
+            }}
+          />
+        )
+      }
     </Page>
   );
 }

@@ -41,6 +41,7 @@ export function LineEditor({ line, number, faults = {}, autoFocus, onChange, onR
       <Labelled label={t('invoices.desc')} error={faults.desc && { message: t(...faults.desc) }}>
         <Input
           label={t('invoices.desc')}
+          kind="long"
           autoFocus={autoFocus}
           error={Boolean(faults.desc)}
           {...field('desc')}

@@ -2,9 +2,9 @@ import { check } from '@cadran/common/i18n/fieldErrors.js';
 import { LIMITS } from '@cadran/common/limits.js';
 import { invoiceLine } from '@cadran/common/schemas/invoices.js';
 import { useCallback, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { ButtonPair } from '../../components/Button.js';
+import { Button, ButtonPair } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { useT } from '../../hooks/useT.js';
@@ -12,17 +12,31 @@ import { translators } from '../../i18n/index.js';
 import { BLANK_LINE, isBlank, readLine } from './invoiceValues.js';
 import { LineEditor } from './LineEditor.js';
 import { LinePager, LineRow, pageAround } from './Lines.js';
+import { combined, isOvertaken, isSame } from './sharedLines.js';
 
 /** One line is open for typing and the others are rows, so a keystroke draws the same however many there are. */
-export function LinesField({ form, currency }) {
+export function LinesField({ form, currency, stored }) {
   const t = useT();
   const {
-    field: { value: lines, onChange },
+    field: { value: lines, onChange: setLines },
     fieldState: { error },
     formState: { submitCount },
   } = useController({ control: form.control, name: 'lines' });
   const [{ index, open, added }, setPlace] = useState({ index: 0, open: lines.length === 1 });
   const onOpen = useCallback((at) => setPlace({ index: at, open: true }), []);
+
+  const linesFrom = useWatch({ control: form.control, name: 'linesFrom' });
+  const overtaken = isOvertaken(linesFrom, stored) && !isSame(lines, stored.lines);
+
+  function onChange(next, from = overtaken ? linesFrom : stored) {
+    if (stored) form.setValue('linesFrom', isSame(next, stored.lines) ? null : from);
+    setLines(next);
+  }
+
+  function combine() {
+    onChange(combined(linesFrom.lines, lines, stored.lines), stored);
+    setPlace({ index: 0 });
+  }
 
   const allBlank = lines.every(isBlank);
   const faultsOf = (line) =>
@@ -74,7 +88,17 @@ export function LinesField({ form, currency }) {
     <Card title={t('invoices.lines')}>
       <LinePager page={page} count={lines.length} onIndex={(at) => setPlace({ index: at })} />
       <View>{page.map(lineAt)}</View>
-      {error && !lines.some(faultsOf) && <Notice tone="red" message={error.message} />}
+      {overtaken && (
+        <Notice tone={error ? 'red' : 'orange'} message={t('invoices.overtaken')}>
+          <Button
+            look="outlined"
+            tone={error ? 'red' : 'orange'}
+            label={t('invoices.combine')}
+            onPress={combine}
+          />
+        </Notice>
+      )}
+      {error && !overtaken && !lines.some(faultsOf) && <Notice tone="red" message={error.message} />}
       {lines.length < LIMITS.invoiceLines ? (
         <ButtonPair
           secondary={{ icon: 'plus', label: t('invoices.addLine'), onPress: () => add(false) }}

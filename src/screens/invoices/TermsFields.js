@@ -1,4 +1,5 @@
 import { addDays, isDate } from '@cadran/common/time.js';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
@@ -11,9 +12,12 @@ const TERM_DAYS = [0, 30, 60];
 export function TermsFields({ form, isNew }) {
   const t = useT();
   const issueDate = useWatch({ control: form.control, name: 'issueDate' });
+  // Remembered while the date of issue is half typed.
+  const [term, setTerm] = useState();
   const terms =
     isDate(issueDate) &&
     TERM_DAYS.map((days) => ({
+      days,
       value: addDays(issueDate, days),
       label: days ? t('invoices.inDays', { days }) : t('invoices.onReceipt'),
     }));
@@ -22,10 +26,22 @@ export function TermsFields({ form, isNew }) {
     { value: 'fr', label: t('invoices.french') },
   ];
 
+  function keepTerm(picked) {
+    const days = terms ? terms.find(({ value }) => value === form.getValues('dueDate'))?.days : term;
+    setTerm(days);
+    if (days !== undefined && isDate(picked)) form.setValue('dueDate', addDays(picked, days));
+  }
+
   return (
     <>
       <Card title={t('invoices.dates')}>
-        <MomentField form={form} name="issueDate" mode="date" label={t('invoices.issueDate')} />
+        <MomentField
+          form={form}
+          name="issueDate"
+          mode="date"
+          label={t('invoices.issueDate')}
+          onPicked={keepTerm}
+        />
         <MomentField form={form} name="dueDate" mode="date" label={t('invoices.dueDate')} shortcuts={terms} />
       </Card>
       <Card title={t('invoices.document')}>

@@ -26,7 +26,8 @@ function HolidayDialog({ holiday: { id, date = '', name = '' }, onSaved, onClose
   const form = useRecordForm({
     id,
     draft: `holiday ${id ?? 'new'}`,
-    endpoint: id ? leaveApi.changeHoliday : leaveApi.addHoliday,
+    endpoint: leaveApi.changeHoliday,
+    adding: leaveApi.addHoliday,
     schema: holidayCreate,
     defaults: { date, name },
     onSaved,

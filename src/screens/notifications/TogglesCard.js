@@ -19,6 +19,7 @@ const TOGGLE_ICONS = {
   missed_clock_outs: 'clock-alert-outline',
   requests: 'send-clock-outline',
   decisions: 'check-decagram-outline',
+  invoices: 'email-alert-outline',
   payslips: 'cash-lock',
   recurring_expenses: 'repeat',
   digest: 'email-outline',

@@ -56,7 +56,8 @@ function ProjectForm({ project, onSaved }) {
       ...changes,
       ...(memberIds && memberChanges(pickedFrom, memberIds)),
     }),
-    endpoint: id ? workApi.changeProject : workApi.addProject,
+    endpoint: workApi.changeProject,
+    adding: workApi.addProject,
     onSaved,
   });
 

@@ -1,12 +1,5 @@
 // The measures of an A4 page, in points, and the ways to write on it.
-import { createRequire } from 'node:module';
-
-const { resolve } = createRequire(import.meta.url);
-
-export const FONTS = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-};
+import { ASCENT, FONTS, printable, runsOf } from './fonts.js';
 
 // The top leaves room for the table's headings, and the bottom for the page's number.
 export const MARGINS = { top: 78, bottom: 70, left: 50, right: 50 };
@@ -32,24 +25,37 @@ const STYLES = {
 };
 
 export function inStyle(pdf, style) {
-  const [font, size, colour] = STYLES[style];
-  return pdf.font(FONTS[font]).fontSize(size).fillColor(colour);
+  const [weight, size, colour] = STYLES[style];
+  return pdf.font(FONTS[weight][0]).fontSize(size).fillColor(colour);
 }
 
-// The font would draw a box for a tab or another control character.
-const printable = (text) =>
-  text
-    .normalize()
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/(?!\n)\p{Cc}/gu, ' ');
+export function widthOf(pdf, style, text) {
+  const [weight] = STYLES[style];
+  const widths = runsOf(weight, text).map((run) =>
+    inStyle(pdf, style).font(run.font).widthOfString(run.text),
+  );
+  return Math.ceil(widths.reduce((sum, width) => sum + width, 1));
+}
 
-export const widthOf = (pdf, style, text) => Math.ceil(inStyle(pdf, style).widthOfString(text)) + 1;
 export const heightOf = (pdf, style, text, width) =>
   inStyle(pdf, style).heightOfString(printable(text), { width });
 
 /** Writes within `width`, over as many lines and pages as it takes. Gives the height at which it ended. */
 export function write(pdf, style, text, { x = LEFT, y = pdf.y, width = RIGHT - x, ...options } = {}) {
-  return inStyle(pdf, style).text(printable(text), x, y, { width, ...options }).y;
+  const [weight, size] = STYLES[style];
+  const runs = runsOf(weight, text);
+  const lineHeight = inStyle(pdf, style).currentLineHeight(true);
+  // PDFKit would align each run by itself, one over the other.
+  const shifted = runs.length > 1 &&
+    options.align === 'right' && { align: 'left', indent: Math.max(0, width - widthOf(pdf, style, text)) };
+  Object.assign(pdf, { x, y });
+  for (const run of runs) {
+    const lineGap = lineHeight - pdf.font(run.font).currentLineHeight(true);
+    // PDFKit would go on along the same line after a run's last line break.
+    const continued = run !== runs.at(-1) && !run.text.endsWith('\n');
+    pdf.text(run.text, { width, lineGap, continued, baseline: -ASCENT * size, ...options, ...shifted });
+  }
+  return pdf.y;
 }
 
 export const rule = (pdf, y, colour = COLOURS.line) =>

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
+import { FONTS } from './fonts.js';
 import {
   COLOURS,
-  FONTS,
   heightOf,
   inStyle,
   LEFT,
@@ -15,6 +15,8 @@ import {
   write,
 } from './paper.js';
 import { drawTable } from './table.js';
+
+export { undrawable } from './fonts.js';
 
 const GUTTER = 24;
 const HALF = (WIDTH - GUTTER) / 2;
@@ -101,7 +103,7 @@ export default function draw(wording) {
   const pdf = new PdfDocument({
     size: 'A4',
     margins: MARGINS,
-    font: FONTS.regular,
+    font: FONTS.regular[0],
     bufferPages: true,
     lang: wording.locale,
     displayTitle: true,
