@@ -31,6 +31,9 @@ export const startingPermissions = () =>
     }),
   );
 
+// Every read, event, notification and link follows the scope, so this keeps payslips and conversations private.
+const ownAtMost = (cell) => ({ ...cell, scope: cell.scope === 'none' ? 'none' : 'own' });
+
 /** A role's cells by module, with those that follow from the role and that no setting changes. */
 export function permissionsOfRole(role, cells) {
   const permissions = Object.fromEntries(
@@ -45,10 +48,8 @@ export function permissionsOfRole(role, cells) {
   });
   return {
     ...permissions,
-    // Every read, event, notification and link follows the scope, so this one line keeps a payslip private.
-    payslips: { ...permissions.payslips, scope: permissions.payslips.scope === 'none' ? 'none' : 'own' },
-    // A conversation goes to its members alone.
-    chat: { ...permissions.chat, scope: permissions.chat.scope === 'none' ? 'none' : 'own' },
+    payslips: ownAtMost(permissions.payslips),
+    chat: ownAtMost(permissions.chat),
     members: administered('none'),
     workspace: administered('none'),
     audit: administered('none'),

@@ -136,14 +136,16 @@ export const chat = {
       leaveOpen: 'You can join it again at any time.',
       leavePrivate: 'You will no longer see it, unless a member adds you again.',
       leaveLast: 'You are its last member. Nobody will be able to read it again.',
+      rewind: 'Back %{seconds} seconds',
+      skip: 'Forward %{seconds} seconds',
     },
   },
   fr: {
     chat: {
-      title: 'Discussions',
+      title: 'Messages',
       tabUnread: {
-        one: 'Discussions, %{count} message non lu',
-        other: 'Discussions, %{count} messages non lus',
+        one: 'Messages, %{count} non lu',
+        other: 'Messages, %{count} non lus',
       },
       search: 'Rechercher une conversation',
       start: 'Démarrer une conversation',
@@ -276,6 +278,8 @@ export const chat = {
       leaveOpen: 'Vous pourrez le rejoindre à tout moment.',
       leavePrivate: 'Vous ne le verrez plus, à moins qu’un membre ne vous y ajoute de nouveau.',
       leaveLast: 'Vous en êtes le dernier membre. Plus personne ne pourra le lire.',
+      rewind: 'Reculer de %{seconds} secondes',
+      skip: 'Avancer de %{seconds} secondes',
     },
   },
 };

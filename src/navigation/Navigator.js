@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../components/EmptyState.js';
@@ -14,12 +15,18 @@ import { dotted } from '../utils/text.js';
 import { SCREENS } from './areas.js';
 import { linkingFor } from './linking.js';
 import { onDemand, useLoadAhead } from './onDemand.js';
+import { OnlyInFront } from './OnlyInFront.js';
 import { Tabs } from './Tabs.js';
 
 const Stack = createStackNavigator();
 
-// Without `flex` a browser scrolls the whole page, header and all.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_OPTIONS = {
+  headerShown: false,
+  // Without `flex` a browser scrolls the whole page, header and all.
+  cardStyle: { flex: 1 },
+  // A browser gives a detached screen no size, and its list would lose its place.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
 
 function Guarded({ need, children }) {
   const t = useT();
@@ -65,7 +72,9 @@ export function Navigator() {
   // Around each screen, not above them all: one that slides away after a sign-out keeps its last layout.
   const screenLayout = ({ route, children }) => (
     <MeContext value={session.me}>
-      <Guarded need={SCREENS.find(({ name }) => name === route.name)?.need}>{children}</Guarded>
+      <OnlyInFront>
+        <Guarded need={SCREENS.find(({ name }) => name === route.name)?.need}>{children}</Guarded>
+      </OnlyInFront>
     </MeContext>
   );
 
@@ -79,6 +88,7 @@ export function Navigator() {
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         screenLayout={screenLayout}
+
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {step ? <Stack.Screen name={step.name} getComponent={step.getComponent} /> : memberScreens}

@@ -1,6 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -14,6 +12,7 @@ import { badgeText } from '../screens/notifications/useUnread.js';
 import { load as loadTasks } from '../screens/tasks/navigation.js';
 import { countUnread } from '../store/chat/slice.js';
 import { onDemand } from './onDemand.js';
+import { OnlyInFront } from './OnlyInFront.js';
 
 export const TABS = [
   { name: 'Home', path: '', component: HomeScreen, icon: 'home', label: 'home.tab' },
@@ -32,11 +31,6 @@ export const TABS = [
 const BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator();
-
-// In a browser the other tabs' controls would stay within reach of the keyboard.
-function OnlyInFront({ children }) {
-  return <View style={{ flex: 1, visibility: useIsFocused() ? 'visible' : 'hidden' }}>{children}</View>;
-}
 
 const screenLayout = ({ children }) => <OnlyInFront>{children}</OnlyInFront>;
 

@@ -11,6 +11,10 @@ import { createContext, use } from 'react';
  * - `MomentInput`: makes its children pick a date or a time.
  * - `Pager`: fills its parent with one keyed child at a time, the one at `index`. A swipe calls `onIndex(index)`;
  *   a change of `index` calls nothing.
+ * - `Scroller`: fills its parent with `rows`, and keeps its place as more come above. It goes to each new `target`,
+ *   which is at `indexOf(target)`, or at -1 the end. Resting at the end of rows that are the latest, it sets
+ *   `view.isFollowing`, and then stays there for as long as it `isOnScreen`. It calls `onViewed(rows)`,
+ *   `onStartReached()` and `onEndReached()`.
  * - `viewer`: a `Frame` for a preview's page, a `Player`, `openLink(address)`, and `save(address, attachment)`,
  *   which on a phone also `shares`.
  * - `reminders`, only on a phone: `add({ id, at, title, body })`, `list()` of the ids waiting or delivered,
@@ -29,8 +33,7 @@ import { createContext, use } from 'react';
  * - `viewer.dropCopies()` deletes those and any others. So does a picked file's `discard()`, only on a phone.
  * - `uploads.fileAt(uri, mime)`: what the camera or the microphone made, as a picked file.
  * - `openSettings()`, only on a phone; `atDesk`, only where there is a mouse and so a keyboard.
- * - `onOtherTab(listener)`, `keepForOffline()`, `describePage({ language, dark })` and a recycling list's
- *   `ListCell`: only where there is a page.
+ * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);
 

@@ -100,9 +100,9 @@ export const openAccount =
     const close = () => [client, outbox, uploader, chat, live].forEach((part) => part.close());
     extra.account.current = { memberId, client, shelf, outbox, files, uploader, chat, close };
     dispatch(arrival);
-    chat.start(live.socket);
     // Home carries the member's permissions, so it is kept fresh whichever screen is showing.
     dispatch(homeApi.home.initiate());
+    chat.start(live.socket);
   };
 
 /** Starts the app from what the device holds. It waits for no network. */

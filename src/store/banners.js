@@ -1,4 +1,5 @@
 // The notifications that wait to show as a banner. Each does once, whoever brings it first.
+import { PASSING_TYPE } from '@cadran/common/schemas/notifications.js';
 import { createSlice } from '@reduxjs/toolkit';
 import { api } from './api.js';
 import { homeApi } from './homeApi.js';
@@ -10,8 +11,7 @@ const MOST_WAITING = 2;
 // `since` is the server's time at the first reply. What is older was there before the app opened.
 const initialState = { since: null, known: {}, queue: [], watchedId: null };
 
-/** Whether it only passes by, and is in no inbox. */
-export const isPassing = ({ type }) => type === 'channel_message';
+export const isPassing = ({ type }) => type === PASSING_TYPE;
 
 function add(state, notifications) {
   const unknown = notifications.filter(({ id, readAt }) => !readAt && !state.known[id]);

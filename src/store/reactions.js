@@ -2,7 +2,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { deviceShelf } from '../services/storage.js';
 import { api, TAGS } from './api.js';
-import { catchUpOnChat } from './chat/taps.js';
+import { doubtChat } from './chat/taps.js';
 import { draftDropped, draftKept } from './drafts.js';
 import { homeApi } from './homeApi.js';
 import { keepPayslips } from './payslipsApi.js';
@@ -60,7 +60,7 @@ const followMe = {
     if (me.locale !== before.locale) dispatch(serverHasLanguage(me.locale));
     if (me.accessVersion !== before.accessVersion) {
       dispatch(accessChanged());
-      dispatch(catchUpOnChat());
+      dispatch(doubtChat());
       dispatch(api.util.invalidateTags(TAGS));
     }
   },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { PASSING_TYPE } from '@cadran/common/schemas/notifications.js';
 import { localPushChannel } from '../../dev/pushChannel.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { NOTIFICATION_TYPES } from '../../src/screens/notifications/notificationTypes.js';
@@ -29,7 +30,10 @@ async function managerAtWork(t, openPushChannel) {
 }
 
 test('the app can open every type of notification that the server sends', () => {
-  assert.deepEqual(Object.keys(NOTIFICATION_TYPES).sort(), [...notificationTypes.keys()].sort());
+  assert.deepEqual(
+    Object.keys(NOTIFICATION_TYPES).sort(),
+    [...notificationTypes.keys(), PASSING_TYPE].sort(),
+  );
 });
 
 test('with no PushChannel, the badge and a banner follow by themselves', async (t) => {

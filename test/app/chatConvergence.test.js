@@ -25,7 +25,7 @@ const server = await startTestServer({ mail: false });
 const second = await spawnServer(server.env);
 after(() => second.stop().finally(server.stop));
 
-const COMPARED = ['unreadCount', 'mentioned', 'readSeq', 'seenSeq', 'lastSeq', 'lastMessage', 'version'];
+const COMPARED = ['unreadCount', 'mentioned', 'readSeq', 'lastSeq', 'lastMessage', 'version'];
 
 const oneOf = (items, number) => items[number % items.length];
 
@@ -72,6 +72,13 @@ const scripts = fc.sample(fc.noBias(fc.array(step, { minLength: 200, maxLength: 
   numRuns: 6,
 });
 
+/** The messages, the counts, and how many of the member's own messages show as read. */
+const pictureOf = (member, messages, summary = {}) => [
+  messages,
+  pick(summary, COMPARED),
+  messages.filter(({ authorId, seq }) => authorId === member.id && seq <= summary.seenSeq).length,
+];
+
 /** Waits for a device to hold what the server gives its member, and says how it differs if it never does. */
 async function assertCaughtUp(device, talk) {
   const { member } = device;
@@ -79,10 +86,9 @@ async function assertCaughtUp(device, talk) {
   await until(async () => {
     const [first] = shownOn(device, talk);
     if (first?.seq > 1) await device.dispatch(fetchPage(talk.id, first.seq));
-    const theirs = [await historyFor(member, talk), pick(await summaryFor(member, talk), COMPARED)];
     compared = [
-      [shownOn(device, talk), pick(device.state().chat.summaries[talk.id] ?? {}, COMPARED)],
-      theirs,
+      pictureOf(member, shownOn(device, talk), device.state().chat.summaries[talk.id]),
+      pictureOf(member, await historyFor(member, talk), await summaryFor(member, talk)),
     ];
     return isDeepStrictEqual(...compared);
   }).catch(() => assert.deepEqual(...compared));

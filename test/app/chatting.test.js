@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { leaveAccount } from '../../src/store/account.js';
 import { recordWatched } from '../../src/store/banners.js';
 import { countUnread } from '../../src/store/chat/slice.js';
-import { markRead, sendMessage } from '../../src/store/chat/taps.js';
+import { markRead, recallMessage, sendMessage } from '../../src/store/chat/taps.js';
 import { draftKept } from '../../src/store/drafts.js';
-import { retry } from '../../src/store/outbox.js';
+import { discard, retry } from '../../src/store/outbox.js';
 import { addUpload } from '../../src/store/uploads.js';
 import { assertHas } from '../support/assertions.js';
 import { bodiesOf, channel, fillHistory, historyFor, say, shownOn, summaryFor } from '../support/chat.js';
@@ -104,6 +104,23 @@ test('a refused message stays as failed, holds up no other, and can be sent agai
   await device.dispatch(retry(failed.id));
   await shows('Refused');
   assert.deepEqual(bodiesOf(shownOn(device, talk)), ['Next', 'Refused']);
+});
+
+test('a pending message that is discarded is taken back, even if the server had it', async (t) => {
+  const { manager, talk, device, send } = await inChannel(t);
+  await device.connected();
+  device.line.loseReplies();
+  await send('Hasty');
+  await until(async () => (await historyFor(manager, talk)).length > 0, 'the server to have it');
+  device.line.cut();
+  await send('Never left');
+  for (const message of shownOn(device, talk)) {
+    await device.dispatch(discard(message.id));
+    await device.dispatch(recallMessage(randomUUID(), message));
+  }
+  device.reconnect();
+  await until(() => device.state().outbox.length === 0, 'the outbox to empty');
+  assert.deepEqual(bodiesOf(await historyFor(manager, talk)), ['']);
 });
 
 test('a sign-in that expires keeps the draft and the queued message, which then goes once', async (t) => {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { withFencesApart } from '../../src/screens/chat/messages/fences.js';
+import fc from 'fast-check';
+import { startOf, treeOf } from '../../src/screens/chat/messages/code.js';
 import {
   askedAt,
   BLANK,
@@ -53,9 +54,31 @@ test('a mention that is cut into becomes text', () => {
 });
 
 test('a block of code is found wherever its fences were typed, and loses nothing but its language', () => {
-  const codeIn = (body) => withFencesApart(body).split('\n```\n')[1];
+  const codeIn = (body) => treeOf(body).find(({ type }) => type === 'fence').content;
   assert.equal(codeIn('Run ```ls -l``` now'), 'ls -l');
   assert.equal(codeIn('```js\n  a();\n\n  b();\n```'), '  a();\n\n  b();');
   assert.equal(codeIn('```ls\npwd```'), 'ls\npwd');
   assert.equal(codeIn('```make\nmake install\n```'), 'make\nmake install');
+});
+
+const textOf = (nodes) => nodes.map(({ content, children }) => content + textOf(children)).join('');
+
+test('a message loses nothing but the marks around its code', () => {
+  for (const body of ['```do not pay invoice 42', 'it`s\n\n\n  indented'])
+    assert.equal(textOf(treeOf(body)), body);
+  const pieces = fc.array(fc.constantFrom('`', '```', '~~~', '\n', '  ', '# ', '*', '\\', 'word', '&amp;'));
+  const bare = (text) => text.replace(/[`\s]/g, '');
+  fc.assert(
+    fc.property(pieces, (parts) => bare(textOf(treeOf(parts.join('')))) === bare(parts.join(''))),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('a long message folds to its start, which keeps a block of code a block', () => {
+  assert.equal(startOf('Short\n```code```'), 'Short\n```code```');
+  assert.equal(startOf('x'.repeat(20_000)).length, 2400);
+  assert.deepEqual(
+    treeOf(startOf(`\`\`\`${'line\n'.repeat(999)}\`\`\``)).map(({ type }) => type),
+    ['fence'],
+  );
 });

@@ -157,3 +157,26 @@ test('a member changes their own photo', async (t) => {
   );
   assert.ok((await manager.api.get(`/directory/${report.id}`)).avatarUrl);
 });
+
+test('a recording that is left joins the draft, which two tabs share until either sends it', async (t) => {
+  const { manager, report } = await createCompany(server);
+  const talk = await direct(report, manager);
+  const app = await openChatAs(t, server, report, talk);
+  await app.tap('Record a voice note');
+  await app.sees('0:02');
+  await app.tap('Back');
+  await app.choose('Chat', 'tab');
+  await app.row('Marc Morel.*Draft').click();
+  await app.field('Message').pressSequentially('For  today');
+  for (let left = ' today'.length; left > 0; left -= 1) await app.page.keyboard.press('ArrowLeft');
+  await app.page.keyboard.type('@marc');
+  await app.choose(/^Marc Morel Manager/, 'button');
+  await app.page.keyboard.type('only');
+
+  const other = await app.anotherTab();
+  await other.open(`chat/${talk.id}`);
+  assert.equal(await other.field('Message').inputValue(), 'For @Marc Morel only today');
+  await other.tap('Send');
+  await app.hasTick('Voice note', 'Sent');
+  await until(async () => (await app.field('Message').inputValue()) === '', 'the draft to go');
+});

@@ -1,5 +1,6 @@
 // Direct messages, mentions and replies go to the inbox. A channel's other messages only pass by, as frames.
 import { glimpseOf } from '@cadran/common/chat/messages.js';
+import { PASSING_TYPE } from '@cadran/common/schemas/notifications.js';
 import { encode } from '../../core/events/outlets.js';
 import { runtime } from '../../core/runtime.js';
 import { notify } from '../notifications/service.js';
@@ -38,7 +39,7 @@ export function passingNotices(room, messages, toldIds = []) {
   function noticeOf(message, t) {
     const { body, seq, fileKind } = glimpseOf(message);
     return encode('notification', {
-      ...{ id: message.id, type: 'channel_message', recordId: room.id, seq },
+      ...{ id: message.id, type: PASSING_TYPE, recordId: room.id, seq },
       title: t('chat.posted', { actor: message.authorName, channel: room.name }),
       body: body || t(`chat.files.${fileKind}`),
       createdAt: message.createdAt,

@@ -1,7 +1,7 @@
 import { isPrivateLine } from '../../services/address.js';
-import { ListCell } from './ListCell.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
+import { Scroller } from './Scroller.js';
 import { atDesk, uploads } from './uploads.js';
 import { viewer } from './viewer.js';
 
@@ -11,7 +11,7 @@ export const platform = {
   server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
   links: { prefixes: [], path: 'app' },
   atDesk,
-  ListCell,
+  Scroller,
   MomentInput,
   Pager,
   uploads,

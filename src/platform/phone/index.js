@@ -5,6 +5,7 @@ import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
 import { reminders } from './reminders.js';
+import { Scroller } from './Scroller.js';
 import { uploads } from './uploads.js';
 import { viewer } from './viewer.js';
 
@@ -21,6 +22,7 @@ export const platform = {
   openSettings: () => Linking.openSettings(),
   MomentInput,
   Pager,
+  Scroller,
   reminders,
   uploads,
   viewer,

@@ -37,7 +37,7 @@ function useLastLine(conversation) {
     const text = wordsOf(glimpseOf({ ...item.data, ...item.shown, fileKind: 'file' }), t);
     return { text, tick: item.state, tone: item.state === 'failed' ? 'red' : undefined };
   }
-  if (draft && !conversation.unreadCount)
+  if ((draft?.text.trim() || draft?.attachmentIds.length) && !conversation.unreadCount)
     return { text: t('chat.draft', { text: draft.text || t('chat.files.file') }), tone: 'orange' };
   if (!lastMessage) return { text: t('chat.noMessages') };
   const text = wordsOf(lastMessage, t);

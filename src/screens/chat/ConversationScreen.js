@@ -35,8 +35,8 @@ function Conversation({ conversation, params, navigate }) {
   const may = useMay();
   const dispatch = useDispatch();
   const { id, name, can } = conversation;
-  const thread = useThread(conversation, params);
   const isOnScreen = useWatched();
+  const thread = useThread(conversation, params, isOnScreen);
   const [chosenId, choose] = useState(null);
   const [editing, setEditing] = useState(null);
   const [replyTo, setReplyTo] = useReplyTo(id);
@@ -61,29 +61,29 @@ function Conversation({ conversation, params, navigate }) {
   );
   return (
     <PageFrame title={name} aside={aside} pinned>
-      <View style={styles.column}>
-        <VoicePlayer>
+      <VoicePlayer isOnScreen={isOnScreen}>
+        <View style={styles.column}>
           <MessageList key={thread.place.key} {...{ conversation, thread, isOnScreen }} onChoose={choose} />
-        </VoicePlayer>
-        <Typing conversation={conversation} />
-        <View style={styles.refused}>
-          <RefusedItems module="chat" recordId={id} spaced />
+          <Typing conversation={conversation} />
+          <View style={styles.refused}>
+            <RefusedItems module="chat" recordId={id} spaced />
+          </View>
+          <Bar>
+            {can.post ? (
+              <MessageComposer
+                key={editing?.id}
+                {...{ conversationId: id, editing, replyTo }}
+                onDone={editing ? () => setEditing(null) : () => setReplyTo(null)}
+                onSent={thread.goToLatest}
+              />
+            ) : (
+              <Text tone="grey" centred style={styles.closed}>
+                {may('chat.edit') ? t('chat.peerLeft', { name }) : t('chat.readOnly')}
+              </Text>
+            )}
+          </Bar>
         </View>
-        <Bar>
-          {can.post ? (
-            <MessageComposer
-              key={editing?.id}
-              {...{ conversationId: id, editing, replyTo }}
-              onDone={editing ? () => setEditing(null) : () => setReplyTo(null)}
-              onSent={thread.goToLatest}
-            />
-          ) : (
-            <Text tone="grey" centred style={styles.closed}>
-              {may('chat.edit') ? t('chat.peerLeft', { name }) : t('chat.readOnly')}
-            </Text>
-          )}
-        </Bar>
-      </View>
+      </VoicePlayer>
       {chosen && !chosen.deletedAt && (
         <MessageMenu
           message={chosen}

@@ -59,6 +59,12 @@ export function createChatLink({ client, shelf, memberId: myId, getState, ...sto
 
   const catchUp = () => (hasChat() ? sync.catchUp() : dispatch(chatActions.chatRestored()));
 
+  function doubtMember(memberId) {
+    dispatch(chatActions.threadsOutdated(memberId));
+    for (const { id, peerId } of Object.values(getState().chat.summaries))
+      if (peerId === memberId) sync.doubt(id);
+  }
+
   return {
     ...{ catchUp, save },
     fetchPage: sync.fetchPage,
@@ -70,8 +76,16 @@ export function createChatLink({ client, shelf, memberId: myId, getState, ...sto
     },
 
     hear(frame) {
-      if (frame.type === 'record.changed' && frame.data.module === 'chat') sync.doubt(frame.data.id);
+      const { module, id } = frame.type === 'record.changed' ? frame.data : {};
+      if (module === 'chat') sync.doubt(id);
+      else if (module === 'directory') doubtMember(id);
       else listener.hear(frame);
+    },
+
+    /** For when the member's permissions have changed. */
+    doubtAll() {
+      dispatch(chatActions.threadsOutdated());
+      catchUp();
     },
 
     /** Takes a conversation from a reply that may be out of turn. */
@@ -91,8 +105,11 @@ export function createChatLink({ client, shelf, memberId: myId, getState, ...sto
       const isEmptied = item.kind === 'message' && !config.data.body && !config.data.attachmentIds?.length;
       // Either can happen while it waits for its files.
       if (isEmptied || !getState().outbox.some(({ id }) => id === item.id)) return;
-      const answer = await write(item, config);
-      listener.take([answer.message ?? answer]);
+      const isGone = (error) => item.kind === 'deletion' && error.status === 404;
+      const answer = await write(item, config).catch((error) =>
+        isGone(error) ? null : Promise.reject(error),
+      );
+      if (answer) listener.take([answer.message ?? answer]);
       await save();
     },
 

@@ -46,11 +46,23 @@ export const chat = createSlice({
         version: Math.min(thread.version, version),
       })),
 
-    changesFetched: (state, { payload: { id, items, after, version } }) =>
+    changesFetched: (state, { payload: { id, items, after, version, heard } }) =>
       change(state.threads, id, (thread) => ({
         ...withMessages(thread, items),
+        // Frames that were only on their way have come by now.
+        refills: thread.refills + Number(thread.version < heard),
         version: thread.version < after ? thread.version : Math.max(thread.version, version),
       })),
+
+    /** Marks those that name a member, or with none all, to be fetched again when they are next shown. */
+    threadsOutdated(state, { payload: memberId }) {
+      const names = ({ authorId, mentions }) =>
+        !memberId || authorId === memberId || mentions.includes(memberId);
+      for (const id of Object.keys(state.threads))
+        change(state.threads, id, (thread) =>
+          thread.messages.some(names) ? { ...thread, fetchedAt: 0 } : thread,
+        );
+    },
 
     /** Takes one conversation's `messages`, in the order of their versions. */
     messagesHeard(state, { payload: { messages, myId } }) {

@@ -50,7 +50,8 @@ export function createSync({ dispatch, getState, request, sendRead }) {
     if (wentBack(known, conversation)) dispatch(actions.conversationsLost([id]));
     dispatch(actions.conversationFetched(conversation));
     if (changes.nextCursor) await fetchPage(id);
-    else if (changes.items) dispatch(actions.changesFetched({ ...changes, id, after }));
+    else if (changes.items)
+      dispatch(actions.changesFetched({ ...changes, id, after, heard: known[id].heard }));
   }
 
   const unlessLost = (id, fetching) =>

@@ -9,12 +9,15 @@ const command =
     account.current?.chat[name](...args);
 
 export const catchUpOnChat = command('catchUp');
+export const doubtChat = command('doubtAll');
 export const fetchPage = command('fetchPage');
 export const learnOf = command('learn');
 export const markRead = command('markRead');
 export const showTyping = command('showTyping');
 
 const OF_CHAT = { module: 'chat', leavesWhenSent: true };
+
+const laneOf = (conversationId) => `conversation ${conversationId}`;
 
 /** `shown` is what the screen needs meanwhile: the `mentionNames`, and the glimpse that it is a `replyTo`. */
 export const sendMessage = (id, conversationId, { body, attachmentIds, ...shown }) =>
@@ -23,7 +26,7 @@ export const sendMessage = (id, conversationId, { body, attachmentIds, ...shown 
       ...OF_CHAT,
       id,
       kind: 'message',
-      lane: `conversation ${conversationId}`,
+      lane: laneOf(conversationId),
       about: { conversationId },
       shown,
     },
@@ -43,6 +46,10 @@ export const editMessage = (id, message, { body, mentionNames }) =>
   amending(id, message, { kind: 'edit', method: 'patch', data: { body }, shown: { mentionNames } });
 
 export const deleteMessage = (id, message) => amending(id, message, { kind: 'deletion', method: 'delete' });
+
+/** For a message that was discarded while pending, and so may have been stored all the same. */
+export const recallMessage = (id, message) =>
+  amending(id, message, { kind: 'deletion', method: 'delete', lane: laneOf(message.conversationId) });
 
 export const react = (id, message, emoji, on) =>
   amending(id, message, {

@@ -1,5 +1,6 @@
 // A thread is the messages of a conversation that the device holds, in order. It has them all `from` one `seq` on,
-// and maybe stretches of older ones. It knows of every change up to its `version`.
+// and maybe stretches of older ones. It knows of every change up to its `version`. `refills` counts the times that
+// its end came from a request, and not from a frame.
 import { glimpseOf } from '@cadran/common/chat/messages.js';
 
 /** Where a `seq` is, or would go. */
@@ -33,7 +34,8 @@ export function withMessages(thread, incoming) {
 /** A thread out of the latest page, and of what an `earlier` one has heard since that was read. */
 export function threadFrom({ items, version, fetchedAt }, earlier) {
   const later = earlier?.messages.filter((message) => message.version > version) ?? [];
-  return withMessages({ from: items.at(-1)?.seq ?? 1, version, fetchedAt, messages: [] }, [
+  const refills = (earlier?.refills ?? 0) + 1;
+  return withMessages({ from: items.at(-1)?.seq ?? 1, version, fetchedAt, refills, messages: [] }, [
     ...items,
     ...later,
   ]);

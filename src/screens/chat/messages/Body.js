@@ -1,16 +1,16 @@
 import { spelt, splitAtMentions } from '@cadran/common/chat/messages.js';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, Text as Span, View } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown from 'react-native-markdown-display';
 import { useTheme } from 'react-native-paper';
-import { IconButton } from '../../../components/Button.js';
+import { Button, IconButton } from '../../../components/Button.js';
 import { Link, WithLinks } from '../../../components/LinkedText.js';
 import { Text } from '../../../components/Text.js';
 import { RADIUS, SPACE } from '../../../constants/themes.js';
 import { useCopy } from '../../../hooks/useCopy.js';
 import { useT } from '../../../hooks/useT.js';
-import { withFencesApart } from './fences.js';
+import { startOf, treeOf } from './code.js';
 
 function Mention({ id, name }) {
   const { navigate } = useNavigation();
@@ -45,8 +45,6 @@ function CodeBlock({ code }) {
   );
 }
 
-let parser;
-
 function WithCode({ body, names }) {
   const { colors } = useTheme();
   const rules = {
@@ -56,9 +54,6 @@ function WithCode({ body, names }) {
         {children}
       </Text>
     ),
-    textgroup: (node, children) => children,
-    softbreak: () => '\n',
-    hardbreak: () => '\n',
     text: ({ key, content }) => <Words key={key} text={content} names={names} />,
     fence: ({ key, content }) => <CodeBlock key={key} code={spelt(content, names).replace(/\n$/, '')} />,
     code_inline: ({ key, content }) => (
@@ -67,22 +62,24 @@ function WithCode({ body, names }) {
       </Span>
     ),
   };
-  return (
-    <Markdown markdownit={codeOnly()} rules={rules}>
-      {withFencesApart(body)}
-    </Markdown>
-  );
+  return <Markdown rules={rules}>{treeOf(body)}</Markdown>;
 }
 
-// Of Markdown only code is read, so that 2*3*4 and __init__ stay as they were typed.
-const codeOnly = () => (parser ??= MarkdownIt('zero').enable(['fence', 'backticks', 'newline']));
-
 export const Body = memo(function Body({ body, mentionNames: names }) {
-  if (body.includes('`')) return <WithCode {...{ body, names }} />;
+  const t = useT();
+  const [unfolded, unfold] = useState(null);
+  const shown = unfolded === body ? body : startOf(body);
   return (
-    <Text variant="bodyLarge" style={styles.words}>
-      <Words text={body} names={names} />
-    </Text>
+    <>
+      {shown.includes('`') ? (
+        <WithCode body={shown} names={names} />
+      ) : (
+        <Text variant="bodyLarge" style={styles.words}>
+          <Words text={shown} names={names} />
+        </Text>
+      )}
+      {shown !== body && <Button look="plain" label={t('common.readMore')} onPress={() => unfold(body)} />}
+    </>
   );
 });
 

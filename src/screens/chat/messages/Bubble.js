@@ -77,6 +77,8 @@ export function Bubble({ message, startsTurn, showsAuthor, tick, onChoose, onJum
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '100%',
+    // Stacked accents would paint over other messages.
+    overflow: 'hidden',
     gap: 2,
     paddingHorizontal: 12,
     paddingTop: SPACE.sm,

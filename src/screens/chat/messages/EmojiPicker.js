@@ -4,14 +4,13 @@ import { useTheme } from 'react-native-paper';
 import { IconButton } from '../../../components/Button.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { RADIUS, TOUCH } from '../../../constants/themes.js';
+import { RADIUS, SPACE, TOUCH } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
 import { useReacting } from './Reactions.js';
 
 const USUAL = '👍 ❤️ 😂 🎉 🙏'.split(' ');
-const OTHERS = '✅ 😀 😊 😉 😍 😮 😢 😅 🤔 😬 😡 👎 👏 🙌 💪 🤝 👋 👌 👀 🔥 ⭐ 💯 🚀 ☕ 🎂 💡 ⚠️ ❓ ❌ 📌'.split(
-  ' ',
-);
+const OTHERS =
+  '✅ 😀 😊 😉 😍 😮 😢 😅 🤔 😬 😡 👎 👏 🙌 💪 🤝 👋 👌 👀 🔥 ⭐ 💯 🚀 ☕ 🎂 💡 ⚠️ ❓ ❌ 📌'.split(' ');
 
 export function EmojiPicker({ message, onPicked }) {
   const t = useT();
@@ -46,7 +45,7 @@ export function EmojiPicker({ message, onPicked }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginHorizontal: -SPACE.xs },
   cell: {
     width: TOUCH,
     height: TOUCH,

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { Awaiting } from '../../../components/Awaiting.js';
 import { IconButton } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
@@ -14,14 +13,7 @@ import { Count } from '../Count.js';
 import { MessageRow } from './MessageRow.js';
 import { useRows } from './useRows.js';
 
-const IN_HISTORY = { startRenderingFromBottom: true };
-const AT_LATEST = { ...IN_HISTORY, autoscrollToBottomThreshold: 0.2, animateAutoScrollToBottom: false };
-const VIEWABLE = { minimumViewTime: 100 };
-
-const isAtEnd = ({ contentOffset, layoutMeasurement, contentSize }) =>
-  contentSize.height - contentOffset.y - layoutMeasurement.height < SPACE.xl;
 const keyOf = ({ message }) => message.id;
-const indexOf = (rows, seq) => rows.findIndex(({ message }) => message.seq >= seq);
 
 function ToLatest({ count, onPress }) {
   const t = useT();
@@ -37,64 +29,40 @@ function ToLatest({ count, onPress }) {
 function Messages({ conversation, thread, isOnScreen, onChoose }) {
   const dispatch = useDispatch();
   const { id, unreadCount } = conversation;
-  const { place, isLatest, jumpTo, loadOlder, loadNewer } = thread;
+  const { place, view, isLatest, jumpTo, loadOlder, loadNewer } = thread;
   const rows = useRows(conversation, thread);
   const online = useSelector((state) => state.status.online);
-  const list = useRef();
-  const [opening] = useState({ place, index: indexOf(rows, place.seq) });
+  const { Scroller } = usePlatform();
   const [inView, setInView] = useState([]);
 
-  useEffect(() => {
-    if (place === opening.place) return;
-    const index = indexOf(list.current.props.data, place.seq);
-    if (index < 0) list.current.scrollToEnd({ animated: false });
-    else list.current.scrollToIndex({ index, viewPosition: place.marked ? 0.3 : 0 });
-  }, [place, opening]);
-
-  // The keyboard and a growing field take their room from the top of the list.
-  const restsAtEnd = useRef(opening.index < 0);
-  const keepAtEnd = () =>
-    restsAtEnd.current && isLatest && list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  function onViewed(viewed) {
+    const ids = viewed.map(keyOf);
+    if (!place.isPassing) view.update({ top: !view.isFollowing && viewed[0]?.message.seq });
+    setInView((before) => (shallowEqual(before, ids) ? before : ids));
+  }
 
   // What has been in view is read.
-  const furthest = Math.max(0, ...inView.map(({ seq = 0 }) => seq));
+  const shows = (row) => inView.includes(keyOf(row));
+  const furthest = rows.findLast((row) => row.message.seq && shows(row))?.message.seq;
   const isReading = isOnScreen && unreadCount > 0 && !place.isPassing;
   useEffect(() => void (isReading && dispatch(markRead(id, furthest))), [dispatch, id, furthest, isReading]);
 
-  const shows = (row) => inView.some((message) => message.id === row?.message.id);
   const [atStart, atEnd] = [shows(rows[0]), rows.slice(-2).some(shows)];
-  // The list tells only once of reaching an end, and the network may have been gone then.
+  const ends = { onStartReached: () => online && loadOlder(), onEndReached: () => online && loadNewer() };
+  // The network may have been gone when the list reached an end.
   useEffect(() => {
-    if (online && atStart) loadOlder();
-    if (online && atEnd) loadNewer();
+    if (atStart) ends.onStartReached();
+    if (atEnd) ends.onEndReached();
   });
 
   return (
-    <View style={styles.fill} onLayout={keepAtEnd}>
-      <FlashList
-        ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        CellRendererComponent={usePlatform().ListCell}
-        onScroll={({ nativeEvent }) => void (restsAtEnd.current = isAtEnd(nativeEvent))}
-        style={styles.list}
-        renderItem={useCallback(
-          ({ item }) => (
-            <MessageRow {...item} onChoose={onChoose} onJump={jumpTo} />
-          ),
-          [onChoose, jumpTo],
-        )}
-        initialScrollIndex={opening.index < 0 ? undefined : opening.index}
-        maintainVisibleContentPosition={isLatest ? AT_LATEST : IN_HISTORY}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={1}
-        onEndReached={loadNewer}
-        viewabilityConfig={VIEWABLE}
-        onViewableItemsChanged={useCallback(
-          ({ viewableItems }) => setInView(viewableItems.map(({ item }) => item?.message ?? {})),
-          [],
-        )}
-        keyboardShouldPersistTaps="handled"
+    <View style={styles.fill}>
+      <Scroller
+        {...{ rows, keyOf, view, isOnScreen, onViewed, ...ends }}
+        renderRow={(row) => <MessageRow {...row} onChoose={onChoose} onJump={jumpTo} />}
+        target={place}
+        indexOf={({ seq }) => rows.findIndex(({ message }) => message.seq >= seq)}
+        isLatest={isLatest && !place.isPassing}
       />
       {(!isLatest || (inView.length > 0 && !atEnd)) && (
         <ToLatest count={unreadCount} onPress={thread.goToLatest} />
@@ -124,8 +92,6 @@ export function MessageList(props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The list keeps its own place. A browser would shift it a second time.
-  list: { overflowAnchor: 'none' },
   waiting: { flex: 1, justifyContent: 'center', padding: SPACE.md, overflow: 'hidden' },
   toLatest: {
     position: 'absolute',

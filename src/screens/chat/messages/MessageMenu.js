@@ -8,7 +8,7 @@ import { MenuDialog } from '../../../components/MenuDialog.js';
 import { useQueuedItem } from '../../../components/RefusedItems.js';
 import { useCopy } from '../../../hooks/useCopy.js';
 import { useT } from '../../../hooks/useT.js';
-import { deleteMessage } from '../../../store/chat/taps.js';
+import { deleteMessage, recallMessage } from '../../../store/chat/taps.js';
 import { EmojiPicker } from './EmojiPicker.js';
 import { ReactorsDialog, ReadersDialog } from './PeopleDialogs.js';
 
@@ -37,6 +37,11 @@ export function MessageMenu({ message, mayPost, onReply, onEdit, onClose }) {
         onClose={onClose}
       />
     );
+  }
+
+  async function unsend() {
+    await forget.onPress();
+    if (message.state === 'pending') await dispatch(recallMessage(randomUUID(), message));
   }
 
   const text = spelt(message.body, message.mentionNames);
@@ -68,7 +73,11 @@ export function MessageMenu({ message, mayPost, onReply, onEdit, onClose }) {
   return (
     <MenuDialog
       title={t('chat.message')}
-      choices={seq ? ofSent : [...copies, { icon: 'delete-outline', tone: 'red', ...forget }]}
+      choices={
+        seq
+          ? ofSent
+          : [...copies, { icon: 'delete-outline', tone: 'red', label: forget.label, onPress: unsend }]
+      }
       onClose={onClose}
     >
       {seq && mayPost && <EmojiPicker message={message} onPicked={onClose} />}

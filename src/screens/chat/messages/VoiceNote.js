@@ -10,10 +10,16 @@ import { SPACE } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
 import { minutesAndSeconds } from '../words.js';
 
+// Otherwise an iPhone that is set to silent plays nothing, and music plays on over a note.
+export const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
+const SKIP = 10;
+
 const PlayerContext = createContext(null);
 
+export const usePlayback = () => use(PlayerContext);
+
 /** One player for all of a conversation's notes. So only one plays, and it goes on when scrolled out of view. */
-export function VoicePlayer({ children }) {
+export function VoicePlayer({ isOnScreen, children }) {
   const t = useT();
   const server = useSelector((state) => state.session.server);
   const player = useRef(null);
@@ -31,8 +37,7 @@ export function VoicePlayer({ children }) {
         else setProgress({ currentTime, playing });
       },
     );
-    // Without this an iPhone that is set to silent plays nothing.
-    setAudioModeAsync({ playsInSilentMode: true }).then(() => player.current === made && made.play());
+    setAudioModeAsync(AUDIO_MODE).then(() => player.current === made && made.play());
     return () => {
       player.current = null;
       listening.remove();
@@ -42,13 +47,21 @@ export function VoicePlayer({ children }) {
     };
   }, [note, server, t]);
 
+  useEffect(() => void (isOnScreen || player.current?.pause()), [isOnScreen]);
+
   const playback = useMemo(() => {
     function toggle(tapped) {
       if (tapped.id === note?.id) return progress.playing ? player.current.pause() : player.current.play();
       setProgress({ currentTime: 0, playing: true });
       return setNote(tapped);
     }
-    return { ...progress, id: note?.id, toggle };
+    return {
+      ...progress,
+      id: note?.id,
+      toggle,
+      pause: () => player.current?.pause(),
+      skip: (seconds) => player.current.seekTo(Math.max(0, progress.currentTime + seconds)),
+    };
   }, [note, progress]);
 
   return <PlayerContext value={playback}>{children}</PlayerContext>;
@@ -56,7 +69,7 @@ export function VoicePlayer({ children }) {
 
 export function VoiceNote({ note }) {
   const t = useT();
-  const { id, toggle, ...progress } = use(PlayerContext);
+  const { id, toggle, skip, ...progress } = usePlayback();
   const { playing = false, currentTime = 0 } = id === note.id ? progress : {};
   const whole = minutesAndSeconds(Math.max(1, note.durationSec));
   return (
@@ -75,6 +88,20 @@ export function VoiceNote({ note }) {
           figure={id === note.id ? `${minutesAndSeconds(currentTime)} / ${whole}` : whole}
           percent={Math.min(100, Math.round((100 * currentTime) / note.durationSec))}
         />
+        {id === note.id && note.durationSec > SKIP && (
+          <View style={styles.skips}>
+            <IconButton
+              icon="rewind-10"
+              label={t('chat.rewind', { seconds: SKIP })}
+              onPress={() => skip(-SKIP)}
+            />
+            <IconButton
+              icon="fast-forward-10"
+              label={t('chat.skip', { seconds: SKIP })}
+              onPress={() => skip(SKIP)}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -83,4 +110,5 @@ export function VoiceNote({ note }) {
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.sm },
   meter: { flex: 1 },
+  skips: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -30,11 +30,13 @@ function Tray({ group, ids, onRemoved }) {
 export function MessageComposer(props) {
   const t = useT();
   const { conversationId, editing, replyTo } = props;
-  const { writing, failure, group, change, type, admit, send, sendFile, cancel } = useWriting(props);
+  const { writing, failure, group, change, type, admit, send, sendFile, keepFile, cancel } =
+    useWriting(props);
   const uploader = useUploader({ group, admit });
   const mentions = useMentions(conversationId, writing);
   const field = useRef();
   const [tool, setTool] = useState(null);
+  const [selection, setSelection] = useState();
   const closeTool = () => setTool(null);
 
   const aboutId = (editing ?? replyTo)?.id;
@@ -45,8 +47,21 @@ export function MessageComposer(props) {
   }, [aboutId]);
 
   function pick(person) {
-    change((before) => withPick(before, person));
+    const picked = withPick(writing, person);
+    change(() => picked);
+    setSelection({ start: picked.caret, end: picked.caret });
     field.current.focus();
+  }
+
+  function onChangeText(typed) {
+    setSelection(undefined);
+    type(typed);
+  }
+
+  // In a browser the button takes the focus, which would close a phone's keyboard.
+  function sendByButton() {
+    if (writing.text) field.current.focus();
+    send();
   }
 
   const pickCurrent = () => pick(mentions.offered[mentions.place]);
@@ -91,7 +106,7 @@ export function MessageComposer(props) {
         </Text>
       )}
       {tool === 'microphone' ? (
-        <Recorder onSend={sendFile} onClose={closeTool} />
+        <Recorder onSend={sendFile} onKeep={keepFile} onClose={closeTool} />
       ) : (
         <View style={styles.line}>
           {!editing && (
@@ -100,7 +115,8 @@ export function MessageComposer(props) {
           <MessageField
             ref={field}
             value={writing.text}
-            onChangeText={type}
+            {...{ onChangeText, selection }}
+            onSelectionChange={() => setSelection(undefined)}
             keys={keys}
             style={editing && styles.alone}
           />
@@ -123,7 +139,7 @@ export function MessageComposer(props) {
               icon={editing ? 'check' : 'send'}
               tone="blue"
               label={t(editing ? 'common.save' : 'chat.send')}
-              onPress={send}
+              onPress={sendByButton}
             />
           )}
         </View>

@@ -6,6 +6,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button.js';
@@ -14,6 +15,7 @@ import { Text } from '../../../components/Text.js';
 import { SPACE } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
 import { useWatched } from '../../../hooks/useWatched.js';
+import { AUDIO_MODE, usePlayback } from '../messages/VoiceNote.js';
 import { minutesAndSeconds } from '../words.js';
 import { Denied } from './Denied.js';
 import { useMadeFile } from './useMadeFile.js';
@@ -28,11 +30,13 @@ const VOICE = {
 const LOOK_EVERY_MS = 200;
 const LONGEST = LIMITS.voiceNoteSeconds;
 
-// While recording is allowed, an iPhone plays through its earpiece.
-const allowRecording = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+const allowRecording = (allowsRecording) => setAudioModeAsync({ ...AUDIO_MODE, allowsRecording });
 
-/** Records from the moment it is shown. At the limit, or when the screen is left, it stops and keeps the note. */
-export function Recorder({ onSend, onClose }) {
+/**
+ * Records from the moment it is shown, until the limit or until it is out of sight. A note that is neither sent
+ * nor discarded by the time it closes goes to `onKeep`.
+ */
+export function Recorder({ onSend, onKeep, onClose }) {
   const t = useT();
   const recorder = useAudioRecorder(VOICE);
   const madeFile = useMadeFile();
@@ -40,6 +44,8 @@ export function Recorder({ onSend, onClose }) {
   const [stage, setStage] = useState('starting');
   const [seconds, setSeconds] = useState(0);
   const take = useRef({});
+  const { pause } = usePlayback();
+  useKeepAwake('voice note', { suppressDeactivateWarnings: true });
 
   const elapsed = () => Math.min(LONGEST, recorder.getStatus().durationMillis / SECOND);
 
@@ -51,16 +57,21 @@ export function Recorder({ onSend, onClose }) {
   }
 
   const stop = () => (take.current.note ??= finish().catch(() => void setStage('failed')));
-  const abandon = useEffectEvent(async () => take.current.isSent || (await stop())?.discard());
+  const leave = useEffectEvent(async () => {
+    const note = take.current.fate !== 'sent' && (await stop());
+    if (note && (take.current.fate === 'discarded' || note.durationSec < 1)) note.discard();
+    else if (note) onKeep(note);
+  });
 
   const begin = useEffectEvent(async (run) => {
     if (!(await requestRecordingPermissionsAsync()).granted) return 'failed';
     if (run.isOver) return 'stopped';
+    pause();
     await allowRecording(true);
     await recorder.prepareToRecordAsync();
     recorder.record();
     run.hasStarted = true;
-    if (run.isOver) abandon();
+    if (run.isOver) leave();
     return 'recording';
   });
 
@@ -70,22 +81,31 @@ export function Recorder({ onSend, onClose }) {
     begin(run).then(setStage, () => setStage('failed'));
     return () => {
       run.isOver = true;
-      if (run.hasStarted) abandon();
+      if (run.hasStarted) leave();
     };
   }, []);
 
   const look = useEffectEvent(() => {
     setSeconds(elapsed());
-    if (!isOnScreen || elapsed() === LONGEST) stop();
+    if (elapsed() === LONGEST) stop();
   });
   useEffect(() => {
     const timer = stage === 'recording' && setInterval(look, LOOK_EVERY_MS);
     return () => clearInterval(timer);
   }, [stage]);
 
+  // Not left to the timer, which a phone suspends in the background.
+  const stopUnseen = useEffectEvent(() => stage === 'recording' && stop());
+  useEffect(() => () => void (isOnScreen && stopUnseen()), [isOnScreen]);
+
+  function discard() {
+    take.current.fate = 'discarded';
+    onClose();
+  }
+
   async function send() {
-    if (stage === 'starting' || take.current.isSent) return;
-    take.current.isSent = true;
+    if (stage === 'starting' || take.current.fate) return;
+    take.current.fate = 'sent';
     const note = await stop();
     if (!note) return;
     onClose();
@@ -94,7 +114,7 @@ export function Recorder({ onSend, onClose }) {
 
   return (
     <View style={styles.line}>
-      <IconButton icon="delete-outline" tone="red" label={t('chat.cancelRecording')} onPress={onClose} />
+      <IconButton icon="delete-outline" tone="red" label={t('chat.cancelRecording')} onPress={discard} />
       <Icon
         name={stage === 'recording' ? 'record-circle' : 'stop-circle-outline'}
         tone={stage === 'recording' ? 'red' : 'grey'}

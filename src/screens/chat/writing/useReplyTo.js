@@ -10,9 +10,12 @@ export function useReplyTo(conversationId) {
   const original = useSelector(
     (state) => kept && state.chat.threads[conversationId]?.messages.find(({ id }) => id === kept.id),
   );
-  return [
-    original ? glimpseOf(original) : kept,
-    (values) =>
-      (values || kept) && dispatch(values ? draftKept({ key, draft: { values } }) : draftDropped(key)),
-  ];
+
+  function setReplyTo(glimpse) {
+    // Without its words, which must not outlast their deletion, or the member's removal.
+    if (glimpse) dispatch(draftKept({ key, draft: { values: { ...glimpse, body: '…' } } }));
+    else if (kept) dispatch(draftDropped(key));
+  }
+
+  return [original ? glimpseOf(original) : kept, setReplyTo];
 }

@@ -4,10 +4,10 @@ import { text } from '@cadran/common/schemas/fields.js';
 import { SECOND } from '@cadran/common/time.js';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { useDraft } from '../../../hooks/useDraft.js';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useT } from '../../../hooks/useT.js';
 import { editMessage, sendMessage, showTyping } from '../../../store/chat/taps.js';
+import { draftDropped, draftKept } from '../../../store/drafts.js';
 import { addUpload } from '../../../store/uploads.js';
 import { describeError } from '../../../utils/errors.js';
 import { useDemandUploads } from '../../uploads/AttachmentsField.js';
@@ -19,22 +19,25 @@ const TYPING_SHOWN_EVERY = 3 * SECOND;
 export function useWriting({ conversationId, editing, replyTo, onDone, onSent }) {
   const t = useT();
   const dispatch = useDispatch();
+  const store = useStore();
   const demandUploads = useDemandUploads();
   const group = draftKeyOf(conversationId);
-  const draft = useDraft(editing ? `chat edit ${editing.id}` : group);
-  const [writing, setWriting] = useState(draft.restored ?? (editing ? writingOf(editing) : BLANK));
+  const key = editing ? `chat edit ${editing.id}` : group;
   const [failure, setFailure] = useState(null);
-  // Two taps, or a tap and a key, can come between two renders.
-  const latest = useRef(writing);
   const shownTypingAt = useRef(-Infinity);
 
-  const show = (next) => setWriting((latest.current = next));
-  const keep = ({ caret, ...kept }) =>
-    kept.text.trim() || kept.attachmentIds.length > 0 ? draft.keep(kept) : draft.drop();
+  // The store's draft is the one copy, so tabs agree. One that is `leaving` for the outbox no longer shows.
+  const [leaving, setLeaving] = useState(null);
+  const shown = (values) => (values && values !== leaving ? values : editing ? writingOf(editing) : BLANK);
+  const writing = shown(useSelector((state) => state.drafts[key]?.values));
+  const stored = () => store.getState().drafts[key]?.values;
+  const drop = () => dispatch(draftDropped(key));
 
   function change(changed) {
-    show(changed(latest.current));
-    keep(latest.current);
+    const values = changed(shown(stored()));
+    if (editing || values.text || values.attachmentIds.length > 0)
+      dispatch(draftKept({ key, draft: { values } }));
+    else drop();
     setFailure(null);
   }
 
@@ -46,7 +49,7 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
   }
 
   function admit(files) {
-    const admitted = files.slice(0, LIMITS.attachments - latest.current.attachmentIds.length);
+    const admitted = files.slice(0, LIMITS.attachments - shown(stored()).attachmentIds.length);
     change((before) => ({
       ...before,
       attachmentIds: [...before.attachmentIds, ...admitted.map(({ id }) => id)],
@@ -65,12 +68,12 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
   async function saveEdit(message) {
     if (!message.body && !editing.fileKind) return setFailure(t('chat.emptyEdit'));
     if (message.body !== editing.body) await dispatch(editMessage(randomUUID(), editing, message));
-    draft.drop();
+    drop();
     return onDone();
   }
 
   async function submit() {
-    const sent = latest.current;
+    const sent = shown(stored());
     const { attachmentIds } = sent;
     const message = messageOf(sent);
     const { fields } = check(text, message.body);
@@ -78,13 +81,10 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
     if (editing) return saveEdit(message);
     if (!message.body && attachmentIds.length === 0) return undefined;
     demandUploads(attachmentIds);
-    // The field is free at once. The draft stays on the device until the outbox has the message.
-    show(BLANK);
-    await queue({ ...message, ...(attachmentIds.length > 0 && { attachmentIds }) }).catch((error) => {
-      show(retyped(sent, sent.text + latest.current.text));
-      throw error;
-    });
-    return keep(latest.current);
+    setLeaving(sent);
+    return queue({ ...message, ...(attachmentIds.length > 0 && { attachmentIds }) })
+      .then(() => stored() === sent && drop())
+      .finally(() => setLeaving(null));
   }
 
   const explain = (error) => setFailure(describeError(error, t));
@@ -100,8 +100,14 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
         .catch(explain);
     },
 
+    /** Adds a file to the draft, even once the composer has gone. */
+    keepFile(file) {
+      for (const each of admit([{ ...file, id: randomUUID() }]))
+        dispatch(addUpload(each, { group }))?.catch(explain);
+    },
+
     cancel() {
-      if (editing) draft.drop();
+      if (editing) drop();
       onDone();
     },
   };

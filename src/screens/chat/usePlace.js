@@ -1,0 +1,76 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { showToast } from '../../components/Toasts.js';
+import { useT } from '../../hooks/useT.js';
+import { fetchPage } from '../../store/chat/taps.js';
+import { stretchAround } from '../../store/chat/threads.js';
+import { describeError } from '../../utils/errors.js';
+
+/** What the list reports, without a render: whether it `isFollowing` the end, and if not the `seq` at its `top`. */
+function createView() {
+  const view = { isFollowing: true, update: (changes) => void Object.assign(view, changes) };
+  return view;
+}
+
+/**
+ * The `place` that the list is to show: a `seq`, maybe `marked`, or with none the end. A new `key` means another
+ * stretch of the thread. One that `isPassing` shows until the right one has been fetched, and is not being read.
+ * Messages are new after the `seq` in `newAfter`.
+ */
+export function usePlace({ id, readSeq, unreadCount }, thread, params, isOnScreen) {
+  const t = useT();
+  const store = useStore();
+  const online = useSelector((state) => state.status.online);
+  const [view] = useState(createView);
+  const linked = params.seq && { seq: Number(params.seq), marked: true };
+  const unread = unreadCount > 0 && { seq: readSeq + 1 };
+  const [place, setPlace] = useState(() => {
+    const wanted = linked || unread;
+    return { key: 0, ...(wanted.seq >= thread?.from ? wanted : { isPassing: Boolean(wanted) }) };
+  });
+
+  const goTo = useCallback(
+    async (next, { passing } = {}) => {
+      const held = () => store.getState().chat.threads[id];
+      if (next.seq < held()?.from) {
+        if (passing) setPlace(({ key }) => ({ key, isPassing: true }));
+        const failure = await store
+          .dispatch(fetchPage(id, next.seq + LIMITS.page / 2))
+          .catch((error) => error);
+        if (failure && next.marked) showToast(describeError(failure, t), 'error');
+        if (failure) return;
+      }
+      const startOf = ({ seq }) => held() && stretchAround(held(), seq).messages[0];
+      setPlace((before) => ({
+        ...next,
+        key: before.key + Number(before.isPassing || startOf(before) !== startOf(next)),
+      }));
+    },
+    [store, id, t],
+  );
+
+  // Only what arrives before one's eyes is followed. Opening, coming back and catching up lead to the first unread.
+  const visit = isOnScreen && thread?.refills;
+  const [news, setNews] = useState({ newAfter: Infinity });
+  if (news.visit !== visit) setNews({ visit, newAfter: visit && unread ? readSeq : news.newAfter });
+
+  const followedParams = useRef(null);
+  const arrive = useEffectEvent(() => {
+    const isNewLink = linked && followedParams.current !== params;
+    followedParams.current = params;
+    const isLost = place.isPassing || (view.top && !thread.messages.some(({ seq }) => seq === view.top));
+    const resumed = view.top ? { seq: view.top } : { ...unread };
+    const next = isNewLink ? linked : isLost ? resumed : view.isFollowing && unread;
+    if (!next) return;
+    view.update({ isFollowing: false, top: next.seq });
+    goTo(next, { passing: !isNewLink });
+  });
+  useLayoutEffect(() => void (visit && arrive()), [visit, params, online]);
+
+  return {
+    ...{ place, view, newAfter: news.newAfter },
+    jumpTo: useCallback((seq) => goTo({ seq, marked: true }), [goTo]),
+    goToLatest: useCallback(() => goTo({}), [goTo]),
+  };
+}
