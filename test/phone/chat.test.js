@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { Bubble } from '../../src/screens/chat/messages/Bubble.js';
 import { nativeModule as audio } from './support/audio.js';
-import { company, launch, sees, server, signIn, tap, type } from './support/phone.js';
+import { company, launch, sees, server, signIn, tap } from './support/phone.js';
 
 jest.mock('expo/fetch', () => ({ fetch: globalThis.outside.fetch }));
 
@@ -35,7 +35,8 @@ async function record() {
 test('typing draws no message again', async () => {
   const sent = await openConversation();
   const drawn = screen.UNSAFE_getByType(Bubble).props;
-  for (const text of ['H', 'Hi', 'Hi there']) await type('Message', text);
+  for (const text of ['H', 'Hi', 'Hi there']) fireEvent.changeText(screen.getByLabelText('Message'), text);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi there');
   expect(screen.UNSAFE_getByType(Bubble).props).toBe(drawn);
   await tap('Send');
   expect((await sent()).body).toBe('Hi there');
