@@ -1,5 +1,6 @@
 // What screens see of the outbox, and how they add to it. services/outbox.js does the work.
 import { createSlice } from '@reduxjs/toolkit';
+import { commandsOf } from './commands.js';
 import { signedOut } from './session.js';
 
 export const outbox = createSlice({
@@ -11,11 +12,7 @@ export const outbox = createSlice({
 
 export const { outboxChanged } = outbox.actions;
 
-const command =
-  (name) =>
-  (...args) =>
-  (dispatch, getState, { account }) =>
-    account.current?.outbox[name](...args);
+const command = commandsOf('outbox');
 
 export const queue = command('add');
 export const release = command('release');

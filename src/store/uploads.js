@@ -1,5 +1,6 @@
 // What screens see of the uploads, and how they add to them. services/uploads/ does the work.
 import { createSlice } from '@reduxjs/toolkit';
+import { commandsOf } from './commands.js';
 import { draftDropped } from './drafts.js';
 import { signedOut } from './session.js';
 
@@ -12,11 +13,7 @@ export const uploads = createSlice({
 
 export const { uploadsChanged } = uploads.actions;
 
-const command =
-  (name) =>
-  (...args) =>
-  (dispatch, getState, { account }) =>
-    account.current?.uploader[name](...args);
+const command = commandsOf('uploader');
 
 export const addUpload = command('add');
 export const cancelUpload = command('cancel');

@@ -1,12 +1,9 @@
 // What a member does in a conversation. Every write goes through the outbox, and shows before it has left.
 import { glimpseOf, withReaction } from '@cadran/common/chat/messages.js';
+import { commandsOf } from '../commands.js';
 import { queue } from '../outbox.js';
 
-const command =
-  (name) =>
-  (...args) =>
-  (dispatch, getState, { account }) =>
-    account.current?.chat[name](...args);
+const command = commandsOf('chat');
 
 export const catchUpOnChat = command('catchUp');
 export const doubtChat = command('doubtAll');
