@@ -4,7 +4,7 @@ import { writeMoney } from '@cadran/common/money.js';
 import { addPeriods, netOf, writePeriod } from '@cadran/common/payslips.js';
 import { addDays } from '@cadran/common/time.js';
 import PdfDocument from 'pdfkit';
-import { FONTS } from '../../server/features/invoices/pdf/paper.js';
+import { FONTS } from '../../server/features/invoices/pdf/fonts.js';
 import {
   createInvoice,
   payInvoice,
@@ -68,7 +68,7 @@ const PAY_LABELS = { gross: 'Gross pay', deductions: 'Deductions', tax: 'Tax', n
 
 /** What a payroll program would have printed. */
 function payslipPdf({ name }, period, figures) {
-  const pdf = new PdfDocument({ size: 'A4', font: FONTS.regular });
+  const pdf = new PdfDocument({ size: 'A4', font: FONTS.regular[0] });
   pdf.fontSize(22).text(`Payslip, ${writePeriod(period, 'en')}`);
   pdf.fontSize(12).text(`${SELLER.sellerName}\n${name}`).moveDown(2);
   for (const [figure, label] of Object.entries(PAY_LABELS)) {

@@ -71,6 +71,7 @@ test("only the latest code works, and only for its member's present address", as
   await refused(api.signIn({ ...account, email: admin.email, code: second }), 401);
   const { email } = await admin.api.patch(`/members/${member.id}`, { email: 'moved@example.com' });
   await refused(api.signIn({ ...account, email, code: second }), 401);
+  assert.match((await server.mailbox.next(member.email)).text, /moved@example.com/);
 });
 
 test('an unknown or deactivated address gets the same answers as any other, and no mail', async () => {
