@@ -29,7 +29,7 @@ export function Touchable({ onPress, once, style, ...props }) {
   return (
     <Pressable
       role="button"
-      onPress={(event) => (once && isSecondTap(event?.nativeEvent ?? {})) || onPress()}
+      onPress={(event) => (isSecondTap(event?.nativeEvent ?? {}) && once) || onPress()}
       onKeyDown={props.role && onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}

@@ -138,6 +138,7 @@ export const chat = {
       leaveLast: 'You are its last member. Nobody will be able to read it again.',
       rewind: 'Back %{seconds} seconds',
       skip: 'Forward %{seconds} seconds',
+      notFetched: 'Messages are missing. Try again',
     },
   },
   fr: {
@@ -280,6 +281,7 @@ export const chat = {
       leaveLast: 'Vous en êtes le dernier membre. Plus personne ne pourra le lire.',
       rewind: 'Reculer de %{seconds} secondes',
       skip: 'Avancer de %{seconds} secondes',
+      notFetched: 'Des messages manquent. Réessayer',
     },
   },
 };

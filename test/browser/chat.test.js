@@ -180,3 +180,19 @@ test('a recording that is left joins the draft, which two tabs share until eithe
   await app.hasTick('Voice note', 'Sent');
   await until(async () => (await app.field('Message').inputValue()) === '', 'the draft to go');
 });
+
+test('a double tap on Send records nothing, and an edit starts at the end of its text and outlasts a reload', async (t) => {
+  const { manager, report } = await createCompany(server);
+  const app = await openChatAs(t, server, report, await direct(report, manager));
+  await app.fill({ Message: 'At six' });
+  await app.button('Send').dblclick();
+  await app.hasTick('At six', 'Sent');
+  assert.equal(await app.page.getByRole('timer').count(), 0);
+
+  await app.act('At six', 'Edit');
+  await app.page.locator('textarea:focus').waitFor();
+  await app.page.keyboard.type(' sharp');
+  await app.page.reload();
+  await app.tap('Save');
+  await app.message('At six sharp').waitFor();
+});

@@ -4,6 +4,7 @@ import { channel, fillHistory, say, summaryFor } from '../support/chat.js';
 import { openChatAs } from '../support/chatting.js';
 import { createCompany } from '../support/company.js';
 import { serverForFile } from '../support/server.js';
+import { openSocket } from '../support/socket.js';
 import { until } from '../support/until.js';
 
 const server = await serverForFile({ mail: false });
@@ -107,6 +108,11 @@ async function atTheEnd(t) {
   await fillHistory(server, manager, short, last);
   const app = await openChatAs(t, server, report, short);
   await comesIntoView(app, last);
+  const socket = await openSocket(manager.api);
+  await until(
+    () => socket.send('typing', { conversationId: short.id }) ?? app.text('Marc Morel is typing…').count(),
+    'frames to arrive',
+  );
   async function add(count, fields) {
     for (let left = count; left > 0; left -= 1) await say(manager, short, `Message ${(last += 1)}.`, fields);
   }
@@ -156,4 +162,25 @@ test('someone who has scrolled back keeps their place through a long catch-up', 
   await Promise.all([app.page.waitForResponse(/messages\?before=1[45]/), app.reconnect()]);
   await comesIntoView(app, 126);
   assert.equal(await unread(), 220);
+});
+
+test('a page that does not come is said so, and a jump to what the device holds needs no network', async (t) => {
+  const { app, short, add } = await atTheEnd(t);
+  for (const before of [11, 76]) {
+    const [original] = (await manager.api.get(`/conversations/${short.id}/messages`, { before })).items;
+    await add(1, { replyToId: original.id });
+  }
+  const jumpFrom = (number) =>
+    app
+      .message(`Message ${number}.`)
+      .getByRole('button', { name: /^Marc Morel Message/ })
+      .click();
+  await jumpFrom(151);
+  await comesIntoView(app, 11);
+  await app.tap('Go to the latest message');
+  await app.cutOff();
+  await jumpFrom(152);
+  await app.sees('Messages are missing. Try again');
+  await jumpFrom(151);
+  await comesIntoView(app, 11);
 });

@@ -56,9 +56,12 @@ async function driveOf({ api }, count) {
 }
 
 async function countKeptFiles() {
-  if ((await indexedDB.databases()).length === 0) return 0;
   return new Promise((resolve) => {
-    indexedDB.open('cadran-uploads').onsuccess = ({ target }) => {
+    const opening = indexedDB.open('cadran-uploads');
+    // Looking must not create the database before the app does.
+    opening.onupgradeneeded = () => opening.transaction.abort();
+    opening.onerror = () => resolve(0);
+    opening.onsuccess = ({ target }) => {
       target.result.transaction('files').objectStore('files').count().onsuccess = (counted) =>
         resolve(counted.target.result);
     };

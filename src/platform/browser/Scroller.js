@@ -2,7 +2,7 @@
 // Tab key its rows out of order, and in a browser it undoes a scroll that meets an arriving page.
 import { Component, createRef } from 'react';
 
-const ROWS = { atFirst: 12, fewestBeyond: 20, beyond: 30 };
+const ROWS = { atFirst: Math.ceil(window.innerHeight / 64), fewestBeyond: 20, beyond: 30 };
 const NEAR_THE_END = 32;
 const VIEWED_AFTER_MS = 100;
 
@@ -17,7 +17,9 @@ export class Scroller extends Component {
 
   static getDerivedStateFromProps(props, state) {
     const { target, indexOf } = props;
-    return target === state.target ? null : { target, ...around(props, indexOf(target), ROWS.atFirst) };
+    return target === state.target
+      ? null
+      : { target, ...around(props, indexOf(target), state.target ? ROWS.beyond : ROWS.atFirst) };
   }
 
   get drawn() {
@@ -48,7 +50,7 @@ export class Scroller extends Component {
   follow = () => {
     const { rows, view, isOnScreen } = this.props;
     if (view.isFollowing && isOnScreen) {
-      if (this.drawn.end < rows.length) return this.setState(around(this.props, -1, ROWS.atFirst));
+      if (this.drawn.end < rows.length) return this.setState(around(this.props, -1, ROWS.beyond));
       this.frame.current.scrollTop = this.frame.current.scrollHeight;
     }
     this.top = this.frame.current.scrollTop;

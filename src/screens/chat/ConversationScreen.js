@@ -20,6 +20,7 @@ import { useThread } from './useThread.js';
 import { useTyping } from './words.js';
 import { Bar } from './writing/Bar.js';
 import { MessageComposer } from './writing/MessageComposer.js';
+import { useEditing } from './writing/useEditing.js';
 import { useReplyTo } from './writing/useReplyTo.js';
 
 function Typing({ conversation }) {
@@ -38,7 +39,7 @@ function Conversation({ conversation, params, navigate }) {
   const isOnScreen = useWatched();
   const thread = useThread(conversation, params, isOnScreen);
   const [chosenId, choose] = useState(null);
-  const [editing, setEditing] = useState(null);
+  const [editing, setEditing] = useEditing(id, thread.messages);
   const [replyTo, setReplyTo] = useReplyTo(id);
   const chosen = chosenId && thread.messages?.find((message) => message.id === chosenId);
 

@@ -1,16 +1,17 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { showToast } from '../../components/Toasts.js';
-import { useT } from '../../hooks/useT.js';
-import { fetchPage } from '../../store/chat/taps.js';
+import { useStore } from 'react-redux';
 import { stretchAround } from '../../store/chat/threads.js';
-import { describeError } from '../../utils/errors.js';
 
 /** What the list reports, without a render: whether it `isFollowing` the end, and if not the `seq` at its `top`. */
-function createView() {
+export function createView() {
   const view = { isFollowing: true, update: (changes) => void Object.assign(view, changes) };
   return view;
+}
+
+function holdsAround(thread, seq) {
+  const { messages, isLatest } = stretchAround(thread, seq);
+  return !isLatest && messages.length > 1;
 }
 
 /**
@@ -18,11 +19,8 @@ function createView() {
  * stretch of the thread. One that `isPassing` shows until the right one has been fetched, and is not being read.
  * Messages are new after the `seq` in `newAfter`.
  */
-export function usePlace({ id, readSeq, unreadCount }, thread, params, isOnScreen) {
-  const t = useT();
+export function usePlace({ id, readSeq, unreadCount }, { thread, view, fetch }, params, isOnScreen) {
   const store = useStore();
-  const online = useSelector((state) => state.status.online);
-  const [view] = useState(createView);
   const linked = params.seq && { seq: Number(params.seq), marked: true };
   const unread = unreadCount > 0 && { seq: readSeq + 1 };
   const [place, setPlace] = useState(() => {
@@ -30,16 +28,15 @@ export function usePlace({ id, readSeq, unreadCount }, thread, params, isOnScree
     return { key: 0, ...(wanted.seq >= thread?.from ? wanted : { isPassing: Boolean(wanted) }) };
   });
 
+  const latestMove = useRef(null);
   const goTo = useCallback(
-    async (next, { passing } = {}) => {
+    async function move(next, { passing } = {}) {
       const held = () => store.getState().chat.threads[id];
-      if (next.seq < held()?.from) {
+      latestMove.current = next;
+      if (next.seq < held()?.from && !holdsAround(held(), next.seq)) {
         if (passing) setPlace(({ key }) => ({ key, isPassing: true }));
-        const failure = await store
-          .dispatch(fetchPage(id, next.seq + LIMITS.page / 2))
-          .catch((error) => error);
-        if (failure && next.marked) showToast(describeError(failure, t), 'error');
-        if (failure) return;
+        const hasCome = await fetch(next.seq + LIMITS.page / 2, () => move(next));
+        if (!hasCome || latestMove.current !== next) return;
       }
       const startOf = ({ seq }) => held() && stretchAround(held(), seq).messages[0];
       setPlace((before) => ({
@@ -47,7 +44,7 @@ export function usePlace({ id, readSeq, unreadCount }, thread, params, isOnScree
         key: before.key + Number(before.isPassing || startOf(before) !== startOf(next)),
       }));
     },
-    [store, id, t],
+    [store, id, fetch],
   );
 
   // Only what arrives before one's eyes is followed. Opening, coming back and catching up lead to the first unread.
@@ -59,14 +56,16 @@ export function usePlace({ id, readSeq, unreadCount }, thread, params, isOnScree
   const arrive = useEffectEvent(() => {
     const isNewLink = linked && followedParams.current !== params;
     followedParams.current = params;
-    const isLost = place.isPassing || (view.top && !thread.messages.some(({ seq }) => seq === view.top));
+    const isLost = place.isPassing
+      ? !latestMove.current
+      : view.top && !thread.messages.some(({ seq }) => seq === view.top);
     const resumed = view.top ? { seq: view.top } : { ...unread };
     const next = isNewLink ? linked : isLost ? resumed : view.isFollowing && unread;
     if (!next) return;
     view.update({ isFollowing: false, top: next.seq });
     goTo(next, { passing: !isNewLink });
   });
-  useLayoutEffect(() => void (visit && arrive()), [visit, params, online]);
+  useLayoutEffect(() => void (visit && arrive()), [visit, params]);
 
   return {
     ...{ place, view, newAfter: news.newAfter },

@@ -22,7 +22,7 @@ export function createListener({ dispatch, getState, myId, onChange }) {
   }
 
   function take(messages) {
-    dispatch(messagesHeard({ messages, myId }));
+    dispatch(messagesHeard({ messages, myId, watchedId: getState().banners.watchedId }));
     onChange(messages[0].conversationId);
   }
 

@@ -2,7 +2,7 @@
 import { createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { signedOut } from '../session.js';
 import { readUpTo, withChange, withFetched } from './summaries.js';
-import { threadFrom, withMessages } from './threads.js';
+import { threadFrom, trimmed, withMessages } from './threads.js';
 
 // All by conversation. `reads` has how far the member has read where the server has yet to be told.
 const initialState = { listed: false, summaries: {}, threads: {}, reads: {}, typing: {} };
@@ -65,13 +65,13 @@ export const chat = createSlice({
     },
 
     /** Takes one conversation's `messages`, in the order of their versions. */
-    messagesHeard(state, { payload: { messages, myId } }) {
+    messagesHeard(state, { payload: { messages, myId, watchedId } }) {
       const id = messages[0].conversationId;
       change(state.summaries, id, (held) =>
         messages.reduce((summary, each) => withChange(summary, each, myId), held),
       );
       change(state.threads, id, (thread) => ({
-        ...withMessages(thread, messages),
+        ...withMessages(id === watchedId ? thread : trimmed(thread), messages),
         version: messages.reduce(nextVersion, thread.version),
       }));
     },

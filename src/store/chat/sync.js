@@ -1,6 +1,5 @@
 // Fetches what the store lacks. Conversations are fetched one after another, so no reply overtakes an earlier one.
 import { LIMITS } from '@cadran/common/limits.js';
-import { isRefusal } from '../../services/outbox.js';
 import { backoff } from '../../utils/backoff.js';
 import { isDenial } from '../saved.js';
 import { chatActions as actions } from './slice.js';
@@ -13,6 +12,7 @@ const FETCHED_AHEAD = 12;
 export function createSync({ dispatch, getState, request, sendRead }) {
   const state = () => getState().chat;
   const doubted = new Set();
+  const pages = new Map();
   let listIsDue = false;
   let [busy, again, failures, timer, closed] = [false, false, 0, null, false];
 
@@ -36,9 +36,19 @@ export function createSync({ dispatch, getState, request, sendRead }) {
   }
 
   /** Fetches the page that ends `before` a message, or with none starts the thread afresh from the latest. */
-  async function fetchPage(id, before) {
+  async function readPage(id, before) {
     const page = { ...(await request({ url: `/conversations/${id}/messages`, params: { before } })), id };
     dispatch(before ? actions.pageFetched(page) : actions.latestFetched({ ...page, fetchedAt: Date.now() }));
+  }
+
+  function fetchPage(id, before) {
+    const key = `${id} ${before}`;
+    if (!pages.has(key))
+      pages.set(
+        key,
+        readPage(id, before).finally(() => pages.delete(key)),
+      );
+    return pages.get(key);
   }
 
   async function fetchChanges(id) {
@@ -54,16 +64,21 @@ export function createSync({ dispatch, getState, request, sendRead }) {
       dispatch(actions.changesFetched({ ...changes, id, after, heard: known[id].heard }));
   }
 
-  const unlessLost = (id, fetching) =>
-    fetching.catch((error) =>
-      isDenial(error) ? dispatch(actions.conversationsLost([id])) : Promise.reject(error),
-    );
-
   async function round() {
-    for (const [id, seq] of Object.entries(state().reads)) {
-      await sendRead(id, seq).catch((error) => isRefusal(error) || Promise.reject(error));
-      dispatch(actions.readSent({ id, seq }));
-    }
+    let failure;
+    // One conversation's trouble holds up no other. With no network, the rest can wait.
+    const attempt = (id, work) =>
+      work.catch((error) => {
+        if (isDenial(error)) dispatch(actions.conversationsLost([id]));
+        else if (error.status) failure = error;
+        else throw error;
+      });
+
+    for (const [id, seq] of Object.entries(state().reads))
+      await attempt(
+        id,
+        sendRead(id, seq).then(() => dispatch(actions.readSent({ id, seq }))),
+      );
     if (listIsDue) {
       listIsDue = false;
       await fetchList();
@@ -73,10 +88,11 @@ export function createSync({ dispatch, getState, request, sendRead }) {
     );
     for (const id of new Set([...doubted, ...late.map((summary) => summary.id)])) {
       doubted.delete(id);
-      await unlessLost(id, fetchChanges(id));
+      await attempt(id, fetchChanges(id));
     }
     for (const { id } of byActivity(state().summaries).slice(0, FETCHED_AHEAD))
-      if (!state().threads[id]) await unlessLost(id, fetchPage(id));
+      if (!state().threads[id]) await attempt(id, fetchPage(id));
+    if (failure) throw failure;
   }
 
   async function work() {

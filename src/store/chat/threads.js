@@ -3,6 +3,8 @@
 // its end came from a request, and not from a frame.
 import { glimpseOf } from '@cadran/common/chat/messages.js';
 
+const KEPT = 300;
+
 /** Where a `seq` is, or would go. */
 function placeOf(messages, seq) {
   let place = messages.length;
@@ -50,4 +52,11 @@ export function stretchAround({ messages, from }, seq) {
   while (follows(messages, start)) start -= 1;
   while (follows(messages, end)) end += 1;
   return { messages: messages.slice(start, end), isLatest: false };
+}
+
+/** Lets go of the start of a thread that has grown long. */
+export function trimmed(thread) {
+  if (thread.messages.length < 2 * KEPT) return thread;
+  const messages = stretchAround(thread).messages.slice(-KEPT);
+  return { ...thread, messages, from: messages[0].seq };
 }

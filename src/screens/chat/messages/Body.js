@@ -65,10 +65,16 @@ function WithCode({ body, names }) {
   return <Markdown rules={rules}>{treeOf(body)}</Markdown>;
 }
 
-export const Body = memo(function Body({ body, mentionNames: names }) {
+export const Body = memo(function Body({ body, mentionNames: names, onUnfold }) {
   const t = useT();
-  const [unfolded, unfold] = useState(null);
+  const [unfolded, setUnfolded] = useState(null);
   const shown = unfolded === body ? body : startOf(body);
+
+  function unfold() {
+    onUnfold();
+    setUnfolded(body);
+  }
+
   return (
     <>
       {shown.includes('`') ? (
@@ -78,7 +84,7 @@ export const Body = memo(function Body({ body, mentionNames: names }) {
           <Words text={shown} names={names} />
         </Text>
       )}
-      {shown !== body && <Button look="plain" label={t('common.readMore')} onPress={() => unfold(body)} />}
+      {shown !== body && <Button look="plain" label={t('common.readMore')} onPress={unfold} />}
     </>
   );
 });

@@ -38,7 +38,7 @@ function Footer({
   );
 }
 
-export function Bubble({ message, startsTurn, showsAuthor, tick, onChoose, onJump }) {
+export function Bubble({ message, startsTurn, showsAuthor, tick, onChoose, onJump, onUnfold }) {
   const t = useT();
   const { tones, colors, dark } = useTheme();
   const { id, authorName, body, mentionNames, replyTo, attachments, attachmentIds, deletedAt } = message;
@@ -63,7 +63,7 @@ export function Bubble({ message, startsTurn, showsAuthor, tick, onChoose, onJum
       {(attachments.length > 0 || attachmentIds?.length > 0) && (
         <Attachments key={id} message={message} onLongPress={choose} />
       )}
-      {Boolean(body) && <Body {...{ body, mentionNames }} />}
+      {Boolean(body) && <Body {...{ body, mentionNames, onUnfold }} />}
       {deletedAt && (
         <Text tone="grey" style={styles.deleted}>
           {t('chat.deleted')}

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { Awaiting } from '../../../components/Awaiting.js';
-import { IconButton } from '../../../components/Button.js';
+import { Button, IconButton } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { RADIUS, SHADOW, SPACE } from '../../../constants/themes.js';
 import { useT } from '../../../hooks/useT.js';
@@ -26,12 +26,21 @@ function ToLatest({ count, onPress }) {
   );
 }
 
+function Paging({ pages: { isLoading, error, retry } }) {
+  const t = useT();
+  return (
+    <View style={styles.paging}>
+      {isLoading && <ActivityIndicator aria-label={t('common.loading')} />}
+      {error && <Button icon="refresh" label={t('chat.notFetched')} onPress={retry} />}
+    </View>
+  );
+}
+
 function Messages({ conversation, thread, isOnScreen, onChoose }) {
   const dispatch = useDispatch();
   const { id, unreadCount } = conversation;
   const { place, view, isLatest, jumpTo, loadOlder, loadNewer } = thread;
   const rows = useRows(conversation, thread);
-  const online = useSelector((state) => state.status.online);
   const { Scroller } = usePlatform();
   const [inView, setInView] = useState([]);
 
@@ -48,23 +57,27 @@ function Messages({ conversation, thread, isOnScreen, onChoose }) {
   useEffect(() => void (isReading && dispatch(markRead(id, furthest))), [dispatch, id, furthest, isReading]);
 
   const [atStart, atEnd] = [shows(rows[0]), rows.slice(-2).some(shows)];
-  const ends = { onStartReached: () => online && loadOlder(), onEndReached: () => online && loadNewer() };
-  // The network may have been gone when the list reached an end.
+  // A list tells once of reaching an end, and its page may not have been fetched then.
   useEffect(() => {
-    if (atStart) ends.onStartReached();
-    if (atEnd) ends.onEndReached();
+    if (atStart) loadOlder();
+    if (atEnd) loadNewer();
   });
+
+  const onUnfold = useCallback(() => view.update({ isFollowing: false }), [view]);
 
   return (
     <View style={styles.fill}>
       <Scroller
-        {...{ rows, keyOf, view, isOnScreen, onViewed, ...ends }}
-        renderRow={(row) => <MessageRow {...row} onChoose={onChoose} onJump={jumpTo} />}
+        {...{ rows, keyOf, view, isOnScreen, onViewed }}
+        onStartReached={loadOlder}
+        onEndReached={loadNewer}
+        renderRow={(row) => <MessageRow {...row} {...{ onChoose, onUnfold }} onJump={jumpTo} />}
         target={place}
         indexOf={({ seq }) => rows.findIndex(({ message }) => message.seq >= seq)}
         isLatest={isLatest && !place.isPassing}
       />
-      {(!isLatest || (inView.length > 0 && !atEnd)) && (
+      <Paging pages={thread.pages} />
+      {(!isLatest || place.isPassing || (inView.length > 0 && !atEnd)) && (
         <ToLatest count={unreadCount} onPress={thread.goToLatest} />
       )}
     </View>
@@ -92,6 +105,7 @@ export function MessageList(props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  paging: { position: 'absolute', top: SPACE.sm, alignSelf: 'center', maxWidth: '90%' },
   waiting: { flex: 1, justifyContent: 'center', padding: SPACE.md, overflow: 'hidden' },
   toLatest: {
     position: 'absolute',

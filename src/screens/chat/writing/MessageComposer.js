@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button.js';
@@ -36,7 +37,8 @@ export function MessageComposer(props) {
   const mentions = useMentions(conversationId, writing);
   const field = useRef();
   const [tool, setTool] = useState(null);
-  const [selection, setSelection] = useState();
+  const [selection, setSelection] = useState({ start: writing.text.length, end: writing.text.length });
+  if (!useIsFocused() && tool) setTool(null);
   const closeTool = () => setTool(null);
 
   const aboutId = (editing ?? replyTo)?.id;

@@ -33,8 +33,8 @@ const LONGEST = LIMITS.voiceNoteSeconds;
 const allowRecording = (allowsRecording) => setAudioModeAsync({ ...AUDIO_MODE, allowsRecording });
 
 /**
- * Records from the moment it is shown, until the limit or until it is out of sight. A note that is neither sent
- * nor discarded by the time it closes goes to `onKeep`.
+ * Records from the moment it is shown, until the limit, and closes when out of sight. A note that is neither
+ * sent nor discarded by the time it closes goes to `onKeep`.
  */
 export function Recorder({ onSend, onKeep, onClose }) {
   const t = useT();
@@ -95,8 +95,8 @@ export function Recorder({ onSend, onKeep, onClose }) {
   }, [stage]);
 
   // Not left to the timer, which a phone suspends in the background.
-  const stopUnseen = useEffectEvent(() => stage === 'recording' && stop());
-  useEffect(() => () => void (isOnScreen && stopUnseen()), [isOnScreen]);
+  const closeUnseen = useEffectEvent(() => stage !== 'starting' && onClose());
+  useEffect(() => void (isOnScreen || closeUnseen()), [isOnScreen]);
 
   function discard() {
     take.current.fate = 'discarded';

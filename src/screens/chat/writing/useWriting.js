@@ -11,7 +11,7 @@ import { draftDropped, draftKept } from '../../../store/drafts.js';
 import { addUpload } from '../../../store/uploads.js';
 import { describeError } from '../../../utils/errors.js';
 import { useDemandUploads } from '../../uploads/AttachmentsField.js';
-import { BLANK, draftKeyOf, messageOf, retyped, writingOf } from './writing.js';
+import { BLANK, draftKeyOf, editKeyOf, messageOf, retyped } from './writing.js';
 
 const TYPING_SHOWN_EVERY = 3 * SECOND;
 
@@ -22,13 +22,13 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
   const store = useStore();
   const demandUploads = useDemandUploads();
   const group = draftKeyOf(conversationId);
-  const key = editing ? `chat edit ${editing.id}` : group;
+  const key = editing ? editKeyOf(conversationId) : group;
   const [failure, setFailure] = useState(null);
   const shownTypingAt = useRef(-Infinity);
 
   // The store's draft is the one copy, so tabs agree. One that is `leaving` for the outbox no longer shows.
-  const [leaving, setLeaving] = useState(null);
-  const shown = (values) => (values && values !== leaving ? values : editing ? writingOf(editing) : BLANK);
+  const [leaving, setLeaving] = useState([]);
+  const shown = (values) => (values && !leaving.includes(values) ? values : BLANK);
   const writing = shown(useSelector((state) => state.drafts[key]?.values));
   const stored = () => store.getState().drafts[key]?.values;
   const drop = () => dispatch(draftDropped(key));
@@ -59,9 +59,9 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
   }
 
   async function queue(message) {
-    await dispatch(sendMessage(randomUUID(), conversationId, { ...message, replyTo }));
     shownTypingAt.current = -Infinity;
     onDone();
+    await dispatch(sendMessage(randomUUID(), conversationId, { ...message, replyTo }));
     onSent();
   }
 
@@ -81,10 +81,10 @@ export function useWriting({ conversationId, editing, replyTo, onDone, onSent })
     if (editing) return saveEdit(message);
     if (!message.body && attachmentIds.length === 0) return undefined;
     demandUploads(attachmentIds);
-    setLeaving(sent);
+    setLeaving((others) => [...others, sent]);
     return queue({ ...message, ...(attachmentIds.length > 0 && { attachmentIds }) })
       .then(() => stored() === sent && drop())
-      .finally(() => setLeaving(null));
+      .finally(() => setLeaving((all) => all.filter((each) => each !== sent)));
   }
 
   const explain = (error) => setFailure(describeError(error, t));

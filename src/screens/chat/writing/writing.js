@@ -9,6 +9,7 @@ const LONGEST_ASKED = 80;
 export const BLANK = { text: '', picks: [], attachmentIds: [] };
 
 export const draftKeyOf = (conversationId) => `chat ${conversationId}`;
+export const editKeyOf = (conversationId) => `chat edit ${conversationId}`;
 
 const endOf = ({ start, name }) => start + name.length + 1;
 
