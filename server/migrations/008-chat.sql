@@ -1,5 +1,6 @@
 ALTER TABLE members ADD "photoId" uuid REFERENCES attachments ON DELETE SET NULL;
 CREATE INDEX ON members ("photoId") WHERE "photoId" IS NOT NULL;
+CREATE INDEX ON members ("workspaceId", department) WHERE "deactivatedAt" IS NULL;
 
 CREATE TABLE conversations (
   id uuid PRIMARY KEY,

@@ -1,4 +1,5 @@
 import { literal } from 'sequelize';
+import sql from 'sql-template-tag';
 import { sequelize, takeTurn, transact } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { createOnce, insert, insertAll, update } from '../../core/database/records.js';
@@ -100,5 +101,11 @@ export async function listOpenChannels(viewer, query) {
   return { ...page, items: page.items.map(({ sortName, ...channel }) => channel) };
 }
 
-export const listMembers = async (viewer, id, query) =>
-  listFaces(viewer, query, (await findRoom(viewer, id)).memberIds);
+export async function listMembers(viewer, id, query) {
+  await findRoom(viewer, id, undefined, sql`id`);
+  return listFaces(
+    viewer,
+    query,
+    `SELECT unnest("memberIds") FROM conversations WHERE id = ${sequelize.escape(id)}`,
+  );
+}

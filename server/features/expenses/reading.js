@@ -52,6 +52,6 @@ export async function totalExpenses(viewer, filters) {
     SELECT CASE WHEN "reimbursedAt" IS NULL THEN status ELSE 'reimbursed' END AS stage, currency,
       count(*)::int AS count, sum(amount) AS amount
     FROM expenses AS expense WHERE ${expenses.shows(viewer, 'expense')} AND ${matches(filters)}
-    GROUP BY 1, 2 ORDER BY 1, 2`);
+    GROUP BY status, "reimbursedAt" IS NULL, currency ORDER BY 1, 2`);
   return { items: rows.map((row) => ({ ...row, amount: inCurrency(row.amount, row.currency) })) };
 }

@@ -1,4 +1,5 @@
 import { PHOTO } from '@cadran/common/schemas/members.js';
+import { literal } from 'sequelize';
 import sql from 'sql-template-tag';
 import { definePolicy, may, reaches } from '../../core/access/policy.js';
 import { accessChanged } from '../../core/access/viewers.js';
@@ -92,9 +93,11 @@ export async function facesOf(viewer, ids) {
   return (id) => faces.get(id);
 }
 
-/** The faces of the active members among `ids`, by name. */
-export async function listFaces(viewer, query, ids) {
-  const where = allOf({ workspaceId: viewer.workspaceId, id: ids }, ACTIVE, matching(query.q, ['name']));
+/** The faces of the active members whose ids a `subquery` gives, by name. */
+export async function listFaces(viewer, query, subquery) {
+  // Written so, PostgreSQL goes through the members in order and stops at a page, instead of sorting them all.
+  const isAmong = literal(`(id IN (${subquery})) IS TRUE`);
+  const where = allOf({ workspaceId: viewer.workspaceId }, isAmong, ACTIVE, matching(query.q, ['name']));
   const page = await findPage(Member, query, { where, attributes, order: BY_NAME });
   return { ...page, items: page.items.map((member) => faceOf(viewer, member)) };
 }
