@@ -19,13 +19,19 @@ export function defineModel(tableName, attributes) {
 const asIso = (text) =>
   `${text.slice(0, 10)}T${text.slice(11, 19)}.${`${text.slice(20, -3)}000`.slice(0, 3)}Z`;
 
+function afterConnect(client) {
+  client.setTypeParser(pg.types.builtins.TIMESTAMPTZ, asIso);
+  // PostgreSQL says that it is ending a connection a moment before it does, and the pool would lend it meanwhile.
+  client.connection.on('errorMessage', ({ code }) => code?.startsWith('57P') && client.end());
+}
+
 export async function openDatabase(url) {
   sequelize = new Sequelize(url, {
     logging: false,
     // Rows are plain objects everywhere: building model instances doubles the cost of a list.
     query: { raw: true },
     define: { timestamps: false },
-    hooks: { afterConnect: (connection) => connection.setTypeParser(pg.types.builtins.TIMESTAMPTZ, asIso) },
+    hooks: { afterConnect },
     pool: { max: 10, acquire: 10_000, idle: 60_000 },
     dialectOptions: { application_name: 'cadran', keepAlive: true, connectionTimeoutMillis: 5000 },
   });
