@@ -30,8 +30,9 @@ export const BILLING_EXAMPLES = {
 };
 
 /** Gives the administrator invoices and a payslip, and the values that the addresses of their screens take. */
-export async function giveBilling({ admin }) {
+export async function giveBilling({ admin, report }) {
   await sentInvoice(admin, { dueDate: '2025-01-31' });
+  await publishPayslip(admin, report);
   return {
     'invoices/:id': (await draftInvoice(admin, { taxRate: '0.2' })).id,
     'payslips/:id': (await publishPayslip(admin, admin)).id,
