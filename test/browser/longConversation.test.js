@@ -19,7 +19,7 @@ async function settledPlaces() {
   const places = () =>
     [...document.querySelectorAll('article')]
       .map((row) => [
-        Number(/Message (\d+)\./.exec(row.textContent)?.[1]),
+        Number(/.*Message (\d+)\./.exec(row.textContent)?.[1]),
         Math.round(row.getBoundingClientRect().bottom),
       ])
       .filter(([number, bottom]) => number && bottom > 60 && bottom < 780);
