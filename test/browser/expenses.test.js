@@ -210,3 +210,19 @@ test('a recurrence from the past asks before it catches up, and correcting one o
   await app.open(`expenses/${draft.id}`);
   await app.sees(/^Next draft/);
 });
+
+test('an expense is approved with a note, which its author reads', async (t) => {
+  const { manager, report } = await createCompany(server);
+  const { id } = await submitExpense(report);
+  const approver = await openAppAs(t, server, manager);
+  await approver.open('approvals');
+  await approver.tap('Approve with a note');
+  await approver.fill({ 'Note (optional)': 'Keep the receipt next time.' });
+  await approver.tap('Approve');
+  await approver.sees('Request approved.');
+
+  const author = await openAppAs(t, server, report);
+  await author.open(`expenses/${id}`);
+  await author.sees(/Keep the receipt next time/);
+  assertHas(await report.api.get(`/expenses/${id}`), { status: 'approved' });
+});

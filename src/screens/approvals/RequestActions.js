@@ -21,22 +21,23 @@ function useVerb(verb, { id, requestType, askedAt }) {
   };
 }
 
-function RejectDialog({ request, onClose }) {
+const VERDICTS = {
+  approve: { draft: 'approval', title: 'approvals.approveTitle', label: 'approvals.approve', tone: 'blue' },
+  reject: { draft: 'rejection', title: 'approvals.rejectTitle', label: 'approvals.reject', tone: 'red' },
+};
+
+function NoteDialog({ verb, request, onClose }) {
   const t = useT();
-  const reject = useVerb('reject', request);
+  const { draft, title, label, tone } = VERDICTS[verb];
+  const decide = useVerb(verb, request);
   const form = useForm({
-    draft: `rejection ${request.id}`,
+    draft: `${draft} ${request.id}`,
     schema: decision,
     defaults: { note: '' },
-    submit: (input) => reject(input).then(onClose),
+    submit: (input) => decide(input).then(onClose),
   });
   return (
-    <FormDialog
-      form={form}
-      title={t('approvals.rejectTitle')}
-      onClose={onClose}
-      action={{ label: t('approvals.reject'), tone: 'red' }}
-    >
+    <FormDialog form={form} title={t(title)} onClose={onClose} action={{ label: t(label), tone }}>
       <TextField
         form={form}
         name="note"
@@ -51,14 +52,15 @@ function RejectDialog({ request, onClose }) {
 export function Decision({ request, resting }) {
   const t = useT();
   const approve = useAction(useVerb('approve', request));
-  const [rejecting, setRejecting] = useState(false);
+  const [verb, setVerb] = useState(null);
   return (
     <>
       <ButtonPair
-        secondary={{ label: t('approvals.reject'), tone: 'red', onPress: () => setRejecting(true) }}
+        secondary={{ label: t('approvals.reject'), tone: 'red', onPress: () => setVerb('reject') }}
         primary={{ label: t('approvals.approve'), ...approve, disabled: resting || approve.busy }}
       />
-      {rejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
+      <Button look="plain" label={t('approvals.withNote')} onPress={() => setVerb('approve')} />
+      {verb && <NoteDialog {...{ verb, request }} onClose={() => setVerb(null)} />}
     </>
   );
 }
