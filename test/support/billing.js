@@ -32,10 +32,10 @@ export const BILLING_EXAMPLES = {
 /** Gives the administrator invoices and a payslip, and the values that the addresses of their screens take. */
 export async function giveBilling({ admin, report }) {
   await sentInvoice(admin, { dueDate: '2025-01-31' });
-  await publishPayslip(admin, report);
+  const { period } = await publishPayslip(admin, report, { period: '2026-12' });
   return {
     'invoices/:id': (await draftInvoice(admin, { taxRate: '0.2' })).id,
     'payslips/:id': (await publishPayslip(admin, admin)).id,
-    ':period': '2027-01',
+    ':period': period,
   };
 }
