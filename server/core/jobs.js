@@ -25,6 +25,14 @@ export const enqueue = (name, payload, transaction) =>
     transaction,
   );
 
+/** The same for one job with each of these payloads, in one statement. They wait behind jobs queued one by one. */
+export const enqueueAll = (name, payloads, transaction) =>
+  runPrepared(
+    'SELECT count(graphile_worker.add_job($1, payload, priority := 1)) FROM json_array_elements($2::json) AS payload',
+    [name, JSON.stringify(payloads)],
+    transaction,
+  );
+
 /** Runs jobs, each `{ name, run, schedule? }` with a cron schedule. Gives the function that stops them. */
 export async function startJobs(jobs) {
   const runner = await run({

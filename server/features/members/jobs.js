@@ -1,4 +1,4 @@
-import { enqueue } from '../../core/jobs.js';
+import { enqueueAll } from '../../core/jobs.js';
 import { runtime } from '../../core/runtime.js';
 import { findAccount } from './accounts.js';
 import { mailSignInChange } from './signInChanges.js';
@@ -19,10 +19,11 @@ const sendInvitation = {
   },
 };
 
-export async function invite(viewer, member, transaction) {
+export async function invite(viewer, members, transaction) {
   if (!runtime.mailer) return;
   const from = { locale: viewer.locale, inviter: viewer.name, workspace: viewer.workspace.name };
-  await enqueue(sendInvitation.name, { memberId: member.id, ...from }, transaction);
+  const payloads = members.map(({ id }) => ({ memberId: id, ...from }));
+  await enqueueAll(sendInvitation.name, payloads, transaction);
 }
 
 export const jobs = [sendInvitation, mailSignInChange];

@@ -73,7 +73,7 @@ export async function createMember(viewer, { id, password, ...profile }) {
     const row = { ...record, ...profile, ...secret };
     if (row.managerId) await demandSoundManager(viewer, row, transaction);
     const after = await insert(Member, row, { transaction });
-    if (!password) await invite(viewer, after, transaction);
+    if (!password) await invite(viewer, [after], transaction);
     await afterChange(viewer, 'member.added', { before: {}, after }, transaction);
     return after;
   });
