@@ -4,7 +4,7 @@ import { allows } from '@cadran/common/permissions.js';
 import { MINUTE } from '@cadran/common/time.js';
 import { byRank, isDue, OPEN_STATUSES } from '@cadran/common/work/tasks.js';
 import { queryOf } from '../utils/filters.js';
-import { folded } from '../utils/text.js';
+import { folded } from '@cadran/common/text.js';
 import { homeApi } from './homeApi.js';
 import { savedKey } from './saved.js';
 import { selectTaskView } from './taskView.js';

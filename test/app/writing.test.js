@@ -11,7 +11,7 @@ import {
   withPick,
   writingOf,
 } from '../../src/screens/chat/writing/writing.js';
-import { startsWords } from '../../src/utils/text.js';
+import { startsWords } from '@cadran/common/text.js';
 
 const [first, second] = [randomUUID(), randomUUID()].map((id) => ({ id, name: 'Hélène Roux' }));
 const typed = (writing, more) => retyped(writing, writing.text + more);

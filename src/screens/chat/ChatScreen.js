@@ -12,7 +12,7 @@ import { UNREACHABLE } from '../../services/http.js';
 import { byActivity } from '../../store/chat/summaries.js';
 import { catchUpOnChat } from '../../store/chat/taps.js';
 import { directoryApi } from '../../store/directoryApi.js';
-import { holdsWords } from '../../utils/text.js';
+import { holdsWords } from '@cadran/common/text.js';
 import { ConversationRow } from './ConversationRow.js';
 import { useMessageMember } from './useConversation.js';
 import { draftKeyOf } from './writing/writing.js';

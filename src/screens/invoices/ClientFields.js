@@ -8,7 +8,7 @@ import { Row } from '../../components/Row.js';
 import { useList } from '../../hooks/useData.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
-import { folded } from '../../utils/text.js';
+import { folded } from '@cadran/common/text.js';
 import { clientValues, isBlank } from './invoiceValues.js';
 
 const MOST_OFFERED = 3;

@@ -11,7 +11,7 @@ import { useT } from '../../../hooks/useT.js';
 import { usePlatform } from '../../../platform/context.js';
 import { chatApi } from '../../../store/chatApi.js';
 import { directoryApi } from '../../../store/directoryApi.js';
-import { startsWords } from '../../../utils/text.js';
+import { startsWords } from '@cadran/common/text.js';
 import { useMembers } from '../useMembers.js';
 import { askedAt } from './writing.js';
 
