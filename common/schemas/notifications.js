@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   'due_dates',
   'tickets',
   'shares',
+  'assets',
   'missed_clock_outs',
   'requests',
   'decisions',

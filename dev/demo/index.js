@@ -1,3 +1,4 @@
+import { assets } from './assets.js';
 import { attendance } from './attendance.js';
 import { billing } from './billing.js';
 import { chat } from './chat.js';
@@ -23,6 +24,7 @@ const AREAS = [
   work,
   drive,
   tickets,
+  assets,
   chat,
   billing,
   expenses,

@@ -1,5 +1,6 @@
 import { messages } from '../core/messages.js';
 import * as approvals from './approvals/index.js';
+import * as assets from './assets/index.js';
 import * as attachments from './attachments/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
@@ -33,6 +34,7 @@ const features = [
   expenses,
   invoices,
   payslips,
+  assets,
   drive,
   attachments,
   previews,

@@ -61,6 +61,11 @@ export const STATUSES = {
     resolved: status('check-circle', 'green', 'tickets.statuses.resolved'),
     closed: status('archive-outline', 'grey', 'tickets.statuses.closed'),
   },
+  asset: {
+    available: status('package-variant-closed', 'green', 'assets.statuses.available'),
+    assigned: status('account-check-outline', 'blue', 'assets.statuses.assigned'),
+    retired: status('archive-outline', 'grey', 'assets.statuses.retired'),
+  },
   invoice: {
     draft: status('pencil-outline', 'grey', 'invoices.statuses.draft'),
     sent: status('send-outline', 'blue', 'invoices.statuses.sent'),

@@ -1,5 +1,6 @@
 import { createTranslators } from '@cadran/common/i18n/translator.js';
 import { approvals } from './approvals.js';
+import { assets } from './assets.js';
 import { attendance } from './attendance.js';
 import { auth } from './auth.js';
 import { chat } from './chat.js';
@@ -44,6 +45,7 @@ export const catalogues = [
   reimbursements,
   invoices,
   payslips,
+  assets,
   home,
   leave,
   leaveBalances,

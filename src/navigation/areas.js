@@ -1,4 +1,5 @@
 import * as approvals from '../screens/approvals/navigation.js';
+import * as assets from '../screens/assets/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
 import * as chat from '../screens/chat/navigation.js';
 import * as directory from '../screens/directory/navigation.js';
@@ -38,6 +39,7 @@ export const SCREENS = [
   expenses,
   invoices,
   payslips,
+  assets,
   approvals,
   team,
   members,

@@ -12,6 +12,8 @@ export const NOW = `${TODAY}T23:00:00+02:00`;
 const EXAMPLES = {
   ...BILLING_EXAMPLES,
   ...LEAVE_EXAMPLES,
+  'POST /assets': () => ({ serial: randomUUID() }),
+  'PATCH /assets/:id': () => ({ serial: randomUUID() }),
   'POST /attendance/clock-in': () => ({ offline: true }),
   'POST /attendance/clock-out': () => ({ offline: true }),
   'POST /auth/login': ({ credentials }) => credentials,

@@ -117,6 +117,7 @@ export async function createShowcase(server) {
     'attachments/:id': (await upload(admin, 'Lobby plan.txt', 'The ceiling is 5 m high.')).id,
     'files/:id': folder.id,
     'tickets/:id': ticket.id,
+    'equipment/:id': (await admin.api.post('/assets', { name: 'Laser level', assignedTo: admin.id })).id,
     'chat/:id': (await giveChat(company)).id,
     'directory/:id': report.id,
     'expenses/:id': (await giveExpenses(company)).id,

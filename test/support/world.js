@@ -30,6 +30,7 @@ const COMES_AFTER = {
 /** What an id in a body or a query refers to: a resource, or the member whom the request is about. */
 const REFERENCES = {
   actorId: 'member',
+  assignedTo: 'member',
   assigneeId: 'member',
   attachmentId: '/attachments',
   fileId: '/attachments',

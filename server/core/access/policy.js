@@ -80,5 +80,14 @@ export function definePolicy({ model, module, owners }) {
       const ownerIds = [...new Set([...ownersOf(record), ...ownersOf(before)])];
       publish({ workspaceId: record.workspaceId, module, id: record.id, ownerIds }, transaction);
     },
+
+    /** One hint for records that changed together. It names the workspace, as few may see them all. */
+    announceAll(records, transaction) {
+      if (records.length === 0) return;
+      const [{ id, workspaceId }] = records;
+      const ownerIds = [...new Set(records.flatMap(ownersOf))];
+      const isOne = records.every((record) => record.id === id);
+      publish({ workspaceId, module, id: isOne ? id : workspaceId, ownerIds }, transaction);
+    },
   };
 }

@@ -1,4 +1,5 @@
 // The one way to notify. All of it runs on the caller's transaction, and takes no other connection.
+import { randomUUID } from 'node:crypto';
 import sql, { empty } from 'sql-template-tag';
 import { sees } from '../../core/access/policy.js';
 import { every, rowsOf } from '../../core/database/statements.js';
@@ -16,9 +17,15 @@ const TOO_LONG = /^(.{255}).+$/su;
 
 const excerpt = (key, value) => (typeof value === 'string' ? value.replace(TOO_LONG, '$1…') : value);
 
-const sendNotification = defineFrame('notification', (viewers, id) =>
-  Promise.all(viewers.map((viewer) => findNotification(viewer, sql`id = ${id}`))),
-);
+const sendNotification = defineFrame('notification', (viewers, id) => {
+  const condition = id.once ? sql`once = ${id.once}` : sql`id = ${id}`;
+  return Promise.all(viewers.map((viewer) => findNotification(viewer, condition)));
+});
+
+function mayRead(member, { type, record }) {
+  const { module, ownersOf } = notificationTypes.get(type).policy;
+  return sees(member, { workspaceId: record.workspaceId, module, ownerIds: ownersOf(record) });
+}
 
 /**
  * Tells the members in `to` about a record, but for the `actor` (a viewer, or null for a job), those who have
@@ -53,6 +60,38 @@ export async function notify(actor, { type, record, to, params = {}, once = null
   );
   for (const { id, memberId } of stored) sendNotification([memberId], id, transaction);
   return stored.map(({ memberId }) => memberId);
+}
+
+/** As `notify`, for any number of `{ type, record, to, params }` of one kind, each to a different member. */
+export async function notifyEach(actor, notices, transaction) {
+  const others = notices.filter(({ to }) => to !== actor.id);
+  if (others.length === 0) return;
+  const access = await accessOf(
+    actor.workspace,
+    others.map(({ to }) => to),
+    transaction,
+  );
+  const readers = new Map(access.map((member) => [member.id, member]));
+  const rows = others
+    .filter((notice) => readers.has(notice.to) && mayRead(readers.get(notice.to), notice))
+    .map(({ type, record, to, params }) => ({ type, recordId: record.id, memberId: to, params }));
+
+  // They share a `once`, so that one event stands for them all.
+  const once = randomUUID();
+  const stored = await rowsOf(
+    sql`INSERT INTO notifications
+        (id, "workspaceId", "memberId", "actorId", type, "recordId", params, once, "createdAt")
+      SELECT gen_random_uuid(), ${actor.workspaceId}, "memberId", ${actor.id}, type, "recordId", params,
+        ${once}, ${new Date()}
+      FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(rows, excerpt)}) AS given
+      WHERE ${leftOn(sql`given."memberId"`, notificationTypes.get(others[0].type).kind)} RETURNING "memberId"`,
+    transaction,
+  );
+  sendNotification(
+    stored.map(({ memberId }) => memberId),
+    { once },
+    transaction,
+  );
 }
 
 // Clients choose ids, so records of two tables can share one.

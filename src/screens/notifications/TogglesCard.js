@@ -16,6 +16,7 @@ const TOGGLE_ICONS = {
   due_dates: 'calendar-today',
   tickets: 'lifebuoy',
   shares: 'folder-account-outline',
+  assets: 'laptop',
   missed_clock_outs: 'clock-alert-outline',
   requests: 'send-clock-outline',
   decisions: 'check-decagram-outline',

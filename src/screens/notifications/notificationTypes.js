@@ -34,6 +34,8 @@ export const NOTIFICATION_TYPES = {
   task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
   project_joined: { icon: 'briefcase-account-outline', tone: 'blue', screen: 'Project' },
   folder_shared: { icon: 'folder-account-outline', tone: 'blue', screen: 'Folder' },
+  asset_assigned: { icon: 'laptop', tone: 'blue', screen: 'Asset' },
+  assets_assigned: { icon: 'laptop', tone: 'blue', screen: 'MyAssets' },
   ticket_raised: { icon: 'lifebuoy', tone: 'orange', screen: 'Ticket' },
   ticket_assigned: { icon: 'account-arrow-left-outline', tone: 'blue', screen: 'Ticket' },
   ticket_handed_on: { icon: 'account-arrow-right-outline', tone: 'blue', screen: 'Ticket' },
