@@ -26,6 +26,8 @@ export const LIMITS = {
   leaveDays: 366,
   leaveYears: { back: 2, ahead: 3 },
   timeEntryMinutes: 24 * 60,
+  meetingHours: 24,
+  meetingLink: 2000,
   expenseAmount: 100_000,
   expenseYears: { back: 5, ahead: 1 },
   receiptBytes: 10 * MIB,

@@ -8,6 +8,7 @@ export const NOTIFICATION_KINDS = [
   'comments',
   'due_dates',
   'tickets',
+  'meetings',
   'shares',
   'assets',
   'missed_clock_outs',

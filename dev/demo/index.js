@@ -6,6 +6,7 @@ import { corrections } from './corrections.js';
 import { drive } from './drive.js';
 import { expenses } from './expenses.js';
 import { leave } from './leave.js';
+import { meetings } from './meetings.js';
 import { members } from './members.js';
 import { routine } from './routine.js';
 import { shifts } from './shifts.js';
@@ -25,6 +26,7 @@ const AREAS = [
   drive,
   tickets,
   assets,
+  meetings,
   chat,
   billing,
   expenses,

@@ -11,6 +11,7 @@ import * as expenses from './expenses/index.js';
 import * as home from './home/index.js';
 import * as invoices from './invoices/index.js';
 import * as leave from './leave/index.js';
+import * as meetings from './meetings/index.js';
 import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
 import * as payslips from './payslips/index.js';
@@ -31,6 +32,7 @@ const features = [
   work,
   chat,
   tickets,
+  meetings,
   expenses,
   invoices,
   payslips,

@@ -66,6 +66,17 @@ export const STATUSES = {
     assigned: status('account-check-outline', 'blue', 'assets.statuses.assigned'),
     retired: status('archive-outline', 'grey', 'assets.statuses.retired'),
   },
+  meeting: {
+    scheduled: status('calendar-outline', 'blue', 'meetings.stages.scheduled'),
+    running: status('progress-clock', 'green', 'meetings.stages.running'),
+    over: status('check-circle', 'grey', 'meetings.stages.over'),
+    cancelled: status('cancel', 'red', 'meetings.stages.cancelled'),
+  },
+  answer: {
+    yes: status('check-circle', 'green', 'meetings.answers.yes'),
+    no: status('close-circle', 'red', 'meetings.answers.no'),
+    none: status('timer-sand', 'orange', 'meetings.answers.none'),
+  },
   invoice: {
     draft: status('pencil-outline', 'grey', 'invoices.statuses.draft'),
     sent: status('send-outline', 'blue', 'invoices.statuses.sent'),

@@ -13,6 +13,7 @@ import { home } from './home.js';
 import { invoices } from './invoices.js';
 import { leave } from './leave.js';
 import { leaveBalances } from './leaveBalances.js';
+import { meetings } from './meetings.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
 import { payslips } from './payslips.js';
@@ -49,6 +50,7 @@ export const catalogues = [
   home,
   leave,
   leaveBalances,
+  meetings,
   members,
   notifications,
   reminders,

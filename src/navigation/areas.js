@@ -7,6 +7,7 @@ import * as expenses from '../screens/expenses/navigation.js';
 import * as files from '../screens/files/navigation.js';
 import * as invoices from '../screens/invoices/navigation.js';
 import * as leave from '../screens/leave/navigation.js';
+import * as meetings from '../screens/meetings/navigation.js';
 import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
 import * as payslips from '../screens/payslips/navigation.js';
@@ -32,6 +33,7 @@ export const SCREENS = [
   leave,
   tasks,
   projects,
+  meetings,
   tickets,
   files,
   chat,

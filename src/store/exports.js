@@ -1,12 +1,15 @@
 import { MINUTE } from '@cadran/common/time.js';
 
-/** Asks the server for a CSV file, and hands it to the device under `name`. */
-export const saveExport =
-  (request, name) =>
+/** Asks the server for a text, and hands it to the device as the `file`, `{ name, mime }`. */
+export const saveReply =
+  (request, file, rewrite = (text) => text) =>
   async (dispatch, getState, { account, platform }) => {
-    const csv = await account.current.client.request({ ...request, timeout: 2 * MINUTE });
-    // Decoding may have dropped the byte order mark, by which Excel knows UTF-8.
+    const text = await account.current.client.request({ ...request, timeout: 2 * MINUTE });
     await platform.viewer
-      .saveText(csv.replace(/^\ufeff?/, '\ufeff'), { name, mime: 'text/csv' })
+      .saveText(rewrite(text), file)
       .catch(() => Promise.reject({ status: 0, code: 'device' }));
   };
+
+// Decoding may have dropped the byte order mark, by which Excel knows UTF-8.
+export const saveExport = (request, name) =>
+  saveReply(request, { name, mime: 'text/csv' }, (csv) => csv.replace(/^\ufeff?/, '\ufeff'));

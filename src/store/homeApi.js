@@ -8,6 +8,7 @@ export const homeApi = addEndpoints(
     'shifts',
     'tasks',
     'tickets',
+    'meetings',
     'files',
     'projects',
     'payslips',

@@ -12,6 +12,7 @@ import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { ROLES } from '@cadran/common/permissions.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
+import { ANSWERS, MEETING_TIMES } from '@cadran/common/schemas/meetings.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES, REQUEST_TYPE_NAMES } from '@cadran/common/schemas/requests.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
@@ -91,6 +92,10 @@ const ENDINGS = {
   'expenses.recurrences.': RECURRENCES,
   'expenses.totals.': [...EXPENSE_STATUSES, 'reimbursed'],
   'chat.files.': FILE_KINDS,
+  'meetings.choices.': ANSWERS,
+  'meetings.emptyTitle.': MEETING_TIMES,
+  'meetings.tally.': [...ANSWERS, 'none'],
+  'meetings.times.': MEETING_TIMES,
   'members.roleHints.': ROLES,
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,

@@ -8,6 +8,8 @@ import { LEAVE_EXAMPLES } from './leave.js';
 export const TODAY = '2027-06-16';
 export const NOW = `${TODAY}T23:00:00+02:00`;
 
+const MEETING = { start: '2027-06-17T08:00:00Z', end: '2027-06-17T09:00:00Z', link: 'https://example.com' };
+
 /** What a route needs that its schema doesn't tell. `undefined` leaves a field out. */
 const EXAMPLES = {
   ...BILLING_EXAMPLES,
@@ -28,6 +30,8 @@ const EXAMPLES = {
   'PATCH /expenses/:id': () => ({ category: 'travel' }),
   'POST /files': ({ id }) => ({ name: `Of ${id} ${randomUUID()}`, parentId: null, attachmentId: undefined }),
   'PATCH /tickets/:id': () => ({ assigneeId: undefined, status: 'closed' }),
+  'POST /meetings': () => MEETING,
+  'PATCH /meetings/:id': () => MEETING,
   'POST /notifications/read': () => ({ recordId: undefined }),
   'POST /tasks': () => ({ parentId: undefined }),
   'PATCH /tasks/:id': () => ({ parentId: undefined, status: 'in_progress' }),

@@ -83,6 +83,11 @@ async function giveFiles({ admin, report }) {
   return { folder, ticket: await report.api.post('/tickets', { title: 'No heating', attachmentIds }) };
 }
 
+function giveMeeting({ admin, report, workspace: { timeZone } }) {
+  const start = iso(instantAt(addDays(dateIn(Date.now(), timeZone), 3), '10:00', timeZone));
+  return admin.api.post('/meetings', { title: 'Site visit', place: 'Hotel', start, inviteeIds: [report.id] });
+}
+
 function addressOf(pattern, values) {
   return pattern.replace(/:\w+/g, (parameter, position) => {
     const key = parameter === ':id' ? pattern.slice(0, position) + parameter : parameter;
@@ -118,6 +123,7 @@ export async function createShowcase(server) {
     'files/:id': folder.id,
     'tickets/:id': ticket.id,
     'equipment/:id': (await admin.api.post('/assets', { name: 'Laser level', assignedTo: admin.id })).id,
+    'meetings/:id': (await giveMeeting(company)).id,
     'chat/:id': (await giveChat(company)).id,
     'directory/:id': report.id,
     'expenses/:id': (await giveExpenses(company)).id,

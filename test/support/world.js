@@ -41,6 +41,7 @@ const REFERENCES = {
   addMemberIds: 'member',
   removeMemberIds: 'member',
   mentions: 'member',
+  inviteeIds: 'member',
   replyToId: '/messages',
   reporterId: 'member',
   ticketHandlerId: 'member',
@@ -69,6 +70,12 @@ export function worldOf({ admin }) {
     return (await member.api.get('/notifications')).items[0].id;
   }
 
+  /** Nobody answers a meeting of their own. */
+  async function newInvitationId(member) {
+    const route = named('POST /meetings');
+    return (await send(admin, route, await input(route, member))).body.id;
+  }
+
   async function newRecordId(resource, member) {
     if (resource === '/directory') return member.id;
     if (resource === '/notifications') return newNotificationId(member);
@@ -94,6 +101,7 @@ export function worldOf({ admin }) {
       return (await perform(named(COMES_AFTER[route.name]), member)).id;
     if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
     if (route.path === '/me/photo') return (await upload(member, 'Me.png', DOT_PNG)).id;
+    if (route.path === '/meetings/:id/response') return newInvitationId(member);
     if (name === 'receiptId') return (await upload(member, `Of ${member.id}.png`, DOT_PNG)).id;
     const references = { ...REFERENCES, parentId: `/${route.path.split('/')[1]}` };
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : references[name];

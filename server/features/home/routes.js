@@ -5,6 +5,8 @@ import { day, sheet } from '../attendance/replies.js';
 import { attendanceAtHome } from '../attendance/timesheets.js';
 import { me } from '../auth/replies.js';
 import { presentMe } from '../auth/viewer.js';
+import { meetingsAtHome } from '../meetings/reading.js';
+import { meetingAtHome } from '../meetings/replies.js';
 import { unreadAtHome } from '../notifications/reading.js';
 import { unread } from '../notifications/replies.js';
 import { workAtHome } from '../work/atHome.js';
@@ -14,18 +16,20 @@ const home = shape({
   me,
   attendance: sheet.extend({ today: day, missedCount: count }).nullable(),
   work: workReply.nullable(),
+  meetings: meetingAtHome.array().nullable(),
   pendingApprovals: count,
   notifications: unread,
 });
 
 async function homeOf(viewer) {
-  const [attendance, work, pendingApprovals, notifications] = await Promise.all([
+  const [attendance, work, meetings, pendingApprovals, notifications] = await Promise.all([
     attendanceAtHome(viewer),
     workAtHome(viewer),
+    meetingsAtHome(viewer),
     countApprovals(viewer),
     unreadAtHome(viewer),
   ]);
-  return { me: presentMe(viewer), attendance, work, pendingApprovals, notifications };
+  return { me: presentMe(viewer), attendance, work, meetings, pendingApprovals, notifications };
 }
 
 export const routes = [

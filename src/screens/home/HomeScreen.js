@@ -13,6 +13,7 @@ import { Bell } from '../notifications/Bell.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
 import { Appear } from './Appear.js';
+import { MeetingsToday } from './MeetingsToday.js';
 import { TimeOff } from './TimeOff.js';
 import { Today } from './Today.js';
 import { WeekCard } from './WeekCard.js';
@@ -63,6 +64,7 @@ export function HomeScreen({ navigation }) {
           <RefusedPunches entries={sheet?.entries} />
           {sheet && <ReminderOffer sheet={sheet} />}
           <RefusedItems />
+          {data.meetings && <MeetingsToday meetings={data.meetings} />}
           {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
           {may('requests.approve') && <ToReview home={data} />}
           {sheet && <WeekCard sheet={sheet} />}

@@ -15,6 +15,7 @@ const TOGGLE_ICONS = {
   comments: 'comment-text-outline',
   due_dates: 'calendar-today',
   tickets: 'lifebuoy',
+  meetings: 'calendar-account-outline',
   shares: 'folder-account-outline',
   assets: 'laptop',
   missed_clock_outs: 'clock-alert-outline',
