@@ -14,6 +14,8 @@ export const LIMITS = {
   previewRows: 2000,
   previewColumns: 100,
   previewCells: 30_000,
+  importRows: 20_000,
+  importBytes: 10 * MIB,
   name: 255,
   text: 20_000,
   passwordMin: 8,

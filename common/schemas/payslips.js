@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { addsUp, PERIOD } from '../payslips.js';
 import { amount, id, listOf, on } from './fields.js';
 
-const period = z.string().regex(PERIOD, 'invalid.period');
+export const period = z.string().regex(PERIOD, 'invalid.period');
 
 // Always all four. Were one checked against those that are stored, the answer would give them away.
 const figures = { gross: amount, deductions: amount, tax: amount, net: amount };

@@ -9,6 +9,7 @@ import * as chat from './chat/index.js';
 import * as drive from './drive/index.js';
 import * as expenses from './expenses/index.js';
 import * as home from './home/index.js';
+import * as imports from './imports/index.js';
 import * as invoices from './invoices/index.js';
 import * as leave from './leave/index.js';
 import * as meetings from './meetings/index.js';
@@ -24,6 +25,7 @@ import * as workspace from './workspace/index.js';
 
 // Each has `routes`, and may have `calls`, `jobs` and `messages`.
 const features = [
+  imports,
   home,
   attendance,
   shifts,

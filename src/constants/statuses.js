@@ -77,6 +77,11 @@ export const STATUSES = {
     no: status('close-circle', 'red', 'meetings.answers.no'),
     none: status('timer-sand', 'orange', 'meetings.answers.none'),
   },
+  importRow: {
+    invalid: status('alert-circle', 'red', 'imports.statuses.invalid'),
+    new: status('check-circle', 'green', 'imports.statuses.new'),
+    skipped: status('equal', 'grey', 'imports.statuses.skipped'),
+  },
   invoice: {
     draft: status('pencil-outline', 'grey', 'invoices.statuses.draft'),
     sent: status('send-outline', 'blue', 'invoices.statuses.sent'),

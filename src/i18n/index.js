@@ -10,6 +10,7 @@ import { directory } from './directory.js';
 import { expenses } from './expenses.js';
 import { files } from './files.js';
 import { home } from './home.js';
+import { imports } from './imports.js';
 import { invoices } from './invoices.js';
 import { leave } from './leave.js';
 import { leaveBalances } from './leaveBalances.js';
@@ -47,6 +48,7 @@ export const catalogues = [
   invoices,
   payslips,
   assets,
+  imports,
   home,
   leave,
   leaveBalances,

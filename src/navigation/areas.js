@@ -5,6 +5,7 @@ import * as chat from '../screens/chat/navigation.js';
 import * as directory from '../screens/directory/navigation.js';
 import * as expenses from '../screens/expenses/navigation.js';
 import * as files from '../screens/files/navigation.js';
+import * as imports from '../screens/imports/navigation.js';
 import * as invoices from '../screens/invoices/navigation.js';
 import * as leave from '../screens/leave/navigation.js';
 import * as meetings from '../screens/meetings/navigation.js';
@@ -42,6 +43,7 @@ export const SCREENS = [
   invoices,
   payslips,
   assets,
+  imports,
   approvals,
   team,
   members,

@@ -1,22 +1,6 @@
+import { amountsIn } from '@cadran/common/typedAmounts.js';
+
 const DECIMAL_MARKS = { en: '.', fr: ',' };
-
-/** Gives the amount that a text is if `decimal` comes before its decimals and `group` may part its thousands. */
-function readerFor(group, decimal) {
-  const whole = `\\d*|[1-9]\\d{0,2}(?:[${group}]\\d{3})+|[1-9]\\d{0,2}(?:[\\s'’]\\d{3})+`;
-  const pattern = new RegExp(`^(${whole})(?:[${decimal}](\\d*))?$`);
-  return (text) => {
-    const [, units, decimals] = pattern.exec(text) ?? [];
-    return (units || decimals) && `${units.replace(/\D/g, '') || 0}${decimals ? `.${decimals}` : ''}`;
-  };
-}
-
-const READERS = [readerFor(',', '.'), readerFor('.', ',')];
-
-/** Each amount that a typed text can mean, in English or in French: `1 234,56` has one, and `1,234` two. */
-export function amountsIn(typed) {
-  const text = typed.replace(/^\s*[€$£¥]|[€$£¥]\s*$/, '').trim();
-  return [...new Set(READERS.map((read) => read(text)).filter(Boolean))];
-}
 
 /** What a form sends for a typed amount. A text with no single meaning becomes one that no schema takes. */
 export function readAmount(typed) {

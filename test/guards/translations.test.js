@@ -11,6 +11,7 @@ import { CHANGE_KINDS } from '@cadran/common/leave/balances.js';
 import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { ROLES } from '@cadran/common/permissions.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
+import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
 import { ANSWERS, MEETING_TIMES } from '@cadran/common/schemas/meetings.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
@@ -20,6 +21,8 @@ import { TICKET_STATUSES } from '@cadran/common/schemas/tickets.js';
 import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import { Linter } from 'eslint';
 import { EXPORTED } from '../../server/features/expenses/exports.js';
+import { REFUSALS } from '../../server/features/imports/files.js';
+import { KINDS } from '../../server/features/imports/routes.js';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { REASONS } from '../../server/features/previews/replies.js';
@@ -83,6 +86,11 @@ const ENDINGS = {
   'approvals.emptyTitle.': ['pending', 'decided'],
   'approvals.filters.': REQUEST_STATUSES,
   'approvals.types.': REQUEST_TYPE_NAMES,
+  'imports.done.': IMPORT_KINDS,
+  'imports.needs.': IMPORT_KINDS,
+  'imports.skips.': IMPORT_KINDS,
+  'imports.takes.': IMPORT_KINDS,
+  'imports.titles.': IMPORT_KINDS,
   'leave.halves.': HALVES,
   'leave.history.kinds.': CHANGE_KINDS,
   'leave.settings.fromHints.': ALLOWANCE_STARTS,
@@ -119,6 +127,9 @@ const SERVER_ENDINGS = {
   'chat.files.': FILE_KINDS,
   'errors.': server.errorCodes.flatMap(stringsOf),
   'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
+  'imports.choices.': ROLES,
+  'imports.columns.': KINDS.flatMap(({ columns }) => Object.keys(columns)),
+  'imports.refusals.': Object.keys(REFUSALS),
   'expenseExport.columns.': Object.keys(EXPORTED),
   'expenseExport.stages.': [...EXPENSE_STATUSES, 'reimbursed'],
   'previews.reasons.': REASONS,

@@ -16,6 +16,16 @@ const EXAMPLES = {
   ...LEAVE_EXAMPLES,
   'POST /assets': () => ({ serial: randomUUID() }),
   'PATCH /assets/:id': () => ({ serial: randomUUID() }),
+  'POST /assets/import': ({ id, email }) => ({
+    raw: `name,serial,holder\nOf ${id},${randomUUID()},${email}`,
+  }),
+  'POST /members/import': ({ id }) => ({
+    raw: `name,email,role\nOf ${id},${randomUUID()}@example.com,employee`,
+  }),
+  'POST /payslips/import': ({ email }) => ({
+    period: '2099-12',
+    raw: `email,gross,deductions,tax,net\n${email},9,2,1,6`,
+  }),
   'POST /attendance/clock-in': () => ({ offline: true }),
   'POST /attendance/clock-out': () => ({ offline: true }),
   'POST /auth/login': ({ credentials }) => credentials,
@@ -89,7 +99,7 @@ function plainValue(field, member) {
 export async function inputFor(route, member, idFor) {
   // A decision with a made-up `askedAt` would be refused.
   const example = { askedAt: undefined, ...EXAMPLES[route.name]?.(member) };
-  const input = { params: {}, query: {}, body: route.body && {}, raw: route.takes && 'x' };
+  const input = { params: {}, query: {}, body: route.body && {}, raw: route.takes && (example.raw ?? 'x') };
   for (const slot of fieldsOf(route)) {
     const { place, name, field } = slot;
     if (name in example) input[place][name] = example[name];

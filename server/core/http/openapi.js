@@ -2,7 +2,7 @@ import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import { errorReply } from './replies.js';
 
 const json = (schema) => schema && { 'application/json': { schema } };
-const bytes = (type) => type && { [type]: {} };
+const bytes = (types) => types && Object.fromEntries([types].flat().map((type) => [type, {}]));
 
 const operationOf = ({
   method,

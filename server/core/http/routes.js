@@ -15,7 +15,7 @@ import { ApiError, notFound, unauthenticated, validate } from '../errors.js';
  * - `open`: no sign-in is asked for.
  * - `params`, `query`, `body`: schemas. An `:id` is a UUID unless `params` says otherwise.
  * - `reply`, `status`: the answer's schema and code. No `reply` means 204.
- * - `takes`: the media type of a body that isn't JSON. `body` is then `{ pieces, length? }`, and is still unread.
+ * - `takes`: the media types of a body that isn't JSON. `body` is then `{ pieces, length? }`, and is still unread.
  * - `gives`: the media type of an answer that isn't JSON, which `handle` itself sends through `res`.
  * - `handle({ viewer, params, query, body, req, res })`: gives the answer.
  */

@@ -2,6 +2,7 @@ import { may } from '../../core/access/policy.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { namesIn } from '../members/people.js';
+import { Asset } from './models.js';
 import { assets, loans } from './policy.js';
 
 const FIELDS = ['id', 'name', 'serial', 'status', 'assignedTo', 'assignedAt'];
@@ -34,3 +35,11 @@ export async function presentInFull(viewer, asset) {
 }
 
 export const getAsset = async (viewer, id) => presentInFull(viewer, await assets.find(viewer, id));
+
+/** What tells the workspace's assets apart, for an import to know those that it has already. */
+export const identitiesOf = ({ workspaceId }, transaction) =>
+  Asset.findAll({
+    attributes: ['name', 'serial', 'assignedTo', 'importedAs'],
+    where: { workspaceId },
+    transaction,
+  });

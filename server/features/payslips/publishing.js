@@ -4,12 +4,12 @@ import { PAY_FIGURES } from '@cadran/common/payslips.js';
 import { literal, Op } from 'sequelize';
 import { sequelize, transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, findPage } from '../../core/database/lists.js';
-import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { createOnce, insertAll, pick, update } from '../../core/database/records.js';
 import { invalid, notFound } from '../../core/errors.js';
 import { attach, detach } from '../attachments/service.js';
 import { recordAudit } from '../audit/service.js';
 import { demandColleagues, namesIn, peopleIn, presentPerson } from '../members/people.js';
-import { notify, retract } from '../notifications/service.js';
+import { notifyEach, retract } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
 import { todayFor } from '../workspace/service.js';
 import { Payslip } from './models.js';
@@ -53,10 +53,19 @@ async function findPublished({ workspaceId }, id, transaction) {
   return found;
 }
 
+/** The figure, if any, that has more decimals than the currency. */
+export const tooFineFor = (currency, input) =>
+  PAY_FIGURES.find((figure) => !fitsCurrency(input[figure], currency));
+
+export const contentsOf = (currency, input, fileId = null) => ({
+  ...Object.fromEntries(PAY_FIGURES.map((figure) => [figure, inCurrency(input[figure], currency)])),
+  fileId,
+  publishedAt: new Date(),
+});
+
 /** Makes the file the record's only one, and gives the columns that hold what was sent. */
 async function takeContents(viewer, record, input, transaction) {
-  const { currency } = record;
-  const tooFine = PAY_FIGURES.find((figure) => !fitsCurrency(input[figure], currency));
+  const tooFine = tooFineFor(record.currency, input);
   if (tooFine) throw invalid(tooFine, 'invalid.decimals');
   const field = input.fileId ? 'fileId' : 'attachmentId';
   const fileId = input[field] ?? null;
@@ -64,26 +73,48 @@ async function takeContents(viewer, record, input, transaction) {
     if (record.fileId) await detach(holder, [record.id], transaction);
     if (fileId) await attach(viewer, { holder, record, ids: [fileId], field }, transaction);
   }
-  const figures = PAY_FIGURES.map((figure) => [figure, inCurrency(input[figure], currency)]);
-  return { ...Object.fromEntries(figures), fileId, publishedAt: new Date() };
+  return contentsOf(record.currency, input, fileId);
 }
 
-async function tellOf(viewer, event, payslip, transaction) {
-  const record = pick(payslip, ['id', 'workspaceId', 'memberId']);
-  const { id, memberId, period } = payslip;
-  await recordAudit(
-    viewer,
-    { action: `payslip.${event}`, recordId: id, memberId, details: { period } },
+async function tellOf(viewer, event, rows, transaction) {
+  const records = rows.map((payslip) => pick(payslip, ['id', 'workspaceId', 'memberId', 'period']));
+  const entryOf = ({ id, memberId, period }) => ({
+    action: `payslip.${event}`,
+    recordId: id,
+    memberId,
+    details: { period },
+  });
+  const noticeOf = (record) => ({
+    type: `payslip_${event}`,
+    record: event === 'withdrawn' ? { ...record, id: record.memberId } : record,
+    to: record.memberId,
+    params: { period: record.period },
+  });
+  await recordAudit(viewer, records.map(entryOf), transaction);
+  if (event !== 'published')
+    await retract(
+      payslips,
+      records.map(({ id }) => id),
+      transaction,
+    );
+  await notifyEach(viewer, records.map(noticeOf), transaction);
+  payslips.announceAll(records, transaction);
+}
+
+/** Stores new records of one month, which have been checked, and tells their owners. */
+export async function publishAll(viewer, rows, transaction) {
+  const published = await insertAll(Payslip, rows, { transaction });
+  await tellOf(viewer, 'published', published, transaction);
+  return published.map((payslip) => pick(payslip, HEADING));
+}
+
+export async function membersServed({ workspaceId }, period, transaction) {
+  const found = await Payslip.findAll({
+    attributes: ['memberId'],
+    where: { workspaceId, period },
     transaction,
-  );
-  await retract(payslips, [id], transaction);
-  const about = event === 'withdrawn' ? { ...record, id: memberId } : record;
-  await notify(
-    viewer,
-    { type: `payslip_${event}`, record: about, to: [memberId], params: { period } },
-    transaction,
-  );
-  payslips.announce(record, transaction);
+  });
+  return new Set(found.map(({ memberId }) => memberId));
 }
 
 export async function publishPayslip(viewer, { id, memberId, period, ...input }) {
@@ -91,9 +122,7 @@ export async function publishPayslip(viewer, { id, memberId, period, ...input })
     await demandColleagues(viewer, [memberId], 'memberId', transaction);
     const heading = { ...record, memberId, period, currency: viewer.workspace.currency };
     const contents = await takeContents(viewer, heading, input, transaction);
-    const published = await insert(Payslip, { ...heading, ...contents }, { transaction });
-    await tellOf(viewer, 'published', published, transaction);
-    return published;
+    return (await publishAll(viewer, [{ ...heading, ...contents }], transaction))[0];
   });
   return (await present(viewer, [payslip]))[0];
 }

@@ -34,13 +34,14 @@ const busy = () => new ApiError(429, 'previews_busy', { retryAfter: 5 });
 let pool;
 let underWay = 0;
 
-async function convert(file) {
+/** Reads a file in another thread. `filename` is the module that does so, if it isn't for a preview. */
+export async function convert(file, filename) {
   if (underWay >= MOST_UNDER_WAY) throw busy();
   pool ??= import('piscina').then(({ Piscina }) => new Piscina(POOL));
   const waitsItsTurn = underWay >= POOL.maxThreads;
   underWay += 1;
   try {
-    return await (await pool).run(file, { signal: AbortSignal.timeout(PATIENCE) });
+    return await (await pool).run(file, { filename, signal: AbortSignal.timeout(PATIENCE) });
   } catch (error) {
     if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') return none('tooComplex');
     if (error.name !== 'AbortError') throw error;

@@ -1,6 +1,7 @@
+import { amountsIn } from '@cadran/common/typedAmounts.js';
 import { useWatch } from 'react-hook-form';
 import { useLanguage, useT } from '../../hooks/useT.js';
-import { amountsIn, typeAmount } from '../../utils/typedAmount.js';
+import { typeAmount } from '../../utils/typedAmount.js';
 import { TextField } from './TextField.js';
 
 /** Why a typed text isn't one amount, if it isn't. */

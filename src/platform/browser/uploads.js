@@ -3,6 +3,7 @@ import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 const INPUTS = {
   files: { multiple: '' },
+  table: { accept: '.csv,.tsv,.txt,.xlsx' },
   // Some systems have no type for HEIC.
   photos: { multiple: '', accept: 'image/*,video/*,.heic,.heif' },
   camera: { accept: 'image/*', capture: 'environment' },

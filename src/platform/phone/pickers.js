@@ -22,6 +22,8 @@ async function takePhoto() {
 
 const PICKERS = {
   files: () => getDocumentAsync({ multiple: true }),
+  // Android's apps give a CSV file any of half a dozen types, so none is ruled out.
+  table: () => getDocumentAsync(),
   photos: () => launchImageLibraryAsync({ mediaTypes: ['images', 'videos'], allowsMultipleSelection: true }),
   camera: takePhoto,
 };

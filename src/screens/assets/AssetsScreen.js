@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge.js';
+import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Facts } from '../../components/Facts.js';
 import { Filters } from '../../components/Filters.js';
@@ -92,6 +93,16 @@ export function AssetsScreen({ navigation, route }) {
   return (
     <ListPage
       {...{ add, unfilter }}
+      aside={
+        add && (
+          <IconButton
+            icon="file-import-outline"
+            tone="blue"
+            label={t('imports.titles.assets')}
+            onPress={() => navigation.navigate('ImportAssets')}
+          />
+        )
+      }
       title={t(route.name === 'Assets' ? 'assets.title' : 'assets.team')}
       list={useList(assetsApi.assets, { ...query, q })}
       filtered={q || unfilter}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
+import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
@@ -105,6 +106,14 @@ export function PublishedPayslipsScreen({ navigation }) {
     <ListPage
       {...views[shown]}
       add={add}
+      aside={
+        <IconButton
+          icon="file-import-outline"
+          tone="blue"
+          label={t('imports.titles.payslips')}
+          onPress={() => navigation.navigate('ImportPayslips', { period })}
+        />
+      }
       title={t('payslips.published')}
       filtered={q}
       header={

@@ -8,9 +8,10 @@ const MOST_PARTS = 10_000;
 /** Its message is the reason why a file isn't shown. */
 export class Refusal extends Error {}
 
-/** Runs `read` on a zip's parts: `names`, and `open(name)` for a stream. */
-export async function withArchive(path, read) {
-  const zip = await yauzl.openPromise(path, { autoClose: false });
+/** Runs `read` on the parts of a zip, given as its path or its bytes: `names`, and `open(name)` for a stream. */
+export async function withArchive(source, read) {
+  const openZip = Buffer.isBuffer(source) ? yauzl.fromBufferPromise : yauzl.openPromise;
+  const zip = await openZip(source, { autoClose: false });
   try {
     if (zip.entryCount > MOST_PARTS) throw new Refusal('tooLarge');
     const parts = new Map();

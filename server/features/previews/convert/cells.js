@@ -1,4 +1,4 @@
-import { format, formatColor, getFormatDateInfo, getFormatFromId, isValidFormat } from 'numfmt';
+import { format, formatColor, getFormatDateInfo, getFormatFromId, isDateFormat, isValidFormat } from 'numfmt';
 import { child, elementOf, elementsOf, isOn } from './archive.js';
 
 const NUMBER_LOCALES = { en: 'en-GB', fr: 'fr' };
@@ -47,7 +47,10 @@ async function readStyles(archive, parts, locale) {
   });
 }
 
-/** Gives `read(cell)`, which makes a cell's `{ text, looks, fill }` in a language, and `close()`. */
+/**
+ * Gives `read(cell)`, which makes a cell's `{ text, looks, fill }` in a language, and `close()`.
+ * `readStored(cell)` gives the `number` or `date` behind its `text`, or says that it is `unsolved`.
+ */
 export async function cellReader(archive, parts, { language, from1904 }) {
   const locale = NUMBER_LOCALES[language];
   const styles = await readStyles(archive, parts, locale);
@@ -82,5 +85,22 @@ export async function cellReader(archive, parts, { language, from1904 }) {
     return { text, looks: [...looks, 'number', isRed && 'red'].filter(Boolean), fill };
   }
 
-  return { read, close: () => unread.return() };
+  async function readStored(cell) {
+    const { t: type, s: style = 0 } = cell.attributes;
+    const isBlank = type !== 'str' && type !== 'inlineStr' && child(cell, 'v').text === '';
+    if (type === 'e' || (isBlank && child(cell, 'f').name)) return { ...(await read(cell)), unsolved: true };
+    const value = await valueOf(cell);
+    const { code = 'General' } = styles[style] ?? {};
+    if (typeof value === 'string') return { text: value };
+    if (value instanceof Date || isDateFormat(code)) {
+      const day = from1904 && typeof value === 'number' ? value + DAYS_TO_1904 : value;
+      const date = format('yyyy-mm-dd', day, { ignoreTimezone: true });
+      return { text: date, date };
+    }
+    // General would shorten a long number to 1.23457E+14.
+    const text = code === 'General' ? String(value) : format(code, value, { locale }).trim();
+    return typeof value === 'number' ? { text, number: value } : { text };
+  }
+
+  return { read, readStored, close: () => unread.return() };
 }

@@ -6,12 +6,12 @@ import iconv from 'iconv-lite';
 import { takeRows } from './grid.js';
 
 // The comma comes last, to lose a tie: it is also the French decimal point.
-const DELIMITERS = ['\t', ';', '|', ','];
-const NAMED_DELIMITER = /^sep=(.)\r?\n/i;
-const AS_SAVED = { relaxColumnCount: true, relaxQuotes: true, recordDelimiter: ['\r\n', '\n', '\r'] };
+export const DELIMITERS = ['\t', ';', '|', ','];
+export const NAMED_DELIMITER = /^sep=(.)\r?\n/i;
+export const AS_SAVED = { relaxColumnCount: true, relaxQuotes: true, recordDelimiter: ['\r\n', '\n', '\r'] };
 
 // What Excel and Notepad save in English and French. Detectors that go by statistics misread a few words.
-function encodingOf(bytes) {
+export function encodingOf(bytes) {
   const zeros = bytes.filter((byte) => byte === 0).length;
   if (zeros > bytes.length / 4 || ['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return 'utf16';
   // Text in Windows-1252 hardly ever holds a pair of bytes that UTF-8 can read.

@@ -22,8 +22,8 @@ async function partsOf(archive, part) {
   );
 }
 
-/** The rows that aren't hidden. It notes the others in `hiddenRows`, and the columns' sizes in `spans`. */
-async function* rowsOf(archive, part, readCell, { spans, hiddenRows }) {
+/** A sheet's rows. With `hiddenRows`, it notes those there instead. The columns' sizes go in `spans`. */
+async function* rowsOf(archive, part, readCell, { spans = [], hiddenRows } = {}) {
   let number = 0;
   for await (const { name, attributes, children } of elementsOf(archive, part, 'cols', 'row')) {
     if (name === 'cols') {
@@ -31,7 +31,7 @@ async function* rowsOf(archive, part, readCell, { spans, hiddenRows }) {
       continue;
     }
     number = Number(attributes.r ?? number + 1);
-    if (isOn(attributes.hidden)) {
+    if (hiddenRows && isOn(attributes.hidden)) {
       hiddenRows.add(number);
       continue;
     }
@@ -59,8 +59,7 @@ async function mergesAndDrawings(archive, part, lastRow) {
   return { merges: [...merges.values()], drawings };
 }
 
-/** One of a workbook's visible sheets, with the names of them all. By default, the first that has cells. */
-export async function readWorkbook(archive, { sheet, language }) {
+async function openWorkbook(archive, language) {
   const { officeDocument } = await partsOf(archive, '');
   const parts = await partsOf(archive, officeDocument);
   const book = await elementOf(archive, officeDocument, 'workbook');
@@ -72,11 +71,26 @@ export async function readWorkbook(archive, { sheet, language }) {
       name: tab.name.slice(0, LIMITS.name),
       part: parts[tab[Object.keys(tab).find((key) => key.endsWith(':id'))]],
     }));
+  const from1904 = isOn(child(book, 'workbookPr').attributes.date1904);
+  return { tabs, cells: await cellReader(archive, parts, { language, from1904 }) };
+}
+
+/** Runs `read` on the visible sheets. Each has a `name`, and `rows()` with the cells as they are stored. */
+export async function withSheets(archive, read) {
+  const { tabs, cells } = await openWorkbook(archive, 'en');
+  const sheets = tabs.map(({ name, part }) => ({
+    name,
+    rows: () => rowsOf(archive, part, cells.readStored),
+  }));
+  return read(sheets).finally(cells.close);
+}
+
+/** One of a workbook's visible sheets, with the names of them all. By default, the first that has cells. */
+export async function readWorkbook(archive, { sheet, language }) {
+  const { tabs, cells } = await openWorkbook(archive, language);
   const tab = tabs[sheet] ?? tabs.find(({ part }) => !part.includes('chartsheets/')) ?? tabs[0];
   if (!archive.names.includes(tab.part)) throw new Error('The sheet is missing.');
 
-  const from1904 = isOn(child(book, 'workbookPr').attributes.date1904);
-  const cells = await cellReader(archive, parts, { language, from1904 });
   const spans = [];
   const hiddenRows = new Set();
   const grid = await takeRows(rowsOf(archive, tab.part, cells.read, { spans, hiddenRows })).finally(

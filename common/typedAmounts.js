@@ -1,0 +1,18 @@
+/** Gives the amount that a text is if `decimal` comes before its decimals and `group` may part its thousands. */
+function readerFor(group, decimal) {
+  const whole = `\\d*|[1-9]\\d{0,2}(?:[${group}]\\d{3})+|[1-9]\\d{0,2}(?:[\\s'’]\\d{3})+`;
+  const pattern = new RegExp(`^(${whole})(?:[${decimal}](\\d*))?$`);
+  return (text) => {
+    const [, units, decimals] = pattern.exec(text) ?? [];
+    return (units || decimals) && `${units.replace(/\D/g, '') || 0}${decimals ? `.${decimals}` : ''}`;
+  };
+}
+
+/** One for a decimal point, and one for a decimal comma. */
+export const AMOUNT_READERS = [readerFor(',', '.'), readerFor('.', ',')];
+
+/** Each amount that a typed text can mean, in English or in French: `1 234,56` has one, and `1,234` two. */
+export function amountsIn(typed) {
+  const text = typed.replace(/^\s*[€$£¥]|[€$£¥]\s*$/, '').trim();
+  return [...new Set(AMOUNT_READERS.map((read) => read(text)).filter(Boolean))];
+}

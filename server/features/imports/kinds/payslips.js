@@ -1,0 +1,60 @@
+// A row is skipped for its member and month alone. Comparing its figures with the stored ones would confirm a guess.
+import { check } from '@cadran/common/i18n/fieldErrors.js';
+import { isPeriod, writePeriod } from '@cadran/common/payslips.js';
+import * as schemas from '@cadran/common/schemas/payslips.js';
+import { newRecord } from '../../../core/database/records.js';
+import { invalid } from '../../../core/errors.js';
+import { membersByEmail } from '../../members/enrolling.js';
+import { contentsOf, membersServed, publishAll, tooFineFor } from '../../payslips/publishing.js';
+import { EMAIL } from './members.js';
+
+const figure = (also) => ({ required: true, type: 'amount', also });
+
+export const payslips = {
+  name: 'payslips',
+  options: { period: schemas.period.optional().describe("The month, if the file doesn't have that column.") },
+  columns: {
+    email: { required: true, type: 'email', also: EMAIL },
+    gross: figure('gross salary, brut'),
+    deductions: figure('déductions, cotisations, cotisations salariales'),
+    tax: figure('taxes, income tax, impôts, prélèvement à la source'),
+    net: figure('net salary, salaire net, net payé'),
+    period: { unlisted: true, type: 'month', also: 'pay period, période, période de paie' },
+    currency: { unlisted: true, also: 'monnaie' },
+  },
+
+  async prepare(viewer, rows, query, transaction) {
+    const period = query.period ?? rows.map((row) => row.period).find(isPeriod);
+    if (!period) throw invalid('period', 'invalid.period');
+    const { currency } = viewer.workspace;
+    const people = await membersByEmail(viewer, transaction);
+    const served = await membersServed(viewer, period, transaction);
+    const otherMonth = ['imports.problems.otherMonth', { month: writePeriod(period, viewer.locale) }];
+
+    return {
+      identify: ({ email, period: month = period }) =>
+        month === period ? { key: email, exists: served.has(people.get(email)?.id) } : {},
+      check({ email, period: month = period, currency: named = currency, ...figures }) {
+        const member = people.get(email);
+        const { data, fields = {} } = check(schemas.payslipReplacement, figures);
+        const tooFine = data && tooFineFor(currency, data);
+        if (tooFine) fields[tooFine] = ['invalid.decimals'];
+        if (!member || member.deactivatedAt)
+          fields.email = [email ? 'imports.problems.member' : 'invalid.required'];
+        if (month !== period) fields.period = otherMonth;
+        if (named.toUpperCase() !== currency) fields.currency = ['imports.problems.currency', { currency }];
+        return {
+          fields,
+          data: data && { memberId: member?.id, period, currency, ...contentsOf(currency, data) },
+        };
+      },
+    };
+  },
+
+  write: (viewer, rows, query, transaction) =>
+    publishAll(
+      viewer,
+      rows.map((payslip) => ({ ...newRecord(viewer), ...payslip })),
+      transaction,
+    ),
+};

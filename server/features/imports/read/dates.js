@@ -1,0 +1,54 @@
+import { folded } from '@cadran/common/text.js';
+import { iso } from '@cadran/common/time.js';
+
+// How each month starts, in English or in French.
+const MONTHS = [
+  'jan',
+  'fe[bv]',
+  'mar',
+  'a[pv]r',
+  'ma[yi]',
+  'jui?n',
+  'jui?l',
+  'aug|aou',
+  'sep',
+  'oct',
+  'nov',
+  'dec',
+].map((start) => new RegExp(`^(${start})`));
+const WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi)\b/;
+const TIME = /[t ]\d\d?[:h]\d\d.*/;
+const LONGEST = 60;
+
+const partsOf = (text) =>
+  folded(text.slice(0, LONGEST))
+    .replace(TIME, '')
+    .replace(WEEKDAY, '')
+    .replace(/(?<=\d)(st|nd|rd|th|er)\b/, '')
+    .replace(/^(20\d\d)(\d\d)(\d\d)?$/, '$1 $2 $3')
+    .match(/\d+|[a-z]+/g) ?? [];
+
+const isWord = (part) => /^[a-z]/.test(part);
+const padded = (part) => String(part).padStart(2, '0');
+
+function dateOf(year, month, day) {
+  const rank = isWord(month) ? MONTHS.findIndex((start) => start.test(month)) + 1 : month;
+  const date = `${year.length === 2 ? `20${year}` : year}-${padded(rank)}-${padded(day)}`;
+  return /^\d{4}-\d\d-\d\d$/.test(date) && Date.parse(date) && iso(date).startsWith(date) ? date : undefined;
+}
+
+/** The date that a text is if days come first, and if months do. */
+export function datesIn(text) {
+  const [first, second, third, more] = partsOf(text);
+  if (!third || more) return [];
+  if (first.length === 4) return [dateOf(first, second, third), dateOf(first, second, third)];
+  return [dateOf(third, second, first), dateOf(third, first, second)];
+}
+
+/** The same for a month, which may be written as one of its days. */
+export function monthsIn(text) {
+  const [first, second, third] = partsOf(text);
+  if (!second) return [];
+  const whole = first.length === 4 && !isWord(first) ? dateOf(first, second, 1) : dateOf(second, first, 1);
+  return (third ? datesIn(text) : [whole, whole]).map((date) => date?.slice(0, 7));
+}

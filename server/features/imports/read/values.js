@@ -1,0 +1,115 @@
+// From cells as people write them to values as the API takes them.
+import { AMOUNT_READERS } from '@cadran/common/typedAmounts.js';
+import { plain } from '../words.js';
+import { datesIn, monthsIn } from './dates.js';
+
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|##+)$/;
+const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
+// The two ways in which a CSV keeps a spreadsheet from taking text for a number or a formula.
+const KEPT_AS_TEXT = /^="(.*)"$|^'([\d=+@-].*)$/s;
+const EXCEL_DIGITS = 15;
+
+const tidy = (text) =>
+  text
+    .normalize()
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1$2');
+const oneLine = (text) => text.replace(/\s+/g, ' ');
+
+const TEXTS = {
+  text: oneLine,
+  code: oneLine,
+  lines: (text) => text.replace(/\r\n?/g, '\n'),
+  email: (text) => (/<([^<>]+)>$/.exec(text)?.[1] ?? text).toLowerCase().replace(/^mailto:/, ''),
+  choice: (text, { choices }) => choices.get(plain(text)),
+};
+
+// A float's last digits are noise, the more so after a subtraction.
+const exactly = (number) => String(Number(Number(number.toPrecision(EXCEL_DIGITS)).toFixed(8)));
+
+function numbersIn(units) {
+  const unit = new RegExp(`^(${units})|(${units})$`, 'i');
+  return ({ number, text }) =>
+    AMOUNT_READERS.map((read) =>
+      number === undefined ? read(text.replace(unit, '').trim()) : exactly(number),
+    );
+}
+
+/** An amount that is marked with another currency's sign is not an amount of this one. */
+function signsOf(currency) {
+  const signs = [
+    ['en', 'symbol'],
+    ['fr', 'symbol'],
+    ['en', 'narrowSymbol'],
+  ].map(
+    ([language, currencyDisplay]) =>
+      new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay })
+        .formatToParts(1)
+        .find(({ type }) => type === 'currency').value,
+  );
+  return [currency, ...signs].join('|').replace(/[$.]/g, '\\$&').replace(/\s/g, '\\s?');
+}
+
+/** For each type that two conventions write, what a cell means under each of them. */
+const meaningsFor = (currency) => ({
+  amount: numbersIn(signsOf(currency)),
+  days: numbersIn('days?|jours?|d|j'),
+  date: ({ text }) => datesIn(text),
+  month: ({ text }) => monthsIn(text),
+});
+
+const UNREAD = {
+  amount: 'imports.problems.amount',
+  days: 'imports.problems.days',
+  date: 'invalid.date',
+  month: 'invalid.period',
+};
+
+function faultOf({ text, number, unsolved }, { type }) {
+  if (unsolved || FORMULA_ERROR.test(text)) return ['imports.problems.formula'];
+  if (type === 'code' && (SHORTENED.test(text) || number >= 10 ** EXCEL_DIGITS))
+    return ['imports.problems.shortened'];
+  return undefined;
+}
+
+/**
+ * Gives each row's `line`, `values` and `problems`, both by column. An empty cell has no value, and one that can't be
+ * read keeps its text. 1,234 or 01/02/2027 is read only if the file's other cells prove a single convention.
+ */
+export function valuesOf(rows, columns, currency) {
+  const meaningsOf = meaningsFor(currency);
+  const proven = Object.fromEntries(Object.keys(meaningsOf).map((type) => [type, new Set()]));
+  const doubts = [];
+
+  function read(row, column, cell) {
+    const { key, type } = column;
+    const fail = (problem) => void (row.problems[key] = problem);
+    const fault = faultOf(cell, column);
+    if (fault) return fail(fault);
+    if (TEXTS[type])
+      return TEXTS[type](cell.text, column) ?? fail(['invalid.oneOf', { values: column.offered }]);
+
+    const meanings = meaningsOf[type](cell);
+    const [first, second] = meanings.filter(Boolean);
+    if (!first) return fail([UNREAD[type], { currency }]);
+    if (!second) proven[type].add(meanings.indexOf(first));
+    return !second || first === second ? first : void doubts.push({ row, key, type, meanings });
+  }
+
+  const result = rows.map(({ line, cells, overflows }) => {
+    const row = { line, values: {}, problems: overflows ? { row: ['imports.problems.overflow'] } : {} };
+    columns.forEach((column, index) => {
+      const cell = { ...cells[index], text: tidy(cells[index]?.text ?? '') };
+      if (cell.text || cell.unsolved) row.values[column.key] = read(row, column, cell) ?? cell.text;
+    });
+    return row;
+  });
+
+  for (const { row, key, type, meanings } of doubts) {
+    const [convention, another] = proven[type];
+    if (convention !== undefined && another === undefined) row.values[key] = meanings[convention];
+    else row.problems[key] = ['imports.problems.ambiguous', { first: meanings[0], second: meanings[1] }];
+  }
+  return result;
+}

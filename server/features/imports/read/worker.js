@@ -1,0 +1,38 @@
+// Runs in a thread of the previews. The server's thread loads nothing of this folder.
+import { Refusal, withArchive } from '../../previews/convert/archive.js';
+import { withSheets } from '../../previews/convert/workbook.js';
+import { readingsOf } from './csv.js';
+import { findTable, Unreadable } from './table.js';
+import { valuesOf } from './values.js';
+
+const ZIP = '504b0304';
+// Also that of a workbook with a password.
+const OLD_EXCEL = 'd0cf11e0';
+
+function tableIn(bytes, columns) {
+  const start = bytes.toString('hex', 0, 4);
+  if (start === OLD_EXCEL) throw new Unreadable('old');
+  if (start !== ZIP) return findTable(readingsOf(bytes), columns);
+  return withArchive(bytes, (archive) => withSheets(archive, (sheets) => findTable(sheets, columns))).catch(
+    (error) => {
+      throw error instanceof Unreadable
+        ? error
+        : new Unreadable(error instanceof Refusal ? 'tooComplex' : 'damaged');
+    },
+  );
+}
+
+/** Gives the `columns` found, the headings `ignored`, and the `rows`; or a `reason` with its `params`. */
+export default async function readRows({ bytes, columns, currency }) {
+  try {
+    const { rows, found, ignored } = await tableIn(Buffer.from(bytes), columns);
+    return {
+      columns: found.map(({ key, type, heading }) => ({ key, type, heading })),
+      ignored,
+      rows: valuesOf(rows, found, currency),
+    };
+  } catch (error) {
+    if (error instanceof Unreadable) return { reason: error.message, params: error.params };
+    throw error;
+  }
+}

@@ -1,0 +1,37 @@
+import { IMPORT_TYPES, importQuery, templateQuery } from '@cadran/common/schemas/imports.js';
+import { sendCsv } from '../../core/csv.js';
+import { route } from '../../core/http/routes.js';
+import { runtime } from '../../core/runtime.js';
+import { bytesOf, headingOf } from './files.js';
+import { assets } from './kinds/assets.js';
+import { members } from './kinds/members.js';
+import { payslips } from './kinds/payslips.js';
+import { outcome } from './replies.js';
+import { importFile } from './service.js';
+
+export const KINDS = [members, assets, payslips];
+
+function sendTemplate(kind, { viewer, query: { locale = viewer.locale }, res }) {
+  const columns = Object.keys(kind.columns)
+    .filter((key) => !kind.columns[key].unlisted)
+    .map((key) => ({ key, heading: headingOf(key, runtime.translators[viewer.locale]) }));
+  return sendCsv(res, { name: `${kind.name}.csv`, locale, columns, rows: [] });
+}
+
+export const routes = KINDS.flatMap((kind) => [
+  route(`GET /${kind.name}/import/template`, {
+    summary: `A CSV file with the headings for importing ${kind.name}`,
+    need: `${kind.name}.edit`,
+    query: templateQuery,
+    gives: 'text/csv',
+    handle: (request) => sendTemplate(kind, request),
+  }),
+  route(`POST /${kind.name}/import`, {
+    summary: `Import ${kind.name} from a CSV or .xlsx file: every row that doesn't exist yet, or none`,
+    need: `${kind.name}.edit`,
+    query: importQuery.extend(kind.options ?? {}),
+    takes: IMPORT_TYPES,
+    reply: outcome,
+    handle: async ({ viewer, query, body }) => importFile(viewer, kind, await bytesOf(viewer, body), query),
+  }),
+]);

@@ -1,0 +1,76 @@
+// The one importer. A kind, in kinds/, has:
+//
+// - `name`: its module, and the start of its routes. `options` are further fields of its query.
+// - `columns`, by key: each one's `type` (see read/values.js), whether it is `required`, what it is `also` headed,
+//   and whether it is `unlisted` in the template.
+// - `prepare(viewer, values, query, transaction)`, which looks up what the rows refer to, and gives:
+//   - `identify(values)`: a row's `key`, if it can be told, and whether its record `exists`. It gets each row in turn.
+//   - `check(values)`: `{ data, fields }`, which are what to write, and what is wrong by column.
+// - `write(viewer, data, query, transaction)`.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { takeTurn, transact } from '../../core/database/connection.js';
+import { indexBy, pick } from '../../core/database/records.js';
+import { recordAudit } from '../audit/service.js';
+import { readTable } from './files.js';
+import { present, refusalOf } from './replies.js';
+
+const ROWS_A_TURN = 250;
+
+/** Gives a function from a status to the rows that have it. */
+async function judge(viewer, kind, rows, query, transaction) {
+  const { identify, check } = await kind.prepare(
+    viewer,
+    rows.map(({ values }) => values),
+    query,
+    transaction,
+  );
+  const firstLines = new Map();
+
+  function verdictOn({ line, values, problems: unread }) {
+    const { key, exists } = identify(values);
+    if (exists) {
+      const read = Object.keys(values).filter((column) => !unread[column]);
+      return { status: 'skipped', values: pick(values, read), problems: {} };
+    }
+    const repeated = firstLines.has(key) && {
+      row: ['imports.problems.repeated', { line: firstLines.get(key) }],
+    };
+    if (key && !repeated) firstLines.set(key, line);
+    const { data, fields } = check(values);
+    const problems = { ...repeated, ...fields, ...unread };
+    return { status: Object.keys(problems).length > 0 ? 'invalid' : 'new', problems, data };
+  }
+
+  const judged = [];
+  for (const row of rows) {
+    if (judged.push({ ...row, ...verdictOn(row) }) % ROWS_A_TURN === 0) await nextTurn();
+  }
+  return indexBy(judged, 'status');
+}
+
+export async function importFile(viewer, kind, bytes, query) {
+  const table = await readTable(viewer, kind.columns, bytes);
+  if (query.dryRun) return present(viewer, table, await judge(viewer, kind, table.rows, query));
+
+  return transact(async (transaction) => {
+    await takeTurn(`${kind.name} ${viewer.workspaceId}`, transaction);
+    const rowsThatAre = await judge(viewer, kind, table.rows, query, transaction);
+    if (rowsThatAre('invalid').length > 0) throw refusalOf(viewer, rowsThatAre('invalid'));
+
+    const outcome = present(viewer, table, rowsThatAre);
+    const { created, skipped } = outcome;
+    if (created === 0) return outcome;
+    await kind.write(
+      viewer,
+      rowsThatAre('new').map(({ data }) => data),
+      query,
+      transaction,
+    );
+    await recordAudit(
+      viewer,
+      { action: `${kind.name}.imported`, details: { created, skipped } },
+      transaction,
+    );
+    return outcome;
+  });
+}

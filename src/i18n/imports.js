@@ -1,0 +1,112 @@
+export const imports = {
+  en: {
+    imports: {
+      titles: { members: 'Import members', assets: 'Import assets', payslips: 'Import payslips' },
+      prepare: 'Prepare a CSV or Excel file',
+      required: 'Required columns',
+      optional: 'Optional columns',
+      twice: 'No duplicates',
+      needs: {
+        members: 'Name, E-mail and Role: Employee, Manager, Finance or Administrator.',
+        assets: 'Name.',
+        payslips: 'E-mail, Gross pay, Deductions, Tax and Net pay.',
+      },
+      takes: {
+        members:
+          'Department, Manager (an e-mail address), and the days of annual, sick and unpaid leave to start with.',
+        assets: 'Serial number, Assigned to (an e-mail address), Assigned on and Notes.',
+        payslips: 'Month, which must be the one above.',
+      },
+      skips: {
+        members: 'A row is skipped if a member has its e-mail address.',
+        assets: 'A row is skipped if an asset has its serial number or, with none, its name and holder.',
+        payslips: 'A row is skipped if its member has a payslip for this month.',
+      },
+      template: 'Download the template',
+      templateMessage: 'An empty file with the right headings, to fill in with Excel or any spreadsheet.',
+      choose: 'Choose a file',
+      another: 'Choose another file',
+      previewFirst: 'You will see its rows before anything is imported.',
+      tooLarge: 'This file is over the limit of 10 MB. Split it into several.',
+      unreadable: 'This file could not be opened. Choose it again.',
+      statuses: { invalid: 'To fix', new: 'Ready', skipped: 'Already there' },
+      line: 'Line %{line}',
+      cell: '%{heading}: %{text}',
+      wrongCell: '%{heading} “%{value}”: %{text}',
+      fixFirst: 'Nothing is imported until every row is right. Fix these in your file, then choose it again.',
+      nothingNew: 'Every row is already there, so there is nothing to import.',
+      ignored: 'Columns left out: %{headings}.',
+      more: {
+        one: 'And %{number} more row with no problem',
+        other: 'And %{number} more rows with no problem',
+      },
+      invite: 'Send invitations now',
+      inviteLater: 'You can invite them later, from Members.',
+      noMail: 'This server sends no e-mail. Give each new member a first password, from Members.',
+      confirm: { one: 'Import %{number} row', other: 'Import %{number} rows' },
+      done: {
+        members: { one: '%{number} member added', other: '%{number} members added' },
+        assets: { one: '%{number} asset added', other: '%{number} assets added' },
+        payslips: { one: '%{number} payslip published', other: '%{number} payslips published' },
+      },
+      skipped: { one: '%{number} row was already there.', other: '%{number} rows were already there.' },
+    },
+  },
+  fr: {
+    imports: {
+      titles: {
+        members: 'Importer des membres',
+        assets: 'Importer du matériel',
+        payslips: 'Importer des bulletins',
+      },
+      prepare: 'Préparez un fichier CSV ou Excel',
+      required: 'Colonnes obligatoires',
+      optional: 'Colonnes facultatives',
+      twice: 'Aucun doublon',
+      needs: {
+        members: 'Nom, E-mail et Rôle : Employé, Responsable, Finance ou Administrateur.',
+        assets: 'Nom.',
+        payslips: 'E-mail, Salaire brut, Retenues, Impôt et Net à payer.',
+      },
+      takes: {
+        members:
+          'Service, Responsable (une adresse e-mail) et les soldes de départ : Congés payés, Congé maladie, Congé sans solde.',
+        assets: 'Numéro de série, Attribué à (une adresse e-mail), Attribué le et Remarques.',
+        payslips: 'Mois, qui doit être celui choisi ci-dessus.',
+      },
+      skips: {
+        members: 'Une ligne est ignorée si un membre a déjà cette adresse e-mail.',
+        assets:
+          'Une ligne est ignorée si un équipement a déjà ce numéro de série ou, à défaut, ce nom et ce détenteur.',
+        payslips: 'Une ligne est ignorée si le membre a déjà un bulletin pour ce mois.',
+      },
+      template: 'Télécharger le modèle',
+      templateMessage: 'Un fichier vide avec les bons en-têtes, à remplir dans Excel ou un autre tableur.',
+      choose: 'Choisir un fichier',
+      another: 'Changer de fichier',
+      previewFirst: 'Vous verrez ses lignes avant tout import.',
+      tooLarge: 'Ce fichier dépasse la limite de 10 Mo. Scindez-le en plusieurs fichiers.',
+      unreadable: 'Impossible d’ouvrir ce fichier. Choisissez-le à nouveau.',
+      statuses: { invalid: 'À corriger', new: 'À importer', skipped: 'Déjà là' },
+      line: 'Ligne %{line}',
+      cell: '%{heading} : %{text}',
+      wrongCell: '%{heading} « %{value} » : %{text}',
+      fixFirst:
+        'Rien n’est importé tant qu’il reste une erreur. Corrigez ces lignes dans votre fichier, puis choisissez-le à nouveau.',
+      nothingNew: 'Toutes les lignes existent déjà : il n’y a rien à importer.',
+      ignored: 'Colonnes ignorées : %{headings}.',
+      more: { one: 'Et %{number} autre ligne sans erreur', other: 'Et %{number} autres lignes sans erreur' },
+      invite: 'Envoyer les invitations',
+      inviteLater: 'Vous pourrez les inviter plus tard, depuis Membres.',
+      noMail:
+        'Ce serveur n’envoie pas d’e-mail. Donnez un premier mot de passe à chaque nouveau membre, depuis Membres.',
+      confirm: { one: 'Importer %{number} ligne', other: 'Importer %{number} lignes' },
+      done: {
+        members: { one: '%{number} membre ajouté', other: '%{number} membres ajoutés' },
+        assets: { one: '%{number} équipement ajouté', other: '%{number} équipements ajoutés' },
+        payslips: { one: '%{number} bulletin publié', other: '%{number} bulletins publiés' },
+      },
+      skipped: { one: '%{number} ligne existait déjà.', other: '%{number} lignes existaient déjà.' },
+    },
+  },
+};

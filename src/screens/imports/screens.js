@@ -1,0 +1,1 @@
+export { ImportAssetsScreen, ImportMembersScreen, ImportPayslipsScreen } from './kinds.js';
