@@ -7,7 +7,7 @@ import { ConfirmDialog } from './Dialog.js';
 import { Labelled } from './form/Labelled.js';
 
 /** Saves the CSV that `requestFor(locale)` asks for. Someone's Excel may be in another language than their app. */
-export function ExportDialog({ name, message, requestFor, onSaved, onClose }) {
+export function ExportDialog({ name, title, label, message, requestFor, onSaved, onClose }) {
   const t = useT();
   const dispatch = useDispatch();
   const [locale, setLocale] = useState(useLanguage());
@@ -18,9 +18,9 @@ export function ExportDialog({ name, message, requestFor, onSaved, onClose }) {
   return (
     <ConfirmDialog
       {...{ message, onClose }}
-      title={t('exports.title')}
+      title={title ?? t('exports.title')}
       tone="blue"
-      confirmLabel={t('exports.export')}
+      confirmLabel={label ?? t('exports.export')}
       onConfirm={() => dispatch(saveExport(requestFor(locale), name)).then(onSaved)}
     >
       <Labelled label={t('exports.openedIn')}>

@@ -46,6 +46,8 @@ export function Guide({ kind }) {
       {saving && (
         <ExportDialog
           name={`${t(`imports.titles.${kind}`)}.csv`}
+          title={t('imports.template')}
+          label={t('imports.download')}
           message={t('imports.templateMessage')}
           requestFor={(locale) => ({ url: `/${kind}/import/template`, params: { locale } })}
           onClose={() => setSaving(false)}

@@ -15,10 +15,10 @@ const schema = assetCreate.extend({ assignedAt: date.optional() });
 const likenessOf = (name = '', holderId = null) => `${holderId} ${name.toLowerCase()}`;
 
 /** How many assets without a serial number have, or were imported with, each name and holder. */
-function countAlike(viewer, stored) {
+function countAlike(stored) {
   const counts = new Map();
   for (const { name, serial, assignedTo, importedAs } of stored) {
-    const likeness = !serial && mayPlaceWith(viewer, assignedTo) && likenessOf(name, assignedTo);
+    const likeness = !serial && likenessOf(name, assignedTo);
     for (const each of new Set([likeness, importedAs])) counts.set(each, (counts.get(each) ?? 0) + 1);
   }
   return counts;
@@ -44,7 +44,7 @@ export const assets = {
     const people = await membersByEmail(viewer, transaction);
     const stored = await identitiesOf(viewer, transaction);
     const serials = new Set(stored.map(({ serial }) => serial.toLowerCase()));
-    const unmatched = countAlike(viewer, stored);
+    const unmatched = countAlike(stored);
     const today = todayFor(viewer);
     const holderOf = (email) => people.get(email)?.id ?? email;
 
@@ -55,7 +55,7 @@ export const assets = {
         const likeness = likenessOf(name, holderOf(assignedTo));
         const left = unmatched.get(likeness) ?? 0;
         unmatched.set(likeness, left - 1);
-        return { exists: left > 0 };
+        return { exists: left > 0 && mayPlaceWith(viewer, holderOf(assignedTo)) };
       },
       check({ assignedTo: email, ...values }) {
         const holder = people.get(email);

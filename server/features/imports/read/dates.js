@@ -42,7 +42,9 @@ export function datesIn(text) {
   const [first, second, third, more] = partsOf(text);
   if (!third || more) return [];
   if (first.length === 4) return [dateOf(first, second, third), dateOf(first, second, third)];
-  return [dateOf(third, second, first), dateOf(third, first, second)];
+  const [dayFirst, monthFirst] = [dateOf(third, second, first), dateOf(third, first, second)];
+  // A month in words says nothing of the order in which the file writes its numbers.
+  return [isWord(first) ? monthFirst : dayFirst, isWord(second) ? dayFirst : monthFirst];
 }
 
 /** The same for a month, which may be written as one of its days. */
