@@ -23,7 +23,7 @@ const SAVED_AS = {
   'by French Excel, with semicolons, Windows-1252 and a decimal comma': Buffer.from(FRENCH, 'latin1'),
   'as Unicode text': Buffer.from(`\ufeff${FRENCH.replaceAll(';', '\t')}`, 'utf16le'),
   'with a byte order mark and a line that names the separator': `\ufeffsep=;\r\n${FRENCH}`,
-  'with a title, empty rows and a total': `Staff, 2025\n\n${CLEAN},,,\n\nTotal,,,12.5\n`,
+  'with a title, empty rows and a total': `Staff, 2025\n\n${CLEAN},,,\n\n-----\nTotal,,,12.5\n`,
   'with accents apart from their letters': FRENCH.normalize('NFD'),
   'by hand, with other columns':
     'Badge, ROLE , nom, Courriel, conges payes (jours)\n7, EMPLOYE, "Hélène  Lefèvre", H <H@Example.com>, "12,5 j"',

@@ -58,7 +58,8 @@ export const messages = {
         overflow:
           'This row has more cells than there are headings. Put quotation marks around a value that holds the separator.',
         repeated: 'Already on line %{line}.',
-        shortened: 'The spreadsheet has rounded this number. Format the column as text, and enter it again.',
+        shortened:
+          'The spreadsheet may have rounded this number. Format the column as text, and enter it again.',
       },
     },
   },
@@ -125,7 +126,7 @@ export const messages = {
           'Cette ligne a plus de cellules qu’il n’y a d’en-têtes. Mettez entre guillemets toute valeur qui contient le séparateur.',
         repeated: 'Figure déjà à la ligne %{line}.',
         shortened:
-          'Le tableur a arrondi ce numéro. Mettez la colonne au format Texte et saisissez-le à nouveau.',
+          'Le tableur a peut-être arrondi ce numéro. Mettez la colonne au format Texte et saisissez-le à nouveau.',
       },
     },
   },

@@ -13,7 +13,8 @@ export class Unreadable extends Error {
   }
 }
 
-const isFilled = (cell) => Boolean(cell?.unsolved || cell?.text.trim());
+// A row of dashes or other marks is as good as empty.
+const isFilled = (cell) => Boolean(cell?.unsolved) || /[\p{L}\p{N}]/u.test(cell?.text ?? '');
 const wordIn = (cell) => plain(cell?.text.slice(0, LIMITS.name) ?? '');
 
 /** Of the first rows, the one that names the most columns. Each is `found` with its `places`. */

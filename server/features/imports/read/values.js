@@ -8,6 +8,7 @@ const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
 // The two ways in which a CSV keeps a spreadsheet from taking text for a number or a formula.
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d=+@-].*)$/s;
 const EXCEL_DIGITS = 15;
+const OF_DIGITS = ['code', 'amount', 'days'];
 
 const tidy = (text) =>
   text
@@ -68,7 +69,7 @@ const UNREAD = {
 
 function faultOf({ text, number, unsolved }, { type }) {
   if (unsolved || FORMULA_ERROR.test(text)) return ['imports.problems.formula'];
-  if (type === 'code' && (SHORTENED.test(text) || number >= 10 ** EXCEL_DIGITS))
+  if (OF_DIGITS.includes(type) && (SHORTENED.test(text) || number >= 10 ** EXCEL_DIGITS))
     return ['imports.problems.shortened'];
   return undefined;
 }
