@@ -24,7 +24,7 @@ export function createHttp({ server, adapter, getLanguage, onContact }) {
     };
     const answer = await instance.request({ ...config, headers }).catch(() => ({}));
     const { status, data } = answer;
-    const isExport = /^text\/csv/.test(answer.headers?.['content-type']);
+    const isExport = /^text\/(csv|calendar)/.test(answer.headers?.['content-type']);
 
     // A hotel's Wi-Fi page or a proxy's own 404 is neither a success nor a refusal.
     const succeeded = status === 204 || (status < 300 && (typeof data === 'object' || isExport));
