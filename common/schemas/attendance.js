@@ -3,7 +3,8 @@ import { PRESENCE_GROUPS } from '../attendance/days.js';
 import { ENTRY_STATUSES } from '../attendance/entries.js';
 import { LIMITS } from '../limits.js';
 import { daysBetween, ms } from '../time.js';
-import { date, id, instant, listOf, on, queued, requiredText, text } from './fields.js';
+import { date, id, inOrder, instant, listOf, on, queued, requiredText, text } from './fields.js';
+import { behindReport } from './reports.js';
 
 export const clockIn = queued({
   id: id.optional(),
@@ -40,12 +41,7 @@ export const correctionCreate = endsAfterStart(
   }),
 ).refine((asked) => asked.clockIn || (asked.entryId && asked.clockOut), on('clockIn', 'invalid.required'));
 
-const inOrder = (schema) =>
-  schema.refine(({ from, to }) => !from || !to || from <= to, on('to', 'invalid.lastBeforeFirst'));
-
-export const entryList = inOrder(
-  listOf({ from: date, to: date, memberId: id, status: z.enum(ENTRY_STATUSES) }),
-);
+export const entryList = inOrder(listOf({ ...behindReport, memberId: id, status: z.enum(ENTRY_STATUSES) }));
 
 export const timesheetQuery = inOrder(z.object({ from: date, to: date, memberId: id.optional() })).refine(
   ({ from, to }) => !(daysBetween(from, to) >= LIMITS.timesheetDays),

@@ -2,10 +2,10 @@ import Big from 'big.js';
 import * as z from 'zod';
 import { categoryNamed } from '../expenses/categories.js';
 import { RECURRENCES } from '../expenses/recurrence.js';
-import { LOCALES } from '../i18n/translator.js';
 import { LIMITS } from '../limits.js';
 import { fitsCurrency } from '../money.js';
 import { amount, currency, date, id, listOf, name, on, someOf, text } from './fields.js';
+import { excelLocale } from './reports.js';
 
 export const EXPENSE_STATUSES = ['draft', 'submitted', 'approved', 'rejected'];
 export const RECEIPTS = { types: ['image/', 'application/pdf'], bytes: LIMITS.receiptBytes };
@@ -52,11 +52,6 @@ export const expenseList = listOf({
 });
 export const expenseFilters = expenseList.omit({ cursor: true, limit: true });
 
-const locale = z
-  .enum(LOCALES)
-  .optional()
-  .describe("That of the Excel that will open it. By default, the caller's.");
-
 export const expenseSelection = z.object({
   expenseIds: z
     .array(id)
@@ -64,8 +59,8 @@ export const expenseSelection = z.object({
     .max(LIMITS.expensesAtOnce)
     .overwrite((ids) => [...new Set(ids)]),
 });
-export const filteredExport = expenseFilters.extend({ locale });
-export const selectedExport = expenseSelection.extend({ locale });
+export const filteredExport = expenseFilters.extend({ locale: excelLocale });
+export const selectedExport = expenseSelection.extend({ locale: excelLocale });
 
 const isFirstOfItsName = (one, index, all) =>
   all.findIndex((other) => other.toLowerCase() === one.toLowerCase()) === index;

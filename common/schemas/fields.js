@@ -64,6 +64,9 @@ export const listOf = (filters = {}) =>
 /** The options of a `refine` that reports `message` on one field. */
 export const on = (field, message, params) => ({ path: [field], error: message, params });
 
+export const inOrder = (schema) =>
+  schema.refine(({ from, to }) => !from || !to || from <= to, on('to', 'invalid.lastBeforeFirst'));
+
 /** The body of a write that may have waited on a device. */
 export const queued = (fields) =>
   z

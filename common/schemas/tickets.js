@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { PRIORITIES } from '../work/tasks.js';
 import { id, listOf, name, someOf, text } from './fields.js';
+import { behindReport } from './reports.js';
 import { attachmentIds } from './uploads.js';
 
 export const TICKET_STATUSES = ['open', 'in_progress', 'resolved', 'closed'];
@@ -20,6 +21,9 @@ export const ticketList = listOf({
   priority: someOf(PRIORITIES),
   assigneeId: id,
   reporterId: id,
+  memberId: id.describe('Its reporter or its assignee.'),
+  ...behindReport,
+  event: z.enum(['opened', 'closed']).describe('What `from` and `to` date. By default, `opened`.'),
 });
 
 export const ticketAttachment = z.object({ attachmentId: id });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { DUE_FILTERS, PRIORITIES, PROJECT_STATUSES, TASK_STATUSES } from '../work/tasks.js';
 import { amount, date, id, instant, listOf, name, on, queued, someOf, text } from './fields.js';
+import { behindReport } from './reports.js';
 
 const taskFields = z
   .object({
@@ -29,6 +30,9 @@ export const taskList = listOf({
     .enum(Object.keys(DUE_FILTERS))
     .describe('`by_today` is open and due today or earlier. `week` is today and the next six days.'),
   dueDate: date,
+  ...behindReport,
+  from: date.describe('Leaves out those completed before this day.'),
+  to: date.describe('Leaves out those created after this day.'),
 });
 
 export const boardQuery = taskList.omit({ cursor: true }).extend({

@@ -17,6 +17,7 @@ import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
 import * as payslips from './payslips/index.js';
 import * as previews from './previews/index.js';
+import * as reports from './reports/index.js';
 import * as shifts from './shifts/index.js';
 import { systemRoutes } from './system/routes.js';
 import * as tickets from './tickets/index.js';
@@ -40,6 +41,7 @@ const features = [
   payslips,
   assets,
   drive,
+  reports,
   attachments,
   previews,
   notifications,

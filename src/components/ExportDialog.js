@@ -7,7 +7,7 @@ import { ConfirmDialog } from './Dialog.js';
 import { Labelled } from './form/Labelled.js';
 
 /** Saves the CSV that `requestFor(locale)` asks for. Someone's Excel may be in another language than their app. */
-export function ExportDialog({ name, title, label, message, requestFor, onSaved, onClose }) {
+export function ExportDialog({ name, title, label, message, requestFor, onSaved, onClose, children }) {
   const t = useT();
   const dispatch = useDispatch();
   const [locale, setLocale] = useState(useLanguage());
@@ -23,6 +23,7 @@ export function ExportDialog({ name, title, label, message, requestFor, onSaved,
       confirmLabel={label ?? t('exports.export')}
       onConfirm={() => dispatch(saveExport(requestFor(locale), name)).then(onSaved)}
     >
+      {children}
       <Labelled label={t('exports.openedIn')}>
         <Chips label={t('exports.openedIn')} options={options} value={locale} onChange={setLocale} />
       </Labelled>

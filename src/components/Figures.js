@@ -6,15 +6,15 @@ import { Touchable } from './Touchable.js';
 
 const LONG = 11;
 
-/** Tiles two by two, each `{ label, value, tone }`, and `{ onPress, chosen }` if it is also a filter. */
+/** Tiles two by two, each `{ label, value, tone }`, with `{ onPress, chosen }` for a filter or `onOpen` for a link. */
 export function Figures({ figures }) {
   const { colors, tones } = useTheme();
   return (
     <View style={styles.grid}>
-      {figures.map(({ label, value, tone, chosen, onPress }) => (
+      {figures.map(({ label, value, tone, chosen, onPress, onOpen }) => (
         <Touchable
           key={label}
-          onPress={onPress}
+          onPress={onPress ?? onOpen}
           {...(onPress && { role: 'checkbox', 'aria-checked': chosen })}
           style={[
             styles.tile,

@@ -21,6 +21,7 @@ import { payslips } from './payslips.js';
 import { projects } from './projects.js';
 import { reimbursements } from './reimbursements.js';
 import { reminders } from './reminders.js';
+import { reports } from './reports.js';
 import { settings } from './settings.js';
 import { shifts } from './shifts.js';
 import { tasks } from './tasks.js';
@@ -56,6 +57,7 @@ export const catalogues = [
   members,
   notifications,
   reminders,
+  reports,
   settings,
   shifts,
   team,

@@ -13,6 +13,7 @@ import * as members from '../screens/members/navigation.js';
 import * as notifications from '../screens/notifications/navigation.js';
 import * as payslips from '../screens/payslips/navigation.js';
 import * as projects from '../screens/projects/navigation.js';
+import * as reports from '../screens/reports/navigation.js';
 import * as settings from '../screens/settings/navigation.js';
 import * as shifts from '../screens/shifts/navigation.js';
 import * as tasks from '../screens/tasks/navigation.js';
@@ -46,6 +47,7 @@ export const SCREENS = [
   imports,
   approvals,
   team,
+  reports,
   members,
   shifts,
   settings,

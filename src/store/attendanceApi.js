@@ -5,6 +5,7 @@ const entry = (id) => `/attendance/entries/${id}`;
 
 export const attendanceApi = addEndpoints(['attendance', 'shifts', 'members'], ({ read, list, write }) => ({
   timesheet: read('/attendance/timesheet'),
+  entries: list('/attendance/entries'),
   entry: read(entry),
   missed: list('/attendance/missed'),
   presence: list('/attendance/presence'),

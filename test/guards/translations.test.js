@@ -10,6 +10,7 @@ import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { CHANGE_KINDS } from '@cadran/common/leave/balances.js';
 import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { ROLES } from '@cadran/common/permissions.js';
+import { REPORTS } from '@cadran/common/reports/kinds.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
@@ -26,6 +27,7 @@ import { KINDS } from '../../server/features/imports/routes.js';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { REASONS } from '../../server/features/previews/replies.js';
+import { REPORT_COLUMNS } from '../../server/features/reports/exports.js';
 import { catalogues as appCatalogues } from '../../src/i18n/index.js';
 import { THEME_CHOICES } from '../../src/store/preferences.js';
 
@@ -108,6 +110,10 @@ const ENDINGS = {
   'more.groups.': constant('GROUPS'),
   'notifications.toggles.': TOGGLES,
   'payslips.signInChanges.': ['password', 'email', 'both'],
+  'reports.files.': REPORTS,
+  'reports.names.': REPORTS,
+  'reports.periods.': constant('REPORT_PERIODS'),
+  'reports.scopes.': ['own', 'team', 'all'],
   'requests.decidedBy.': REQUEST_STATUSES.filter((status) => status !== 'pending'),
   'requests.done.': ['approve', 'reject', 'withdraw'],
   'roles.': ROLES,
@@ -133,6 +139,9 @@ const SERVER_ENDINGS = {
   'expenseExport.columns.': Object.keys(EXPORTED),
   'expenseExport.stages.': [...EXPENSE_STATUSES, 'reimbursed'],
   'previews.reasons.': REASONS,
+  'reportExport.columns.': Object.values(REPORT_COLUMNS).flatMap(Object.keys),
+  'reportExport.files.': Object.keys(REPORT_COLUMNS),
+  'reportExport.statuses.': TASK_STATUSES,
 };
 
 /** Each `[key, text]` of a catalogue. The text of a plural is its forms. */

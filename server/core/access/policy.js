@@ -1,4 +1,4 @@
-import { allows } from '@cadran/common/permissions.js';
+import { allows, SCOPES } from '@cadran/common/permissions.js';
 import { literal, Op } from 'sequelize';
 import { allOf, findPage } from '../database/lists.js';
 import { forbidden, notFound } from '../errors.js';
@@ -25,6 +25,13 @@ export function reach(viewer, module) {
     default:
       return [];
   }
+}
+
+/** The viewer with no wider a scope than this in a module. */
+export function narrowed(viewer, module, scope = 'all') {
+  const cell = viewer.permissions[module];
+  if (SCOPES.indexOf(scope) >= SCOPES.indexOf(cell.scope)) return viewer;
+  return { ...viewer, permissions: { ...viewer.permissions, [module]: { ...cell, scope } } };
 }
 
 export function sees(viewer, { workspaceId, module, ownerIds, onlyFor }) {

@@ -26,7 +26,7 @@ const operationOf = ({
   security: open ? [] : [{ accessToken: [] }],
   request: { params, query, body: (body || takes) && { content: json(body) ?? bytes(takes) } },
   responses: {
-    [status]: { description: 'Done.', content: json(reply) ?? bytes(gives) },
+    [status]: { description: 'Done.', content: (reply || gives) && { ...json(reply), ...bytes(gives) } },
     default: { description: 'Refused or failed.', content: json({ $ref: '#/components/schemas/Error' }) },
   },
 });

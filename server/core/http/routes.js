@@ -17,6 +17,7 @@ import { ApiError, notFound, unauthenticated, validate } from '../errors.js';
  * - `reply`, `status`: the answer's schema and code. No `reply` means 204.
  * - `takes`: the media types of a body that isn't JSON. `body` is then `{ pieces, length? }`, and is still unread.
  * - `gives`: the media type of an answer that isn't JSON, which `handle` itself sends through `res`.
+ *   With a `reply` too, `handle` either sends that or gives the reply.
  * - `handle({ viewer, params, query, body, req, res })`: gives the answer.
  */
 export function route(name, declaration) {
@@ -72,7 +73,7 @@ export const handlerOf = (declared) => async (req, res) => {
     : declared.body && validate(declared.body, await readBody(req, res));
 
   const reply = await declared.handle({ viewer, params, query, body, req, res });
-  if (declared.gives) return;
+  if (declared.gives && !(declared.reply && reply)) return;
   res.status(declared.status);
   if (declared.reply) res.json(reply);
   else res.end();

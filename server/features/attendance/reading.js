@@ -1,9 +1,10 @@
 import { statusAt, totalHours } from '@cadran/common/attendance/entries.js';
 import { literal } from 'sequelize';
-import { may } from '../../core/access/policy.js';
-import { allOf, filtersOf } from '../../core/database/lists.js';
+import { may, narrowed } from '../../core/access/policy.js';
+import { allOf } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { authorityOf } from '../approvals/authority.js';
+import { chosenMembers } from '../members/departments.js';
 import { namesIn, peopleIn } from '../members/people.js';
 import { datedWithin, entries, withStatus } from './policy.js';
 import * as replies from './replies.js';
@@ -43,18 +44,25 @@ export const getEntry = async (viewer, id) =>
 const summed = (viewer, where) =>
   entries.all(viewer, { where, attributes: [[literal('coalesce(sum(hours), 0)'), 'hours']] });
 
-export async function listEntries(viewer, query) {
-  const where = allOf(
-    filtersOf(query, ['memberId']),
+/** The conditions of a list's query. */
+export async function filtered(viewer, query) {
+  const memberId = await chosenMembers(viewer, query);
+  return allOf(
+    memberId && { memberId },
     datedWithin(query),
     query.status && withStatus(query.status),
     await people.searched(viewer, query.q),
   );
-  const page = await entries.page(viewer, query, { where, order: ['clockIn', 'DESC'] });
+}
+
+export async function listEntries(viewer, query) {
+  const reader = narrowed(viewer, 'attendance', query.scope);
+  const where = await filtered(viewer, query);
+  const page = await entries.page(reader, query, { where, order: ['clockIn', 'DESC'] });
   const isWhole = !query.cursor && !page.nextCursor;
   const [items, counted] = await Promise.all([
     attendanceAuthority(viewer).then((authority) => presentEntries(authority, page.items)),
-    isWhole ? page.items : summed(viewer, where),
+    isWhole ? page.items : summed(reader, where),
   ]);
   return { ...page, items, totalHours: totalHours(counted) };
 }

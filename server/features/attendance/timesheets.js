@@ -14,7 +14,7 @@ import { attendanceAuthority, countMissed, presentEntries } from './reading.js';
 const people = peopleIn('attendance');
 
 // All that a summary of a day reads of its entries.
-const BRIEF = [
+export const BRIEF = [
   'memberId',
   'date',
   'status',
@@ -30,7 +30,7 @@ const BRIEF = [
 ];
 
 /** Gives a function from a member's id to their sheet: `{ entries, shifts, leave, holidays }` over these dates. */
-async function loadSheets(viewer, memberId, dates, attributes) {
+export async function loadSheets(viewer, memberId, dates, attributes) {
   const [timeOffFor, ...found] = await Promise.all([
     timeOffOf(viewer, [memberId].flat(), dates),
     entries.all(viewer, { attributes, where: allOf({ memberId }, datedWithin(dates)) }),
@@ -74,7 +74,7 @@ export async function attendanceAtHome(viewer) {
 }
 
 /** Nobody is absent once they have left. */
-function untilLeaving(sheet, { deactivatedAt }, zone) {
+export function untilLeaving(sheet, { deactivatedAt }, zone) {
   if (!deactivatedAt) return sheet;
   const last = addDays(dateIn(deactivatedAt, zone), -1);
   const shifts = sheet.shifts

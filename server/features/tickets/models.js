@@ -21,6 +21,7 @@ export const Ticket = defineModel('tickets', {
   priority: required(TEXT),
   status: required(TEXT),
   assigneeId: required(UUID),
+  closedAt: optional(DATE),
   words: required(TSVECTOR),
 });
 

@@ -1,12 +1,23 @@
-import { may } from '../../core/access/policy.js';
+import { may, narrowed } from '../../core/access/policy.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { attachmentsOf } from '../attachments/service.js';
 import { namesIn } from '../members/people.js';
+import { reported } from './counts.js';
 import { TicketStep } from './models.js';
 import { handles, holder, movesFor, tickets } from './policy.js';
 
-const FIELDS = ['id', 'number', 'title', 'description', 'priority', 'status', 'assigneeId', 'createdAt'];
+const FIELDS = [
+  'id',
+  'number',
+  'title',
+  'description',
+  'priority',
+  'status',
+  'assigneeId',
+  'createdAt',
+  'closedAt',
+];
 
 const present = (ticket, nameOf) => ({
   ...pick(ticket, FIELDS),
@@ -21,9 +32,11 @@ export async function listTickets(viewer, query) {
     filtersOf(query, ['status', 'priority', 'assigneeId']),
     query.reporterId && { createdById: query.reporterId },
     quoted ? { number: quoted } : withWords(query.q),
+    await reported(viewer, query),
   );
   const attributes = [...FIELDS, 'createdById'];
-  const page = await tickets.page(viewer, query, { where, attributes, order: ['number', 'DESC'] });
+  const reader = narrowed(viewer, 'tickets', query.scope);
+  const page = await tickets.page(reader, query, { where, attributes, order: ['number', 'DESC'] });
   const nameOf = await namesIn(viewer, page.items, ['createdById', 'assigneeId']);
   return { ...page, items: page.items.map((ticket) => present(ticket, nameOf)) };
 }

@@ -17,6 +17,7 @@ export const ticket = shape({
   assigneeId: id,
   assigneeName: string(),
   createdAt: instant,
+  closedAt: instant.nullable(),
 });
 
 const step = shape({

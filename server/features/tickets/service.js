@@ -58,7 +58,8 @@ export async function updateTicket(viewer, id, input) {
     const steps = Object.keys(CHECKS).filter((field) => input[field] && input[field] !== before[field]);
     for (const field of steps) await CHECKS[field](viewer, before, input[field], transaction);
 
-    const after = await update(Ticket, before, input, transaction);
+    const closedAt = input.status && (input.status === 'closed' ? (before.closedAt ?? new Date()) : null);
+    const after = await update(Ticket, before, { ...input, closedAt }, transaction);
     if (DESCRIBED.some((field) => after[field] !== before[field]))
       await recordStep(viewer, after, {}, transaction);
     for (const field of steps) await recordStep(viewer, after, pick(after, [field]), transaction);

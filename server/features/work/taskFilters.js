@@ -1,7 +1,9 @@
 // A task list's query as SQL conditions.
-import { DUE_FILTERS, rankPrefix, statusesWhenDue, UNDATED } from '@cadran/common/work/tasks.js';
+import { endOfDay, startOfDay } from '@cadran/common/reports/periods.js';
+import { DUE_FILTERS, rankOf, rankPrefix, statusesWhenDue, UNDATED } from '@cadran/common/work/tasks.js';
 import sql from 'sql-template-tag';
 import { every } from '../../core/database/statements.js';
+import { membersOfDepartment } from '../members/departments.js';
 import { todayFor } from '../workspace/service.js';
 
 /** The first and last due date that both `due` and `dueDate` let through, if either is given. */
@@ -15,6 +17,9 @@ const dueBetween = ([from, to]) =>
   to === UNDATED ? sql`"dueDate" IS NULL` : sql`"dueDate" BETWEEN ${from} AND ${to}`;
 
 const ranked = (first, last = first) => sql`rank >= ${first} AND rank < ${`${last}~`}`;
+
+// Done tasks rank after open ones, latest first.
+const notDoneBefore = (completedAt) => sql`rank <= ${rankOf({ status: 'done', completedAt })}`;
 
 /** A status and these due dates as a range of ranks, so that an index goes straight to them. */
 function stretchOf(status, dates) {
@@ -32,7 +37,8 @@ function stretchOf(status, dates) {
  * - `stretches`: for each of them, where its tasks that pass `isDue` are.
  */
 export function filtersFor(viewer, query) {
-  const { assigneeId, projectId, parentId, priority, q } = query;
+  const { assigneeId, projectId, parentId, priority, q, department, from, to } = query;
+  const { timeZone } = viewer.workspace;
   const dates = datesOf(viewer, query);
   const statuses = statusesWhenDue(query.due).filter(
     (status) => !query.status || query.status.includes(status),
@@ -44,6 +50,9 @@ export function filtersFor(viewer, query) {
       parentId && sql`"parentId" = ${parentId}`,
       priority && sql`priority = ANY(${priority})`,
       q && sql`words @@ starts_of(${q})`,
+      department && sql`"assigneeId" = ANY(ARRAY(${membersOfDepartment(viewer, department)}))`,
+      from && notDoneBefore(startOfDay(from, timeZone)),
+      to && sql`"createdAt" < ${endOfDay(to, timeZone)}`,
     ),
     dates,
     isDue: dates && dueBetween(dates),

@@ -1,7 +1,7 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { rankOf, TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import sql, { empty, join, raw } from 'sql-template-tag';
-import { reach } from '../../core/access/policy.js';
+import { narrowed, reach } from '../../core/access/policy.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { tasks } from './policy.js';
@@ -12,13 +12,18 @@ import { presentTasks, selectTasks } from './taskReading.js';
 // PostgreSQL plans well only for a limit that it can read, and there is a statement for each.
 const PAGE_SIZES = [10, LIMITS.shortPage, LIMITS.page, LIMITS.pageMax];
 
-/** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
-const inScope = (viewer, query, select) =>
-  query.q || query.parentId || (query.projectId && !query.assigneeId)
-    ? select(tasks.shows(viewer, 'tasks'))
-    : tasks.byOwner(viewer, select, query);
+const NOT_TALLIED = ['assigneeId', 'projectId', 'parentId', 'q', 'from', 'to', 'department', 'scope'];
 
-const run = (statement, { q }) => rowsOf(statement, null, { planAnew: Boolean(q) });
+/** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
+function inScope(viewer, query, select) {
+  const reader = narrowed(viewer, 'tasks', query.scope);
+  return query.q || query.parentId || (query.projectId && !query.assigneeId)
+    ? select(tasks.shows(reader, 'tasks'))
+    : tasks.byOwner(reader, select, query);
+}
+
+const run = (statement, { q, from, to, department }) =>
+  rowsOf(statement, null, { planAnew: Boolean(q || from || to || department) });
 
 /** The first tasks of each stretch, or of all `asOne`, with more than the query's `limit` if there are. */
 export async function firstTasks(viewer, query, { matches, stretches, asOne }) {
@@ -37,11 +42,21 @@ export async function firstTasks(viewer, query, { matches, stretches, asOne }) {
   );
 }
 
+/** A period can hold most of a company's tasks. Counting each status's range is then quicker than grouping. */
+function countByStretch(viewer, query, { matches, statuses, stretches }) {
+  const counts = stretches.map(({ where }, index) => {
+    const select = (seen) => sql`SELECT 1 FROM tasks WHERE ${every(seen, matches, where)}`;
+    return sql`SELECT ${statuses[index]}::text AS status, count(*)::integer
+      FROM (${inScope(viewer, query, select)}) AS found`;
+  });
+  return counts.length > 0 ? run(join(counts, ' UNION ALL '), query) : [];
+}
+
 /** Rows of `{ status, count }`, for the tasks that a query finds. */
 export function countByStatus(viewer, query, filters = filtersFor(viewer, query)) {
-  const { assigneeId, projectId, parentId, q } = query;
-  if (!(reach(viewer, 'tasks') || assigneeId || projectId || parentId || q))
+  if (!reach(viewer, 'tasks') && !NOT_TALLIED.some((filter) => query[filter]))
     return tallyByStatus(viewer, filters);
+  if (query.from) return countByStretch(viewer, query, filters);
   const select = (seen) =>
     sql`SELECT status FROM tasks WHERE ${every(seen, filters.matches, filters.isDue)} AND status = ANY(${filters.statuses})`;
   return run(

@@ -1,57 +1,21 @@
-import { dateIn } from '@cadran/common/time.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatusBadge } from '../../components/Badge.js';
-import { Card } from '../../components/Card.js';
-import { Facts } from '../../components/Facts.js';
 import { Filters } from '../../components/Filters.js';
 import { ListPage } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
-import { optionsOf, STATUSES } from '../../constants/statuses.js';
+import { optionsOf } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useList } from '../../hooks/useData.js';
-import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
 import { queryOf } from '../../utils/filters.js';
-import { dotted } from '../../utils/text.js';
 import { QueuedTickets } from './QueuedTickets.js';
+import { TicketCard } from './TicketCard.js';
 
 const NO_FILTERS = { status: [], priority: [], assigneeId: [], reporterId: [] };
-
-function TicketCard({ ticket, onPress }) {
-  const t = useT();
-  const me = useMe();
-  const format = useFormat();
-  const priority = STATUSES.priority[ticket.priority];
-  const date = format.date(dateIn(ticket.createdAt, me.workspace.timeZone));
-  const facts = [
-    ticket.priority !== 'medium' && { ...priority, text: t(priority.label) },
-    ticket.reporterId !== me.id && { icon: 'account-voice', text: ticket.reporterName },
-    { icon: 'account-arrow-right-outline', text: ticket.assigneeName },
-  ];
-  return (
-    <Touchable onPress={onPress}>
-      <Card edge={priority.tone} style={styles.card}>
-        <View style={styles.head}>
-          <Text variant="labelLarge" tone="grey">
-            {dotted(t('tickets.number', ticket), date)}
-          </Text>
-          <StatusBadge of="ticket" status={ticket.status} />
-        </View>
-        <Text variant="bodyLarge" numberOfLines={3}>
-          {ticket.title}
-        </Text>
-        <Facts facts={facts} />
-      </Card>
-    </Touchable>
-  );
-}
 
 export function TicketsScreen({ navigation }) {
   const t = useT();
@@ -81,9 +45,7 @@ export function TicketsScreen({ navigation }) {
       title={t('tickets.title')}
       list={useList(ticketsApi.tickets, { ...query, q })}
       filtered={q || unfilter}
-      renderItem={(ticket) => (
-        <TicketCard ticket={ticket} onPress={() => navigation.navigate('Ticket', { id: ticket.id })} />
-      )}
+      renderItem={(ticket) => <TicketCard ticket={ticket} />}
       empty={{
         icon: 'lifebuoy',
         title: t('tickets.emptyTitle'),
@@ -106,6 +68,4 @@ export function TicketsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { marginBottom: -SPACE.xs },
-  card: { gap: 2, paddingVertical: 10 },
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,0 +1,2 @@
+/** Each goes by the name of the module that it counts. */
+export const REPORTS = ['tasks', 'tickets', 'attendance'];

@@ -1,0 +1,40 @@
+import { payrollOf } from '@cadran/common/attendance/payroll.js';
+import { dateIn } from '@cadran/common/time.js';
+import { reaches } from '../../core/access/policy.js';
+import { allOf } from '../../core/database/lists.js';
+import { BY_NAME, peopleIn } from '../members/people.js';
+import { BRIEF, loadSheets, untilLeaving } from './timesheets.js';
+
+// Few enough that other requests don't wait while their days are worked out.
+const MEMBERS_AT_ONCE = 50;
+
+const people = peopleIn('attendance').policy;
+
+/** A row for each member in scope who was in the company on any of these dates, or has hours or leave in them. */
+export async function* payrollRows(viewer, { from, to, memberId, department }) {
+  const { timeZone } = viewer.workspace;
+  const now = Date.now();
+  const members = await people.all(viewer, {
+    attributes: ['id', 'name', 'email', 'department', 'createdAt', 'deactivatedAt'],
+    where: allOf(memberId && { id: memberId }, department && { department }),
+    order: [BY_NAME, 'id'],
+  });
+
+  while (members.length > 0) {
+    const batch = members.splice(0, MEMBERS_AT_ONCE);
+    const ids = batch.map(({ id }) => id);
+    const sheetOf = await loadSheets(viewer, ids, { from, to }, BRIEF);
+    for (const member of batch) {
+      const left = member.deactivatedAt && dateIn(member.deactivatedAt, timeZone);
+      const sheet = untilLeaving(sheetOf(member.id), member, timeZone);
+      const { leaveByType, ...figures } = payrollOf(sheet, { from, to, left }, timeZone, now);
+      const belonged = dateIn(member.createdAt, timeZone) <= to && !(left && left < from);
+      if (!belonged && sheet.entries.length === 0 && figures.leave === 0) continue;
+      yield {
+        ...{ ...figures, name: member.name, department: member.department, left },
+        ...(reaches(viewer, 'directory', member.id) && { email: member.email }),
+        ...(reaches(viewer, 'leave', member.id) && leaveByType),
+      };
+    }
+  }
+}

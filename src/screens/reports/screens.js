@@ -1,0 +1,2 @@
+export { ReportRecordsScreen } from './ReportRecordsScreen.js';
+export { ReportsScreen } from './ReportsScreen.js';
