@@ -14,7 +14,7 @@ const FIELDS = [...BRIEF, 'status', 'organiserId'];
 
 function present(viewer, meeting, nameOf) {
   const organises = meeting.organiserId === viewer.id;
-  const stands = meeting.status === 'scheduled' && !isOver(meeting);
+  const acts = may(viewer, 'meetings.edit') && meeting.status === 'scheduled' && !isOver(meeting);
   return {
     ...pick(meeting, FIELDS),
     organiserName: nameOf(meeting.organiserId),
@@ -23,8 +23,8 @@ function present(viewer, meeting, nameOf) {
       .filter(([memberId]) => organises || memberId === viewer.id)
       .map(([memberId, answer]) => ({ memberId, answer })),
     can: {
-      edit: stands && organises && may(viewer, 'meetings.edit'),
-      respond: stands && !organises && meeting.memberIds.includes(viewer.id),
+      edit: acts && organises,
+      respond: acts && !organises && meeting.memberIds.includes(viewer.id),
     },
   };
 }
