@@ -24,6 +24,7 @@ export const LIMITS = {
   page: 50,
   pageMax: 200,
   membersAtOnce: 1000,
+  passwordsAtOnce: 25,
   timesheetDays: 62,
   leaveDays: 366,
   leaveYears: { back: 2, ahead: 3 },

@@ -36,6 +36,12 @@ export function monthOf(date) {
 const zones = {};
 const offsetAt = (zone, time) => -(zones[zone] ??= moment.tz.zone(zone)).utcOffset(time) * MINUTE;
 
+/** The zones that countries use, without their older names. */
+export const zonesInUse = () => [
+  ...new Set(moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code))),
+  'UTC',
+];
+
 /** A zone's name as it is properly written, or nothing if there is no such zone. */
 export const zoneNamed = (name) =>
   moment.tz.names().find((zone) => zone.toLowerCase() === name.toLowerCase());

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LOCALES } from '../i18n/translator.js';
-import { MIB } from '../limits.js';
+import { LIMITS, MIB } from '../limits.js';
 import { ROLES } from '../permissions.js';
 import { newPassword } from './auth.js';
 import { email, id, listOf, name, search } from './fields.js';
@@ -20,7 +20,19 @@ export const memberCreate = z.object({
 });
 
 export const memberUpdate = memberCreate.omit({ id: true }).partial();
-export const memberList = listOf({ role, department: search, managerId: id, active: z.stringbool() });
+export const memberList = listOf({
+  role,
+  department: search,
+  managerId: id,
+  active: z.stringbool(),
+  hasSignedIn: z.stringbool(),
+  hasPassword: z.stringbool(),
+});
+export const memberDeactivate = z.object({
+  heirId: id.nullish().describe('The colleague who takes over what they hold.'),
+});
+export const invitationsCreate = z.object({ memberIds: z.array(id).min(1).max(LIMITS.membersAtOnce) });
+export const firstPasswordsCreate = z.object({ memberIds: z.array(id).min(1).max(LIMITS.passwordsAtOnce) });
 export const profileUpdate = z.object({ locale: locale.optional() });
 export const directoryList = listOf({ department: search });
 export const photoUpdate = z.object({ attachmentId: id });

@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { AUDIT_KINDS } from '../audit.js';
 import { MODULES, ROLES, SCOPES } from '../permissions.js';
 import { zoneNamed } from '../time.js';
 import { expenseSettings } from './expenses.js';
-import { currency, id, listOf, name, search, weekday } from './fields.js';
+import { currency, date, id, listOf, name, search, someOf, weekday } from './fields.js';
 import { sellerSettings } from './invoices.js';
 import { leaveSettings } from './leave.js';
 
@@ -16,6 +17,7 @@ export const workspaceSettings = z.object({
 export const workspaceUpdate = workspaceSettings
   .extend({
     ticketHandlerId: id.nullable(),
+    setupDismissed: z.boolean(),
     ...expenseSettings.shape,
     ...leaveSettings.shape,
     ...sellerSettings.shape,
@@ -27,4 +29,12 @@ export const permissionUpdate = z
   .object({ scope: z.enum(SCOPES), canEdit: z.boolean(), canApprove: z.boolean() })
   .partial();
 
-export const auditList = listOf({ actorId: id, memberId: id, recordId: id, action: search });
+export const auditList = listOf({
+  actorId: id,
+  memberId: id,
+  recordId: id,
+  action: search,
+  kind: someOf(Object.keys(AUDIT_KINDS)),
+  from: date,
+  to: date,
+});

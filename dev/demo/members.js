@@ -1,10 +1,10 @@
 import { addDays } from '@cadran/common/time.js';
 import { viewerOf } from '../../server/features/auth/viewer.js';
-import { findAccount, storeOwnPassword } from '../../server/features/members/accounts.js';
+import { findAccount, storeFirstSignIn, storeOwnPassword } from '../../server/features/members/accounts.js';
 import { foundWorkspace } from '../../server/features/members/founding.js';
 import { createMember, deactivateMember } from '../../server/features/members/service.js';
 import { loadWorkspace } from '../../server/features/workspace/service.js';
-import { ADMIN, COMPANY, emailOf, PASSWORD, PEOPLE } from './company.js';
+import { ADMIN, COMPANY, emailOf, LOGINS, PASSWORD, PEOPLE } from './company.js';
 import { addWorkingDays } from './timeline.js';
 
 export function members({ on, today, viewers }) {
@@ -25,7 +25,9 @@ export function members({ on, today, viewers }) {
   async function hire({ who, name, role, department, manager }) {
     const profile = { name, email: emailOf(who), role, department, managerId: viewers[manager].id };
     const { id } = await createMember(viewers[ADMIN], profile);
-    await storeOwnPassword(await findAccount({ id }), passwordHash);
+    const member = await storeOwnPassword(await findAccount({ id }), passwordHash);
+    // The test logins are left to take their language from the device.
+    if (!LOGINS.includes(who)) await storeFirstSignIn(member, 'en');
     await loadViewer(who, id);
     await loadViewer(manager);
   }

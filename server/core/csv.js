@@ -14,10 +14,10 @@ const CELLS = {
 };
 
 /**
- * Answers with a CSV file for the Excel of a `locale`. Each of its `columns` has a `key`, a `heading` and a `kind`
+ * A CSV file for the Excel of a `locale`. Each of its `columns` has a `key`, a `heading` and a `kind`
  * of cell, by default text. `rows` may be an async iterable.
  */
-export async function sendCsv(res, { name, locale, columns, rows }) {
+export async function csvOf({ locale, columns, rows }) {
   const { stringify } = await import('csv-stringify');
   const dialect = DIALECTS[locale];
 
@@ -34,7 +34,11 @@ export async function sendCsv(res, { name, locale, columns, rows }) {
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
   };
-  // Sent only once whole, so that a failure is an error and never a file that lacks its last rows.
-  const file = await pipeline(lines, stringify(format), buffer);
+  return pipeline(lines, stringify(format), buffer);
+}
+
+/** Answers with such a file once it is whole, so that a failure is an error and never a file that lacks its last rows. */
+export async function sendCsv(res, { name, ...table }) {
+  const file = await csvOf(table);
   res.attachment(name).send(file);
 }

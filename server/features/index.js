@@ -18,6 +18,7 @@ import * as notifications from './notifications/index.js';
 import * as payslips from './payslips/index.js';
 import * as previews from './previews/index.js';
 import * as reports from './reports/index.js';
+import * as setup from './setup/index.js';
 import * as shifts from './shifts/index.js';
 import { systemRoutes } from './system/routes.js';
 import * as tickets from './tickets/index.js';
@@ -48,6 +49,7 @@ const features = [
   auth,
   members,
   workspace,
+  setup,
   audit,
 ];
 

@@ -26,7 +26,7 @@ test('totals are exact, and keep currencies and stages apart', async () => {
   ]);
 });
 
-test("a project's spent is what was entered plus its approved expenses in the workspace's currency", async () => {
+test("a project's spent is what was entered plus its approved expenses in its currency", async () => {
   const { admin, manager, report, outsider } = await createCompany(server);
   const { id: projectId } = await manager.api.post('/projects', {
     name: 'Lobby',
@@ -53,7 +53,7 @@ test("a project's spent is what was entered plus its approved expenses in the wo
   });
   await refused(manager.api.delete(path), 409, 'project_has_expenses');
   await admin.api.patch('/workspace', { currency: 'USD' });
-  assertHas((await manager.api.get('/projects')).items[0], { spent: '80.00' });
+  assertHas((await manager.api.get('/projects')).items[0], { currency: 'EUR', spent: '110.60' });
 });
 
 test('an expense outlives its project, and does not name one that its approver may not see', async () => {

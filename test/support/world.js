@@ -35,6 +35,7 @@ const REFERENCES = {
   attachmentId: '/attachments',
   fileId: '/attachments',
   attachmentIds: '/attachments',
+  heirId: 'member',
   managerId: 'member',
   memberId: 'member',
   memberIds: 'member',

@@ -1,5 +1,8 @@
 export const messages = {
   en: {
+    holdings: {
+      requests: { title: 'Pending requests', left: 'They stay in Approvals, to be decided.' },
+    },
     errors: {
       already_decided: 'This request has already been decided.',
       request_changed: 'This request has been sent again since you opened it. Look at it once more.',
@@ -14,6 +17,9 @@ export const messages = {
     },
   },
   fr: {
+    holdings: {
+      requests: { title: 'Demandes en attente', left: 'Elles restent à valider ou à refuser.' },
+    },
     errors: {
       already_decided: 'Cette demande a déjà été traitée.',
       request_changed: 'Cette demande a été renvoyée depuis que vous l’avez ouverte. Relisez-la.',

@@ -2,15 +2,18 @@ import { auditList } from '@cadran/common/schemas/workspace.js';
 import * as z from 'zod';
 import { id, instant, pageOf, shape, string } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
-import { listAudit } from './service.js';
+import { listAudit } from './reading.js';
 
 const event = shape({
   id,
   action: string(),
   actorId: id,
+  actorName: string(),
   memberId: id.nullable(),
+  memberName: string().nullable(),
   recordId: id.nullable(),
   details: z.looseObject({}),
+  names: z.record(string(), string()).describe('What the members and holdings in `details` are called.'),
   createdAt: instant,
 });
 

@@ -2,6 +2,9 @@ const saying = (title) => ({ title, body: '%{excerpt}' });
 
 export const messages = {
   en: {
+    holdings: {
+      channels: { title: 'Channels that they run', left: 'All the members of each can then run it.' },
+    },
     errors: {
       author_only: 'Only its author can change a message.',
       channel_name_taken: 'An open channel already has this name.',
@@ -28,6 +31,9 @@ export const messages = {
     },
   },
   fr: {
+    holdings: {
+      channels: { title: 'Canaux gérés', left: 'Tous les membres de chaque canal pourront le gérer.' },
+    },
     errors: {
       author_only: 'Seule la personne qui a écrit un message peut le modifier.',
       channel_name_taken: 'Un canal ouvert porte déjà ce nom.',

@@ -3,6 +3,7 @@ import { definePolicy, may } from '../../core/access/policy.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { notFound } from '../../core/errors.js';
 import { defineHolder } from '../attachments/holders.js';
+import { isActiveMember } from '../members/teams.js';
 import { turnedOff } from '../notifications/toggles.js';
 import { Conversation, Message } from './models.js';
 
@@ -20,10 +21,13 @@ export const manages = (viewer, { kind, createdById, hasCreator }) =>
   may(viewer, 'chat.edit') &&
   (createdById === viewer.id || viewer.role === 'admin' || !hasCreator);
 
+export const hasCreatorIn = (table) => sql`("createdById" = ANY("memberIds")
+  AND ${isActiveMember(sql`${raw(table)}."createdById"`)}) AS "hasCreator"`;
+
 // The driver reads JSON several times as fast as an array.
 /** A row of `conversations`, with the `quietIds` of those who want no notice of its messages. */
 export const ROOM = sql`id, "workspaceId", "createdById", kind, name, "lastSeq", version,
-  to_json("memberIds") AS "memberIds", "createdById" = ANY("memberIds") AS "hasCreator",
+  to_json("memberIds") AS "memberIds", ${hasCreatorIn('conversations')},
   to_json(ARRAY(SELECT "memberId" FROM read_receipts WHERE "conversationId" = conversations.id AND muted
     UNION ALL ${turnedOff(sql`conversations."workspaceId"`, 'messages')})) AS "quietIds"`;
 

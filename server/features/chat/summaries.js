@@ -6,7 +6,7 @@ import { every, rowsOf } from '../../core/database/statements.js';
 import { notFound } from '../../core/errors.js';
 import { facesOf } from '../members/directory.js';
 import { idsOfColleagues } from '../members/people.js';
-import { conversations, manages } from './policy.js';
+import { conversations, hasCreatorIn, manages } from './policy.js';
 import { glimpse, glimpsed, peopleIn } from './presenting.js';
 
 const MEMBERS_IN_A_LIST = 20;
@@ -20,7 +20,7 @@ function summaries(viewer, condition, order = empty) {
   const listed = order === empty ? sql`true` : sql`"memberCount" <= ${MEMBERS_IN_A_LIST}`;
   return rowsOf(sql`SELECT id, kind, name, open, "createdById", "createdAt", "activeAt", version, "lastSeq", "readSeq",
       muted, "memberCount", CASE WHEN ${listed} THEN to_json("memberIds") END AS "memberIds",
-      "createdById" = ANY("memberIds") AS "hasCreator",
+      ${hasCreatorIn('mine')},
       CASE WHEN "lastSeq" = "readSeq" THEN 0 ELSE ("lastSeq" - "readSeq"
         - (SELECT count(*) ${UNREAD} AND "createdById" = ${viewer.id})
         - (SELECT count(*) ${UNREAD} AND "deletedAt" IS NOT NULL AND "createdById" <> ${viewer.id}))::int

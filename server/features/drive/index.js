@@ -1,3 +1,4 @@
+import './holdings.js';
 import { emptyOldBins } from './bin.js';
 
 export { messages } from './messages.js';

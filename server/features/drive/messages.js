@@ -1,5 +1,11 @@
 export const messages = {
   en: {
+    holdings: {
+      folders: {
+        title: 'Shared folders',
+        left: 'Colleagues keep their access, but nobody can change who has it.',
+      },
+    },
     errors: {
       name_taken: 'Something in this folder already has this name.',
       not_yours_to_change: 'You cannot do this with this item.',
@@ -14,6 +20,12 @@ export const messages = {
     notifications: { folder_shared: { title: '%{actor} shared a folder with you', body: '%{name}' } },
   },
   fr: {
+    holdings: {
+      folders: {
+        title: 'Dossiers partagés',
+        left: 'Les collègues gardent leur accès, mais personne ne peut plus modifier le partage.',
+      },
+    },
     errors: {
       name_taken: 'Un élément de ce dossier porte déjà ce nom.',
       not_yours_to_change: 'Cette action n’est pas possible sur cet élément.',

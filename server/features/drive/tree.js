@@ -12,6 +12,8 @@ import { presentInFull, WAS_BINNED } from './reading.js';
 
 const queues = new Map();
 
+export const takeDriveTurn = (workspaceId, transaction) => takeTurn(`drive ${workspaceId}`, transaction);
+
 /**
  * A change reads the folders above an item and writes those beneath, so a workspace's changes take turns.
  * They first queue in this process, since each that waits in the database holds one of its few connections.
@@ -19,7 +21,7 @@ const queues = new Map();
 export function inDriveTurn({ workspaceId }, work) {
   if (!queues.has(workspaceId)) queues.set(workspaceId, pLimit(1));
   return queues.get(workspaceId)(transact, async (transaction) => {
-    await takeTurn(`drive ${workspaceId}`, transaction);
+    await takeDriveTurn(workspaceId, transaction);
     return work(transaction);
   });
 }

@@ -1,3 +1,4 @@
+import './holdings.js';
 import { makeDueDrafts } from './recurrences.js';
 
 export { messages } from './messages.js';

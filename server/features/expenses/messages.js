@@ -3,6 +3,12 @@ const inFrench = (title) => ({ title, body: '%{amount} le %{date}' });
 
 export const messages = {
   en: {
+    holdings: {
+      recurringExpenses: {
+        title: 'Recurring expenses',
+        left: 'No draft is made while this member is deactivated.',
+      },
+    },
     errors: {
       expense_approved: 'This expense has been approved, and can no longer change.',
       expense_submitted: 'This expense is waiting for approval. Withdraw it to change it.',
@@ -58,6 +64,12 @@ export const messages = {
     },
   },
   fr: {
+    holdings: {
+      recurringExpenses: {
+        title: 'Dépenses récurrentes',
+        left: 'Aucun brouillon n’est créé tant que ce membre est désactivé.',
+      },
+    },
     errors: {
       expense_approved: 'Cette dépense a été acceptée et ne peut plus changer.',
       expense_submitted: 'Cette dépense attend une validation. Retirez-la pour la modifier.',

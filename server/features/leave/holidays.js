@@ -118,3 +118,6 @@ export const removeHoliday = (viewer, id) =>
     await Holiday.destroy({ where: { id }, transaction });
     await afterChange(viewer, 'holiday.removed', { before }, transaction);
   });
+
+export const hasHolidays = async ({ workspaceId }) =>
+  Boolean(await Holiday.findOne({ where: { workspaceId }, attributes: ['id'] }));

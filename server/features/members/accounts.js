@@ -3,6 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { update } from '../../core/database/records.js';
 import { Member } from './models.js';
 import { ACTIVE } from './people.js';
+import { members } from './policy.js';
 
 // Keyboards differ in how they encode the same accented letter.
 const normalised = (password) => password.normalize('NFKC');
@@ -33,5 +34,7 @@ export const storeOwnPassword = (member, passwordHash, transaction) =>
 
 export const storeLocale = (member, locale, transaction) => update(Member, member, { locale }, transaction);
 
-export const storeFirstSignIn = (member, deviceLocale) =>
-  update(Member, member, { hasSignedIn: true, locale: member.locale ?? deviceLocale });
+export const storeFirstSignIn = async (member, deviceLocale) =>
+  members.announce(
+    await update(Member, member, { hasSignedIn: true, locale: member.locale ?? deviceLocale }),
+  );

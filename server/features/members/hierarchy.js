@@ -2,14 +2,19 @@ import { conflict, invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 import { ACTIVE, demandColleagues } from './people.js';
 
+/** Whether `id` is the member, or someone who reports to them at any remove. */
+export async function isAtOrBelow(id, member, transaction) {
+  let above = id;
+  while (above && above !== member.id)
+    above = (await Member.findByPk(above, { attributes: ['managerId'], transaction })).managerId;
+  return Boolean(above);
+}
+
 /** A manager is an active colleague who doesn't, at any remove, report to the member. */
 export async function demandSoundManager(viewer, member, transaction) {
   await demandColleagues(viewer, [member.managerId], 'managerId', transaction);
-  let above = member.managerId;
-  while (above) {
-    if (above === member.id) throw invalid('managerId', 'invalid.managerCycle');
-    above = (await Member.findByPk(above, { attributes: ['managerId'], transaction })).managerId;
-  }
+  if (await isAtOrBelow(member.managerId, member, transaction))
+    throw invalid('managerId', 'invalid.managerCycle');
 }
 
 export async function demandAnAdminLeft({ workspaceId }, transaction) {

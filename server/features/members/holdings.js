@@ -1,3 +1,5 @@
+import { runtime } from '../../core/runtime.js';
+
 export const holdings = [];
 
 /**
@@ -14,3 +16,8 @@ export const holdings = [];
  * handed over.
  */
 export const defineHolding = (holding) => holdings.push(holding);
+
+export function wordsOfHolding({ locale }, name) {
+  const t = runtime.translators[locale];
+  return { title: t(`holdings.${name}.title`), left: t(`holdings.${name}.left`) };
+}

@@ -3,6 +3,12 @@ import { runtime } from '../../core/runtime.js';
 import { findAccount } from './accounts.js';
 import { mailSignInChange } from './signInChanges.js';
 
+// They hold no secret: the code that is then mailed is the proof.
+const linksTo = (server, account) => ({
+  browser: `${server}/app/join?${new URLSearchParams(account)}`,
+  phone: `cadran://join?${new URLSearchParams({ server, ...account })}`,
+});
+
 const sendInvitation = {
   name: 'sendInvitation',
   async run({ memberId, locale, inviter, workspace }) {
@@ -10,11 +16,17 @@ const sendInvitation = {
     if (!member) return;
     const t = runtime.translators[member.locale ?? locale];
     const { publicUrl } = runtime.config;
-    const words = { name: member.name, email: member.email, inviter, workspace, address: publicUrl };
+    const { name, email } = member;
+    const address = publicUrl ?? t('mail.invitation.askForAddress', { inviter });
+    const paragraphs = [
+      t('mail.invitation.body', { name, inviter, workspace }),
+      publicUrl && t('mail.invitation.links', linksTo(publicUrl, { workspace, email })),
+      t('mail.invitation.details', { workspace, email, address }),
+    ];
     await runtime.mailer.send({
-      to: member.email,
-      subject: t('mail.invitation.subject', words),
-      text: [t('mail.invitation.body', words), publicUrl && t('mail.invitation.address', words)].join('\n'),
+      to: email,
+      subject: t('mail.invitation.subject', { workspace }),
+      text: paragraphs.filter(Boolean).join('\n\n'),
     });
   },
 };

@@ -1,6 +1,6 @@
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { ROLES } from '@cadran/common/permissions.js';
-import { abilities, boolean, id, instant, oneOf, shape, string } from '../../core/http/replies.js';
+import { abilities, boolean, count, id, instant, oneOf, shape, string } from '../../core/http/replies.js';
 
 export const profile = shape({
   id,
@@ -18,7 +18,21 @@ export const profile = shape({
 export const member = profile.extend({
   managerName: string().nullable(),
   active: boolean(),
-  can: abilities('setPassword', 'deactivate', 'reactivate'),
+  hasSignedIn: boolean(),
+  can: abilities('invite', 'setPassword', 'deactivate', 'reactivate'),
+});
+
+export const holding = shape({
+  name: string(),
+  title: string(),
+  count,
+  handsOver: boolean().describe('Whether a colleague can take it over.'),
+  left: string().describe('What becomes of it when nobody does.'),
+});
+
+export const firstPasswords = shape({
+  items: shape({ id, name: string(), email: string(), password: string() }).array(),
+  csv: string().describe("The same list, for a spreadsheet in the caller's language."),
 });
 
 export const person = profile.pick({ id: true, name: true, department: true });

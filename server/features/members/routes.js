@@ -1,8 +1,17 @@
-import { memberCreate, memberList, memberUpdate } from '@cadran/common/schemas/members.js';
-import { pageOf } from '../../core/http/replies.js';
+import {
+  firstPasswordsCreate,
+  invitationsCreate,
+  memberCreate,
+  memberDeactivate,
+  memberList,
+  memberUpdate,
+} from '@cadran/common/schemas/members.js';
+import { count, pageOf, shape } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
 import { directoryRoutes } from './directoryRoutes.js';
-import { member } from './replies.js';
+import { listHoldings } from './handOver.js';
+import { giveFirstPasswords, inviteAgain } from './newcomers.js';
+import { firstPasswords, holding, member } from './replies.js';
 import * as members from './service.js';
 
 export const routes = [
@@ -22,6 +31,21 @@ export const routes = [
     reply: member,
     handle: ({ viewer, body }) => members.createMember(viewer, body),
   }),
+  route('POST /members/invitations', {
+    summary: 'Invite again those of these members who have never signed in',
+    need: 'members.edit',
+    body: invitationsCreate,
+    reply: shape({ count: count.describe('How many are mailed: none without a mail server.') }),
+    handle: ({ viewer, body }) => inviteAgain(viewer, body),
+  }),
+  route('POST /members/first-passwords', {
+    summary:
+      'Give a random first password to those of these members who have never signed in. A repeat replaces it',
+    need: 'members.edit',
+    body: firstPasswordsCreate,
+    reply: firstPasswords,
+    handle: ({ viewer, body }) => giveFirstPasswords(viewer, body),
+  }),
   route('GET /members/:id', {
     summary: 'One member',
     need: 'members.read',
@@ -35,11 +59,18 @@ export const routes = [
     reply: member,
     handle: ({ viewer, params, body }) => members.updateMember(viewer, params.id, body),
   }),
-  route('POST /members/:id/deactivate', {
-    summary: "End a member's access at once, keeping their history",
+  route('GET /members/:id/holdings', {
+    summary: 'How much a member holds of each thing that their leaving would affect',
     need: 'members.edit',
+    reply: pageOf(holding),
+    handle: ({ viewer, params }) => listHoldings(viewer, params.id),
+  }),
+  route('POST /members/:id/deactivate', {
+    summary: "End a member's access at once, keeping their history, and hand over what they hold",
+    need: 'members.edit',
+    body: memberDeactivate,
     reply: member,
-    handle: ({ viewer, params }) => members.deactivateMember(viewer, params.id),
+    handle: ({ viewer, params, body }) => members.deactivateMember(viewer, params.id, body),
   }),
   route('POST /members/:id/reactivate', {
     summary: 'Let a deactivated member sign in again',

@@ -1,21 +1,21 @@
 import { DEFAULT_LOCALE } from '@cadran/common/i18n/translator.js';
 import { Op } from 'sequelize';
-import { definePolicy } from '../../core/access/policy.js';
 import { accessChanged } from '../../core/access/viewers.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { invalid } from '../../core/errors.js';
+import { runtime } from '../../core/runtime.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { hashPassword, withSignInsEnded } from './accounts.js';
 import { directory } from './directory.js';
+import { settleHoldings } from './handOver.js';
 import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
 import { BY_NAME, namesIn } from './people.js';
+import { members } from './policy.js';
 import { tellOfSignInChange } from './signInChanges.js';
-
-const members = definePolicy({ model: Member, module: 'members', owners: ['id'] });
 
 const PROFILE = ['name', 'email', 'role', 'department', 'managerId'];
 
@@ -31,7 +31,9 @@ async function present(viewer, rows) {
     ...profileOf(member),
     managerName: nameOf(member.managerId),
     active: !member.deactivatedAt,
+    hasSignedIn: member.hasSignedIn,
     can: {
+      invite: Boolean(runtime.mailer) && !member.hasSignedIn && !member.deactivatedAt,
       setPassword: member.id !== viewer.id,
       deactivate: !member.deactivatedAt,
       reactivate: Boolean(member.deactivatedAt),
@@ -43,7 +45,8 @@ const presentOne = async (viewer, member) => (await present(viewer, [member]))[0
 
 export async function listMembers(viewer, query) {
   const where = allOf(
-    filtersOf(query, ['role', 'department', 'managerId']),
+    filtersOf(query, ['role', 'department', 'managerId', 'hasSignedIn']),
+    query.hasPassword !== undefined && { passwordHash: { [query.hasPassword ? Op.not : Op.is]: null } },
     query.active !== undefined && { deactivatedAt: { [query.active ? Op.is : Op.not]: null } },
     matching(query.q, ['name', 'email', 'department']),
   );
@@ -80,13 +83,16 @@ export async function createMember(viewer, { id, password, ...profile }) {
   return presentOne(viewer, member);
 }
 
-async function change(viewer, id, action, changesTo) {
+async function change(viewer, id, action, changesTo, follow) {
   const member = await transact(async (transaction) => {
     // The two rules below look at other members, so changes to a workspace's members take turns.
     await takeTurn(`members ${viewer.workspaceId}`, transaction);
     const before = await members.find(viewer, id, { transaction });
     const changes = changesTo(before);
-    if (!changes) return before;
+    if (!changes) {
+      await follow?.(before, transaction);
+      return before;
+    }
 
     const next = { ...before, ...changes };
     if (next.managerId && next.managerId !== before.managerId)
@@ -94,6 +100,10 @@ async function change(viewer, id, action, changesTo) {
     const after = await update(Member, before, changes, transaction);
     if (before.role === 'admin') await demandAnAdminLeft(viewer, transaction);
     await afterChange(viewer, action, { before, after }, transaction);
+    // The first invitation went to an address that was wrong.
+    if (after.email !== before.email && !after.hasSignedIn && !after.passwordHash)
+      await invite(viewer, [after], transaction);
+    await follow?.(after, transaction);
     return after;
   });
   return presentOne(viewer, member);
@@ -109,9 +119,14 @@ export async function updateMember(viewer, id, { password, ...profile }) {
   }));
 }
 
-export const deactivateMember = (viewer, id) =>
-  change(viewer, id, 'member.deactivated', (member) =>
-    member.deactivatedAt ? null : { deactivatedAt: new Date(), ...withSignInsEnded(member) },
+/** For someone who is deactivated already, it only hands over what they still hold. */
+export const deactivateMember = (viewer, id, { heirId } = {}) =>
+  change(
+    viewer,
+    id,
+    'member.deactivated',
+    (member) => (member.deactivatedAt ? null : { deactivatedAt: new Date(), ...withSignInsEnded(member) }),
+    (leaver, transaction) => settleHoldings(viewer, leaver, heirId, transaction),
   );
 
 export const reactivateMember = (viewer, id) =>

@@ -37,6 +37,9 @@ export async function listRoster(viewer, query) {
   };
 }
 
+export const hasShifts = async (viewer) =>
+  (await shifts.all(viewer, { attributes: ['id'], limit: 1 })).length > 0;
+
 export const getShift = async (viewer, id) => presenter(viewer)(await shifts.find(viewer, id));
 
 function regular(viewer, { validFrom = todayFor(viewer), validTo = null, ...input }) {

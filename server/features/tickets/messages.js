@@ -2,6 +2,13 @@ const onTicket = (title) => ({ title, body: '%{title}' });
 
 export const messages = {
   en: {
+    holdings: {
+      tickets: { title: 'Tickets that they handle', left: 'They stay assigned to this member.' },
+      ticketHandler: {
+        title: 'Receiving new tickets',
+        left: 'New tickets go to the longest-serving administrator.',
+      },
+    },
     errors: {
       handler_only: 'Only whoever handles this ticket can do this.',
       ticket_moved: 'This ticket cannot go to that status from its present one.',
@@ -22,6 +29,13 @@ export const messages = {
     },
   },
   fr: {
+    holdings: {
+      tickets: { title: 'Tickets pris en charge', left: 'Ils restent attribués à ce membre.' },
+      ticketHandler: {
+        title: 'Réception des nouveaux tickets',
+        left: 'Les nouveaux tickets vont au plus ancien administrateur.',
+      },
+    },
     errors: {
       handler_only: 'Seule la personne qui traite ce ticket peut le faire.',
       ticket_moved: 'Ce ticket ne peut pas passer de son statut actuel à celui-ci.',

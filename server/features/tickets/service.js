@@ -5,6 +5,7 @@ import { createOnce, insert, pick, update } from '../../core/database/records.js
 import { conflict, forbidden, invalid, notFound } from '../../core/errors.js';
 import { attach, detach, holderIdOf } from '../attachments/service.js';
 import { accessOf, demandListed, firstAdministrator } from '../members/people.js';
+import { beforeSettingsChange } from '../workspace/service.js';
 import { Ticket } from './models.js';
 import { handles, holder, movesFor, tickets } from './policy.js';
 import { getTicket, presentInFull } from './reading.js';
@@ -12,6 +13,11 @@ import { recordStep, tellOf } from './timeline.js';
 
 const canHandle = async ({ workspace }, memberId, transaction) =>
   (await accessOf(workspace, [memberId], transaction)).some((member) => may(member, 'tickets.edit'));
+
+beforeSettingsChange(async (viewer, before, { ticketHandlerId: id }, transaction) => {
+  if (id && id !== before.ticketHandlerId && !(await canHandle(viewer, id, transaction)))
+    throw invalid('ticketHandlerId', 'invalid.handler');
+});
 
 /** The workspace's handler. With none, or one who no longer can, it is the longest-serving administrator. */
 async function handlerFor(viewer, transaction) {

@@ -1,3 +1,4 @@
+import './holdings.js';
 import { projectRoutes } from './projectRoutes.js';
 import { taskRoutes } from './taskRoutes.js';
 import { timeRoutes } from './timeRoutes.js';

@@ -2,6 +2,11 @@ const onTask = (title) => ({ title, body: '%{title}' });
 
 export const messages = {
   en: {
+    holdings: {
+      timer: { title: 'Running timer', left: 'It is stopped now.' },
+      tasks: { title: 'Open tasks', left: 'They stay assigned to this member.' },
+      projects: { title: 'Projects that they run', left: 'They go on with their other members.' },
+    },
     errors: {
       given_task: 'This task was given to you. Ask whoever gave it to delete it.',
       completed_since: 'This task has been completed since then.',
@@ -32,6 +37,11 @@ export const messages = {
     },
   },
   fr: {
+    holdings: {
+      timer: { title: 'Chronomètre en cours', left: 'Il est arrêté maintenant.' },
+      tasks: { title: 'Tâches ouvertes', left: 'Elles restent attribuées à ce membre.' },
+      projects: { title: 'Projets pilotés', left: 'Ils continuent avec leurs autres membres.' },
+    },
     errors: {
       given_task: 'Cette tâche vous a été confiée. Demandez à son auteur de la supprimer.',
       completed_since: 'Cette tâche a été terminée entre-temps.',

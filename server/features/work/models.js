@@ -25,6 +25,7 @@ export const Project = defineModel('projects', {
   sortName: required(TEXT),
   description: required(TEXT),
   status: required(TEXT),
+  currency: required(TEXT),
   budget: optional(DECIMAL(16, 4)),
   spent: required(DECIMAL(16, 4)),
   expenseTotals: required(JSONB),

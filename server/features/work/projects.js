@@ -12,7 +12,7 @@ import { joined } from './news.js';
 import { projects } from './policy.js';
 import { totalsOf } from './tallies.js';
 
-const FIELDS = ['id', 'name', 'description', 'status', 'memberIds', 'createdById', 'createdAt'];
+const FIELDS = ['id', 'name', 'description', 'status', 'currency', 'memberIds', 'createdById', 'createdAt'];
 
 const hasExpenses = ({ expenseTotals }) => Object.keys(expenseTotals).length > 0;
 
@@ -23,10 +23,10 @@ function spendingOf({ spent, expenseTotals }, currency) {
 }
 
 async function present(viewer, rows) {
-  const { currency } = viewer.workspace;
   const totalsFor = await totalsOf(rows.map(({ id }) => id));
   const edit = may(viewer, 'projects.edit');
   return rows.map(({ budget, ...project }) => {
+    const { currency } = project;
     const totals = totalsFor(project.id);
     const spending = spendingOf(project, currency);
     return {
@@ -70,7 +70,7 @@ export async function announceProjects(tasks, transaction) {
 /** Checks the input, has `write` store it, and tells those who joined. */
 async function save(viewer, before, input, write, transaction) {
   for (const field of ['budget', 'spent']) {
-    if (input[field] && !fitsCurrency(input[field], viewer.workspace.currency))
+    if (input[field] && !fitsCurrency(input[field], (before ?? viewer.workspace).currency))
       throw invalid(field, 'invalid.decimals');
   }
   const joining = (input.memberIds ?? []).filter((id) => id !== viewer.id && !before?.memberIds.includes(id));
@@ -88,7 +88,9 @@ async function save(viewer, before, input, write, transaction) {
 
 export async function createProject(viewer, { id, ...input }) {
   const project = await createOnce(Project, viewer, id, (record, transaction) => {
-    const write = () => insert(Project, { ...record, memberIds: [viewer.id], ...input }, { transaction });
+    const { currency } = viewer.workspace;
+    const write = () =>
+      insert(Project, { ...record, currency, memberIds: [viewer.id], ...input }, { transaction });
     return save(viewer, undefined, input, write, transaction);
   });
   return presentInFull(viewer, project);

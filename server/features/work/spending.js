@@ -1,6 +1,7 @@
 // What expenses need of projects.
 import sql from 'sql-template-tag';
 import { rowsOf } from '../../core/database/statements.js';
+import { beforeSettingsChange } from '../workspace/service.js';
 import { projects } from './policy.js';
 
 /** Adds an approved expense to its project, if it has one. Each currency is summed apart. */
@@ -25,3 +26,15 @@ export async function projectNamesIn(viewer, records) {
 
 export const seesProject = async (viewer, id, transaction) =>
   (await projects.all(viewer, { attributes: ['id'], where: { id }, transaction })).length > 0;
+
+// Amounts are never converted, so only a project that has none follows the workspace to another currency.
+beforeSettingsChange(async (viewer, before, { currency }, transaction) => {
+  if (currency === before.currency) return;
+  const followers = await rowsOf(
+    sql`UPDATE projects SET currency = ${currency}
+      WHERE "workspaceId" = ${before.id} AND budget IS NULL AND spent = 0 AND NOT "expenseTotals" ? currency
+      RETURNING id, "workspaceId", "createdById", "memberIds"`,
+    transaction,
+  );
+  for (const project of followers) projects.announce(project, transaction);
+});

@@ -1,5 +1,5 @@
 // A timer is a time entry with no end. Its taps may have waited on a device, and count from when they were made.
-import { ms, SECOND, tappedAt } from '@cadran/common/time.js';
+import { iso, ms, SECOND, tappedAt } from '@cadran/common/time.js';
 import sql from 'sql-template-tag';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
@@ -76,4 +76,10 @@ export async function stopTimersOn(taskId, time) {
       if (timer && !cameAfter(timer.start, time)) await end(timer, time, transaction);
     });
   }
+}
+
+export async function stopTimerOf(memberId, transaction) {
+  await takeTimeTurn(memberId, transaction);
+  const timer = await TimeEntry.findOne({ where: { memberId, end: null }, transaction });
+  if (timer) await end(timer, iso(Date.now()), transaction);
 }

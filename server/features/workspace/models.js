@@ -22,6 +22,7 @@ export const Workspace = defineModel('workspaces', {
   timeZone: required(TEXT),
   firstWeekday: required(INTEGER),
   ticketHandlerId: optional(UUID),
+  setupDismissed: required(BOOLEAN),
   expenseCategories: required(ARRAY(TEXT)),
   annualAllowance: required(DECIMAL(8, 2)),
   sickAllowance: required(DECIMAL(8, 2)),

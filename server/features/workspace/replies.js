@@ -9,6 +9,7 @@ export const workspace = shape({
   timeZone: string(),
   firstWeekday: count,
   ticketHandlerId: id.nullable().describe('Who new tickets go to. With none, the first administrator.'),
+  setupDismissed: boolean().describe('Whether the checklist of first steps is hidden.'),
   annualAllowance: decimal,
   sickAllowance: decimal,
   unpaidAllowance: decimal,

@@ -17,6 +17,7 @@ const SETTINGS = [
   'timeZone',
   'firstWeekday',
   'ticketHandlerId',
+  'setupDismissed',
   'expenseCategories',
   ...LEAVE_SETTINGS,
 ];
@@ -74,27 +75,32 @@ export async function insertWorkspace(settings, transaction) {
   return workspace;
 }
 
+const isAChange = ({ after }) => Object.keys(after).length > 0;
+
 const followers = [];
 
 /** Has `follow(viewer, before, asked, transaction)` run before settings are stored. */
 export const beforeSettingsChange = (follow) => followers.push(follow);
 
-export const updateWorkspace = (viewer, settings) =>
-  transact(async (transaction) => {
-    const { workspaceId } = viewer;
-    const before = await Workspace.findByPk(workspaceId, {
-      transaction,
-      lock: transaction.LOCK.NO_KEY_UPDATE,
-    });
-    for (const follow of followers) await follow(viewer, before, { ...before, ...settings }, transaction);
-    const { allowancesFrom, renewEarly, ...columns } = settings;
-    const slug = slugOf(settings.name ?? before.name);
-    const after = await update(Workspace, before, { ...columns, slug }, transaction);
-    const details = difference(before, after, [...SETTINGS, ...SELLER]);
-    await recordAudit(viewer, { action: 'workspace.changed', recordId: workspaceId, details }, transaction);
-    await accessChanged({ workspaceId }, transaction);
-    return presentInFull(after);
+export async function changeSettings(viewer, settings, transaction) {
+  const { workspaceId } = viewer;
+  const before = await Workspace.findByPk(workspaceId, {
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
   });
+  for (const follow of followers) await follow(viewer, before, { ...before, ...settings }, transaction);
+  const { allowancesFrom, renewEarly, ...columns } = settings;
+  const slug = slugOf(settings.name ?? before.name);
+  const after = await update(Workspace, before, { ...columns, slug }, transaction);
+  const details = difference(before, after, [...SETTINGS, ...SELLER]);
+  if (isAChange(details) || allowancesFrom === 'now')
+    await recordAudit(viewer, { action: 'workspace.changed', recordId: workspaceId, details }, transaction);
+  await accessChanged({ workspaceId }, transaction);
+  return presentInFull(after);
+}
+
+export const updateWorkspace = (viewer, settings) =>
+  transact((transaction) => changeSettings(viewer, settings, transaction));
 
 export async function listPermissions({ workspaceId }) {
   const items = await Permission.findAll({
@@ -113,7 +119,7 @@ export const setPermission = (viewer, cell, rights) =>
     const after = { ...before, ...rights };
     await updateAll(Permission, where, pick(after, RIGHTS), transaction);
     const details = { ...cell, ...difference(before, after, RIGHTS) };
-    await recordAudit(viewer, { action: 'permission.changed', details }, transaction);
+    if (isAChange(details)) await recordAudit(viewer, { action: 'permission.changed', details }, transaction);
     await accessChanged({ workspaceId }, transaction);
     return pick(after, CELL);
   });

@@ -33,6 +33,7 @@ export const NOTIFICATION_TYPES = {
   task_due: { icon: 'calendar-today', tone: 'orange', screen: 'Task' },
   task_overdue: { icon: 'calendar-alert', tone: 'red', screen: 'Task' },
   project_joined: { icon: 'briefcase-account-outline', tone: 'blue', screen: 'Project' },
+  handed_over: { icon: 'account-switch-outline', tone: 'blue', screen: 'Profile' },
   folder_shared: { icon: 'folder-account-outline', tone: 'blue', screen: 'Folder' },
   asset_assigned: { icon: 'laptop', tone: 'blue', screen: 'Asset' },
   assets_assigned: { icon: 'laptop', tone: 'blue', screen: 'MyAssets' },

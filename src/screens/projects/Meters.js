@@ -3,7 +3,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 
 /** A project's progress, and its budget use if it has a budget. */
-export function Meters({ project: { progress, taskCount, tasksDone, budget, spent, budgetUse } }) {
+export function Meters({ project: { progress, taskCount, tasksDone, budget, spent, budgetUse, currency } }) {
   const t = useT();
   const format = useFormat();
   return (
@@ -20,8 +20,8 @@ export function Meters({ project: { progress, taskCount, tasksDone, budget, spen
       {budgetUse !== null && (
         <Meter
           label={t(budgetUse > 100 ? 'projects.overBudget' : 'projects.budgetUse', {
-            spent: format.money(spent),
-            budget: format.money(budget),
+            spent: format.money(spent, currency),
+            budget: format.money(budget, currency),
           })}
           percent={budgetUse}
           tone={budgetUse > 100 ? 'red' : 'grey'}

@@ -36,7 +36,8 @@ function ProjectForm({ project, onSaved }) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
-  const { currency } = useMe().workspace;
+  const { workspace } = useMe();
+  const { currency = workspace.currency } = project;
   const typed = (amount) => (amount ? typeAmount(amount, language) : '');
   const form = useRecordForm({
     id,
@@ -86,7 +87,7 @@ function ProjectForm({ project, onSaved }) {
           label={t('projects.spent')}
           hint={
             spentOnExpenses > 0
-              ? t('projects.plusExpenses', { amount: format.money(spentOnExpenses) })
+              ? t('projects.plusExpenses', { amount: format.money(spentOnExpenses, currency) })
               : t('projects.spentHint')
           }
           last

@@ -50,7 +50,7 @@ function Overview({ project, tasksSeen }) {
   const figures = [
     {
       label: t('projects.spent'),
-      value: format.money(project.spent),
+      value: format.money(project.spent, project.currency),
       tone: project.budgetUse > 100 ? 'red' : 'green',
     },
     { label: t('projects.timeLogged'), value: format.minutes(project.minutes), tone: 'blue' },
