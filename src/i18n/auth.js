@@ -21,6 +21,11 @@ export const auth = {
       resend: 'Send a new code',
       codeResent: 'A new code is on its way.',
       expired: 'Your sign-in has ended. Your drafts and unsent punches are kept for when you sign in again.',
+      join: 'Join %{workspace}',
+      joinHint: 'Go on only if this is your employer’s server.',
+      otherWay: 'Sign in another way',
+      brokenLink: 'This invitation link is incomplete. Enter the details from the e-mail instead.',
+      signOutFirst: 'This invitation is for another account. Sign out in Settings, then open it again.',
     },
     invalid: {
       server: 'Enter an address such as cadran.company.com.',
@@ -52,6 +57,12 @@ export const auth = {
       codeResent: 'Un nouveau code est en route.',
       expired:
         'Votre session a pris fin. Vos brouillons et vos pointages non envoyés sont conservés jusqu’à votre reconnexion.',
+      join: 'Rejoindre %{workspace}',
+      joinHint: 'Ne continuez que s’il s’agit du serveur de votre employeur.',
+      otherWay: 'Se connecter autrement',
+      brokenLink: 'Ce lien d’invitation est incomplet. Saisissez plutôt les informations de l’e-mail.',
+      signOutFirst:
+        'Cette invitation concerne un autre compte. Déconnectez-vous dans les Réglages, puis rouvrez-la.',
     },
     invalid: {
       server: 'Saisissez une adresse comme cadran.entreprise.fr.',

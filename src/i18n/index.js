@@ -1,7 +1,10 @@
 import { createTranslators } from '@cadran/common/i18n/translator.js';
+import { administration } from './administration.js';
 import { approvals } from './approvals.js';
 import { assets } from './assets.js';
 import { attendance } from './attendance.js';
+import { audit } from './audit.js';
+import { auditActions } from './auditActions.js';
 import { auth } from './auth.js';
 import { chat } from './chat.js';
 import { comments } from './comments.js';
@@ -18,6 +21,7 @@ import { meetings } from './meetings.js';
 import { members } from './members.js';
 import { notifications } from './notifications.js';
 import { payslips } from './payslips.js';
+import { permissions } from './permissions.js';
 import { projects } from './projects.js';
 import { reimbursements } from './reimbursements.js';
 import { reminders } from './reminders.js';
@@ -35,6 +39,10 @@ export const catalogues = [
   approvals,
   attendance,
   auth,
+  administration,
+  permissions,
+  audit,
+  auditActions,
   chat,
   comments,
   directory,

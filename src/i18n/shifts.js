@@ -31,6 +31,7 @@ export const shifts = {
       },
       emptyTitle: 'No shift yet',
       emptyMessage: 'They can clock in without one, but never show as late or absent.',
+      wholeCompany: 'Whole company',
     },
     shiftChange: {
       title: 'Shift change',
@@ -85,6 +86,7 @@ export const shifts = {
       },
       emptyTitle: 'Aucun horaire',
       emptyMessage: 'Il reste possible de pointer, mais aucun retard ni absence n’est relevé.',
+      wholeCompany: 'Toute l’entreprise',
     },
     shiftChange: {
       title: 'Changement d’horaire',

@@ -10,9 +10,11 @@ import { MeContext, useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { usePlatform } from '../platform/context.js';
 import { ENTRY_STEPS } from '../screens/auth/navigation.js';
+import { useInvitationLinks } from '../screens/auth/useInvitationLinks.js';
 import { Banners } from '../screens/notifications/Banners.js';
 import { dotted } from '../utils/text.js';
 import { SCREENS } from './areas.js';
+import { ScreensContext } from './context.js';
 import { linkingFor } from './linking.js';
 import { onDemand, useLoadAhead } from './onDemand.js';
 import { OnlyInFront } from './OnlyInFront.js';
@@ -68,12 +70,15 @@ export function Navigator() {
   const session = useSelector((state) => state.session);
   const step = ENTRY_STEPS.find(({ isDue }) => isDue(session));
   useLoadAhead(SCREENS);
+  useInvitationLinks();
 
   // Around each screen, not above them all: one that slides away after a sign-out keeps its last layout.
   const screenLayout = ({ route, children }) => (
     <MeContext value={session.me}>
       <OnlyInFront>
-        <Guarded need={SCREENS.find(({ name }) => name === route.name)?.need}>{children}</Guarded>
+        <Guarded need={SCREENS.find(({ name }) => name === route.name)?.need}>
+          <ScreensContext value={SCREENS}>{children}</ScreensContext>
+        </Guarded>
       </OnlyInFront>
     </MeContext>
   );

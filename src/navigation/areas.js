@@ -1,3 +1,4 @@
+import * as administration from '../screens/administration/navigation.js';
 import * as approvals from '../screens/approvals/navigation.js';
 import * as assets from '../screens/assets/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
@@ -27,7 +28,8 @@ import * as viewer from '../screens/viewer/navigation.js';
  *
  * - `need`: the permission without which it is neither listed nor shown.
  * - `params`: a test for each parameter of its address that it computes with. A bad value is left out.
- * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it.
+ * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it. The group
+ *   `administration` is listed on the Administration screen instead.
  */
 export const SCREENS = [
   notifications,
@@ -48,6 +50,7 @@ export const SCREENS = [
   approvals,
   team,
   reports,
+  administration,
   members,
   shifts,
   settings,

@@ -10,11 +10,15 @@ export const chooseWorkspace =
     dispatch(workspaceChosen({ server, workspace }));
   };
 
+/** Where to sign in. Only a code ever goes where an invitation's link says. */
+const placeOf = ({ server, workspace, codeRequest }, { password }) =>
+  (!password && codeRequest?.invitation) || { server, workspace: workspace.slug };
+
 const postAccount =
   (url, fields) =>
   (dispatch, getState, { platform }) => {
-    const { server, workspace } = getState().session;
-    const data = { ...fields, workspace: workspace.slug, cookie: platform.credentials.inCookie };
+    const { server, workspace } = placeOf(getState().session, fields);
+    const data = { ...fields, workspace, cookie: platform.credentials.inCookie };
     return dispatch(httpTo(server))({ method: 'post', url, data });
   };
 
@@ -24,14 +28,16 @@ export const requestCode = (email) => postAccount('/auth/otp', { email });
 export const signIn =
   (proof, { forgotPassword = false } = {}) =>
   async (dispatch, getState, { platform }) => {
+    const { server } = placeOf(getState().session, proof);
     const reply = await dispatch(postAccount(proof.code ? '/auth/otp' : '/auth/login', proof));
     const { member: me, accessToken } = reply;
     await platform.credentials.write(me.id, credentialIn(reply));
     dispatch(serverHasLanguage(me.locale));
 
     const offerPassword = forgotPassword || me.mustChangePassword || !me.hasPassword;
-    const { server } = getState().session;
-    await dispatch(openAccount({ server, memberId: me.id, accessToken }, signedIn({ me, offerPassword })));
+    const { name, slug, sendsMail } = me.workspace;
+    const arrival = signedIn({ server, workspace: { name, slug, sendsMail }, me, offerPassword });
+    await dispatch(openAccount({ server, memberId: me.id, accessToken }, arrival));
   };
 
 /** The device is cleared whether or not the server can be told. */

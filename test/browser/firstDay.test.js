@@ -27,6 +27,7 @@ test('the shipped server, with an empty database and no mail, takes a company to
   const admin = await openApp(t, server);
   await admin.signIn({ credentials: founder });
   await admin.choose('More', 'tab');
+  await admin.tap('Administration');
   await admin.tap('Members');
   await admin.tap('Add a member');
   await admin.fill({ 'Full name': 'Noé Nouveau', 'E-mail address': founder.email });

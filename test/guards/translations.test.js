@@ -3,14 +3,16 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { AUDIT_ACTIONS, AUDIT_KINDS } from '@cadran/common/audit.js';
 import { FILE_KINDS } from '@cadran/common/chat/messages.js';
 import { RECURRENCES } from '@cadran/common/expenses/recurrence.js';
 import { invalid } from '@cadran/common/i18n/invalid.js';
 import { LOCALES } from '@cadran/common/i18n/translator.js';
 import { CHANGE_KINDS } from '@cadran/common/leave/balances.js';
 import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
-import { ROLES } from '@cadran/common/permissions.js';
 import { REPORTS } from '@cadran/common/reports/kinds.js';
+import { rightsOf } from '@cadran/common/permissionChoices.js';
+import { MODULES, ROLES, SCOPES } from '@cadran/common/permissions.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
@@ -25,6 +27,7 @@ import { EXPORTED } from '../../server/features/expenses/exports.js';
 import { REFUSALS } from '../../server/features/imports/files.js';
 import { KINDS } from '../../server/features/imports/routes.js';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
+import { holdings } from '../../server/features/members/holdings.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { REASONS } from '../../server/features/previews/replies.js';
 import { REPORT_COLUMNS } from '../../server/features/reports/exports.js';
@@ -83,6 +86,19 @@ function constant(name) {
 
 /** How each key that the app completes as it runs can end. */
 const ENDINGS = {
+  'administration.sections.': constant('ADMIN_SECTIONS'),
+  'audit.actions.': AUDIT_ACTIONS,
+  'audit.fields.': constant('AUDIT_FIELDS'),
+  'audit.kinds.': Object.keys(AUDIT_KINDS),
+  'audit.periods.': constant('AUDIT_PERIODS'),
+  'leave.types.': LEAVE_TYPES,
+  'members.views.': constant('MEMBER_VIEWS'),
+  'permissions.modules.': MODULES.flatMap((module) =>
+    ['title', 'own', ...rightsOf(module, 'all')].map((word) => `${module}.${word}`),
+  ),
+  'permissions.scopes.': SCOPES,
+  'setup.hints.': constant('SETUP_STEPS'),
+  'setup.steps.': constant('SETUP_STEPS'),
   'approvals.emptyAction.': ['pending', 'decided'],
   'approvals.emptyMessage.': ['pending', 'decided'],
   'approvals.emptyTitle.': ['pending', 'decided'],
@@ -132,6 +148,7 @@ const ENDINGS = {
 const SERVER_ENDINGS = {
   'chat.files.': FILE_KINDS,
   'errors.': server.errorCodes.flatMap(stringsOf),
+  'holdings.': holdings.flatMap(({ name }) => [`${name}.title`, `${name}.left`]),
   'notifications.': [...notificationTypes.keys()].flatMap((type) => [`${type}.title`, `${type}.body`]),
   'imports.choices.': ROLES,
   'imports.columns.': KINDS.flatMap(({ columns }) => Object.keys(columns)),

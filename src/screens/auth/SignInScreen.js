@@ -7,6 +7,7 @@ import { useT } from '../../hooks/useT.js';
 import { codeRequestChanged, workspaceChosen } from '../../store/session.js';
 import { CodeForm } from './CodeForm.js';
 import { EntryPage } from './EntryPage.js';
+import { Invitation } from './Invitation.js';
 import { SignInForm } from './SignInForm.js';
 
 export function SignInScreen() {
@@ -24,6 +25,8 @@ export function SignInScreen() {
     dispatch(codeRequestChanged(null));
   }
 
+  if (codeRequest?.invitation) return <Invitation request={codeRequest} />;
+  if (!workspace) return null;
   return (
     <EntryPage title={t('auth.signInTitle')}>
       {session.expiredEmail && <Notice message={t('auth.expired')} />}

@@ -8,7 +8,7 @@ export const ENTRY_STEPS = [
     name: 'Workspace',
     path: 'workspace',
     getComponent: () => WorkspaceScreen,
-    isDue: (session) => !session.workspace,
+    isDue: (session) => !session.workspace && !session.codeRequest,
   },
   { name: 'SignIn', path: 'sign-in', getComponent: () => SignInScreen, isDue: (session) => !session.me },
   {

@@ -7,6 +7,7 @@ import { Page } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
+import { SetupOffer } from '../administration/SetupOffer.js';
 import { RefusedPunches } from '../attendance/RefusedPunches.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
 import { Bell } from '../notifications/Bell.js';
@@ -61,6 +62,7 @@ export function HomeScreen({ navigation }) {
           ) : (
             <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
           )}
+          <SetupOffer />
           <RefusedPunches entries={sheet?.entries} />
           {sheet && <ReminderOffer sheet={sheet} />}
           <RefusedItems />

@@ -12,7 +12,7 @@ export const screens = [
     name: 'Seller',
     path: 'invoices/seller',
     need: 'workspace.edit',
-    menu: { group: 'finance', icon: 'domain', label: 'invoices.seller.title' },
+    menu: { group: 'administration', icon: 'domain', label: 'invoices.seller.title' },
   },
   { name: 'Invoice', path: 'invoices/:id', need: 'invoices.read' },
   { name: 'EditInvoice', path: 'invoices/:id/edit', need: 'invoices.edit' },

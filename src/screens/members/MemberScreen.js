@@ -1,13 +1,10 @@
 import { memberUpdate } from '@cadran/common/schemas/members.js';
-import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
 import { Form } from '../../components/form/Form.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
-import { Row } from '../../components/Row.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { changesIn, useForm } from '../../hooks/useForm.js';
@@ -15,6 +12,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
+import { NotSignedIn } from './Awaited.js';
 import { MemberFields, memberForm } from './MemberFields.js';
 
 function EditForm({ member }) {
@@ -57,38 +55,6 @@ function Reactivation({ member }) {
   );
 }
 
-function Deactivation({ member: { id, name } }) {
-  const t = useT();
-  const send = useSend();
-  const goBack = useGoBack();
-  const [asking, setAsking] = useState(false);
-
-  async function deactivate() {
-    await send(membersApi.deactivateMember, { id });
-    goBack(t('members.wasDeactivated', { name }));
-  }
-
-  return (
-    <>
-      <Row
-        icon="account-off-outline"
-        tone="red"
-        title={t('members.deactivate')}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmDialog
-          title={t('members.deactivateTitle', { name })}
-          message={t('members.deactivateMessage')}
-          confirmLabel={t('members.deactivate')}
-          onConfirm={deactivate}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
 export function MemberScreen({ route }) {
   const t = useT();
   const may = useMay();
@@ -100,6 +66,7 @@ export function MemberScreen({ route }) {
       {(member) => (
         <>
           {member.can.reactivate && <Reactivation member={member} />}
+          {member.active && !member.hasSignedIn && <NotSignedIn member={member} />}
           <EditForm member={member} />
           <Card rows>
             <LinkRow to="MemberShifts" params={{ memberId: id }} icon="timetable" title={t('shifts.title')} />
@@ -111,7 +78,25 @@ export function MemberScreen({ route }) {
                 title={t('attendance.title')}
               />
             )}
-            {member.can.deactivate && <Deactivation member={member} />}
+            {may('leave.oversee') && (
+              <LinkRow to="MemberLeave" params={{ memberId: id }} icon="beach" title={t('leave.title')} />
+            )}
+            {member.can.deactivate ? (
+              <LinkRow
+                to="Deactivate"
+                params={{ id }}
+                icon="account-off-outline"
+                tone="red"
+                title={t('members.deactivate')}
+              />
+            ) : (
+              <LinkRow
+                to="Deactivate"
+                params={{ id }}
+                icon="account-arrow-right-outline"
+                title={t('members.handOverRest')}
+              />
+            )}
           </Card>
         </>
       )}

@@ -8,5 +8,7 @@ export const screens = [
     menu: { group: 'administration', icon: 'account-multiple-outline', label: 'members.title' },
   },
   { name: 'NewMember', path: 'members/new', need: 'members.edit' },
+  { name: 'FirstPasswords', path: 'members/first-passwords', need: 'members.edit' },
   { name: 'Member', path: 'members/:id', need: 'members.edit' },
+  { name: 'Deactivate', path: 'members/:id/deactivate', need: 'members.edit' },
 ];

@@ -10,7 +10,7 @@ import { SCREENS } from '../../navigation/areas.js';
 import { homeApi } from '../../store/homeApi.js';
 import { dotted } from '../../utils/text.js';
 
-const GROUPS = ['mine', 'company', 'team', 'finance', 'administration', 'account'];
+const GROUPS = ['administration', 'mine', 'company', 'team', 'finance', 'account'];
 
 export function MoreScreen({ navigation }) {
   const t = useT();
@@ -34,19 +34,29 @@ export function MoreScreen({ navigation }) {
       </Card>
       {groups
         .filter(([, screens]) => screens.length > 0)
-        .map(([group, screens]) => (
-          <Card key={group} rows title={t(`more.groups.${group}`)}>
-            {screens.map(({ name, menu }) => (
+        .map(([group, screens]) =>
+          group === 'administration' ? (
+            <Card key={group} rows>
               <LinkRow
-                key={name}
-                to={name}
-                icon={menu.icon}
-                title={t(menu.label)}
-                count={home && menu.count?.(home)}
+                to="Administration"
+                icon="shield-crown-outline"
+                title={t('more.groups.administration')}
               />
-            ))}
-          </Card>
-        ))}
+            </Card>
+          ) : (
+            <Card key={group} rows title={t(`more.groups.${group}`)}>
+              {screens.map(({ name, menu }) => (
+                <LinkRow
+                  key={name}
+                  to={name}
+                  icon={menu.icon}
+                  title={t(menu.label)}
+                  count={home && menu.count?.(home)}
+                />
+              ))}
+            </Card>
+          ),
+        )}
     </Page>
   );
 }

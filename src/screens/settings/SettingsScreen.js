@@ -15,6 +15,7 @@ import { useT } from '../../hooks/useT.js';
 import { countUnsent } from '../../store/outbox.js';
 import { THEME_CHOICES, themeChosen } from '../../store/preferences.js';
 import { signOut } from '../../store/signIn.js';
+import { cityOf } from '../../utils/text.js';
 import { TogglesCard } from '../notifications/TogglesCard.js';
 import { ReminderSettings } from '../reminders/ReminderSettings.js';
 import { LanguageChips } from './LanguageChips.js';
@@ -71,9 +72,7 @@ export function SettingsScreen({ navigation }) {
         <Row
           icon="domain"
           title={me.workspace.name}
-          lines={[
-            t('settings.timeZone', { zone: me.workspace.timeZone.split('/').at(-1).replaceAll('_', ' ') }),
-          ]}
+          lines={[t('settings.timeZone', { zone: cityOf(me.workspace.timeZone) })]}
         />
         <Row
           icon="lock-outline"

@@ -13,6 +13,7 @@ import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
 import { shiftsApi } from '../../store/shiftsApi.js';
+import { GroupChips } from './GroupChips.js';
 import { ShiftTimes, WeekdaysField } from './ShiftFields.js';
 
 export function SetShiftScreen({ route }) {
@@ -62,6 +63,7 @@ export function SetShiftScreen({ route }) {
             label={t('members.title')}
             endpoint={shiftsApi.roster}
           />
+          {!id && <GroupChips form={form} name="members" />}
         </Card>
         <Card title={t('shifts.hours')}>
           <ShiftTimes form={form} names={['start', 'end']} />

@@ -1,0 +1,23 @@
+/** For each module of the permission matrix, and each kind of event in the audit log. */
+export const SUBJECT_ICONS = {
+  attendance: 'calendar-clock-outline',
+  leave: 'beach',
+  tasks: 'checkbox-marked-circle-outline',
+  tickets: 'lifebuoy',
+  projects: 'briefcase-outline',
+  expenses: 'receipt-text-outline',
+  invoices: 'file-document-outline',
+  payslips: 'cash-lock',
+  chat: 'chat-outline',
+  files: 'folder-outline',
+  meetings: 'calendar-account-outline',
+  assistant: 'creation-outline',
+  articles: 'book-open-page-variant-outline',
+  directory: 'card-account-details-outline',
+  assets: 'laptop',
+  reports: 'chart-bar',
+  members: 'account-multiple-outline',
+  permissions: 'shield-account-outline',
+  settings: 'office-building-cog-outline',
+  shifts: 'timetable',
+};
