@@ -28,7 +28,10 @@ export const enqueue = (name, payload, transaction) =>
 /** The same for one job with each of these payloads, in one statement. They wait behind jobs queued one by one. */
 export const enqueueAll = (name, payloads, transaction) =>
   runPrepared(
-    'SELECT count(graphile_worker.add_job($1, payload, priority := 1)) FROM json_array_elements($2::json) AS payload',
+    `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+      SELECT json_populate_record(NULL::graphile_worker.job_spec,
+        json_build_object('identifier', $1::text, 'payload', payload, 'priority', 1))
+      FROM json_array_elements($2::json) AS payload))`,
     [name, JSON.stringify(payloads)],
     transaction,
   );

@@ -39,3 +39,29 @@ CREATE TABLE asset_loans (
 );
 CREATE INDEX ON asset_loans ("assetId", id);
 CREATE UNIQUE INDEX ON asset_loans ("assetId") WHERE "returnedAt" IS NULL;
+
+-- An import adds thousands of members in one statement, so their leave balances are opened in one too.
+DROP TRIGGER open_leave_balances ON members;
+DROP FUNCTION open_new_leave_balances, open_leave_balances;
+
+-- However a member is added, they start with the allowances. The lock waits for a change of those to end.
+CREATE FUNCTION open_leave_balances() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  WITH terms AS (
+    SELECT * FROM workspaces WHERE id IN (SELECT "workspaceId" FROM added) FOR SHARE
+  ), opened AS (
+    INSERT INTO leave_balances ("workspaceId", "memberId", type, "daysTotal", "daysGranted", "renewedUpTo")
+    SELECT terms.id, added.id, type, days, days, added."createdAt"
+    FROM added JOIN terms ON terms.id = added."workspaceId", LATERAL (
+      VALUES ('unpaid', "unpaidAllowance"), ('sick', "sickAllowance"), ('annual', "annualAllowance")
+    ) AS allowance (type, days)
+    RETURNING *
+  )
+  INSERT INTO leave_changes ("workspaceId", "memberId", type, kind, at, days, "daysTotal", "daysUsed")
+  SELECT "workspaceId", "memberId", type, 'opened', "renewedUpTo", "daysTotal", "daysTotal", 0 FROM opened;
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER open_leave_balances AFTER INSERT ON members REFERENCING NEW TABLE AS added
+  FOR EACH STATEMENT EXECUTE FUNCTION open_leave_balances();

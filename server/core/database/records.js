@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
+import { mapInTurns } from '../turns.js';
 import { quoted, runPrepared, takeTurn, transact } from './connection.js';
 
 export const newRecord = (viewer, id = randomUUID()) => ({
@@ -26,7 +27,7 @@ export async function insertAll(model, rows, { transaction, ignoreDuplicates } =
   const columns = Object.keys(rows[0]);
   const text = `INSERT INTO "${model.tableName}" (${quoted(columns)}) ${givenRows(model, columns)}
     ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''} RETURNING ${columnsOf(model)}`;
-  return runPrepared(text, [JSON.stringify(rows)], transaction);
+  return runPrepared(text, [`[${(await mapInTurns(rows, JSON.stringify)).join()}]`], transaction);
 }
 
 export const insert = async (model, row, options) => (await insertAll(model, [row], options))[0] ?? null;

@@ -1,6 +1,7 @@
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insertAll, update, updateAll } from '../../core/database/records.js';
 import { invalid } from '../../core/errors.js';
+import { mapInTurns } from '../../core/turns.js';
 import { difference } from '../audit/service.js';
 import { demandColleagues } from '../members/people.js';
 import { retract } from '../notifications/service.js';
@@ -16,13 +17,14 @@ async function demandHolder(viewer, memberId, transaction) {
   if (memberId) await demandColleagues(viewer, [memberId], 'assignedTo', transaction);
 }
 
+const rowOf = ({ serial = '', notes = '', assignedTo = null, assignedAt, ...record }) => ({
+  ...{ ...record, serial, notes, assignedTo },
+  assignedAt: assignedTo && (assignedAt ?? record.createdAt),
+});
+
 /** Stores new records whose holders have been checked. */
 export async function addAssets(viewer, records, transaction) {
-  const rows = records.map(({ serial = '', notes = '', assignedTo = null, assignedAt, ...record }) => ({
-    ...{ ...record, serial, notes, assignedTo },
-    assignedAt: assignedTo && (assignedAt ?? record.createdAt),
-  }));
-  const added = await insertAll(Asset, rows, { transaction });
+  const added = await insertAll(Asset, await mapInTurns(records, rowOf), { transaction });
   await audit(viewer, 'asset.added', added, transaction);
   await openLoans(viewer, added, transaction);
   assets.announceAll(added, transaction);

@@ -1,11 +1,12 @@
 import { insertAll, newRecord, pick } from '../../core/database/records.js';
+import { mapInTurns } from '../../core/turns.js';
 import { AuditEvent } from './models.js';
 
 /** Logs what the viewer did: one `{ action, recordId, memberId, details }`, or several. Actions are listed in common/audit.js. */
-export const recordAudit = (viewer, happened, transaction) =>
+export const recordAudit = async (viewer, happened, transaction) =>
   insertAll(
     AuditEvent,
-    [happened].flat().map((event) => ({ ...newRecord(viewer), details: {}, ...event })),
+    await mapInTurns([happened].flat(), (event) => ({ ...newRecord(viewer), details: {}, ...event })),
     { transaction },
   );
 

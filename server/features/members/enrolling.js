@@ -2,6 +2,7 @@
 import { accessChanged } from '../../core/access/viewers.js';
 import { insertAll } from '../../core/database/records.js';
 import { publish } from '../../core/events/publish.js';
+import { mapInTurns } from '../../core/turns.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
@@ -31,7 +32,7 @@ export async function enrol(viewer, rows, { invited }, transaction) {
     memberId: member.id,
     details: difference({}, member, LOGGED),
   });
-  await recordAudit(viewer, added.map(entryOf), transaction);
+  await recordAudit(viewer, await mapInTurns(added, entryOf), transaction);
 
   const newIds = new Set(added.map(({ id }) => id));
   const managerIds = [...new Set(added.map(({ managerId }) => managerId))].filter(

@@ -6,6 +6,7 @@ import { sequelize, transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, findPage } from '../../core/database/lists.js';
 import { createOnce, insertAll, pick, update } from '../../core/database/records.js';
 import { invalid, notFound } from '../../core/errors.js';
+import { mapInTurns } from '../../core/turns.js';
 import { attach, detach } from '../attachments/service.js';
 import { recordAudit } from '../audit/service.js';
 import { demandColleagues, namesIn, peopleIn, presentPerson } from '../members/people.js';
@@ -77,7 +78,9 @@ async function takeContents(viewer, record, input, transaction) {
 }
 
 async function tellOf(viewer, event, rows, transaction) {
-  const records = rows.map((payslip) => pick(payslip, ['id', 'workspaceId', 'memberId', 'period']));
+  const records = await mapInTurns(rows, (payslip) =>
+    pick(payslip, ['id', 'workspaceId', 'memberId', 'period']),
+  );
   const entryOf = ({ id, memberId, period }) => ({
     action: `payslip.${event}`,
     recordId: id,

@@ -2,7 +2,6 @@ import { check } from '@cadran/common/i18n/fieldErrors.js';
 import { assetCreate } from '@cadran/common/schemas/assets.js';
 import { date } from '@cadran/common/schemas/fields.js';
 import { instantAt } from '@cadran/common/time.js';
-import { newRecord } from '../../../core/database/records.js';
 import { mayPlaceWith } from '../../assets/policy.js';
 import { identitiesOf } from '../../assets/reading.js';
 import { addAssets } from '../../assets/service.js';
@@ -72,10 +71,5 @@ export const assets = {
     };
   },
 
-  write: (viewer, rows, query, transaction) =>
-    addAssets(
-      viewer,
-      rows.map((asset) => ({ ...newRecord(viewer), ...asset })),
-      transaction,
-    ),
+  write: addAssets,
 };

@@ -4,7 +4,7 @@ import { LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { balanceUpdate } from '@cadran/common/schemas/leave.js';
 import { memberCreate } from '@cadran/common/schemas/members.js';
 import * as z from 'zod';
-import { newRecord } from '../../../core/database/records.js';
+import { mapInTurns } from '../../../core/turns.js';
 import { openBalancesAt } from '../../leave/opening.js';
 import { enrol, membersByEmail } from '../../members/enrolling.js';
 
@@ -77,17 +77,17 @@ export const members = {
         for (const [type, days] of Object.entries(balances))
           if (check(balanceUpdate.shape.daysTotal, days).fields) fields[type] = ['imports.problems.days'];
         const member = { ...data, id: newcomers.get(email)?.id, managerId: above?.id ?? null };
-        return { fields, data: { member, balances } };
+        return { fields, data: { ...member, balances } };
       },
     };
   },
 
-  async write(viewer, rows, { invite = true }, transaction) {
-    const records = rows.map(({ member }) => ({ ...newRecord(viewer, member.id), ...member }));
+  async write(viewer, rows, transaction, { invite = true }) {
+    const records = await mapInTurns(rows, ({ balances, ...member }) => member);
     await enrol(viewer, records, { invited: invite }, transaction);
-    const opening = rows.flatMap(({ member, balances }) =>
+    const opening = rows.flatMap(({ id, balances }) =>
       LEAVE_TYPES.filter((type) => balances[type]).map((type) => ({
-        memberId: member.id,
+        memberId: id,
         type,
         daysTotal: balances[type],
       })),

@@ -2,7 +2,6 @@
 import { check } from '@cadran/common/i18n/fieldErrors.js';
 import { isPeriod, writePeriod } from '@cadran/common/payslips.js';
 import * as schemas from '@cadran/common/schemas/payslips.js';
-import { newRecord } from '../../../core/database/records.js';
 import { invalid } from '../../../core/errors.js';
 import { membersByEmail } from '../../members/enrolling.js';
 import { contentsOf, membersServed, publishAll, tooFineFor } from '../../payslips/publishing.js';
@@ -51,10 +50,5 @@ export const payslips = {
     };
   },
 
-  write: (viewer, rows, query, transaction) =>
-    publishAll(
-      viewer,
-      rows.map((payslip) => ({ ...newRecord(viewer), ...payslip })),
-      transaction,
-    ),
+  write: publishAll,
 };
