@@ -143,7 +143,7 @@ export async function replacePayslip(viewer, id, input) {
       await takeContents(viewer, before, input, transaction),
       transaction,
     );
-    await tellOf(viewer, 'replaced', after, transaction);
+    await tellOf(viewer, 'replaced', [after], transaction);
     return after;
   });
   return (await present(viewer, [payslip]))[0];
@@ -154,5 +154,5 @@ export const withdrawPayslip = (viewer, id) =>
     const payslip = await findPublished(viewer, id, transaction);
     await detach(holder, [id], transaction);
     await Payslip.destroy({ where: { id }, transaction });
-    await tellOf(viewer, 'withdrawn', payslip, transaction);
+    await tellOf(viewer, 'withdrawn', [payslip], transaction);
   });
