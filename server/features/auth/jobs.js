@@ -1,6 +1,6 @@
+import { forgetOldCounts } from '../../core/rateLimits.js';
 import { mailCode } from './codes.js';
 import { forgetIdleSessions } from './sessions.js';
-import { forgetOldCounts } from './throttle.js';
 
 export const sendSignInCode = { name: 'sendSignInCode', run: mailCode };
 
