@@ -1,91 +1,18 @@
 import { taskCreate } from '@cadran/common/schemas/work.js';
-import { addDays } from '@cadran/common/time.js';
 import { useDispatch, useSelector } from 'react-redux';
-import { Card } from '../../components/Card.js';
-import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
-import { MomentField } from '../../components/form/MomentField.js';
-import { PickField } from '../../components/form/PickField.js';
-import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
-import { optionsOf } from '../../constants/statuses.js';
 import { useData } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { useMay, useMe } from '../../hooks/useMe.js';
+import { useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useT } from '../../hooks/useT.js';
 import { addTask } from '../../store/taskTaps.js';
 import { NO_FILTERS, selectTaskView } from '../../store/taskView.js';
 import { workApi } from '../../store/workApi.js';
-import { PROJECTS, UNFINISHED, useAssignees } from './choices.js';
-
-const SOON = { 0: 'tasks.today', 1: 'tasks.tomorrow', 7: 'tasks.inAWeek' };
-
-const toInput = ({ assigneeId, projectId, dueDate, ...typed }) => ({
-  ...typed,
-  assigneeId: assigneeId[0].id,
-  projectId: projectId[0]?.id ?? null,
-  dueDate: dueDate || null,
-});
-
-function valuesOf({ title = '', description = '', priority = 'medium', dueDate, projectId, ...task }) {
-  return {
-    ...{ title, description, priority, dueDate: dueDate ?? '' },
-    assigneeId: [{ id: task.assigneeId, name: task.assigneeName }],
-    projectId: projectId ? [{ id: projectId, name: task.projectName }] : [],
-  };
-}
-
-function TaskFields({ form, task: { id, projectId, projectName, parentId } }) {
-  const t = useT();
-  const may = useMay();
-  const today = useToday();
-  const assignees = useAssignees();
-  const choosesProject = may('projects.read') && !parentId && (!projectId || Boolean(projectName));
-  const soon = Object.entries(SOON).map(([days, label]) => ({
-    value: addDays(today, Number(days)),
-    label: t(label),
-  }));
-
-  return (
-    <Form form={form} label={id ? undefined : t('tasks.add')}>
-      <Card>
-        <TextField form={form} name="title" label={t('tasks.titleField')} autoFocus={!id} last />
-        <TextField form={form} name="description" kind="long" label={t('tasks.description')} />
-      </Card>
-      <Card title={t('tasks.details')}>
-        {may('tasks.oversee') && (
-          <PickField form={form} name="assigneeId" label={t('tasks.assignee')} required {...assignees} />
-        )}
-        <MomentField
-          form={form}
-          name="dueDate"
-          mode="date"
-          label={t('tasks.dueDate')}
-          optional
-          shortcuts={soon}
-        />
-        <ChipsField
-          form={form}
-          name="priority"
-          label={t('tasks.priority')}
-          options={optionsOf('priority', t)}
-        />
-        {choosesProject && (
-          <PickField
-            form={form}
-            name="projectId"
-            label={t('tasks.project')}
-            filter={{ status: UNFINISHED }}
-            {...PROJECTS}
-          />
-        )}
-      </Card>
-    </Form>
-  );
-}
+import { TaskFields, toInput, valuesOf } from './TaskFields.js';
 
 /** Where a new task starts: in the project that it is added from, or else such that the list's filters show it. */
 function useBlankTask(projectId) {
@@ -124,7 +51,9 @@ export function NewTaskScreen({ route }) {
   });
   return (
     <Page title={t('tasks.new')}>
-      <TaskFields form={form} task={task} />
+      <Form form={form} label={t('tasks.add')}>
+        <TaskFields form={form} task={task} />
+      </Form>
     </Page>
   );
 }
@@ -141,7 +70,11 @@ function EditForm({ task }) {
     endpoint: workApi.changeTask,
     onSaved: () => goBack(t('tasks.saved')),
   });
-  return <TaskFields form={form} task={task} />;
+  return (
+    <Form form={form}>
+      <TaskFields form={form} task={task} />
+    </Form>
+  );
 }
 
 export function EditTaskScreen({ route }) {

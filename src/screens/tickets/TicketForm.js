@@ -1,12 +1,9 @@
 import { ticketCreate } from '@cadran/common/schemas/tickets.js';
 import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card.js';
-import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
-import { TextField } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
 import { Text } from '../../components/Text.js';
-import { optionsOf } from '../../constants/statuses.js';
 import { useData } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
@@ -14,24 +11,9 @@ import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useT } from '../../hooks/useT.js';
 import { raiseTicket, ticketsApi } from '../../store/ticketsApi.js';
 import { AttachmentsField, useDemandUploads } from '../uploads/AttachmentsField.js';
+import { TicketFields } from './TicketFields.js';
 
 const DRAFT = 'new ticket';
-
-function TicketFields({ form, autoFocus }) {
-  const t = useT();
-  return (
-    <Card>
-      <TextField form={form} name="title" label={t('tasks.titleField')} autoFocus={autoFocus} />
-      <TextField form={form} name="description" kind="long" label={t('tasks.description')} />
-      <ChipsField
-        form={form}
-        name="priority"
-        label={t('tasks.priority')}
-        options={optionsOf('priority', t)}
-      />
-    </Card>
-  );
-}
 
 export function NewTicketScreen({ navigation }) {
   const t = useT();
