@@ -50,6 +50,7 @@ export function permissionsOfRole(role, cells) {
     ...permissions,
     payslips: ownAtMost(permissions.payslips),
     chat: ownAtMost(permissions.chat),
+    assistant: ownAtMost(permissions.assistant),
     members: administered('none'),
     workspace: administered('none'),
     audit: administered('none'),

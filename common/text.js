@@ -11,6 +11,8 @@ export const folded = (text) =>
 
 export const wordsIn = (text) => folded(text).match(/[^\s'’-]+/g) ?? [];
 
+export const singular = (word) => word.replace(/(\p{L}{4})[sx]$/u, '$1');
+
 /** Whether a text has each word of a search in it. */
 export const holdsWords = (text, q) => wordsIn(q).every((word) => folded(text).includes(word));
 

@@ -3,9 +3,11 @@ import cors from 'cors';
 import pretty from 'pino-pretty';
 import { startServer } from '../server/app.js';
 import { createLog } from '../server/core/log.js';
+import { createModel } from '../server/core/model.js';
 import { runEntry, stopOnSignal } from '../server/core/process.js';
 import { prepareDatabase } from './database.js';
 import { createMailbox } from './mailbox.js';
+import { scriptedModel } from './model.js';
 import { configFor, DATABASE, readPorts } from './settings.js';
 
 // Expo serves the app from a port of its own, which a browser counts as another origin.
@@ -35,6 +37,7 @@ await runEntry(async () => {
   const server = await startServer({
     config,
     mailer,
+    model: createModel(config) ?? scriptedModel,
     log: createLog(config.logLevel, terminal()),
     middleware: [allowAppOn(readPorts().app), page],
   });

@@ -1,4 +1,4 @@
-// Of the environment and .env, development reads only PostgreSQL's server and two ports.
+// Of the environment and .env, development reads only PostgreSQL's server, two ports and the assistant's model.
 // So a real company's key, files and mail server are never used with the test logins.
 import path from 'node:path';
 import { environment, readConfig } from '../server/core/config.js';
@@ -18,6 +18,7 @@ export const readPorts = () => ({ api: portFrom('PORT', 3000), app: portFrom('AP
 
 export const configFor = (database) =>
   readConfig({
+    ...Object.fromEntries(Object.entries(environment()).filter(([name]) => name.startsWith('ASSISTANT_'))),
     DATABASE_URL: databaseUrl(database),
     SECRET_KEY: 'a key for development, which protects nothing',
     // A phone on the same network has to reach it.

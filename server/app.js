@@ -15,8 +15,13 @@ import { calls, catalogues, jobs, routes } from './features/index.js';
 import { loadWorkspace } from './features/workspace/service.js';
 
 /** Opens and migrates the database, after which services can be called. Gives the function that closes it. */
-export async function openServices({ config, mailer = null, log = createLog(config.logLevel) }) {
-  Object.assign(runtime, { config, mailer, log, translators: createTranslators(catalogues) });
+export async function openServices({
+  config,
+  mailer = null,
+  model = null,
+  log = createLog(config.logLevel),
+}) {
+  Object.assign(runtime, { config, mailer, model, log, translators: createTranslators(catalogues) });
   prepareTokens();
   setViewerLoaders({ loadWorkspace, loadViewer });
   await openDatabase(config.databaseUrl);
@@ -25,7 +30,7 @@ export async function openServices({ config, mailer = null, log = createLog(conf
   return closeDatabase;
 }
 
-/** Starts the server from what it is handed: `config`, and optionally a `mailer`, `log` and `middleware`. */
+/** Starts the server from what it is handed: `config`, and optionally a `mailer`, `model`, `log` and `middleware`. */
 export async function startServer({ middleware = [], ...handed }) {
   const closeServices = await openServices(handed);
   const server = createHttpServer(routes, middleware);

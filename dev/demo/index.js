@@ -1,3 +1,4 @@
+import { articles } from './articles.js';
 import { assets } from './assets.js';
 import { attendance } from './attendance.js';
 import { billing } from './billing.js';
@@ -28,6 +29,7 @@ const AREAS = [
   assets,
   meetings,
   chat,
+  articles,
   billing,
   expenses,
 ];

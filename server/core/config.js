@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
+import { LIMITS } from '@cadran/common/limits.js';
 import * as z from 'zod';
 import { StartError } from './errors.js';
 
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
 const SECRET_ADVICE = 'must be at least 32 random characters; make one with: openssl rand -hex 32';
 const DATABASE_ADVICE = 'must name a database, as in postgres://user:password@localhost:5432/cadran';
+const CONTEXT_ADVICE = "must be the model's context in tokens, at least 2048";
+const TIMEOUT_ADVICE = `must be a number of seconds, at most ${LIMITS.answerSeconds}`;
 const ESCAPING_ADVICE = 'is not a valid address; in a password, write / # ? % as %2F %23 %3F %25';
 
 // The driver would fail on such an address with an error that prints it, password and all.
@@ -34,6 +37,19 @@ const settings = z
       .default(0),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+    ASSISTANT_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
+    ASSISTANT_MODEL: z.string().default(''),
+    ASSISTANT_KEY: z.string().optional(),
+    ASSISTANT_CONTEXT: z.coerce
+      .number(CONTEXT_ADVICE)
+      .int(CONTEXT_ADVICE)
+      .min(2048, CONTEXT_ADVICE)
+      .default(4096),
+    ASSISTANT_TIMEOUT: z.coerce
+      .number(TIMEOUT_ADVICE)
+      .positive(TIMEOUT_ADVICE)
+      .max(LIMITS.answerSeconds, TIMEOUT_ADVICE)
+      .default(120),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((env) => ({
@@ -46,6 +62,13 @@ const settings = z
     trustProxy: env.TRUST_PROXY,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Cadran <cadran@${new URL(env.PUBLIC_URL ?? 'http://localhost').hostname}>`,
+    assistant: {
+      url: env.ASSISTANT_URL,
+      model: env.ASSISTANT_MODEL,
+      key: env.ASSISTANT_KEY,
+      context: env.ASSISTANT_CONTEXT,
+      seconds: env.ASSISTANT_TIMEOUT,
+    },
     logLevel: env.LOG_LEVEL,
   }));
 

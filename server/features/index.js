@@ -1,6 +1,8 @@
 import { messages } from '../core/messages.js';
 import * as approvals from './approvals/index.js';
+import * as articles from './articles/index.js';
 import * as assets from './assets/index.js';
+import * as assistant from './assistant/index.js';
 import * as attachments from './attachments/index.js';
 import * as attendance from './attendance/index.js';
 import * as audit from './audit/index.js';
@@ -19,6 +21,7 @@ import * as payslips from './payslips/index.js';
 import * as previews from './previews/index.js';
 import * as reports from './reports/index.js';
 import * as setup from './setup/index.js';
+import * as search from './search/index.js';
 import * as shifts from './shifts/index.js';
 import { systemRoutes } from './system/routes.js';
 import * as tickets from './tickets/index.js';
@@ -45,6 +48,9 @@ const features = [
   reports,
   attachments,
   previews,
+  articles,
+  search,
+  assistant,
   notifications,
   auth,
   members,

@@ -28,6 +28,11 @@ const EXAMPLES = {
   }),
   'POST /attendance/clock-in': () => ({ offline: true }),
   'POST /attendance/clock-out': () => ({ offline: true }),
+  'PATCH /articles/:id': () => ({ body: 'Changed' }),
+  'POST /assistant': () => ({ conversationId: undefined, taskId: undefined, ticketId: undefined }),
+  'POST /assistant/:id/confirm': () =>
+    Object.fromEntries(['name', 'status', 'budget', 'spent', 'memberIds'].map((ofAProject) => [ofAProject])),
+  'GET /search': () => ({ q: 'Of' }),
   'POST /auth/login': ({ credentials }) => credentials,
   'POST /auth/otp': ({ credentials }) => ({ workspace: credentials.workspace, code: undefined }),
   'POST /auth/refresh': ({ api }) => ({ refreshToken: api.tokens.refreshToken, sessionId: undefined }),

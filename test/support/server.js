@@ -7,18 +7,21 @@ import { startServer } from '../../server/app.js';
 import { readConfig } from '../../server/core/config.js';
 import { createLog } from '../../server/core/log.js';
 import { createSmtpMailer } from '../../server/core/mail.js';
+import { createModel } from '../../server/core/model.js';
 import { scratchDatabase } from './database.js';
 import { startMailbox } from './mailbox.js';
+import { startModel } from './model.js';
 
 export const randomSecret = () => randomBytes(24).toString('base64url');
 
 /**
  * The real server in this process, on a scratch database. A process holds one server at a time.
- * `settings` adds to its environment, and `mail: false` leaves it without a mail server.
+ * `settings` adds to its environment, and `mail: false` or `model: false` leaves it without that server.
  */
-export async function startTestServer({ settings, mail = true, middleware } = {}) {
+export async function startTestServer({ settings, mail = true, model: hasModel = true, middleware } = {}) {
   const database = await scratchDatabase();
   const mailbox = mail ? await startMailbox() : null;
+  const model = hasModel ? await startModel() : null;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'cadran-test-'));
   const env = {
     DATABASE_URL: database.url,
@@ -26,17 +29,24 @@ export async function startTestServer({ settings, mail = true, middleware } = {}
     PORT: '0',
     DATA_DIR: dataDir,
     SMTP_URL: mailbox?.url,
+    ...model?.settings,
     ...settings,
   };
   const config = readConfig(env);
   const logs = [];
   const log = createLog('debug', { write: (line) => logs.push(JSON.parse(line)) });
   const release = () =>
-    Promise.all([mailbox?.stop(), database.drop(), rm(dataDir, { recursive: true, force: true })]);
+    Promise.all([
+      mailbox?.stop(),
+      model?.stop(),
+      database.drop(),
+      rm(dataDir, { recursive: true, force: true }),
+    ]);
   try {
-    const { port, stop } = await startServer({ config, log, middleware, mailer: createSmtpMailer(config) });
+    const handed = { config, log, middleware, mailer: createSmtpMailer(config), model: createModel(config) };
+    const { port, stop } = await startServer(handed);
     const url = `http://127.0.0.1:${port}`;
-    return { url, port, env, logs, mailbox, sql: database.sql, stop: () => stop().finally(release) };
+    return { url, port, env, logs, mailbox, model, sql: database.sql, stop: () => stop().finally(release) };
   } catch (error) {
     await release();
     throw error;

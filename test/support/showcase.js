@@ -9,6 +9,7 @@ import { giveChat } from './chat.js';
 import { createCompany, giveShift } from './company.js';
 import { addFile, addFolder, binItem, share } from './drive.js';
 import { giveExpenses } from './expenses.js';
+import { giveKnowledge } from './knowledge.js';
 import { giveLeave } from './leave.js';
 import { DOT_PNG, upload } from './uploads.js';
 
@@ -126,6 +127,7 @@ export async function createShowcase(server) {
     'meetings/:id': (await giveMeeting(company)).id,
     'chat/:id': (await giveChat(company)).id,
     'directory/:id': report.id,
+    ...(await giveKnowledge(company)),
     'expenses/:id': (await giveExpenses(company)).id,
     ...(await giveBilling(company)),
   };

@@ -15,6 +15,15 @@ export const abilities = (...names) => shape(Object.fromEntries(names.map((name)
 export const pageOf = (item, extra) =>
   shape({ items: item.array(), nextCursor: string().nullable(), ...extra });
 
+const marks = count.array().array();
+
+/** What `highlighted` gives. */
+export const highlights = {
+  title: string(),
+  excerpt: string(),
+  marks: shape({ title: marks, excerpt: marks }).describe('The `[from, to]` of each word that was found.'),
+};
+
 export const errorReply = shape({
   error: shape({ code: string(), message: string(), fields: z.record(string(), string()).optional() }),
 });

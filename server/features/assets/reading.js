@@ -1,4 +1,5 @@
 import { may } from '../../core/access/policy.js';
+import { seenThrough } from '../../core/access/seen.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
 import { namesIn } from '../members/people.js';
@@ -43,3 +44,4 @@ export const identitiesOf = ({ workspaceId }, transaction) =>
     where: { workspaceId },
     transaction,
   });
+export const seenAssets = seenThrough(assets);

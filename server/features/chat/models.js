@@ -9,6 +9,7 @@ import {
   recordColumns,
   required,
   TEXT,
+  TSVECTOR,
   UUID,
 } from '../../core/database/columns.js';
 import { defineModel } from '../../core/database/connection.js';
@@ -44,6 +45,7 @@ export const Message = defineModel('messages', {
   offline: required(BOOLEAN),
   editedAt: optional(DATE),
   deletedAt: optional(DATE),
+  words: required(TSVECTOR),
 });
 
 export const Receipt = defineModel('read_receipts', {

@@ -33,7 +33,7 @@ export async function findMessage(viewer, id, transaction) {
 
 export const peopleIn = (row) => (row ? [row.authorId, ...row.mentions, ...peopleIn(row.replyTo)] : []);
 
-const named = (row, nameOf) => ({
+export const named = (row, nameOf) => ({
   ...row,
   authorName: nameOf(row.authorId),
   mentionNames: Object.fromEntries(row.mentions.map((id) => [id, nameOf(id)])),

@@ -68,6 +68,8 @@ export async function presentInFull(viewer, item) {
 
 export const getItem = async (viewer, id) => presentInFull(viewer, await files.find(viewer, id));
 
+export const getItems = async (viewer, ids) => present(viewer, await seenAmong(viewer, ids));
+
 /** One's own top level, and each folder that is shared with one without the folder above it. */
 function atTheTop({ id, workspaceId }) {
   const mine = [id, workspaceId];

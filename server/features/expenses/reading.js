@@ -1,5 +1,6 @@
 import { inCurrency } from '@cadran/common/money.js';
 import sql, { raw } from 'sql-template-tag';
+import { seenThrough } from '../../core/access/seen.js';
 import { quoted } from '../../core/database/connection.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { columnsOf } from '../../core/database/records.js';
@@ -55,3 +56,5 @@ export async function totalExpenses(viewer, filters) {
     GROUP BY status, "reimbursedAt" IS NULL, currency ORDER BY 1, 2`);
   return { items: rows.map((row) => ({ ...row, amount: inCurrency(row.amount, row.currency) })) };
 }
+
+export const seenExpenses = seenThrough(expenses);

@@ -2,6 +2,7 @@ import { LIMITS } from '@cadran/common/limits.js';
 import { DAY } from '@cadran/common/time.js';
 import sql, { raw } from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
+import { seenThrough } from '../../core/access/seen.js';
 import { quoted } from '../../core/database/connection.js';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
@@ -72,3 +73,5 @@ export async function meetingsAtHome(viewer) {
       AND status = 'scheduled' AND answers ->> ${viewer.id}::text IS DISTINCT FROM 'no'
     ORDER BY start, id LIMIT ${raw(LIMITS.shortPage)}`);
 }
+
+export const seenMeetings = seenThrough(meetings);

@@ -1,4 +1,5 @@
 // What a payslip's owner reads. Nothing else selects a figure.
+import { seenThrough } from '../../core/access/seen.js';
 import { filtersOf } from '../../core/database/lists.js';
 import { attachmentsOf } from '../attachments/service.js';
 import { signInChangesOf } from '../members/signInChanges.js';
@@ -21,3 +22,5 @@ export async function getPayslip(viewer, id) {
   const [attachment = null] = (await attachmentsOf(viewer, holder, [id]))(id);
   return { ...found, attachment };
 }
+
+export const seenPayslips = seenThrough(payslips);

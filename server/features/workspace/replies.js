@@ -16,6 +16,7 @@ export const workspace = shape({
   carryOverCap: decimal.nullable(),
   leaveYearMonth: count,
   expenseCategories: string().array(),
+  hasAssistant: boolean().describe('Whether the server has a language model.'),
   sendsMail: boolean().describe('Whether codes and invitations can be mailed.'),
 });
 

@@ -37,6 +37,7 @@ const slugOf = (name) =>
 export const presentWorkspace = (workspace) => ({
   ...pick(workspace, ['id', 'slug', ...SETTINGS]),
   sendsMail: Boolean(runtime.mailer),
+  hasAssistant: Boolean(runtime.model),
 });
 
 /** With what invoices print, which is too long to travel with every member's Home. */

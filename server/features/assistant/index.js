@@ -1,0 +1,3 @@
+export { messages } from './messages.js';
+export { routes } from './routes.js';
+export { jobs } from './thread.js';
