@@ -11,6 +11,7 @@ import { Text } from './Text.js';
 import { showToast } from './Toasts.js';
 
 const TO_A_MESSAGE = /\/app\/chat\/([\da-f-]{36})(?:\?seq=([1-9]\d{0,8}))?$/;
+const TO_AN_ARTICLE = /\/app\/articles\/([\da-f-]{36})$/;
 
 export const linkToMessage = (server, { conversationId, seq }) =>
   `${server}/app/chat/${conversationId}?seq=${seq}`;
@@ -38,6 +39,8 @@ export function useOpenLink() {
     // A colleague may know the server by another name.
     if (id && (chat.summaries[id] || address.startsWith(`${session.server}/`)))
       return navigate('Conversation', { id, seq });
+    const [, articleId] = TO_AN_ARTICLE.exec(address) ?? [];
+    if (articleId && address.startsWith(`${session.server}/`)) return navigate('Article', { id: articleId });
     return viewer.openLink(address).catch(() => showToast(t('viewer.linkFailed'), 'error'));
   };
 }
@@ -62,7 +65,7 @@ export function Link({ address, onOpen, style, ...props }) {
   );
 }
 
-function WebLink({ address, written }) {
+export function WebLink({ address, written }) {
   const copy = useCopy();
   return (
     <Link address={address} onOpen={useOpenLink()} onLongPress={() => copy(address)}>

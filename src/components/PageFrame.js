@@ -39,10 +39,10 @@ export function useScrolling({ query, add }) {
 }
 
 /**
- * What every screen sits in. A `root` screen has no way back; `add` is the round button's `{ label, onPress }`.
+ * What every screen sits in. A `root` screen has its `lead` in place of a way back; `add` is the round button's `{ label, onPress }`.
  * A `pinned` one has a field at its foot, which stays above the keyboard.
  */
-export function PageFrame({ title, root, aside, add, pinned, children }) {
+export function PageFrame({ title, root, lead, aside, add, pinned, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -58,7 +58,11 @@ export function PageFrame({ title, root, aside, add, pinned, children }) {
     >
       <View style={[styles.column, styles.header]}>
         <View style={styles.slot}>
-          {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
+          {root ? (
+            lead
+          ) : (
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+          )}
         </View>
         <Text role="heading" bold centred numberOfLines={2} style={styles.title}>
           {title}
@@ -87,7 +91,7 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
-  slot: { width: 48, alignItems: 'center' },
+  slot: { minWidth: 48, flexDirection: 'row', justifyContent: 'center' },
   title: { flex: 1, fontSize: 20, lineHeight: 24, paddingVertical: SPACE.sm },
   content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   add: {

@@ -8,7 +8,7 @@ import { useT } from '../hooks/useT.js';
 const PAUSE_MS = 200;
 
 /** Calls `onSearch` with the words, or with nothing, once typing pauses. */
-export function SearchField({ label, onSearch }) {
+export function SearchField({ label, autoFocus, onSearch }) {
   const t = useT();
   const { colors } = useTheme();
   const [typed, setTyped] = useState('');
@@ -26,9 +26,11 @@ export function SearchField({ label, onSearch }) {
       aria-label={label}
       searchAccessibilityLabel={t('common.search')}
       clearAccessibilityLabel={t('common.clear')}
+      autoFocus={autoFocus}
       autoCorrect={false}
       maxLength={LIMITS.name}
-      inputStyle={styles.input}
+      placeholderTextColor={colors.onSurfaceVariant}
+      inputStyle={[styles.input, { color: colors.onSurface }]}
       style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     />
   );

@@ -1,7 +1,9 @@
 import { createTranslators } from '@cadran/common/i18n/translator.js';
 import { administration } from './administration.js';
 import { approvals } from './approvals.js';
+import { articles } from './articles.js';
 import { assets } from './assets.js';
+import { assistant } from './assistant.js';
 import { attendance } from './attendance.js';
 import { audit } from './audit.js';
 import { auditActions } from './auditActions.js';
@@ -26,6 +28,7 @@ import { projects } from './projects.js';
 import { reimbursements } from './reimbursements.js';
 import { reminders } from './reminders.js';
 import { reports } from './reports.js';
+import { search } from './search.js';
 import { settings } from './settings.js';
 import { shifts } from './shifts.js';
 import { tasks } from './tasks.js';
@@ -71,6 +74,9 @@ export const catalogues = [
   team,
   uploads,
   viewer,
+  articles,
+  search,
+  assistant,
 ];
 
 export const translators = createTranslators(catalogues);

@@ -1,6 +1,8 @@
 import * as administration from '../screens/administration/navigation.js';
 import * as approvals from '../screens/approvals/navigation.js';
+import * as articles from '../screens/articles/navigation.js';
 import * as assets from '../screens/assets/navigation.js';
+import * as assistant from '../screens/assistant/navigation.js';
 import * as attendance from '../screens/attendance/navigation.js';
 import * as chat from '../screens/chat/navigation.js';
 import * as directory from '../screens/directory/navigation.js';
@@ -15,6 +17,7 @@ import * as notifications from '../screens/notifications/navigation.js';
 import * as payslips from '../screens/payslips/navigation.js';
 import * as projects from '../screens/projects/navigation.js';
 import * as reports from '../screens/reports/navigation.js';
+import * as search from '../screens/search/navigation.js';
 import * as settings from '../screens/settings/navigation.js';
 import * as shifts from '../screens/shifts/navigation.js';
 import * as tasks from '../screens/tasks/navigation.js';
@@ -33,6 +36,8 @@ import * as viewer from '../screens/viewer/navigation.js';
  */
 export const SCREENS = [
   notifications,
+  search,
+  assistant,
   attendance,
   leave,
   tasks,
@@ -41,6 +46,7 @@ export const SCREENS = [
   tickets,
   files,
   chat,
+  articles,
   directory,
   expenses,
   invoices,

@@ -33,9 +33,10 @@ function openShelf(storage, name) {
 export const deviceShelf = (storage) => openShelf(storage, 'device');
 
 export const CHAT_CACHE = 'chat';
+export const ARTICLES_CACHE = 'articles';
 
 // In the order in which they give way. Home goes last, because the clock button is on it.
-const CACHES = ['cache/others', CHAT_CACHE, 'cache/home'];
+const CACHES = [ARTICLES_CACHE, 'cache/others', CHAT_CACHE, 'cache/home'];
 
 /** One member's shelf. When the device is full, their caches give way to what can't be fetched again. */
 export function accountShelf(storage, server, memberId) {

@@ -1,5 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from './api.js';
+import { articleCopies } from './articlesApi.js';
+import { question } from './assistantApi.js';
 import { banners } from './banners.js';
 import { chat } from './chat/slice.js';
 import { drafts } from './drafts.js';
@@ -18,7 +20,20 @@ import { uploads } from './uploads.js';
 export function createStore(handed) {
   const extra = { ...handed, account: { current: null } };
   return configureStore({
-    reducer: combineSlices(status, session, preferences, drafts, outbox, uploads, saved, banners, chat, api),
+    reducer: combineSlices(
+      status,
+      session,
+      preferences,
+      drafts,
+      outbox,
+      uploads,
+      saved,
+      banners,
+      chat,
+      articleCopies,
+      question,
+      api,
+    ),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
         .prepend(createReactions(extra))

@@ -2,6 +2,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { deviceShelf } from '../services/storage.js';
 import { api, TAGS } from './api.js';
+import { keepArticles } from './articlesApi.js';
 import { doubtChat } from './chat/taps.js';
 import { draftDropped, draftKept } from './drafts.js';
 import { homeApi } from './homeApi.js';
@@ -91,6 +92,7 @@ export function createReactions(extra) {
     followMe,
     keepTasks,
     keepPayslips,
+    keepArticles,
     sendLanguage,
   ];
   if (extra.platform.reminders) reactions.push(keepReminders(extra.platform.reminders));

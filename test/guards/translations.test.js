@@ -13,12 +13,15 @@ import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { REPORTS } from '@cadran/common/reports/kinds.js';
 import { rightsOf } from '@cadran/common/permissionChoices.js';
 import { MODULES, ROLES, SCOPES } from '@cadran/common/permissions.js';
+import { ROLES } from '@cadran/common/permissions.js';
+import { PROPOSALS, SUBJECTS } from '@cadran/common/schemas/assistant.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';
 import { ALLOWANCE_STARTS } from '@cadran/common/schemas/leave.js';
 import { ANSWERS, MEETING_TIMES } from '@cadran/common/schemas/meetings.js';
 import { TOGGLES } from '@cadran/common/schemas/notifications.js';
 import { REQUEST_STATUSES, REQUEST_TYPE_NAMES } from '@cadran/common/schemas/requests.js';
+import { SEARCH_KINDS } from '@cadran/common/schemas/search.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { TICKET_STATUSES } from '@cadran/common/schemas/tickets.js';
 import { DUE_FILTERS, TASK_STATUSES } from '@cadran/common/work/tasks.js';
@@ -38,10 +41,11 @@ const ROOT = path.resolve(import.meta.dirname, '../..');
 
 const SELECTORS = {
   strings:
-    ':not(Property[key.name="need"], CallExpression[callee.name=/^(may|allows)$/]) > Literal[value=/^\\w+\\.\\w/]',
+    ':not(Property[key.name="need"], CallExpression[callee.name=/^(may|allows|demand)$/]) > Literal[value=/^\\w+\\.\\w/]',
   calls: 'CallExpression[callee.name="t"]',
   constants: 'VariableDeclarator[id.name=/^[A-Z_]+$/]',
   errorCodes: `CallExpression[callee.name=/^(unauthenticated|forbidden|notFound|conflict)$/] > :nth-child(1),
+    CallExpression[callee.name="limitOn"] > :nth-child(3),
     NewExpression[callee.name="ApiError"] > :nth-child(2), :function > AssignmentPattern[left.name="code"] > .right`,
   icons: `:matches(JSXAttribute[name.name="icon"], Property[key.name="icon"]) > .value,
     JSXOpeningElement[name.name="Icon"] > [name.name="name"] > .value,
@@ -109,6 +113,10 @@ const ENDINGS = {
   'imports.skips.': IMPORT_KINDS,
   'imports.takes.': IMPORT_KINDS,
   'imports.titles.': IMPORT_KINDS,
+  'assistant.open.': Object.keys(PROPOSALS),
+  'assistant.proposals.': Object.keys(PROPOSALS),
+  'assistant.summaries.': SUBJECTS,
+  'search.kinds.': SEARCH_KINDS,
   'leave.halves.': HALVES,
   'leave.history.kinds.': CHANGE_KINDS,
   'leave.settings.fromHints.': ALLOWANCE_STARTS,

@@ -12,6 +12,7 @@ import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { useWatched } from '../../hooks/useWatched.js';
 import { recordWatched } from '../../store/banners.js';
+import { useAskAssistant } from '../assistant/useAskAssistant.js';
 import { MessageList } from './messages/MessageList.js';
 import { MessageMenu } from './messages/MessageMenu.js';
 import { VoicePlayer } from './messages/VoiceNote.js';
@@ -35,6 +36,7 @@ function Conversation({ conversation, params, navigate }) {
   const t = useT();
   const may = useMay();
   const dispatch = useDispatch();
+  const ask = useAskAssistant();
   const { id, name, can } = conversation;
   const isOnScreen = useWatched();
   const thread = useThread(conversation, params, isOnScreen);
@@ -54,11 +56,20 @@ function Conversation({ conversation, params, navigate }) {
   }
 
   const aside = (
-    <IconButton
-      icon="information-outline"
-      label={t('chat.details')}
-      onPress={() => navigate('ConversationDetails', { id })}
-    />
+    <>
+      {ask && conversation.lastSeq > 0 && (
+        <IconButton
+          icon="creation-outline"
+          label={t('assistant.summarise')}
+          onPress={() => ask({ prompt: t('assistant.summaries.conversation'), conversationId: id })}
+        />
+      )}
+      <IconButton
+        icon="information-outline"
+        label={t('chat.details')}
+        onPress={() => navigate('ConversationDetails', { id })}
+      />
+    </>
   );
   return (
     <PageFrame title={name} aside={aside} pinned>

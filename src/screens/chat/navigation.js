@@ -1,4 +1,4 @@
-export const load = () => import('./screens.js');
+export const load = () => import('../withMarkdown.js');
 
 export const screens = [
   { name: 'Channels', path: 'chat/channels', need: 'chat.read' },

@@ -21,6 +21,7 @@ import { useOutbox } from '../../hooks/useOutbox.js';
 import { useT } from '../../hooks/useT.js';
 import { commentsApi, sendComment, withQueuedComments } from '../../store/comments.js';
 import { dotted } from '../../utils/text.js';
+import { useAskAssistant } from '../assistant/useAskAssistant.js';
 
 function EditDialog({ comment: { id, body }, endpoints, onClose }) {
   const t = useT();
@@ -76,6 +77,7 @@ export function Comments({ target, open }) {
   const t = useT();
   const me = useMe();
   const dispatch = useDispatch();
+  const ask = useAskAssistant();
   const [editing, setEditing] = useState(null);
   const endpoints = commentsApi[target.module];
   const list = useList(endpoints.list, { id: target.id, newestFirst: true });
@@ -90,8 +92,18 @@ export function Comments({ target, open }) {
     ? comments.length === 0 && t('comments.none')
     : list.error && t('comments.notLoaded');
 
+  const kind = target.module === 'tasks' ? 'task' : 'ticket';
+  const summarise = ask && (
+    <Button
+      look="plain"
+      icon="creation-outline"
+      label={t('assistant.summarise')}
+      onPress={() => ask({ prompt: t(`assistant.summaries.${kind}`), [`${kind}Id`]: target.id })}
+    />
+  );
+
   return (
-    <Card title={t('comments.title')}>
+    <Card title={t('comments.title')} aside={summarise}>
       {Boolean(absence) && <Text tone="grey">{absence}</Text>}
       {list.hasMore && <Button look="plain" label={t('comments.showEarlier')} onPress={list.loadMore} />}
       {comments.map((comment) => (

@@ -1,4 +1,4 @@
-import { Button } from '../../components/Button.js';
+import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { LinkRow } from '../../components/LinkRow.js';
@@ -54,7 +54,19 @@ export function HomeScreen({ navigation }) {
   useReminderTaps(navigation);
 
   return (
-    <Page root title={t('home.greeting', { name: me.name.split(' ')[0] })} aside={<Bell />} query={home}>
+    <Page
+      root
+      title={t('home.greeting', { name: me.name.split(' ')[0] })}
+      lead={
+        <IconButton
+          icon="magnify"
+          label={t('search.everything')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      aside={<Bell />}
+      query={home}
+    >
       {(data) => (
         <Appear>
           {sheet ? (

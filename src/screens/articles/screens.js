@@ -1,0 +1,3 @@
+export { EditArticleScreen, NewArticleScreen } from './ArticleForm.js';
+export { ArticleScreen } from './ArticleScreen.js';
+export { ArticlesScreen } from './ArticlesScreen.js';

@@ -1,0 +1,2 @@
+export { AssistantScreen } from './AssistantScreen.js';
+export { ProposalScreen } from './ProposalScreen.js';

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+import { useMay, useMe } from '../../hooks/useMe.js';
+import { askAssistant } from '../../store/assistantApi.js';
+
+/** Gives the function that asks a question from another screen and shows the answer, if there is anyone to ask. */
+export function useAskAssistant() {
+  const may = useMay();
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const { hasAssistant } = useMe().workspace;
+
+  function ask(question) {
+    dispatch(askAssistant(question));
+    navigate('Assistant');
+  }
+
+  return hasAssistant && may('assistant.edit') ? ask : null;
+}

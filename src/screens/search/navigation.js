@@ -1,0 +1,3 @@
+export const load = () => import('./SearchScreen.js');
+
+export const screens = [{ name: 'Search', path: 'search' }];
