@@ -31,7 +31,7 @@ export const startingPermissions = () =>
     }),
   );
 
-// Every read, event, notification and link follows the scope, so this keeps payslips and conversations private.
+// Every read, event, notification and link follows the scope, so this keeps these three private.
 const ownAtMost = (cell) => ({ ...cell, scope: cell.scope === 'none' ? 'none' : 'own' });
 
 /** A role's cells by module, with those that follow from the role and that no setting changes. */

@@ -13,7 +13,6 @@ import { HALVES, LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { REPORTS } from '@cadran/common/reports/kinds.js';
 import { rightsOf } from '@cadran/common/permissionChoices.js';
 import { MODULES, ROLES, SCOPES } from '@cadran/common/permissions.js';
-import { ROLES } from '@cadran/common/permissions.js';
 import { PROPOSALS, SUBJECTS } from '@cadran/common/schemas/assistant.js';
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';

@@ -44,4 +44,5 @@ export const identitiesOf = ({ workspaceId }, transaction) =>
     where: { workspaceId },
     transaction,
   });
+
 export const seenAssets = seenThrough(assets);

@@ -59,8 +59,8 @@ export function ticketFact(ticket, length) {
   );
 }
 
-export function projectFact({ workspace: { currency } }, project, length) {
-  const { id, name: title, status, progress, tasksDone, taskCount, budget, spent, members } = project;
+export function projectFact(project, length) {
+  const { id, name: title, status, progress, tasksDone, taskCount, budget, spent, currency, members } = project;
   const details = listed(
     status,
     `${progress}% done (${tasksDone} of ${taskCount} tasks)`,

@@ -21,7 +21,7 @@ const PASSAGE = /.{1,500}(?:\s|$)|.{1,500}/gmu;
 const DESCRIBE = {
   person: async (viewer, { id }) => personFact(await getProfile(viewer, id)),
   task: async (viewer, { id }) => taskFact(await getTask(viewer, id), DESCRIPTION),
-  project: async (viewer, { id }) => projectFact(viewer, await getProject(viewer, id), DESCRIPTION),
+  project: async (viewer, { id }) => projectFact(await getProject(viewer, id), DESCRIPTION),
   ticket: async (viewer, { id }) => ticketFact(await getTicket(viewer, id), DESCRIPTION),
   file: async (viewer, hit) =>
     fact(

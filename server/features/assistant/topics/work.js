@@ -51,7 +51,7 @@ export const workTopics = {
     need: 'projects.read',
     read: async (viewer) =>
       factsOf(await listProjects(viewer, { status: ['planned', 'active', 'on_hold'], limit }), (project) =>
-        projectFact(viewer, project),
+        projectFact(project),
       ),
   },
   tickets: {
