@@ -11,7 +11,7 @@ test('a chart follows its records and filters, opens those behind a figure, and 
   const { admin, manager, report, outsider } = await createCompany(server);
   await admin.api.put('/permissions/manager/tasks', { scope: 'all' });
   for (const { id: memberId } of [report, outsider]) {
-    const hours = { clockIn: '2026-03-02T08:00:00Z', clockOut: '2026-03-02T15:30:00Z' };
+    const hours = { clockIn: '2020-03-02T08:00:00Z', clockOut: '2020-03-02T15:30:00Z' };
     await admin.api.post('/attendance/entries', { memberId, ...hours, reason: 'Forgot' });
   }
   const app = await openAppAs(t, server, manager);
@@ -26,15 +26,15 @@ test('a chart follows its records and filters, opens those behind a figure, and 
   await app.tap('Back');
   await app.choose('Attendance');
   await app.choose(/Change period/, 'button');
-  await app.fill({ 'First day': '2026-04-01', 'Last day': '2026-04-30' });
+  await app.fill({ 'First day': '2020-04-01', 'Last day': '2020-04-30' });
   await app.tap('Show');
   await app.tap('Previous period');
   await app.tap('Member');
   await app.choose(/Hélène Roux/, 'checkbox');
-  await app.page.getByTestId('column 2026-03-02').click();
-  await app.sees('Mon 2 Mar 2026');
+  await app.page.getByTestId('column 2020-03-02').click();
+  await app.sees('Mon 2 Mar 2020');
   await app.tap('Show as a table');
-  await app.tap('Mon 2 Mar 2026 · Hours worked · 7.50\u00a0h');
+  await app.tap('Mon 2 Mar 2020 · Hours worked · 7.50\u00a0h');
   await app.sees('09:00 – 16:30');
   await app.tap('Back');
 
@@ -45,7 +45,7 @@ test('a chart follows its records and filters, opens those behind a figure, and 
     await app.tap('Export');
     return String(await buffer(await (await downloading).createReadStream()));
   }
-  assert.match(await exported('Export as CSV'), /^\ufeffDu;Au;.*\n2026-03-02;2026-03-02;7,50;0\r/s);
+  assert.match(await exported('Export as CSV'), /^\ufeffDu;Au;.*\n2020-03-02;2020-03-02;7,50;0\r/s);
   assert.match(
     await exported('Export a month for payroll'),
     /^\ufeffMembre;.*\r\nHélène Roux;.*;7,50;.*\r\n$/,

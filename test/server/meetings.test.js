@@ -148,3 +148,21 @@ test('the calendar file keeps its UID, counts changes, and keeps text as text', 
   await manager.api.post(`${path}/cancel`);
   await assertLines('SEQUENCE:2', 'STATUS:CANCELLED');
 });
+
+test('a leaver’s upcoming meetings go to the chosen colleague, or else are cancelled', async () => {
+  const { admin, manager, report, finance, outsider } = await createCompany(server);
+  const [kept, dropped] = [await call(manager, [report, outsider]), await call(finance, [outsider])];
+  await Promise.all([respond(report, kept, 'no'), respond(outsider, kept, 'yes')]);
+
+  await admin.api.post(`/members/${manager.id}/deactivate`, { heirId: report.id });
+  assertHas(await report.api.get(`/meetings/${kept.id}`), {
+    organiserId: report.id,
+    inviteeIds: [outsider.id],
+    responses: [{ memberId: outsider.id, answer: 'yes' }],
+    can: { edit: true, respond: false },
+  });
+
+  await admin.api.post(`/members/${finance.id}/deactivate`);
+  assert.equal((await outsider.api.get(`/meetings/${dropped.id}`)).status, 'cancelled');
+  assert.ok((await toldTo(outsider)).includes('Alice Aubert cancelled “Planning”'));
+});

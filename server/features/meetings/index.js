@@ -1,2 +1,4 @@
+import './holding.js';
+
 export { messages } from './messages.js';
 export { routes } from './routes.js';

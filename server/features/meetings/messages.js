@@ -6,6 +6,7 @@ export const messages = {
       meeting_cancelled: 'This meeting has been cancelled.',
       meeting_over: 'This meeting is over.',
     },
+    holdings: { meetings: { title: 'Upcoming meetings that they organise', left: 'They are cancelled.' } },
     invalid: { meetingOver: 'This time has already passed.' },
     notifications: {
       meeting_invited: { title: '%{actor} invited you to “%{title}”', body: '%{date} at %{time}' },
@@ -22,6 +23,9 @@ export const messages = {
       invitee_only: 'Seules les personnes invitées peuvent répondre.',
       meeting_cancelled: 'Cette réunion a été annulée.',
       meeting_over: 'Cette réunion est terminée.',
+    },
+    holdings: {
+      meetings: { title: 'Réunions à venir que cette personne organise', left: 'Elles sont annulées.' },
     },
     invalid: { meetingOver: 'Cet horaire est déjà passé.' },
     notifications: {
