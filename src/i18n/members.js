@@ -56,7 +56,7 @@ export const members = {
       holds: 'What %{name} holds',
       holdsNothing: 'Nothing to hand over',
       heir: 'Hand over to',
-      heirHint: 'You can also do this later, from this member’s page.',
+      heirHint: 'What stays with them can be handed over later, from this member’s page.',
       goesTo: '%{name} takes over.',
       channelsGoTo: '%{name} takes over those that they are in. The others are run by their members.',
       staysPrivate: 'Their payslips, conversations and unshared files go to nobody.',
@@ -123,7 +123,7 @@ export const members = {
       holds: 'Ce que détient %{name}',
       holdsNothing: 'Rien à transmettre',
       heir: 'Transmettre à',
-      heirHint: 'Vous pourrez aussi le faire plus tard, depuis la fiche de ce membre.',
+      heirHint: 'Ce qui lui reste pourra être transmis plus tard, depuis la fiche de ce membre.',
       goesTo: '%{name} prend le relais.',
       channelsGoTo:
         '%{name} reprend ceux dont il ou elle fait partie. Les autres sont gérés par leurs membres.',

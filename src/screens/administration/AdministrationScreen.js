@@ -10,10 +10,10 @@ import { Checklist } from './Checklist.js';
 
 // Some of these are also in More, for others. An entry of the administration that isn't named here is a resource.
 const ADMIN_SECTIONS = {
-  people: ['Members', 'ImportMembers', 'Permissions'],
+  people: ['Members', 'Permissions'],
   time: ['Shifts', 'LeaveBalances', 'LeaveSettings', 'Holidays'],
-  money: ['PublishedPayslips', 'ImportPayslips', 'Seller', 'ExpenseCategories'],
-  resources: ['Assets', 'ImportAssets', 'Articles'],
+  money: ['PublishedPayslips', 'Seller', 'ExpenseCategories'],
+  resources: ['Assets', 'Articles'],
   workspace: ['WorkspaceSettings', 'Audit'],
 };
 

@@ -20,6 +20,7 @@ function EditForm({ member }) {
   const send = useSend();
   const goBack = useGoBack();
   const shape = memberForm(member);
+  const isFirst = !member.hasPassword && !member.hasSignedIn;
 
   const form = useForm({
     ...shape,
@@ -37,8 +38,10 @@ function EditForm({ member }) {
     <Form form={form}>
       <MemberFields
         form={form}
-        passwordLabel={t('members.replacementPassword')}
-        passwordHint={member.can.setPassword && t('members.passwordReplaces')}
+        passwordLabel={t(isFirst ? 'members.firstPassword' : 'members.replacementPassword')}
+        passwordHint={
+          member.can.setPassword && t(isFirst ? 'members.passwordNeeded' : 'members.passwordReplaces')
+        }
       />
     </Form>
   );
