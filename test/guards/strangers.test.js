@@ -52,7 +52,7 @@ test('only these routes are open to all', () => {
 test("a write needs a right to edit or approve, unless it is to one's own account", () => {
   const unguarded = ({ method, path, need = '' }) =>
     method !== 'get' && !/^\/(auth|me)(\/|$)/.test(path) && !/\.(edit|approve|settle)$/.test(need);
-  // These change only what the caller follows, and how far they have read. Those of expenses only read.
+  // These change only what the caller follows or attends, and how far they have read. Those of expenses only read.
   assert.deepEqual(namesOf(unguarded), [
     'POST /channels/:id/join',
     'POST /channels/:id/leave',
@@ -60,6 +60,7 @@ test("a write needs a right to edit or approve, unless it is to one's own accoun
     'POST /expenses/already-reimbursed',
     'POST /expenses/export',
     'PUT /conversations/:id/mute',
+    'PUT /meetings/:id/response',
   ]);
 });
 

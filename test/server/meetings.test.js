@@ -166,3 +166,15 @@ test('a leaver’s upcoming meetings go to the chosen colleague, or else are can
   assert.equal((await outsider.api.get(`/meetings/${dropped.id}`)).status, 'cancelled');
   assert.ok((await toldTo(outsider)).includes('Alice Aubert cancelled “Planning”'));
 });
+
+test('an invitee who may not organise meetings can still answer', async () => {
+  const { admin, report } = await createCompany(server);
+  await admin.api.put('/permissions/employee/meetings', { canEdit: false });
+  const { id } = await admin.api.post('/meetings', {
+    title: 'Drill',
+    start: '2099-01-05T09:00:00Z',
+    inviteeIds: [report.id],
+  });
+  const { responses, can } = await report.api.put(`/meetings/${id}/response`, { answer: 'no' });
+  assert.deepEqual([responses, can.respond], [[{ memberId: report.id, answer: 'no' }], true]);
+});

@@ -15,7 +15,7 @@ const FIELDS = [...BRIEF, 'status', 'organiserId'];
 
 function present(viewer, meeting, nameOf) {
   const organises = meeting.organiserId === viewer.id;
-  const acts = may(viewer, 'meetings.edit') && meeting.status === 'scheduled' && !isOver(meeting);
+  const stands = meeting.status === 'scheduled' && !isOver(meeting);
   return {
     ...pick(meeting, FIELDS),
     organiserName: nameOf(meeting.organiserId),
@@ -24,8 +24,8 @@ function present(viewer, meeting, nameOf) {
       .filter(([memberId]) => organises || memberId === viewer.id)
       .map(([memberId, answer]) => ({ memberId, answer })),
     can: {
-      edit: acts && organises,
-      respond: acts && !organises && meeting.memberIds.includes(viewer.id),
+      edit: stands && organises && may(viewer, 'meetings.edit'),
+      respond: stands && !organises && meeting.memberIds.includes(viewer.id),
     },
   };
 }

@@ -43,7 +43,7 @@ export const routes = [
   }),
   route('PUT /meetings/:id/response', {
     summary: 'Say whether one will attend',
-    need: 'meetings.edit',
+    need: 'meetings.read',
     body: schemas.meetingResponse,
     reply: meetingInFull,
     handle: ({ viewer, params, body }) => answerMeeting(viewer, params.id, body),
