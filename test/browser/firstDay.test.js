@@ -1,27 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { openApp } from '../support/browser.js';
-import { scratchDatabase } from '../support/database.js';
-import { zoneAtMidday } from '../support/midday.js';
-import { runScript, spawnServer } from '../support/process.js';
 import { randomSecret } from '../support/server.js';
+import { newInstallation } from '../support/shipped.js';
 
-const database = await scratchDatabase();
-const env = { DATABASE_URL: database.url, SECRET_KEY: randomSecret() };
-const founder = { workspace: 'Forge Dupré', email: 'ada@example.com', password: randomSecret() };
+const { server, founder } = await newInstallation();
 const newcomer = { email: 'noe@example.com', password: randomSecret() };
-
-const options = {
-  name: founder.workspace,
-  currency: 'EUR',
-  'time-zone': zoneAtMidday(),
-  'admin-name': 'Ada Dupré',
-  'admin-email': founder.email,
-};
-const args = [...Object.entries(options).map(([name, value]) => `--${name}=${value}`), '--password-stdin'];
-await runScript('server/commands/createWorkspace.js', { env, args, input: founder.password });
-const server = await spawnServer(env);
-after(() => server.stop().then(database.drop));
 
 test('the shipped server, with an empty database and no mail, takes a company to its first punch', async (t) => {
   const admin = await openApp(t, server);
