@@ -87,3 +87,12 @@ test("whoever manages a team's assets assigns them within it", async () => {
   await refused(change(manager, tool, { assignedTo: outsider.id }), 422, 'assignedTo');
   await refused(manager.api.post('/assets', { name: 'For the stock' }), 422, 'assignedTo');
 });
+
+test("a leaver's assets go to the colleague who takes over", async () => {
+  const { admin, report, outsider } = await createCompany(server);
+  for (const name of ['Badge', 'Van']) await admin.api.post('/assets', { name, assignedTo: outsider.id });
+  await admin.api.post(`/members/${outsider.id}/deactivate`, { heirId: report.id });
+  assert.deepEqual(await namesFor(report), ['Badge', 'Van']);
+  const [badge] = (await report.api.get('/assets')).items;
+  assert.deepEqual(await holdersFor(admin, badge), [report.name, outsider.name]);
+});

@@ -41,7 +41,7 @@ test('the document describes every route, with its sign-in, parameters, body and
       Object.keys(route.body?.shape ?? {}),
       route.name,
     );
-    if (route.takes) assert.ok(requestBody.content[route.takes], route.name);
+    for (const type of [route.takes ?? []].flat()) assert.ok(requestBody.content[type], route.name);
     if (route.gives) assert.ok(responses[route.status].content[route.gives], route.name);
     assert.equal(Boolean(schemaOf(responses[route.status])), Boolean(route.reply), route.name);
     assert.ok(
