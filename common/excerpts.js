@@ -1,7 +1,7 @@
 // What a search shows of a text. `starts` are the beginnings, folded, of the words that it found.
 import { clipped, folded } from './text.js';
 
-const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+export const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const IN_A_WORD = /[\p{L}\p{N}]/u;
 const LENGTH = 160;
 const LEAD = 40;

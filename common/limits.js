@@ -19,6 +19,7 @@ export const LIMITS = {
   name: 255,
   text: 20_000,
   article: 200_000,
+  articleBlocks: 20_000,
   articleBytesKept: MIB,
   prompt: 4000,
   answerSeconds: 280,

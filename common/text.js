@@ -11,7 +11,18 @@ export const folded = (text) =>
 
 export const wordsIn = (text) => folded(text).match(/[^\s'’-]+/g) ?? [];
 
-export const singular = (word) => word.replace(/(\p{L}{4})[sx]$/u, '$1');
+const NUMBERS = [
+  [/(...)[sx]$/, '$1'],
+  [/(..[sxzh])es$/, '$1'],
+  [/(...)ies$/, '$1y'],
+  [/(...)y$/, '$1ies'],
+  [/(...)aux$/, '$1al'],
+  [/(...)al$/, '$1aux'],
+];
+
+/** What a word may be in the singular, and its plural where that doesn't start with it. */
+export const otherNumbersOf = (word) =>
+  NUMBERS.filter(([ending]) => ending.test(word)).map(([ending, other]) => word.replace(ending, other));
 
 /** Whether a text has each word of a search in it. */
 export const holdsWords = (text, q) => wordsIn(q).every((word) => folded(text).includes(word));

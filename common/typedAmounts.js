@@ -16,3 +16,18 @@ export function amountsIn(typed) {
   const text = typed.replace(/^\s*[€$£¥]|[€$£¥]\s*$/, '').trim();
   return [...new Set(AMOUNT_READERS.map((read) => read(text)).filter(Boolean))];
 }
+
+/** A pattern for a currency's own code and signs. An amount that has another's is not an amount of it. */
+export function signsOf(currency) {
+  const signs = [
+    ['en', 'symbol'],
+    ['fr', 'symbol'],
+    ['en', 'narrowSymbol'],
+  ].map(
+    ([language, currencyDisplay]) =>
+      new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay })
+        .formatToParts(1)
+        .find(({ type }) => type === 'currency').value,
+  );
+  return [currency, ...signs].join('|').replace(/[$.]/g, '\\$&').replace(/\s/g, '\\s?');
+}

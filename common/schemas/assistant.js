@@ -17,6 +17,7 @@ export const prompt = storable(z.string().trim().min(1).max(LIMITS.prompt));
 
 export const question = z
   .object({
+    id: id.optional(),
     prompt,
     ...Object.fromEntries(
       SUBJECTS.map((kind) => [

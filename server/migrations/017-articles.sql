@@ -1,3 +1,13 @@
+-- Wi-Fi is also wifi.
+CREATE FUNCTION also_joined(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN CASE WHEN strpos($1, '-') > 0 THEN regexp_replace($1, '\m([[:alpha:]]+)-([[:alpha:]]+)', '\& \1\2', 'g') ELSE $1 END;
+
+CREATE OR REPLACE FUNCTION searchable(text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN words_of(also_joined($1) || ' ' || array_to_string(ARRAY(SELECT (regexp_matches($1, '[[:alpha:]]([0-9]+)', 'g'))[1]), ' '));
+UPDATE tasks SET words = DEFAULT WHERE title || description LIKE '%-%';
+UPDATE tickets SET words = DEFAULT WHERE title || description LIKE '%-%';
+UPDATE invoices SET words = DEFAULT WHERE client || reference LIKE '%-%';
+
 -- The stems of a text's words in English and in French. Accents are gone before stemming, so that "conges" finds
 -- "congés", and without them the French rules would miss the feminine endings that are taken off here.
 CREATE FUNCTION stems_of(text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE

@@ -1,6 +1,6 @@
 -- A mention holds an id, which is no word.
 ALTER TABLE messages ADD words tsvector NOT NULL
-  GENERATED ALWAYS AS (words_of(regexp_replace(body, '<@[0-9a-f-]+>', ' ', 'g'))) STORED;
+  GENERATED ALWAYS AS (words_of(also_joined(regexp_replace(body, '<@[0-9a-f-]+>', ' ', 'g')))) STORED;
 -- Each search reads all that is pending.
 CREATE INDEX ON messages USING gin (words) WITH (gin_pending_list_limit = 256);
 CREATE INDEX messages_latest ON messages ("workspaceId", "createdAt");

@@ -45,6 +45,16 @@ export const cancelQuestion =
     dispatch(questionChanged({}));
   };
 
+export const questionAnswered =
+  (exchange) =>
+  (dispatch, getState, { account }) => {
+    underWay.delete(account.current);
+    if (getState().drafts[PROMPT_DRAFT]?.values.typed.trim() === exchange.prompt)
+      dispatch(draftDropped(PROMPT_DRAFT));
+    dispatch(questionChanged({ exchange, answeredAt: account.current.outbox.mark() }));
+    dispatch(api.util.invalidateTags(['assistant']));
+  };
+
 /** Its draft, if it was typed, stays until it has been answered. */
 export const askAssistant =
   (asked) =>
@@ -61,13 +71,10 @@ export const askAssistant =
       timeout: PATIENCE,
       signal: controller.signal,
     };
-    const outcome = await asker.client.request(request).then(
-      (exchange) => ({ exchange, answeredAt: asker.outbox.mark() }),
-      (error) => ({ asked, error }),
+    const { exchange, error } = await asker.client.request(request).then(
+      (reply) => ({ exchange: reply }),
+      (failure) => ({ error: failure }),
     );
-    if (controller.signal.aborted || account.current !== asker) return;
-    if (outcome.exchange && getState().drafts[PROMPT_DRAFT]?.values.typed.trim() === asked.prompt)
-      dispatch(draftDropped(PROMPT_DRAFT));
-    dispatch(questionChanged(outcome));
-    dispatch(api.util.invalidateTags(['assistant']));
+    if (controller.signal.aborted || underWay.get(account.current) !== controller) return;
+    dispatch(exchange ? questionAnswered(exchange) : questionChanged({ asked, error }));
   };

@@ -36,13 +36,20 @@ const isRefresh = (config) => config.url === '/auth/refresh';
 const signedOut = (phone) => until(() => !phone.state().session.me, 'Sign-in to show');
 const entriesOf = async (member) => (await member.api.get('/attendance/entries')).items;
 
-test('Home takes one request, and one each saves the tasks and the payslips', async (t) => {
+test('Home takes one request, and one each saves the tasks, the payslips and the articles', async (t) => {
   const { phone } = await signedInPhone(t);
   await until(() => selectSavedBoard(phone.state()) && phone.state().chat.listed);
   // Conversations are listed again once the socket is open, in case one changed in between.
   assert.deepEqual(
     phone.requests.filter((request) => request !== 'GET /conversations'),
-    ['GET /workspaces/check', 'POST /auth/login', 'GET /home', 'GET /tasks/board', 'GET /payslips'],
+    [
+      'GET /workspaces/check',
+      'POST /auth/login',
+      'GET /home',
+      'GET /tasks/board',
+      'GET /payslips',
+      'GET /articles/offline',
+    ],
   );
 });
 

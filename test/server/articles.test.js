@@ -122,3 +122,9 @@ test('an article of 200,000 characters is kept whole and found, and a longer one
   const kept = idsOf(await admin.api.get('/articles/offline'));
   assert.deepEqual([kept.length, kept.includes(id)], [5, false]);
 });
+
+test('a text that would unfold into millions of cells is refused', async () => {
+  const { admin } = await createCompany(server);
+  const table = `${'|a'.repeat(250)}\n${'|-'.repeat(250)}\n${'b\n'.repeat(250)}\n`;
+  await refused(publish(admin, 'Grid', table.repeat(130)), 422, 'body');
+});

@@ -186,3 +186,26 @@ test('access that ends while the model is thinking ends for its answer too', asy
   model.script(after(() => admin.api.put('/permissions/employee/articles', { scope: 'none' })));
   assert.equal((await ask(report, 'Quokka?')).answer, null);
 });
+
+test('deleting a task hides the answers that cite it, and a new subject does not rest on the old', async () => {
+  const { admin, report } = await createCompany(server);
+  const [cited, other] = await Promise.all(
+    ['2027-03-11', '2027-03-12'].map((dueDate) => report.api.post('/tasks', { title: 'Sweep', dueDate })),
+  );
+  const article = await publish(admin, 'Brooms');
+  const answers = async () =>
+    (await Promise.all(asked.map(({ id }) => report.api.get(`/assistant/${id}`)))).map(
+      ({ answer }) => answer,
+    );
+  model.script({ plan: { topics: ['tasks'], searches: [] }, answer: { answer: 'Sweep.', sources: [2] } });
+  const asked = [await ask(report, 'What is due, and where are the brooms?')];
+  model.script({ plan: { topics: [], searches: [], newSubject: true }, answer: { answer: 'Dear Sir' } });
+  asked.push(await ask(report, 'Draft a letter'));
+
+  await report.api.delete(`/tasks/${other.id}`);
+  assert.deepEqual(await answers(), ['Sweep.', 'Dear Sir']);
+  await report.api.delete(`/tasks/${cited.id}`);
+  assert.deepEqual(await answers(), [null, 'Dear Sir']);
+  await admin.api.delete(`/articles/${article.id}`);
+  assert.deepEqual(await answers(), [null, 'Dear Sir']);
+});

@@ -45,7 +45,7 @@ test('an error or a malformed reply is “unavailable”, and nothing of it is k
     { answer: ' ' },
     { answer: 42 },
     proposing('payslip', 'Quokka'),
-    proposing('task', ''),
+    { ...proposing('task', ''), answer: '' },
   ];
   for (const answer of failures) {
     model.script({ answer });

@@ -22,8 +22,17 @@ function propose(member, ...proposal) {
 test('dates are worked out from words in either language, and never guessed', () => {
   const meant = {
     '2027-03-10': ['today', 'aujourd’hui', 'Wednesday'],
-    '2027-03-11': ['tomorrow', 'Demain', 'Thursday 2027-03-11', '2027-03-11T00:00:00Z'],
-    '2027-03-12': ['Friday', 'by friday', 'vendredi prochain', 'après-demain', 'in 2 days'],
+    '2027-03-11': ['tomorrow', 'Demain matin', 'Thursday 2027-03-11', '2027-03-11T00:00:00Z'],
+    '2027-03-12': [
+      'Friday',
+      'by friday',
+      'vendredi prochain',
+      'après-demain',
+      'in 2 days',
+      'March 12th',
+      'le 12 mars',
+    ],
+    '2028-01-01': ['1er janvier', '1 January 2028'],
     '2027-03-17': ['next Wednesday', 'in a week', 'dans 7 jours'],
   };
   for (const [date, ways] of Object.entries(meant))
@@ -98,6 +107,11 @@ test('what is ambiguous, unknown or out of reach is left out, and the card says 
     dueDate: '“soon” could not be used, and was left out.',
   });
 
+  const { proposedAction: ticket } = await propose(admin, 'ticket', 'Leak', { people: ['Omar'] });
+  assert.deepEqual(Object.values(ticket.doubts), ['“Omar” could not be used, and was left out.']);
+  const { proposedAction: late } = await propose(admin, 'task', 'Sweep', { due: '2024-01-15' });
+  assert.deepEqual(late.doubts, { dueDate: 'This due date has already passed.' });
+
   const own = await propose(report, 'task', 'Sweep', { people: ['Omar'], project: 'Merger' });
   assertHas(own.proposedAction.fields, { assigneeId: report.id, projectId: null });
   assert.deepEqual(Object.keys(own.proposedAction.doubts).sort(), ['assigneeId', 'projectId']);
@@ -107,6 +121,8 @@ test('what is ambiguous, unknown or out of reach is left out, and the card says 
   for (const [budget, meant] of Object.entries({
     '12 000,50': '12000.50',
     '12,000': null,
+    '€5,000.00': '5000.00',
+    '5000 USD': null,
     1.234: null,
     lots: null,
   })) {

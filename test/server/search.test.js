@@ -83,3 +83,12 @@ test('what is edited, deleted, binned, left or deactivated is no longer found', 
   assert.deepEqual((await search(admin, 'quokka')).items, []);
   assert.equal((await search(admin, 'wombat')).items[0].id, edited.id);
 });
+
+test('a plural finds its singular and the other way round, and a hyphen may be left out', async () => {
+  const { admin, report } = await createCompany(server);
+  const title = 'Key, box, battery, local, policies, Wi-Fi, e-mail';
+  await admin.api.post('/tasks', { title });
+  await say(admin, await direct(admin, report), title);
+  for (const q of ['keys', 'boxes', 'batteries', 'locaux', 'policy', 'wifi', 'wi fi', 'email'])
+    assert.equal((await search(admin, q)).items.length, 2, q);
+});

@@ -14,8 +14,8 @@ Take the **train**, _never_ a ~~taxi~~. See [the timetable](https://example.com/
 ![The station](https://example.com/station.png) <img src="https://example.com/spy.png">
 
 - Book early
-  1. Ask
-  2. Pay
+  1. Ask Ada
+  2. Pay by card
 
 > Keep receipts.
 

@@ -1,5 +1,5 @@
 // Ranked text search. A feature says where a record's words are, and who sees it.
-import { folded, singular } from '@cadran/common/text.js';
+import { folded, otherNumbersOf } from '@cadran/common/text.js';
 import sql, { raw } from 'sql-template-tag';
 import { rowsOf } from './statements.js';
 
@@ -16,7 +16,9 @@ const asQuery = (terms, operator, formsOf) =>
   sql`${terms.map((term) => `(${formsOf(term).join(' | ')})`).join(` ${operator} `)}::tsquery`;
 
 function startsOf(terms, more) {
-  const all = [...new Set(terms.flatMap((term) => [singular(term.word), ...more(term)]).map(folded))];
+  const all = [
+    ...new Set(terms.flatMap((term) => [term.word, ...otherNumbersOf(term.word), ...more(term)]).map(folded)),
+  ];
   return all.filter((start) => start && !all.some((other) => other !== start && start.startsWith(other)));
 }
 
@@ -33,7 +35,7 @@ export async function readSearch(q = '') {
     FROM unnest(words_of(${q}))`);
   if (terms.length === 0) return null;
   const weighty = terms.some(({ isSlight }) => !isSlight) ? terms.filter(({ isSlight }) => !isSlight) : terms;
-  const start = ({ word }) => [`${quote(singular(word))}:*`];
+  const start = ({ word }) => [`${quote(word)}:*`, ...otherNumbersOf(word).map(quote)];
   const forms = (term) => [...start(term), ...term.stems.map(quote)];
   return {
     whole: asQuery(terms, '&', ({ word }) => [quote(word)]),

@@ -1,8 +1,8 @@
-import { MARKDOWN, proseOf } from '@cadran/common/prose.js';
+import { articleParser, isTooIntricate, proseOf } from '@cadran/common/prose.js';
 import { folded } from '@cadran/common/text.js';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
-import { conflict } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 import { recordAudit } from '../audit/service.js';
 import { Article } from './models.js';
 import { articles } from './policy.js';
@@ -11,7 +11,9 @@ import { listCategories, presentInFull } from './reading.js';
 async function withProse(input) {
   if (input.body === undefined) return input;
   const { default: markdownIt } = await import('markdown-it');
-  return { ...input, prose: proseOf(markdownIt(MARKDOWN).parse(input.body, {})) };
+  const tokens = articleParser(markdownIt).parse(input.body, {});
+  if (isTooIntricate(tokens)) throw invalid('body', 'invalid.articleBlocks');
+  return { ...input, prose: proseOf(tokens) };
 }
 
 /** "securite" joins "Sécurité", unless the article is alone there and so may respell it. */

@@ -1,7 +1,8 @@
 // What the model is given is facts: a line of `text`, the `source` that it can be traced to, and its `grounds`.
 import { clipped } from '@cadran/common/text.js';
-import { dateIn, timeIn, weekdayOf } from '@cadran/common/time.js';
+import { dateIn, timeIn, weekdayOf, weekOf } from '@cadran/common/time.js';
 import { reach } from '../../core/access/policy.js';
+import { todayFor } from '../workspace/service.js';
 
 export const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -31,12 +32,21 @@ export const factsOf = ({ items, nextCursor }, describe) => [
 
 const andText = (text, length) => (text && length ? `. ${clipped(text, length)}` : '');
 
-export function taskFact(task, length) {
+function dueness(viewer, { dueDate, status }) {
+  const today = todayFor(viewer);
+  if (!dueDate || status === 'done') return null;
+  return dueDate < today
+    ? 'overdue'
+    : dueDate <= weekOf(today, viewer.workspace.firstWeekday).to && 'this week';
+}
+
+export function taskFact(viewer, task, length) {
   const { id, title, status, priority, dueDate, assigneeName, projectId, projectName } = task;
   const details = listed(
-    status,
+    task.completedAt ? `done ${moment(viewer, task.completedAt)}` : status,
     `${priority} priority`,
     dueDate ? `due ${day(dueDate)}` : 'no due date',
+    dueness(viewer, task),
     `assigned to ${assigneeName}`,
     projectName && `project “${projectName}”`,
   );
@@ -44,13 +54,13 @@ export function taskFact(task, length) {
   return fact({ kind: 'task', id, title }, text, projectName && `project ${projectId}`);
 }
 
-export function ticketFact(ticket, length) {
+export function ticketFact(viewer, ticket, length) {
   const { id, status, priority, reporterName, assigneeName } = ticket;
   const title = `#${ticket.number} ${ticket.title}`;
   const details = listed(
     status,
     `${priority} priority`,
-    `raised by ${reporterName}`,
+    `raised by ${reporterName} on ${dateIn(ticket.createdAt, viewer.workspace.timeZone)}`,
     `handled by ${assigneeName}`,
   );
   return fact(
@@ -60,7 +70,18 @@ export function ticketFact(ticket, length) {
 }
 
 export function projectFact(project, length) {
-  const { id, name: title, status, progress, tasksDone, taskCount, budget, spent, currency, members } = project;
+  const {
+    id,
+    name: title,
+    status,
+    progress,
+    tasksDone,
+    taskCount,
+    budget,
+    spent,
+    currency,
+    members,
+  } = project;
   const details = listed(
     status,
     `${progress}% done (${tasksDone} of ${taskCount} tasks)`,

@@ -10,7 +10,7 @@ import { seenMeetings } from '../meetings/reading.js';
 import { seenPeople } from '../members/searching.js';
 import { seenPayslips } from '../payslips/reading.js';
 import { seenTickets } from '../tickets/searching.js';
-import { seenProjects, seenTasks } from '../work/searching.js';
+import { deletedTasks, seenProjects, seenTasks } from '../work/searching.js';
 
 const RECORDS = {
   article: seenArticles,
@@ -40,5 +40,13 @@ export async function stillSeen(viewer, exchanges) {
   const seen = new Set();
   for (const kind of Object.keys(ids))
     for (const id of await seenAmong(viewer, kind, ids[kind])) seen.add(`${kind} ${id}`);
-  return ({ grounds }) => grounds.every((ground) => seen.has(ground));
+  // The model is shown tasks by the dozen. Tidying one away hides only the answers that cite it.
+  const unseen = (ids.task ?? []).filter((id) => !seen.has(`task ${id}`));
+  const tidied = unseen.length > 0 ? await deletedTasks(unseen) : [];
+  return ({ grounds, sources }) => {
+    const excused = tidied
+      .filter((id) => !sources.some((source) => source.id === id))
+      .map((id) => `task ${id}`);
+    return grounds.every((ground) => seen.has(ground) || excused.includes(ground));
+  };
 }

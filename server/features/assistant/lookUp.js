@@ -1,79 +1,70 @@
-// The records that a question's words find, as sections of facts.
-import { scoreOf } from '@cadran/common/excerpts.js';
-import { may } from '../../core/access/policy.js';
+// The records that the model's searches find: the best of each kind in full, and the others by name.
+import { OPEN_STATUSES } from '@cadran/common/work/tasks.js';
 import { pick } from '../../core/database/records.js';
-import { readSearch } from '../../core/database/textSearch.js';
-import { searchArticles } from '../articles/searching.js';
+import { listMessages } from '../chat/history.js';
 import { getProfile } from '../members/directory.js';
 import { searchEverything } from '../search/service.js';
-import { getTicket } from '../tickets/reading.js';
 import { getProject } from '../work/projects.js';
-import { getTask } from '../work/taskReading.js';
-import { fact, moment, personFact, projectFact, taskFact, ticketFact } from './facts.js';
+import { listTasks } from '../work/taskLists.js';
+import { fact, factsOf, LEFT_OUT, listed, personFact, projectFact, taskFact } from './facts.js';
+import { readSubject, remarksIn } from './subjects.js';
 
-const ARTICLES = 2;
-const HITS_OF_A_KIND = 3;
-const HITS = 12;
-const DESCRIPTION = 300;
-// A paragraph longer than this is given in parts.
-const PASSAGE = /.{1,500}(?:\s|$)|.{1,500}/gmu;
+const OF_A_KIND = 15;
+const LONGEST = 500;
+const AROUND = 5;
+const KINDS = ['person', 'task', 'project', 'ticket', 'file', 'message'];
 
-const DESCRIBE = {
-  person: async (viewer, { id }) => personFact(await getProfile(viewer, id)),
-  task: async (viewer, { id }) => taskFact(await getTask(viewer, id), DESCRIPTION),
-  project: async (viewer, { id }) => projectFact(await getProject(viewer, id), DESCRIPTION),
-  ticket: async (viewer, { id }) => ticketFact(await getTicket(viewer, id), DESCRIPTION),
-  file: async (viewer, hit) =>
-    fact(
-      pick(hit, ['kind', 'id', 'title', 'attachmentId']),
-      `${hit.attachmentId ? 'File' : 'Folder'} “${hit.title}”: ${hit.excerpt}`,
-    ),
-  message: async (viewer, hit) =>
-    fact(
-      pick(hit, ['kind', 'id', 'title', 'conversationId', 'seq']),
-      `Message in “${hit.title}” from ${hit.authorName}, ${moment(viewer, hit.createdAt)}: ${hit.excerpt}`,
-    ),
+const sourceOf = (hit) => pick(hit, ['kind', 'id', 'title', 'attachmentId', 'conversationId', 'seq']);
+
+const briefly = (hit) =>
+  fact(sourceOf(hit), `Found ${hit.kind} “${hit.title}”: ${listed(hit.status, hit.authorName, hit.excerpt)}`);
+
+const openTasks = async (viewer, filter) =>
+  factsOf(await listTasks(viewer, { ...filter, status: OPEN_STATUSES, limit: 8 }), (task) =>
+    taskFact(viewer, task),
+  );
+
+async function withComments(viewer, { kind, id }) {
+  const { facts } = await readSubject(viewer, { [`${kind}Id`]: id }, { limit: AROUND, longest: LONGEST });
+  return facts.sort((a, b) => a.place - b.place);
+}
+
+const IN_FULL = {
+  person: async (viewer, { id }) => [
+    personFact(await getProfile(viewer, id)),
+    ...(await openTasks(viewer, { assigneeId: id })),
+  ],
+  project: async (viewer, { id }) => [
+    projectFact(await getProject(viewer, id), LONGEST),
+    ...(await openTasks(viewer, { projectId: id })),
+  ],
+  task: withComments,
+  ticket: withComments,
+  file: async (viewer, hit) => [briefly(hit)],
+  // What was decided is often in the replies.
+  async message(viewer, hit) {
+    const page = await listMessages(viewer, hit.conversationId, {
+      before: hit.seq + AROUND,
+      limit: AROUND + 1,
+    });
+    return [
+      fact(sourceOf(hit), `Chat “${hit.title}”:`, `conversation ${hit.conversationId}`),
+      ...remarksIn(viewer, page, LONGEST).reverse(),
+    ];
+  },
 };
 
-/** The passages nearest to the best ones come first, so that a long article is cut around them. */
-function articleFacts({ id, title, text, starts }) {
-  const source = { kind: 'article', id, title };
-  const passages = (text.match(PASSAGE) ?? [])
-    .map((line, place) => ({ line, place, score: scoreOf(line, starts) }))
-    .sort((a, b) => b.score - a.score);
-  const best = passages.filter(({ score }) => score === passages[0].score).slice(0, 3);
-  // What a heading is about follows it.
-  const distance = ({ place }) =>
-    Math.min(...best.map((top) => Math.max(place - top.place, 3 * (top.place - place))));
-  return [
-    { ...fact(source, `Article “${title}”:`), place: -1 },
-    ...passages
-      .sort((a, b) => distance(a) - distance(b))
-      .map(({ line, place }) => ({ ...fact(source, line), place })),
-  ];
-}
+const unlessGone = (error) => (error.status === 404 ? [] : Promise.reject(error));
 
-async function articlesAbout(viewer, words) {
-  const search = may(viewer, 'articles.read') && (await readSearch(words));
-  const found = search ? await searchArticles({ viewer, search, limit: ARTICLES }, { anyWord: true }) : [];
-  return found.filter(({ score }) => score > found[0].score / 2).map(articleFacts);
+/** Gives two sections of facts. */
+export async function lookUp(viewer, searches) {
+  const pages = [];
+  for (const q of searches) pages.push(await searchEverything(viewer, { q, limit: OF_A_KIND }, KINDS));
+  const hits = [...new Map(pages.flatMap(({ items }) => items).map((hit) => [hit.id, hit])).values()];
+  const best = hits.filter((hit) => hit === hits.find(({ kind }) => kind === hit.kind));
+  const inFull = [];
+  for (const hit of best) inFull.push(...(await IN_FULL[hit.kind](viewer, hit).catch(unlessGone)));
+  const others = hits.filter((hit) => !best.includes(hit)).map(briefly);
+  const goesOn = pages.some(({ moreOf }) => moreOf.length > 0);
+  return [inFull.map(({ place, ...each }) => each), goesOn ? [...others, LEFT_OUT] : others];
 }
-
-async function recordsFoundBy(viewer, searches) {
-  const hits = new Map();
-  for (const q of searches) {
-    const { items } = await searchEverything(viewer, { q, limit: HITS_OF_A_KIND });
-    for (const hit of items) if (hit.kind in DESCRIBE) hits.set(hit.id, hit);
-  }
-  const unlessGone = (error) => (error.status === 404 ? [] : Promise.reject(error));
-  const facts = [];
-  for (const hit of [...hits.values()].slice(0, HITS))
-    facts.push(await DESCRIBE[hit.kind](viewer, hit).catch(unlessGone));
-  return facts.flat();
-}
-
-/** The knowledge base is also searched for the `words` of the question itself, whatever the model thought of. */
-export const lookUp = async (viewer, searches, words) => [
-  ...(await articlesAbout(viewer, [...searches, words].join(' '))),
-  await recordsFoundBy(viewer, searches),
-];

@@ -21,6 +21,7 @@ export const messages = {
       doubts: {
         nobody: 'No one whom you can choose is called “%{said}”.',
         noProject: 'No project that you can see is called “%{said}”.',
+        past: 'This due date has already passed.',
         several: 'More than one is called “%{said}”. Choose the right one.',
         value: '“%{said}” could not be used, and was left out.',
       },
@@ -48,6 +49,7 @@ export const messages = {
       doubts: {
         nobody: 'Aucune des personnes que vous pouvez choisir ne s’appelle « %{said} ».',
         noProject: 'Aucun des projets que vous voyez ne s’appelle « %{said} ».',
+        past: 'Cette échéance est déjà passée.',
         several: '« %{said} » a plusieurs correspondances. Choisissez la bonne.',
         value: '« %{said} » n’a pas pu être pris en compte.',
       },

@@ -19,6 +19,7 @@ const atMost = (maxItems, item) =>
 export const PLAN = z.object({
   topics: atMost(3, z.enum(Object.keys(TOPICS))),
   searches: atMost(3, z.string()),
+  newSubject: z.boolean().catch(false),
 });
 
 export const planning = (
@@ -27,13 +28,14 @@ export const planning = (
 "topics": up to 3 of these, or none:
 ${topics.map((name) => `- ${name}: ${TOPICS[name].about}`).join('\n')}
 "searches": up to 3 searches of one or two keywords each, or none. They find colleagues, tasks, projects, tickets, messages, files and the company's articles and policies. Give a subject both in English and in French, and a name as it is.
-Example: "Who handles the boiler?" gives {"topics":["tickets"],"searches":["boiler","chaudière"]}`;
+"newSubject": true only if their last message needs nothing that was said before it.
+Example: "Who handles the boiler?" gives {"topics":["tickets"],"searches":["boiler","chaudière"],"newSubject":true}`;
 
-const words = z.string().catch('');
+const words = z.string().trim().catch('');
 
 const proposal = z.object({
   type: z.enum(Object.keys(PROPOSALS)),
-  title: z.string().refine((title) => title.trim()),
+  title: z.string().trim(),
   description: words,
   priority: z.enum(PRIORITIES).catch('medium'),
   people: atMost(20, z.string()).catch([]),
@@ -46,7 +48,10 @@ export const REPLY = z
   .object({
     answer: z.string(),
     sources: z.number().meta({ type: 'integer' }).array().catch([]),
-    proposal: proposal.nullable().default(null),
+    proposal: proposal
+      .nullable()
+      .default(null)
+      .overwrite((given) => (given?.title ? given : null)),
   })
   .refine((reply) => reply.answer.trim() || reply.proposal);
 

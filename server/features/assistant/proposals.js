@@ -5,6 +5,7 @@ import { fitsCurrency } from '@cadran/common/money.js';
 import { PROPOSALS } from '@cadran/common/schemas/assistant.js';
 import { amount, date } from '@cadran/common/schemas/fields.js';
 import { clipped, folded, startsWords } from '@cadran/common/text.js';
+import { AMOUNT_READERS, signsOf } from '@cadran/common/typedAmounts.js';
 import { may } from '../../core/access/policy.js';
 import { validate } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
@@ -15,8 +16,6 @@ import { todayFor } from '../workspace/service.js';
 import { dateMeant } from './dates.js';
 
 const ONESELF = /^(me|myself|i|moi|moi-meme)$/;
-// With three decimals it could be thousands.
-const PLAIN_AMOUNT = /^\d+([.,]\d\d?)?$/;
 
 export const proposable = (viewer) =>
   Object.keys(PROPOSALS).filter((type) => may(viewer, PROPOSALS[type].need));
@@ -54,14 +53,20 @@ function resolverFor(viewer) {
         );
       return ids.filter(Boolean);
     },
-    leftOut: (field, ids) => ids.forEach((id) => doubt(field, 'assistant.doubts.value', names[id])),
+    leftOut: (field, ...said) =>
+      said.filter(Boolean).forEach((each) => doubt(field, 'assistant.doubts.value', each)),
     project: (said) => (said ? named('projectId', said, listProjects, 'assistant.doubts.noProject') : null),
-    date: (said) => (said ? valid('dueDate', said, date, dateMeant(said, todayFor(viewer))) : null),
+    date(said) {
+      const meant = said ? valid('dueDate', said, date, dateMeant(said, todayFor(viewer))) : null;
+      if (meant && meant < todayFor(viewer)) doubt('dueDate', 'assistant.doubts.past', said);
+      return meant;
+    },
     budget(said) {
-      const digits = said.replace(/\s/g, '');
-      const value = PLAIN_AMOUNT.test(digits) && digits.replace(',', '.');
+      const { currency } = viewer.workspace;
+      const digits = said.replace(new RegExp(signsOf(currency), 'i'), '').trim();
+      const [value, another] = new Set(AMOUNT_READERS.map((read) => read(digits)).filter(Boolean));
       return said
-        ? valid('budget', said, amount, value && fitsCurrency(value, viewer.workspace.currency) && value)
+        ? valid('budget', said, amount, value && !another && fitsCurrency(value, currency) && value)
         : null;
     },
   };
@@ -74,19 +79,23 @@ const FIELDS = {
       said.people,
       listAssignees,
     );
-    resolve.leftOut('assigneeId', others);
-    const [dueDate, projectId] = [resolve.date(said.due.trim()), await resolve.project(said.project.trim())];
+    resolve.leftOut('assigneeId', ...others.map((id) => resolve.names[id]));
+    const [dueDate, projectId] = [resolve.date(said.due), await resolve.project(said.project)];
     return { title, description, priority, assigneeId, dueDate, projectId };
   },
-  ticket: (viewer, { title, description, priority }) => ({ title, description, priority }),
+  ticket(viewer, { title, description, priority, ...said }, resolve) {
+    resolve.leftOut('description', ...said.people, said.due);
+    return { title, description, priority };
+  },
   async project(viewer, { title: name, description, ...said }, resolve) {
+    resolve.leftOut('description', said.due);
     const memberIds = [viewer.id, ...(await resolve.people('memberIds', said.people, listDirectory))];
     return {
       name,
       description,
       status: 'active',
       memberIds,
-      budget: resolve.budget(said.budget.trim()),
+      budget: resolve.budget(said.budget),
       spent: '0',
     };
   },

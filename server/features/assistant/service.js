@@ -3,7 +3,7 @@ import { LIMITS } from '@cadran/common/limits.js';
 import { clipped } from '@cadran/common/text.js';
 import { demand } from '../../core/access/policy.js';
 import { viewerFor } from '../../core/access/viewers.js';
-import { insert, newRecord } from '../../core/database/records.js';
+import { findRepeat, insert, newRecord } from '../../core/database/records.js';
 import { invalid, unauthenticated } from '../../core/errors.js';
 import { count, limitOn } from '../../core/rateLimits.js';
 import { runtime } from '../../core/runtime.js';
@@ -12,10 +12,11 @@ import { fact, LEFT_OUT } from './facts.js';
 import { lookUp } from './lookUp.js';
 import { Exchange } from './models.js';
 import { notesOf, sizeOf } from './notes.js';
+import { articlesAbout } from './passages.js';
 import { answering, PLAN, planning, REPLY, withNotes } from './prompts.js';
 import { proposable, resolveProposal } from './proposals.js';
 import { readSubject } from './subjects.js';
-import { exchanges, presentExchanges, recall } from './thread.js';
+import { exchanges, getExchange, recall } from './thread.js';
 import { TOPICS, topicsFor } from './topics/index.js';
 
 const QUESTIONS = 30;
@@ -54,7 +55,7 @@ async function read(viewer, prompt, { topics, searches }) {
     sections.push(facts.length > 0 ? facts : [fact(null, `${name} (${TOPICS[name].about}): none.`)]);
   }
   const [words, ...sought] = [prompt, ...searches].map((text) => clipped(text, LIMITS.name));
-  return [...sections, ...(await lookUp(viewer, sought, words))];
+  return [...sections, ...(await articlesAbout(viewer, sought, words)), ...(await lookUp(viewer, sought))];
 }
 
 async function answer(viewer, { prompt, sections, types, remembers }, consult) {
@@ -76,7 +77,11 @@ async function answerFreely(asker, prompt, consult) {
   const viewer = await asOfNow(asker);
   const types = proposable(viewer);
   const sections = await read(viewer, prompt, wanted);
-  const { proposal, ...reply } = await answer(viewer, { prompt, sections, types, remembers: true }, consult);
+  const { proposal, ...reply } = await answer(
+    viewer,
+    { prompt, sections, types, remembers: !wanted.newSubject },
+    consult,
+  );
   if (!proposal) return reply;
   if (!types.includes(proposal.type))
     return { ...reply, answer: runtime.translators[viewer.locale]('assistant.notAllowed') };
@@ -99,24 +104,22 @@ async function answerAbout(viewer, prompt, { source, facts, goesOn }, consult) {
 }
 
 /** Holds no transaction, so no connection waits for the model. Nothing is kept of a question that is `cancelled`. */
-export async function ask(asker, { prompt, ...about }, cancelled) {
+export async function ask(asker, { id = randomUUID(), prompt, ...about }, cancelled) {
   const subject = await readSubject(asker, about);
+  if (await findRepeat(Exchange, asker, id)) return getExchange(asker, id);
   demandModel();
   await count(limitOn(['questions', asker.id], QUESTIONS, 'too_many_questions'));
-  const {
-    sources,
-    grounds,
-    proposedAction = null,
-    ...reply
-  } = await consulting(cancelled, (consult) =>
+  const reply = await consulting(cancelled, (consult) =>
     subject ? answerAbout(asker, prompt, subject, consult) : answerFreely(asker, prompt, consult),
   );
 
   const viewer = await asOfNow(asker);
-  const exchange = await insert(Exchange, {
-    ...{ ...newRecord(viewer), prompt, answer: reply.answer.trim(), sources, grounds: [...new Set(grounds)] },
-    ...{ proposedAction, recordId: proposedAction && randomUUID() },
-  });
-  exchanges.announce(exchange);
-  return (await presentExchanges(viewer, [exchange]))[0];
+  const { sources, grounds, proposedAction = null } = reply;
+  const row = {
+    ...{ ...newRecord(viewer, id), prompt, answer: reply.answer.trim(), sources },
+    ...{ grounds: [...new Set(grounds)], proposedAction, recordId: proposedAction && randomUUID() },
+  };
+  await insert(Exchange, row, { ignoreDuplicates: true });
+  exchanges.announce(row);
+  return getExchange(viewer, id);
 }

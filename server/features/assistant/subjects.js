@@ -13,47 +13,41 @@ import { getTask } from '../work/taskReading.js';
 import { commentTarget as onTasks } from '../work/taskRoutes.js';
 import { fact, taskFact, ticketFact } from './facts.js';
 
-const LONGEST = 1200;
-const LATEST = { limit: LIMITS.pageMax, newestFirst: true };
+const commented =
+  (get, describe, target) =>
+  async (viewer, id, { limit, longest }) => [
+    describe(viewer, await get(viewer, id), longest),
+    await listComments(viewer, target, id, { limit, newestFirst: true }),
+  ];
 
 // Each gives its heading, and a page of what was said, latest first.
 const READERS = {
-  async conversation(viewer, id) {
+  async conversation(viewer, id, { limit }) {
     const { name } = await getConversation(viewer, id);
     return [
       fact({ kind: 'conversation', id, title: name }, `Chat “${name}”:`),
-      await listMessages(viewer, id, LATEST),
+      await listMessages(viewer, id, { limit }),
     ];
   },
-  task: async (viewer, id) => [
-    taskFact(await getTask(viewer, id), LONGEST),
-    await listComments(viewer, onTasks, id, LATEST),
-  ],
-  ticket: async (viewer, id) => [
-    ticketFact(await getTicket(viewer, id), LONGEST),
-    await listComments(viewer, onTickets, id, LATEST),
-  ],
+  task: commented(getTask, taskFact, onTasks),
+  ticket: commented(getTicket, ticketFact, onTickets),
 };
 
+/** The facts of a page of messages or comments. */
+export const remarksIn = ({ workspace }, { items }, longest) =>
+  items
+    .filter(({ deletedAt }) => !deletedAt)
+    .map(({ id, seq, createdAt, authorName, body, mentionNames = {}, fileKind }, index) => {
+      const said = clipped(spelt(body, mentionNames), longest) || `(${fileKind})`;
+      const text = `${dateIn(createdAt, workspace.timeZone)} ${authorName}: ${said}`;
+      return { ...fact(null, text, seq && `message ${id}`), place: -index };
+    });
+
 /** The `source` that a question names, its `facts`, and whether it `goesOn` before those. Null if it names none. */
-export async function readSubject(viewer, asked) {
+export async function readSubject(viewer, asked, extent = { limit: LIMITS.pageMax, longest: 1200 }) {
   const kind = SUBJECTS.find((each) => asked[`${each}Id`]);
   if (!kind) return null;
-  const [heading, { items, nextCursor }] = await READERS[kind](viewer, asked[`${kind}Id`]);
-  const remark = ({ id, seq, createdAt, authorName, body, mentionNames = {}, fileKind }) => {
-    const said = clipped(spelt(body, mentionNames), LONGEST) || `(${fileKind})`;
-    return fact(
-      null,
-      `${dateIn(createdAt, viewer.workspace.timeZone)} ${authorName}: ${said}`,
-      seq && `message ${id}`,
-    );
-  };
-  const remarks = items
-    .filter(({ deletedAt }) => !deletedAt)
-    .map((item, index) => ({ ...remark(item), place: -index }));
-  return {
-    source: heading.source,
-    facts: [{ ...heading, place: -items.length }, ...remarks],
-    goesOn: Boolean(nextCursor),
-  };
+  const [heading, page] = await READERS[kind](viewer, asked[`${kind}Id`], extent);
+  const facts = [{ ...heading, place: -extent.limit }, ...remarksIn(viewer, page, extent.longest)];
+  return { source: heading.source, facts, goesOn: Boolean(page.nextCursor) };
 }

@@ -41,11 +41,11 @@ export async function clearThread(viewer) {
 }
 
 /** What was answered, with any proposal in the words that the model knows. */
-function recalled({ answer, proposedAction: proposed }) {
+function recalled({ answer, proposedAction: proposed, confirmedAt }) {
   const spelt = (key, value) =>
     typeof value === 'string' && Object.hasOwn(proposed.names, value) ? proposed.names[value] : value;
   return proposed
-    ? `${answer}\n(Proposed ${proposed.type}: ${JSON.stringify(proposed.fields, spelt)})`
+    ? `${answer}\n(${confirmedAt ? 'Created' : 'Proposed'} ${proposed.type}: ${JSON.stringify(proposed.fields, spelt)})`
     : answer;
 }
 

@@ -33,11 +33,9 @@ const FIELDS = [
 ];
 
 /** The best hits of each kind, with the kind that has the closest one first. */
-export async function searchEverything(viewer, { q, kind: only, limit }) {
+export async function searchEverything(viewer, { q, kind: only, limit }, among = SEARCH_KINDS) {
   const search = await readSearch(q);
-  const kinds = SEARCH_KINDS.filter(
-    (kind) => search && kind === (only ?? kind) && may(viewer, SOURCES[kind].need),
-  );
+  const kinds = among.filter((kind) => search && kind === (only ?? kind) && may(viewer, SOURCES[kind].need));
   const found = await Promise.all(
     kinds.map(async (kind) => ({
       kind,

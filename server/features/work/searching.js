@@ -24,3 +24,8 @@ export const searchProjects = (asked) =>
 
 export const seenTasks = seenThrough(tasks);
 export const seenProjects = seenThrough(projects);
+
+export async function deletedTasks(ids) {
+  const left = await Task.findAll({ where: { id: ids }, attributes: ['id'] });
+  return ids.filter((id) => !left.some((task) => task.id === id));
+}

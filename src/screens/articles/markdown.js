@@ -1,4 +1,4 @@
-import { MARKDOWN } from '@cadran/common/prose.js';
+import { articleParser } from '@cadran/common/prose.js';
 import { MarkdownIt } from 'react-native-markdown-display';
 
-export const markdown = MarkdownIt(MARKDOWN);
+export const markdown = articleParser(MarkdownIt);

@@ -1,7 +1,7 @@
 // The knowledge base as the server gives it or, until it does, as the device's copies do.
-import { highlighted } from '@cadran/common/excerpts.js';
+import { highlighted, WORD } from '@cadran/common/excerpts.js';
 import { proseOf } from '@cadran/common/prose.js';
-import { folded, singular, startsWords, wordsIn } from '@cadran/common/text.js';
+import { folded, otherNumbersOf, startsWords } from '@cadran/common/text.js';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useData, useList } from '../../hooks/useData.js';
@@ -16,7 +16,7 @@ const readings = new WeakMap();
 function readingOf(copy) {
   if (!readings.has(copy)) {
     const prose = proseOf(markdown.parse(copy.body, {}));
-    readings.set(copy, { prose, all: folded(`${copy.title} ${copy.category} ${prose}`) });
+    readings.set(copy, { prose, all: folded(`${copy.title} ${copy.category} ${prose}`).replaceAll('-', '') });
   }
   return readings.get(copy);
 }
@@ -24,12 +24,12 @@ function readingOf(copy) {
 const inOrder = (a, b) => folded(a).localeCompare(folded(b));
 
 function listed(copies, { q = '', category }) {
-  const starts = wordsIn(q).map(singular);
+  const words = (folded(q).match(WORD) ?? []).map((word) => [word, ...otherNumbersOf(word)]);
   return copies
     .filter((copy) => copy.category === (category ?? copy.category))
-    .filter((copy) => starts.every((start) => readingOf(copy).all.includes(start)))
+    .filter((copy) => words.every((forms) => forms.some((form) => readingOf(copy).all.includes(form))))
     .sort((a, b) => startsWords(b.title, q) - startsWords(a.title, q) || inOrder(a.title, b.title))
-    .map((copy) => ({ ...copy, ...highlighted(copy.title, readingOf(copy).prose, starts) }));
+    .map((copy) => ({ ...copy, ...highlighted(copy.title, readingOf(copy).prose, words.flat()) }));
 }
 
 export function useArticles({ q, category }) {

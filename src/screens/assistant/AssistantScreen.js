@@ -1,5 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { useRef } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,7 +18,7 @@ import { useList } from '../../hooks/useData.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useResting } from '../../hooks/useResting.js';
 import { useT } from '../../hooks/useT.js';
-import { askAssistant, assistantApi, cancelQuestion } from '../../store/assistantApi.js';
+import { askAssistant, assistantApi, cancelQuestion, questionAnswered } from '../../store/assistantApi.js';
 import { describeError } from '../../utils/errors.js';
 import { Bar } from '../chat/writing/Bar.js';
 import { Exchange, Prompt } from './Exchange.js';
@@ -71,14 +72,17 @@ function Failure({ error, onRetry }) {
   );
 }
 
-/** Scrolls to the end when the `latest` thing there changes, and not when earlier ones are added above. */
-function useFollowEnd(latest) {
+/** Gives `onLayoutOf(key)`, which brings the start of the `latest` part of the thread into view as it appears. */
+function useFollow(latest) {
   const [ref, followed] = [useRef(), useRef()];
-  function onContentSizeChange() {
-    if (followed.current !== latest) ref.current.scrollToEnd({ animated: false });
-    followed.current = latest;
-  }
-  return { ref, onContentSizeChange };
+  const onLayoutOf =
+    (key) =>
+    ({ nativeEvent: { layout } }) => {
+      if (key !== latest || followed.current === key) return;
+      followed.current = key;
+      requestAnimationFrame(() => ref.current?.scrollTo({ y: layout.y - SPACE.sm, animated: false }));
+    };
+  return [ref, onLayoutOf];
 }
 
 export function AssistantScreen() {
@@ -92,7 +96,13 @@ export function AssistantScreen() {
   const exchanges = [...(isNew ? [exchange] : []), ...thread.items].reverse();
   const isThinking = Boolean(asked && !error);
   const resting = useResting(isThinking);
-  const ask = (question) => dispatch(askAssistant(question));
+  const waiting = asked && `${asked.id} ${isThinking}`;
+  const [scroller, onLayoutOf] = useFollow(waiting ?? exchanges.at(-1)?.id);
+  const ask = (question) => dispatch(askAssistant({ id: randomUUID(), ...question }));
+
+  // The reply may be lost, while its answer shows in the thread.
+  const answered = asked && thread.items.find(({ id }) => id === asked.id);
+  useEffect(() => void (answered && dispatch(questionAnswered(answered))), [dispatch, answered]);
 
   const aside = exchanges.length > 0 && !isThinking && (
     <DeleteButton
@@ -110,20 +120,23 @@ export function AssistantScreen() {
   return (
     <PageFrame title={t('assistant.title')} aside={aside} pinned>
       <View style={styles.column}>
-        <ScrollView
-          {...useFollowEnd(`${exchanges.at(-1)?.id} ${isThinking} ${Boolean(error)}`)}
-          keyboardShouldPersistTaps="handled"
-        >
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View aria-live="polite" style={styles.thread}>
             {thread.hasMore && (
               <Button look="plain" label={t('assistant.showEarlier')} onPress={thread.loadMore} />
             )}
             {exchanges.length === 0 && !asked && opening}
             {exchanges.map((each) => (
-              <Exchange key={each.id} exchange={each} />
+              <View key={each.id} onLayout={onLayoutOf(each.id)} style={styles.exchange}>
+                <Exchange exchange={each} />
+              </View>
             ))}
-            {asked && <Prompt text={asked.prompt} />}
-            {error && <Failure error={error} onRetry={() => ask(asked)} />}
+            {asked && (
+              <View key={waiting} onLayout={onLayoutOf(waiting)} style={styles.exchange}>
+                <Prompt text={asked.prompt} />
+                {error && <Failure error={error} onRetry={() => ask(asked)} />}
+              </View>
+            )}
           </View>
         </ScrollView>
         <Bar>
@@ -142,7 +155,7 @@ export function AssistantScreen() {
               />
             </View>
           ) : (
-            <PromptBar onAsk={ask} />
+            <PromptBar key={exchange?.id} onAsk={ask} />
           )}
         </Bar>
       </View>
@@ -153,6 +166,7 @@ export function AssistantScreen() {
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   thread: { gap: 12, padding: SPACE.md, paddingTop: SPACE.sm },
+  exchange: { gap: 12 },
   thinking: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12 },
   fill: { flex: 1 },
 });

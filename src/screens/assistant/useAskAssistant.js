@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useDispatch } from 'react-redux';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { askAssistant } from '../../store/assistantApi.js';
@@ -11,7 +12,7 @@ export function useAskAssistant() {
   const { hasAssistant } = useMe().workspace;
 
   function ask(question) {
-    dispatch(askAssistant(question));
+    dispatch(askAssistant({ id: randomUUID(), ...question }));
     navigate('Assistant');
   }
 

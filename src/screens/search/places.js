@@ -23,6 +23,7 @@ export const PLACES = {
   leave: { icon: 'beach', label: 'leave.title', to: () => ['Leave'] },
   team_leave: { icon: 'calendar-month-outline', label: 'leave.calendar.title', to: () => ['LeaveCalendar'] },
   attendance: { icon: 'calendar-clock-outline', label: 'attendance.title', to: () => ['Attendance'] },
+  presence: { icon: 'account-clock-outline', label: 'team.todayTitle', to: () => ['TeamToday'] },
   approvals: { icon: 'check-decagram-outline', label: 'approvals.title', to: () => ['Approvals'] },
   expenses: { icon: 'receipt-text-outline', label: 'expenses.title', to: () => ['Expenses'] },
   invoices: { icon: 'file-document-outline', label: 'invoices.title', to: () => ['Invoices'] },

@@ -4,14 +4,17 @@ import { LIMITS } from '@cadran/common/limits.js';
 import { addDays, monthOf, timeIn, weekOf } from '@cadran/common/time.js';
 import { listApprovals } from '../../approvals/reading.js';
 import { requestTypes } from '../../approvals/types.js';
-import { getTimesheet } from '../../attendance/timesheets.js';
+import { getTimesheet, listPresence } from '../../attendance/timesheets.js';
 import { getOverview } from '../../leave/balances.js';
 import { listAbsences } from '../../leave/reading.js';
 import { listMeetings } from '../../meetings/reading.js';
 import { todayFor } from '../../workspace/service.js';
-import { day, fact, factsOf, listed, moment } from '../facts.js';
+import { day, fact, factsOf, listed, moment, wholeScope } from '../facts.js';
 
 const limit = LIMITS.page;
+
+const inWords = (state) =>
+  ({ missed: 'forgot to clock out', working: 'clocked in now', off: 'no shift' })[state] ?? state;
 
 const leaveSpan = ({ type, start, end, half, status }) =>
   listed(`${type} leave from ${day(start)} to ${day(end)}`, half && `${half} only`, status);
@@ -52,11 +55,30 @@ async function attendance(viewer) {
     `clocked in ${timeIn(clockIn, timeZone)}${clockOut ? ` and out ${timeIn(clockOut, timeZone)}` : ''}`;
   const days = daysOf(sheet, { from: week.from, to: nextWeek.to }, timeZone, Date.now()).map(
     ({ date, shift, state, entries }) =>
-      `${day(date)}: ${listed(shift && `shift ${shift.start} to ${shift.end}`, state, ...entries.map(punches))}`,
+      `${day(date)}: ${listed(shift && `shift ${shift.start} to ${shift.end}`, inWords(state), ...entries.map(punches))}`,
   );
   return [`Hours worked: ${listed(...worked)}`, ...days].map((text) =>
     fact({ kind: 'attendance' }, text, `attendance ${viewer.id}`),
   );
+}
+
+async function presence(viewer) {
+  const { counts, ...page } = await listPresence(viewer, { limit: LIMITS.pageMax });
+  const source = { kind: 'presence' };
+  return [
+    fact(
+      source,
+      `Today: ${listed(...Object.entries(counts).map(([group, count]) => `${count} ${group}`))}`,
+      wholeScope(viewer, 'attendance'),
+    ),
+    ...factsOf(page, ({ id, name, day: { state, lateMinutes } }) =>
+      fact(
+        source,
+        `${name}: ${listed(inWords(state), lateMinutes > 0 && `${lateMinutes} min late`)}`,
+        `attendance ${id}`,
+      ),
+    ),
+  ];
 }
 
 function approvalFact({ id, requestType, memberId, memberName, ...request }) {
@@ -92,6 +114,11 @@ export const timeTopics = {
       ),
   },
   attendance: { about: 'their shifts, punches and hours worked', need: 'attendance.read', read: attendance },
+  presence: {
+    about: 'which colleagues are in, late or absent today',
+    need: 'attendance.oversee',
+    read: presence,
+  },
   meetings: {
     about: 'those to come',
     need: 'meetings.read',

@@ -5,7 +5,7 @@ import { listConversations } from '../../chat/summaries.js';
 import { getProfile } from '../../members/directory.js';
 import { listTickets } from '../../tickets/reading.js';
 import { listProjects } from '../../work/projects.js';
-import { getBoard } from '../../work/taskLists.js';
+import { getBoard, listTasks } from '../../work/taskLists.js';
 import {
   fact,
   factsOf,
@@ -31,7 +31,7 @@ async function openTasks(viewer, whose, assigneeId) {
   const counted = assigneeId ? `tasks ${assigneeId}` : wholeScope(viewer, 'tasks');
   return [
     fact({ kind: 'tasks' }, `Open tasks of ${whose}: ${total}. They follow, by due date.`, counted),
-    ...factsOf({ items, nextCursor: total > limit }, (task) => taskFact(task)),
+    ...factsOf({ items, nextCursor: total > limit }, (task) => taskFact(viewer, task)),
   ];
 }
 
@@ -40,6 +40,14 @@ export const workTopics = {
     about: 'their own open tasks, and what is due',
     need: 'tasks.read',
     read: (viewer) => openTasks(viewer, viewer.name, viewer.id),
+  },
+  done_tasks: {
+    about: 'what they have finished lately',
+    need: 'tasks.read',
+    read: async (viewer) =>
+      factsOf(await listTasks(viewer, { assigneeId: viewer.id, status: ['done'], limit }), (task) =>
+        taskFact(viewer, task),
+      ),
   },
   team_tasks: {
     about: 'the open tasks of their colleagues',
@@ -59,7 +67,7 @@ export const workTopics = {
     need: 'tickets.read',
     read: async (viewer) =>
       factsOf(await listTickets(viewer, { status: ['open', 'in_progress', 'resolved'], limit }), (ticket) =>
-        ticketFact(ticket),
+        ticketFact(viewer, ticket),
       ),
   },
   chat: {

@@ -1,5 +1,5 @@
 // From cells as people write them to values as the API takes them.
-import { AMOUNT_READERS } from '@cadran/common/typedAmounts.js';
+import { AMOUNT_READERS, signsOf } from '@cadran/common/typedAmounts.js';
 import { plain } from '../words.js';
 import { datesIn, monthsIn } from './dates.js';
 
@@ -35,21 +35,6 @@ function numbersIn(units) {
     AMOUNT_READERS.map((read) =>
       number === undefined ? read(text.replace(unit, '').trim()) : exactly(number),
     );
-}
-
-/** An amount that is marked with another currency's sign is not an amount of this one. */
-function signsOf(currency) {
-  const signs = [
-    ['en', 'symbol'],
-    ['fr', 'symbol'],
-    ['en', 'narrowSymbol'],
-  ].map(
-    ([language, currencyDisplay]) =>
-      new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay })
-        .formatToParts(1)
-        .find(({ type }) => type === 'currency').value,
-  );
-  return [currency, ...signs].join('|').replace(/[$.]/g, '\\$&').replace(/\s/g, '\\s?');
 }
 
 /** For each type that two conventions write, what a cell means under each of them. */
