@@ -1,24 +1,69 @@
 import { costOf, daysIn, LEAVE_TYPES } from '../leave/days.js';
+import { ms } from '../time.js';
 import { daysOf } from './days.js';
-import { hoursBetween, statusAt, totalHours } from './entries.js';
+import { hoursBetween, placeEntry, statusAt, totalHours } from './entries.js';
+import { stillToWork } from './timeOff.js';
+
+/** What was to be worked on a day. Where its shift is gone, as on a leaver's last, an entry still has it. */
+function dueOn(day, zone) {
+  const kept = day.entries.find(({ scheduledStart }) => scheduledStart);
+  if (day.shift || !kept) return day.shift;
+  return stillToWork({ startsAt: kept.scheduledStart, endsAt: kept.scheduledEnd }, day, zone);
+}
+
+/** The days with a shift, from when the member `joined` or, if that is earlier, from their first entry. */
+function scheduledDays(days, joined, zone) {
+  const first = days.find(({ entries }) => entries.length > 0);
+  return days
+    .map((day) => ({ ...day, shift: dueOn(day, zone) }))
+    .filter(
+      ({ date, shift }) => shift && (ms(shift.startsAt) >= ms(joined) || (first && date >= first.date)),
+    );
+}
+
+const hoursFrom = (days, instant) =>
+  totalHours(
+    days.map(({ shift }) => ({
+      hours: hoursBetween(Math.max(ms(shift.startsAt), ms(instant)), shift.endsAt),
+    })),
+  );
+
+function absencesIn(days, now) {
+  // Someone who hasn't come may yet, until the shift ends.
+  const isSure = ({ entries, shift }) => entries.length > 0 || ms(shift.endsAt) <= ms(now);
+  const absent = days.filter((day) => day.state === 'absent' && isSure(day));
+  return daysIn(absent.map(({ leave }) => ({ days: leave ? 0.5 : 1 })));
+}
+
+/** For each pending correction of these dates, its entry, or itself if it would add one. */
+function contested({ corrections, entries, shifts }, { from, to }, zone) {
+  return corrections.flatMap((correction) => {
+    const { entryId, previousClockIn, clockIn } = correction;
+    const entry = entries.find((each) => each.id === entryId || each.clockIn === previousClockIn);
+    const date = clockIn && placeEntry(clockIn, shifts, zone).date;
+    return entry ?? (date && from <= date && date <= to ? correction : []);
+  });
+}
 
 /**
- * What payroll needs of one member's sheet over some dates, from the days that their timesheet shows.
+ * What payroll needs of one member's sheet over some dates, which here also has their pending `corrections`.
  * Leave that was approved for after the day on which they `left` was never taken.
  */
-export function payrollOf(sheet, { from, to, left }, zone, now) {
+export function payrollOf(sheet, { from, to, joined, left }, zone, now) {
   const days = daysOf(sheet, { from, to }, zone, now);
-  const shifts = days.map(({ shift }) => shift).filter(Boolean);
+  const scheduled = scheduledDays(days, joined, zone);
+  const withStatus = (status) => sheet.entries.filter((entry) => statusAt(entry, now) === status);
   const wasTaken = ({ date }) => from <= date && date <= to && !(left && date > left);
   const taken = (leave) => daysIn(leave.flatMap((each) => costOf(each, sheet.holidays)).filter(wasTaken));
   const ofType = (type) => [type, taken(sheet.leave.filter((each) => each.type === type))];
   return {
-    scheduled: totalHours(shifts.map(({ startsAt, endsAt }) => ({ hours: hoursBetween(startsAt, endsAt) }))),
+    scheduled: hoursFrom(scheduled, 0),
+    toCome: hoursFrom(scheduled, now),
     worked: totalHours(days),
-    absences: days.filter(({ state }) => state === 'absent').length,
+    absences: absencesIn(scheduled, now),
     leave: taken(sheet.leave),
     leaveByType: Object.fromEntries(LEAVE_TYPES.map(ofType)),
-    unreviewed: days.flatMap(({ entries }) => entries).filter((entry) => statusAt(entry, now) === 'missed')
-      .length,
+    unreviewed: new Set([...withStatus('missed'), ...contested(sheet, { from, to }, zone)]).size,
+    open: withStatus('open').length,
   };
 }

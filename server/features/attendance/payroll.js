@@ -2,7 +2,9 @@ import { payrollOf } from '@cadran/common/attendance/payroll.js';
 import { dateIn } from '@cadran/common/time.js';
 import { reaches } from '../../core/access/policy.js';
 import { allOf } from '../../core/database/lists.js';
+import { indexBy } from '../../core/database/records.js';
 import { BY_NAME, peopleIn } from '../members/people.js';
+import { corrections } from './corrections.js';
 import { BRIEF, loadSheets, untilLeaving } from './timesheets.js';
 
 // Few enough that other requests don't wait while their days are worked out.
@@ -10,7 +12,13 @@ const MEMBERS_AT_ONCE = 50;
 
 const people = peopleIn('attendance').policy;
 
-/** A row for each member in scope who was in the company on any of these dates, or has hours or leave in them. */
+async function pendingCorrections(viewer, memberId) {
+  const attributes = ['memberId', 'entryId', 'clockIn', 'previousClockIn'];
+  const where = { memberId, status: 'pending' };
+  return indexBy(await corrections.policy.all(viewer, { attributes, where }), 'memberId');
+}
+
+/** A row for each member in scope who was in the company on any of these dates, or has anything in them. */
 export async function* payrollRows(viewer, { from, to, memberId, department }) {
   const { timeZone } = viewer.workspace;
   const now = Date.now();
@@ -23,13 +31,21 @@ export async function* payrollRows(viewer, { from, to, memberId, department }) {
   while (members.length > 0) {
     const batch = members.splice(0, MEMBERS_AT_ONCE);
     const ids = batch.map(({ id }) => id);
-    const sheetOf = await loadSheets(viewer, ids, { from, to }, BRIEF);
+    const [sheetOf, pendingOf] = await Promise.all([
+      loadSheets(viewer, ids, { from, to }, ['id', ...BRIEF]),
+      pendingCorrections(viewer, ids),
+    ]);
     for (const member of batch) {
       const left = member.deactivatedAt && dateIn(member.deactivatedAt, timeZone);
-      const sheet = untilLeaving(sheetOf(member.id), member, timeZone);
-      const { leaveByType, ...figures } = payrollOf(sheet, { from, to, left }, timeZone, now);
+      const sheet = {
+        ...untilLeaving(sheetOf(member.id), member, timeZone),
+        corrections: pendingOf(member.id),
+      };
+      const dates = { from, to, joined: member.createdAt, left };
+      const { leaveByType, ...figures } = payrollOf(sheet, dates, timeZone, now);
       const belonged = dateIn(member.createdAt, timeZone) <= to && !(left && left < from);
-      if (!belonged && sheet.entries.length === 0 && figures.leave === 0) continue;
+      if (!belonged && sheet.entries.length === 0 && figures.leave === 0 && figures.unreviewed === 0)
+        continue;
       yield {
         ...{ ...figures, name: member.name, department: member.department, left },
         ...(reaches(viewer, 'directory', member.id) && { email: member.email }),

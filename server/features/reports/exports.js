@@ -15,7 +15,8 @@ export const REPORT_COLUMNS = {
   payroll: {
     ...{ name: 'text', email: 'text', department: 'text', left: 'date' },
     ...{ scheduled: 'number', worked: 'number', absences: 'number' },
-    ...{ leave: 'number', annual: 'number', sick: 'number', unpaid: 'number', unreviewed: 'number' },
+    ...{ leave: 'number', annual: 'number', sick: 'number', unpaid: 'number' },
+    ...{ unreviewed: 'number', open: 'number', toCome: 'number' },
   },
 };
 
