@@ -178,3 +178,31 @@ test('an invitee who may not organise meetings can still answer', async () => {
   const { responses, can } = await report.api.put(`/meetings/${id}/response`, { answer: 'no' });
   assert.deepEqual([responses, can.respond], [[{ memberId: report.id, answer: 'no' }], true]);
 });
+
+test('an invitee who leaves the company is no longer expected, and stays in the meetings that were held', async () => {
+  const { admin, manager, report, outsider } = await createCompany(server);
+  const [held, coming] = [await call(manager, [outsider]), await call(manager, [report, outsider], LATER)];
+  await respond(outsider, coming, 'yes');
+  setClock(held.end);
+  await admin.api.post(`/members/${outsider.id}/deactivate`, { heirId: admin.id });
+  assertHas(await manager.api.get(`/meetings/${coming.id}`), { inviteeCount: 1, inviteeIds: [report.id] });
+  assert.deepEqual(await answersFor(manager, coming), {});
+  assertHas(await manager.api.get(`/meetings/${held.id}`), { inviteeIds: [outsider.id] });
+});
+
+test('“can’t attend” is taken back from the organiser when that invitee accepts after all', async () => {
+  const { manager, report, finance } = await createCompany(server);
+  const [meeting, other] = [
+    await call(manager, [report, finance]),
+    await call(manager, [report], { title: 'Budget' }),
+  ];
+  await Promise.all([respond(report, meeting, 'no'), respond(report, other, 'no')]);
+  await respond(finance, meeting, 'no');
+  await respond(report, meeting, 'yes');
+  assert.deepEqual((await toldTo(manager)).sort(), [
+    'Fanny Faure can’t attend “Planning”',
+    'Hélène Roux can’t attend “Budget”',
+  ]);
+  await respond(report, meeting, 'no');
+  assert.ok((await toldTo(manager)).includes('Hélène Roux can’t attend “Planning”'));
+});

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { update } from '../../core/database/records.js';
 import { defineHolding } from '../members/holdings.js';
 import { Meeting } from './models.js';
@@ -5,15 +6,15 @@ import { tell } from './news.js';
 import { meetings, upcoming } from './policy.js';
 import { callOff } from './service.js';
 
-const organisedBy = ({ id, workspaceId }) => ({
-  workspaceId,
-  organiserId: id,
-  status: 'scheduled',
-  ...upcoming(),
+const standing = ({ workspaceId }) => ({ workspaceId, status: 'scheduled', ...upcoming() });
+const organisedBy = (leaver) => ({ ...standing(leaver), organiserId: leaver.id });
+const inviting = (leaver) => ({
+  ...standing(leaver),
+  organiserId: { [Op.ne]: leaver.id },
+  memberIds: { [Op.contains]: [leaver.id] },
 });
 
-const lockAllOf = (leaver, transaction) =>
-  Meeting.findAll({ where: organisedBy(leaver), order: ['id'], transaction, lock: true });
+const lockAll = (where, transaction) => Meeting.findAll({ where, order: ['id'], transaction, lock: true });
 
 defineHolding({
   name: 'meetings',
@@ -21,7 +22,7 @@ defineHolding({
   count: (leaver, transaction) => Meeting.count({ where: organisedBy(leaver), transaction }),
 
   async handOver(viewer, leaver, heir, transaction) {
-    for (const before of await lockAllOf(leaver, transaction)) {
+    for (const before of await lockAll(organisedBy(leaver), transaction)) {
       const changes = {
         organiserId: heir.id,
         memberIds: [heir.id, ...before.memberIds.filter((id) => id !== leaver.id && id !== heir.id)],
@@ -35,7 +36,22 @@ defineHolding({
 
   // Nobody else could cancel them later.
   async end(viewer, leaver, transaction) {
-    for (const meeting of await lockAllOf(leaver, transaction))
+    for (const meeting of await lockAll(organisedBy(leaver), transaction))
       meetings.announce(await callOff(viewer, meeting, transaction), transaction);
+  },
+});
+
+defineHolding({
+  name: 'meetingInvitations',
+  count: (leaver, transaction) => Meeting.count({ where: inviting(leaver), transaction }),
+
+  async end(viewer, leaver, transaction) {
+    for (const before of await lockAll(inviting(leaver), transaction)) {
+      const changes = {
+        memberIds: before.memberIds.filter((id) => id !== leaver.id),
+        answers: { ...before.answers, [leaver.id]: undefined },
+      };
+      meetings.announce(await update(Meeting, before, changes, transaction), transaction, before);
+    }
   },
 });

@@ -6,7 +6,10 @@ export const messages = {
       meeting_cancelled: 'This meeting has been cancelled.',
       meeting_over: 'This meeting is over.',
     },
-    holdings: { meetings: { title: 'Upcoming meetings that they organise', left: 'They are cancelled.' } },
+    holdings: {
+      meetings: { title: 'Upcoming meetings that they organise', left: 'They are cancelled.' },
+      meetingInvitations: { title: 'Invitations to upcoming meetings', left: 'They are withdrawn.' },
+    },
     invalid: { meetingOver: 'This time has already passed.' },
     notifications: {
       meeting_invited: { title: '%{actor} invited you to “%{title}”', body: '%{date} at %{time}' },
@@ -26,6 +29,7 @@ export const messages = {
     },
     holdings: {
       meetings: { title: 'Réunions à venir que cette personne organise', left: 'Elles sont annulées.' },
+      meetingInvitations: { title: 'Invitations à des réunions à venir', left: 'Elles sont retirées.' },
     },
     invalid: { meetingOver: 'Cet horaire est déjà passé.' },
     notifications: {

@@ -5,7 +5,7 @@ import { createOnce, insert, pick, update } from '../../core/database/records.js
 import { conflict, forbidden, invalid, validate } from '../../core/errors.js';
 import { demandListed } from '../members/people.js';
 import { Meeting } from './models.js';
-import { settleCalls, tell } from './news.js';
+import { settleCalls, tell, tellOfAnswer } from './news.js';
 import { inviteesOf, isOver, meetings } from './policy.js';
 import { presentInFull } from './reading.js';
 
@@ -102,6 +102,6 @@ export const answerMeeting = (viewer, id, { answer }) =>
     demandStanding(before);
     const answers = { ...before.answers, [viewer.id]: answer };
     const after = await update(Meeting, before, { answers }, transaction);
-    if (answer === 'no') await tell(viewer, after, 'declined', [after.organiserId], transaction);
+    await tellOfAnswer(viewer, after, transaction);
     return after;
   });
