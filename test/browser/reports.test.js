@@ -50,4 +50,8 @@ test('a chart follows its records and filters, opens those behind a figure, and 
     await exported('Export a month for payroll'),
     /^\ufeffMembre;.*\r\nHélène Roux;.*;7,50;.*\r\n$/,
   );
+
+  await app.open('reports?report=attendance&from=2019-02-01&to=2020-03-31');
+  const firstTick = app.page.locator('svg').getByText('Feb 2019', { exact: true });
+  assert.ok(await firstTick.evaluate((tick) => tick.getBBox().x >= 0), 'The first month is cut off.');
 });

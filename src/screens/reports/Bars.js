@@ -41,6 +41,7 @@ export function Bars({ series, columns, chosen, onChoose }) {
 
   function drawColumn({ key, tick, tone, values }, index) {
     const middle = left + (index + 0.5) * slot;
+    const margin = (tick.length * LETTER_WIDTH) / 2;
     return (
       <G key={key}>
         {values.map((value, place) => {
@@ -52,7 +53,7 @@ export function Bars({ series, columns, chosen, onChoose }) {
         {index % labelEvery === 0 && (
           <Text
             {...lettering}
-            x={Math.min(middle, width - (tick.length * LETTER_WIDTH) / 2)}
+            x={Math.max(margin, Math.min(middle, width - margin))}
             y={HEIGHT - 6}
             textAnchor="middle"
           >

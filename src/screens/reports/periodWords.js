@@ -17,5 +17,8 @@ export function tickOf({ from }, { unit, items }, format) {
   if (unit === 'day')
     return items.length > 7 ? String(Number(from.slice(8))) : format.day(from).split(' ')[0];
   if (unit === 'week') return format.date(from).replace(/ \d{4}$/, '');
-  return unit === 'month' ? format.shortMonth(from) : from.slice(0, 4);
+  const year = from.slice(0, 4);
+  if (unit === 'year') return year;
+  // Past twelve, a month's name comes round again.
+  return items.length > 12 ? `${format.shortMonth(from)} ${year}` : format.shortMonth(from);
 }
