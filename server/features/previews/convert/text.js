@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@cadran/common/limits.js';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { takeRows } from './grid.js';
 
 // The comma comes last, to lose a tie: it is also the French decimal point.
@@ -10,14 +11,11 @@ export const DELIMITERS = ['\t', ';', '|', ','];
 export const NAMED_DELIMITER = /^sep=(.)\r?\n/i;
 export const AS_SAVED = { relaxColumnCount: true, relaxQuotes: true, recordDelimiter: ['\r\n', '\n', '\r'] };
 
-// What Excel and Notepad save in English and French. Detectors that go by statistics misread a few words.
-export function encodingOf(bytes) {
-  const zeros = bytes.filter((byte) => byte === 0).length;
-  if (zeros > bytes.length / 4 || ['fffe', 'feff'].includes(bytes.toString('hex', 0, 2))) return 'utf16';
-  // Text in Windows-1252 hardly ever holds a pair of bytes that UTF-8 can read.
-  const accents = bytes.toString().match(/\P{ASCII}/gu) ?? [];
-  return accents.filter((sign) => sign === '\uFFFD').length * 2 > accents.length ? 'windows-1252' : 'utf8';
-}
+// What Excel and Notepad save in English and French. Among more, a few accents aren't enough to tell.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+
+export const encodingOf = (bytes) =>
+  chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LIMITS.importBytes }).encoding ?? 'utf-8';
 
 export async function readText({ path, size }) {
   const bytes = await buffer(createReadStream(path, { end: LIMITS.previewTextBytes - 1 }));
