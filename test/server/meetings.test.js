@@ -206,3 +206,10 @@ test('“can’t attend” is taken back from the organiser when that invitee ac
   await respond(report, meeting, 'no');
   assert.ok((await toldTo(manager)).includes('Hélène Roux can’t attend “Planning”'));
 });
+
+test('someone whose role has no meetings cannot be invited, and the organiser is told who', async () => {
+  const { admin, report } = await createCompany(server);
+  await admin.api.put('/permissions/employee/meetings', { scope: 'none' });
+  const { fields } = await refused(call(admin, [report]), 422);
+  assert.match(fields.inviteeIds, /^Hélène Roux would never see it/);
+});

@@ -10,7 +10,10 @@ export const messages = {
       meetings: { title: 'Upcoming meetings that they organise', left: 'They are cancelled.' },
       meetingInvitations: { title: 'Invitations to upcoming meetings', left: 'They are withdrawn.' },
     },
-    invalid: { meetingOver: 'This time has already passed.' },
+    invalid: {
+      meetingOver: 'This time has already passed.',
+      invitee: '%{name} would never see it: their role has no access to meetings.',
+    },
     notifications: {
       meeting_invited: { title: '%{actor} invited you to “%{title}”', body: '%{date} at %{time}' },
       meeting_moved: { title: '%{actor} moved “%{title}”', body: 'Now %{date} at %{time}. Can you attend?' },
@@ -31,7 +34,10 @@ export const messages = {
       meetings: { title: 'Réunions à venir que cette personne organise', left: 'Elles sont annulées.' },
       meetingInvitations: { title: 'Invitations à des réunions à venir', left: 'Elles sont retirées.' },
     },
-    invalid: { meetingOver: 'Cet horaire est déjà passé.' },
+    invalid: {
+      meetingOver: 'Cet horaire est déjà passé.',
+      invitee: '%{name} ne la verrait pas : son rôle ne donne pas accès aux réunions.',
+    },
     notifications: {
       meeting_invited: { title: '%{actor} vous invite à « %{title} »', body: 'Le %{date} à %{time}' },
       meeting_moved: {

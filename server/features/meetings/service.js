@@ -1,9 +1,10 @@
 import { meetingUpdate } from '@cadran/common/schemas/meetings.js';
 import { HOUR, iso, ms } from '@cadran/common/time.js';
+import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
-import { conflict, forbidden, invalid, validate } from '../../core/errors.js';
-import { demandListed } from '../members/people.js';
+import { ApiError, conflict, forbidden, invalid, validate } from '../../core/errors.js';
+import { accessOf, demandListed, namesIn } from '../members/people.js';
 import { Meeting } from './models.js';
 import { settleCalls, tell, tellOfAnswer } from './news.js';
 import { inviteesOf, isOver, meetings } from './policy.js';
@@ -26,6 +27,16 @@ function demandOrganiser(viewer, meeting) {
   if (meeting.organiserId !== viewer.id) throw forbidden('organiser_only');
 }
 
+async function demandInvitable(viewer, ids, transaction) {
+  await demandListed(viewer, ids, 'inviteeIds', transaction);
+  const barred = (await accessOf(viewer.workspace, ids, transaction)).find(
+    (member) => !may(member, 'meetings.read'),
+  );
+  if (!barred) return;
+  const name = (await namesIn(viewer, [barred], ['id'], transaction))(barred.id);
+  throw new ApiError(422, 'invalid', { fields: { inviteeIds: ['invalid.invitee', { name }] } });
+}
+
 export async function createMeeting(viewer, { id, inviteeIds = [], ...input }) {
   const meeting = await createOnce(Meeting, viewer, id, async (record, transaction) => {
     const row = {
@@ -37,7 +48,7 @@ export async function createMeeting(viewer, { id, inviteeIds = [], ...input }) {
       revisedAt: record.createdAt,
     };
     demandTimes(row);
-    await demandListed(viewer, inviteesOf(row), 'inviteeIds', transaction);
+    await demandInvitable(viewer, inviteesOf(row), transaction);
     const called = await insert(Meeting, row, { transaction });
     await tell(viewer, called, 'invited', called.memberIds, transaction);
     meetings.announce(called, transaction);
@@ -65,7 +76,7 @@ export const updateMeeting = (viewer, id, { inviteeIds, ...input }) =>
     const memberIds = attending(viewer, inviteeIds ?? before.memberIds);
     const staying = memberIds.filter((each) => before.memberIds.includes(each));
     const joining = memberIds.filter((each) => !before.memberIds.includes(each));
-    await demandListed(viewer, joining, 'inviteeIds', transaction);
+    await demandInvitable(viewer, joining, transaction);
 
     const changes = (fields) => fields.some((field) => (input[field] ?? before[field]) !== before[field]);
     const moved = changes(['start', 'end']);
