@@ -108,3 +108,12 @@ test('a month under way says what is to come, and a shift is no absence until it
   assertHas(await rowOf(member, { now: at('04', '18:00') }), { ...soFar, toCome: '152.00', open: '1' });
   assertHas(await rowOf(member), { absences: '19', unreviewed: '1', toCome: '0.00', open: '0' });
 });
+
+test('the days between leaving and coming back are neither scheduled nor absences', async () => {
+  const member = await hireFor();
+  setClock(at('04', '08:00'));
+  await admin.api.post(`/members/${member.id}/deactivate`);
+  setClock(at('28', '08:00'));
+  await admin.api.post(`/members/${member.id}/reactivate`);
+  assertHas(await rowOf(member), { scheduled: '24.00', absences: '3' });
+});

@@ -88,7 +88,7 @@ async function change(viewer, id, action, changesTo, follow) {
     // The two rules below look at other members, so changes to a workspace's members take turns.
     await takeTurn(`members ${viewer.workspaceId}`, transaction);
     const before = await members.find(viewer, id, { transaction });
-    const changes = changesTo(before);
+    const changes = await changesTo(before, transaction);
     if (!changes) {
       await follow?.(before, transaction);
       return before;
@@ -129,5 +129,14 @@ export const deactivateMember = (viewer, id, { heirId } = {}) =>
     (leaver, transaction) => settleHoldings(viewer, leaver, heirId, transaction),
   );
 
+const followersOfReturns = [];
+
+/** Has `follow(viewer, member, transaction)` run as a member is reactivated. It gets them as they were. */
+export const onReactivation = (follow) => followersOfReturns.push(follow);
+
 export const reactivateMember = (viewer, id) =>
-  change(viewer, id, 'member.reactivated', (member) => member.deactivatedAt && { deactivatedAt: null });
+  change(viewer, id, 'member.reactivated', async (member, transaction) => {
+    if (!member.deactivatedAt) return null;
+    for (const follow of followersOfReturns) await follow(viewer, member, transaction);
+    return { deactivatedAt: null };
+  });

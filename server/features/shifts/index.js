@@ -1,2 +1,4 @@
+import './returns.js';
+
 export { messages } from './messages.js';
 export { routes } from './routes.js';

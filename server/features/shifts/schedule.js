@@ -34,10 +34,9 @@ export async function logShifts(viewer, action, rows, transaction) {
   for (const shift of rows) shifts.announce(shift, transaction);
 }
 
-/** Gives each of `records` (a `newRecord` with a `memberId`) the pattern, and cuts back what it replaces. */
-export async function layShifts(viewer, records, { keepOtherDays, ...pattern }, transaction) {
+/** Takes the days of a pattern out of these members' shifts. */
+export async function cutShifts(viewer, memberId, { keepOtherDays, ...pattern }, transaction) {
   await takeShiftsTurn(viewer, transaction);
-  const memberId = records.map((record) => record.memberId);
   const where = allOf({ memberId, oneDay: pattern.oneDay }, notEndedBefore(pattern.validFrom));
   const cut = (await Shift.findAll({ where, transaction }))
     .map((shift) => ({ shift, remains: remainsOf(shift, pattern, { keepOtherDays }) }))
@@ -55,7 +54,12 @@ export async function layShifts(viewer, records, { keepOtherDays, ...pattern }, 
     cut.map(({ shift }) => shift),
     transaction,
   );
+}
 
+/** Gives each of `records` (a `newRecord` with a `memberId`) the pattern, and cuts back what it replaces. */
+export async function layShifts(viewer, records, { keepOtherDays, ...pattern }, transaction) {
+  const memberIds = records.map((record) => record.memberId);
+  await cutShifts(viewer, memberIds, { keepOtherDays, ...pattern }, transaction);
   const laid = await insertAll(
     Shift,
     records.map((record) => ({ ...record, ...pattern })),
