@@ -88,6 +88,16 @@ test("someone from the leaver's own team, at any depth, takes their place", asyn
   }
 });
 
+test("whoever takes a leaver's place is not put under a manager who has left too", async () => {
+  const company = await createCompany(server);
+  const { admin, manager, report, outsider } = company;
+  await admin.api.patch(`/members/${outsider.id}`, { managerId: admin.id });
+  await admin.api.patch(`/members/${manager.id}`, { managerId: outsider.id });
+  await deactivate(company, outsider);
+  await deactivate(company, manager, report);
+  assertHas(await report.api.get('/me'), { managerId: admin.id });
+});
+
 test('shared folders change owner with their shares, and nothing else of the drive does', async () => {
   const company = await createCompany(server);
   const { report: leaver, outsider: heir, finance } = company;

@@ -2,7 +2,7 @@ import { accessChanged } from '../../core/access/viewers.js';
 import { updateAll } from '../../core/database/records.js';
 import { difference, recordAudit } from '../audit/service.js';
 import { directory } from './directory.js';
-import { isAtOrBelow } from './hierarchy.js';
+import { activeManagerOf, isAtOrBelow } from './hierarchy.js';
 import { defineHolding } from './holdings.js';
 import { Member } from './models.js';
 import { ACTIVE } from './people.js';
@@ -27,7 +27,7 @@ defineHolding({
   async handOver(viewer, leaver, heir, transaction) {
     // Someone from the leaver's own team first takes their place, or they would report to themselves.
     if (await isAtOrBelow(heir.id, leaver, transaction))
-      await putUnder(viewer, leaver.managerId, { id: heir.id }, transaction);
+      await putUnder(viewer, await activeManagerOf(leaver, transaction), { id: heir.id }, transaction);
     await putUnder(viewer, heir.id, reportsOf(leaver), transaction);
     await accessChanged({ workspaceId: viewer.workspaceId }, transaction);
   },

@@ -10,6 +10,16 @@ export async function isAtOrBelow(id, member, transaction) {
   return Boolean(above);
 }
 
+/** The id of the nearest active member above this one, or null. */
+export async function activeManagerOf({ managerId }, transaction) {
+  if (!managerId) return null;
+  const manager = await Member.findByPk(managerId, {
+    attributes: ['managerId', 'deactivatedAt'],
+    transaction,
+  });
+  return manager.deactivatedAt ? activeManagerOf(manager, transaction) : managerId;
+}
+
 /** A manager is an active colleague who doesn't, at any remove, report to the member. */
 export async function demandSoundManager(viewer, member, transaction) {
   await demandColleagues(viewer, [member.managerId], 'managerId', transaction);
