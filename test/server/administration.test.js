@@ -4,6 +4,7 @@ import { refused } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
 import { setClock } from '../support/clock.js';
 import { createCompany, giveShift } from '../support/company.js';
+import { importAs } from '../support/imports.js';
 import { addHoliday } from '../support/leave.js';
 import { serverForFile } from '../support/server.js';
 
@@ -71,4 +72,39 @@ test("the audit log names people, and is filtered by kind, person and the worksp
     [{ from: '2027-06-18' }, 0],
   ])
     assert.equal((await found(filters)).length, count, JSON.stringify(filters));
+});
+
+test('saving a member unchanged logs nothing', async () => {
+  const { admin, report } = await createCompany(server);
+  await admin.api.patch(`/members/${report.id}`, { name: report.name });
+  assert.deepEqual((await admin.api.get('/audit', { action: 'member.changed' })).items, []);
+});
+
+test('without mail an address is no way in, so a new one keeps the sign-ins and the password', async () => {
+  const { admin, report } = await createCompany(server);
+  await admin.api.patch(`/members/${report.id}`, { email: 'moved@example.com' });
+  assertHas(await report.api.get('/me'), { email: 'moved@example.com', hasPassword: true });
+});
+
+test('a department is not split by capitals or accents, and can still be respelt', async () => {
+  const { admin, report, outsider, hire } = await createCompany(server);
+  const move = ({ id }, department) => admin.api.patch(`/members/${id}`, { department });
+  assertHas(await hire({ department: 'workshop' }), { department: 'Workshop' });
+  assertHas(await move(outsider, 'Qualité'), { department: 'Qualité' });
+  assertHas(await move(report, 'QUALITE'), { department: 'Qualité' });
+  const rows = ['ACCOUNTS', 'Depot', 'depot'].map(
+    (department, n) => `M${n},m${n}@example.com,employee,${department}`,
+  );
+  await importAs(admin, 'members', ['name,email,role,department', ...rows].join('\n'));
+  const { departments } = await admin.api.get('/directory/departments');
+  assert.deepEqual(departments, ['Accounts', 'Depot', 'Qualité', 'Workshop']);
+  assertHas(await move(report, 'QUALITÉ'), { department: 'QUALITÉ' });
+});
+
+test('the only administrator is not offered to deactivate themselves', async () => {
+  const { admin, hire } = await createCompany(server);
+  const offered = async () => (await admin.api.get(`/members/${admin.id}`)).can.deactivate;
+  assert.equal(await offered(), false);
+  await hire({ role: 'admin' });
+  assert.equal(await offered(), true);
 });

@@ -70,6 +70,7 @@ test("only the latest code works, and only for its member's present address", as
   await refused(enter(first === second ? other(first) : first), 401);
   await refused(api.signIn({ ...account, email: admin.email, code: second }), 401);
   const { email } = await admin.api.patch(`/members/${member.id}`, { email: 'moved@example.com' });
+  assert.match((await server.mailbox.next(email)).subject, /^Join /);
   await refused(api.signIn({ ...account, email, code: second }), 401);
   assert.match((await server.mailbox.next(member.email)).text, /moved@example.com/);
 });

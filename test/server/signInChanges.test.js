@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { apiClient } from '../support/api.js';
+import { apiClient, refused } from '../support/api.js';
 import { createCompany } from '../support/company.js';
 import { jobsDone } from '../support/jobs.js';
 import { randomSecret, serverForFile } from '../support/server.js';
@@ -42,4 +42,24 @@ test('a member is told who changed their password or address, by mail and for 30
     `UPDATE sign_in_changes SET "createdAt" = now() - interval '1 day' * CASE changed WHEN 'email' THEN 29 ELSE 31 END`,
   );
   assert.deepEqual(await shownTo({ email, password }), ['email by Alice Aubert']);
+});
+
+test('correcting an address shuts out whoever came in by the wrong one, and invites the right one', async () => {
+  const [wrong, email] = ['paul@example.org', 'paul@example.com'];
+  const { id } = await admin.api.post('/members', { name: 'Paul', role: 'employee', email: wrong });
+  async function acceptAt(address) {
+    assert.match((await server.mailbox.next(address)).subject, /^Join /);
+    const [api, account] = [apiClient(server), { workspace: workspace.name, email: address }];
+    await api.post('/auth/otp', account);
+    await api.signIn({ ...account, code: await server.mailbox.nextCode(address) });
+    return api;
+  }
+  const [stranger, password] = [await acceptAt(wrong), randomSecret()];
+  await stranger.put('/me/password', { password });
+
+  await admin.api.patch(`/members/${id}`, { email });
+  await refused(stranger.get('/me'), 401);
+  await refused(stranger.signIn({ workspace: workspace.name, email, password }), 401);
+  assert.doesNotMatch((await server.mailbox.next(wrong)).text, /has set a new password/);
+  assert.equal((await (await acceptAt(email)).get('/me')).id, id);
 });

@@ -15,3 +15,5 @@ export function difference(before, after, fields) {
   const changed = fields.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
   return { before: pick(before, changed), after: pick(after, changed) };
 }
+
+export const isAChange = ({ after }) => Object.keys(after).length > 0;

@@ -4,6 +4,7 @@ import { insertAll } from '../../core/database/records.js';
 import { publish } from '../../core/events/publish.js';
 import { mapInTurns } from '../../core/turns.js';
 import { difference, recordAudit } from '../audit/service.js';
+import { departmentSpellings } from './departments.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
 
@@ -24,7 +25,9 @@ export async function membersByEmail({ workspaceId }, transaction) {
 /** Stores new records whose managers have been checked. Those may be among them. */
 export async function enrol(viewer, rows, { invited }, transaction) {
   const { workspaceId } = viewer;
-  const added = await insertAll(Member, rows, { transaction });
+  const spelt = await departmentSpellings(viewer, transaction);
+  const records = await mapInTurns(rows, (row) => ({ ...row, department: spelt(row.department) }));
+  const added = await insertAll(Member, records, { transaction });
   if (invited) await invite(viewer, added, transaction);
   const entryOf = (member) => ({
     action: 'member.added',

@@ -25,7 +25,8 @@ export const messages = {
         subject: 'Your sign-in to %{workspace} has been changed',
         greeting: 'Hello %{name},',
         password: '%{by} has set a new password for your account at %{workspace} on Cadran.',
-        email: '%{by} has changed the e-mail address of your account at %{workspace} on Cadran to %{email}.',
+        email:
+          '%{by} has changed the e-mail address of your account at %{workspace} on Cadran to %{email}. You are signed out, and can sign in with a code mailed to that address.',
         advice:
           'This lets someone sign in as you, and read your payslips and messages. If you did not ask for it, tell your employer.',
       },
@@ -69,7 +70,8 @@ export const messages = {
         subject: 'Vos identifiants pour %{workspace} ont été modifiés',
         greeting: 'Bonjour %{name},',
         password: '%{by} a défini un nouveau mot de passe pour votre compte %{workspace} sur Cadran.',
-        email: '%{by} a remplacé l’adresse e-mail de votre compte %{workspace} sur Cadran par %{email}.',
+        email:
+          '%{by} a remplacé l’adresse e-mail de votre compte %{workspace} sur Cadran par %{email}. Vos sessions ont pris fin. Reconnectez-vous avec un code envoyé à cette adresse.',
         advice:
           'Cela permet de se connecter à votre place, et de lire vos bulletins de paie et vos messages. Si vous ne l’avez pas demandé, prévenez votre employeur.',
       },

@@ -1,4 +1,5 @@
 import { DEFAULT_LOCALE } from '@cadran/common/i18n/translator.js';
+import { folded } from '@cadran/common/text.js';
 import { Op } from 'sequelize';
 import { accessChanged } from '../../core/access/viewers.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
@@ -6,13 +7,15 @@ import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { invalid } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
-import { difference, recordAudit } from '../audit/service.js';
+import { difference, isAChange, recordAudit } from '../audit/service.js';
 import { hashPassword, withSignInsEnded } from './accounts.js';
+import { departmentSpellings } from './departments.js';
 import { directory } from './directory.js';
 import { settleHoldings } from './handOver.js';
 import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
+import { hasColleague } from './newcomers.js';
 import { BY_NAME, namesIn } from './people.js';
 import { members } from './policy.js';
 import { tellOfSignInChange } from './signInChanges.js';
@@ -27,6 +30,7 @@ export const profileOf = (member) => ({
 
 async function present(viewer, rows) {
   const nameOf = await namesIn(viewer, rows, ['managerId']);
+  const mayLeave = rows.some(({ id }) => id === viewer.id) && (await hasColleague(viewer, { role: 'admin' }));
   return rows.map((member) => ({
     ...profileOf(member),
     managerName: nameOf(member.managerId),
@@ -35,7 +39,7 @@ async function present(viewer, rows) {
     can: {
       invite: Boolean(runtime.mailer) && !member.hasSignedIn && !member.deactivatedAt,
       setPassword: member.id !== viewer.id,
-      deactivate: !member.deactivatedAt,
+      deactivate: !member.deactivatedAt && (member.id !== viewer.id || mayLeave),
       reactivate: Boolean(member.deactivatedAt),
     },
   }));
@@ -62,7 +66,8 @@ const firstPassword = async (password) =>
 async function afterChange(viewer, action, { before, after }, transaction) {
   const details = difference(before, after, PROFILE);
   if (after.passwordHash && after.passwordHash !== before.passwordHash) details.passwordSet = true;
-  await recordAudit(viewer, { action, recordId: after.id, memberId: after.id, details }, transaction);
+  if (action !== 'member.changed' || isAChange(details) || details.passwordSet)
+    await recordAudit(viewer, { action, recordId: after.id, memberId: after.id, details }, transaction);
   await tellOfSignInChange(viewer, { before, after }, transaction);
   const memberIds = [after.id, before.managerId, after.managerId].filter(Boolean);
   await accessChanged({ workspaceId: viewer.workspaceId, memberIds }, transaction);
@@ -74,6 +79,7 @@ export async function createMember(viewer, { id, password, ...profile }) {
   const secret = await firstPassword(password);
   const member = await createOnce(Member, viewer, id, async (record, transaction) => {
     const row = { ...record, ...profile, ...secret };
+    if (row.department) row.department = (await departmentSpellings(viewer, transaction))(row.department);
     if (row.managerId) await demandSoundManager(viewer, row, transaction);
     const after = await insert(Member, row, { transaction });
     if (!password) await invite(viewer, [after], transaction);
@@ -97,11 +103,13 @@ async function change(viewer, id, action, changesTo, follow) {
     const next = { ...before, ...changes };
     if (next.managerId && next.managerId !== before.managerId)
       await demandSoundManager(viewer, next, transaction);
+    if (folded(next.department) !== folded(before.department))
+      changes.department = (await departmentSpellings(viewer, transaction))(next.department);
     const after = await update(Member, before, changes, transaction);
     if (before.role === 'admin') await demandAnAdminLeft(viewer, transaction);
     await afterChange(viewer, action, { before, after }, transaction);
-    // The first invitation went to an address that was wrong.
-    if (after.email !== before.email && !after.hasSignedIn && !after.passwordHash)
+    // With no password, their way in is a code that is mailed to the new address.
+    if (after.email !== before.email && id !== viewer.id && !after.passwordHash)
       await invite(viewer, [after], transaction);
     await follow?.(after, transaction);
     return after;
@@ -109,12 +117,20 @@ async function change(viewer, id, action, changesTo, follow) {
   return presentOne(viewer, member);
 }
 
+// The old address may have been someone else's, who could sign in with a mailed code and choose a password.
+const withOldAddressShutOut = (member) => ({
+  ...withSignInsEnded(member),
+  ...(!member.mustChangePassword && { passwordHash: null }),
+});
+
 export async function updateMember(viewer, id, { password, ...profile }) {
   // One's own password is changed where the current one is asked for.
   if (password && id === viewer.id) throw invalid('password', 'invalid.ownPassword');
   const secret = await firstPassword(password);
+  const movesMail = ({ email }) => runtime.mailer && id !== viewer.id && (profile.email ?? email) !== email;
   return change(viewer, id, 'member.changed', (member) => ({
     ...profile,
+    ...(movesMail(member) && withOldAddressShutOut(member)),
     ...(secret && { ...secret, ...withSignInsEnded(member) }),
   }));
 }

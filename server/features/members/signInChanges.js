@@ -25,7 +25,8 @@ export const mailSignInChange = {
 };
 
 export async function tellOfSignInChange(viewer, { before, after }, transaction) {
-  const [password, email] = ['passwordHash', 'email'].map((field) => before[field] !== after[field]);
+  const password = after.passwordHash && after.passwordHash !== before.passwordHash;
+  const email = after.email !== before.email;
   if (!before.hasSignedIn || after.id === viewer.id || !(password || email)) return;
   const changed = password && email ? 'both' : password ? 'password' : 'email';
   const row = { ...newRecord(viewer), memberId: after.id, byName: viewer.name, changed };

@@ -8,7 +8,7 @@ import { transact } from '../../core/database/connection.js';
 import { insert, insertAll, pick, update, updateAll } from '../../core/database/records.js';
 import { notFound } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
-import { difference, recordAudit } from '../audit/service.js';
+import { difference, isAChange, recordAudit } from '../audit/service.js';
 import { Permission, Workspace } from './models.js';
 
 const SETTINGS = [
@@ -75,8 +75,6 @@ export async function insertWorkspace(settings, transaction) {
   await insertAll(Permission, cells, { transaction });
   return workspace;
 }
-
-const isAChange = ({ after }) => Object.keys(after).length > 0;
 
 const followers = [];
 

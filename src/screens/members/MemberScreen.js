@@ -84,7 +84,7 @@ export function MemberScreen({ route }) {
             {may('leave.oversee') && (
               <LinkRow to="MemberLeave" params={{ memberId: id }} icon="beach" title={t('leave.title')} />
             )}
-            {member.can.deactivate ? (
+            {member.can.deactivate && (
               <LinkRow
                 to="Deactivate"
                 params={{ id }}
@@ -92,7 +92,8 @@ export function MemberScreen({ route }) {
                 tone="red"
                 title={t('members.deactivate')}
               />
-            ) : (
+            )}
+            {!member.active && (
               <LinkRow
                 to="Deactivate"
                 params={{ id }}
