@@ -7,7 +7,7 @@ import { assertHas, times } from '../support/assertions.js';
 import { openApp, openAppAs } from '../support/browser.js';
 import { createCompany } from '../support/company.js';
 import { rowsIn } from '../support/expenses.js';
-import { serverForFile } from '../support/server.js';
+import { randomSecret, serverForFile } from '../support/server.js';
 
 const server = await serverForFile({ settings: { PUBLIC_URL: 'https://cadran.example.com' } });
 
@@ -112,4 +112,45 @@ test('first passwords for more than one call make one list, even when a reply is
     assertHas(await apiClient(server).signIn({ workspace: workspace.name, email, password }), { name });
     assert.ok(!stored.includes(password));
   }
+});
+
+test('a member who is corrected after a lost reply is added once', async (t) => {
+  const { admin, workspace } = await createCompany(server);
+  const [email, password] = ['ines@example.com', randomSecret()];
+  const app = await openAppAs(t, server, admin);
+  await app.open('members/new');
+  await app.fill({
+    'Full name': 'Inès Petit',
+    'E-mail address': 'ines@example.org',
+    'First password': password,
+  });
+
+  let posts = 0;
+  app.expectProblem(/net::ERR_/);
+  await app.page.route(
+    ({ pathname }) => pathname === '/members',
+    (route) =>
+      route.request().method() === 'POST' && (posts += 1) === 1
+        ? route.fetch().then(() => route.abort())
+        : route.continue(),
+  );
+  await app.tap('Save');
+  await app.sees(/^The server cannot be reached/);
+  await app.fill({ 'E-mail address': email });
+  await app.tap('Save');
+  await app.sees('Inès Petit was added.');
+  assert.equal((await admin.api.get('/members', { q: 'petit' })).items.length, 1);
+  assertHas(await apiClient(server).signIn({ workspace: workspace.name, email, password }), { email });
+});
+
+test('two administrators who change one permission at once both keep their change', async (t) => {
+  const { admin, report } = await createCompany(server);
+  const app = await openAppAs(t, server, admin);
+  await app.open('administration/permissions');
+  await app.tap(/^Tickets/);
+  await app.choose(/^Everyone’s/);
+  await admin.api.put('/permissions/employee/tickets', { canEdit: false });
+  await app.tap('Save');
+  await app.sees('Saved. It applies at once.');
+  assertHas((await report.api.get('/me')).permissions.tickets, { scope: 'all', canEdit: false });
 });

@@ -10,7 +10,7 @@ import { Row } from '../../components/Row.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { showToast } from '../../components/Toasts.js';
 import { useSend } from '../../hooks/useData.js';
-import { useForm } from '../../hooks/useForm.js';
+import { changesIn, useForm } from '../../hooks/useForm.js';
 import { useT } from '../../hooks/useT.js';
 import { administrationApi } from '../../store/administrationApi.js';
 import { dotted } from '../../utils/text.js';
@@ -24,8 +24,11 @@ export function CellDialog({ cell, onClose }) {
   const form = useForm({
     schema: permissionUpdate,
     defaults: inEffect(cell),
+    editing: true,
+    // Only what changed is sent, so a right that another administrator has just taken away stays so.
     async submit(input) {
-      await send(administrationApi.setPermission, { role, module, ...inEffect({ module, ...input }) });
+      const changes = changesIn(inEffect({ module, ...input }), cell);
+      await send(administrationApi.setPermission, { role, module, ...changes });
       showToast(t('permissions.saved'));
       onClose();
     },

@@ -58,7 +58,7 @@ function Cells({ role, matrix }) {
             tone={cell.scope === 'none' ? 'grey' : 'blue'}
             title={t(`permissions.modules.${cell.module}.title`)}
             lines={[summaryOf(cell, t)]}
-            onPress={() => setOpen(cell)}
+            onPress={() => setOpen(cell.module)}
           >
             {isChanged(cell) && (
               <View style={styles.mark}>
@@ -71,7 +71,9 @@ function Cells({ role, matrix }) {
       <Text variant="bodySmall" tone="grey">
         {t('permissions.fixed')}
       </Text>
-      {open && <CellDialog cell={open} onClose={() => setOpen(null)} />}
+      {open && (
+        <CellDialog cell={cells.find(({ module }) => module === open)} onClose={() => setOpen(null)} />
+      )}
     </>
   );
 }
