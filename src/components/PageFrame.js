@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
   slot: { minWidth: 48, flexDirection: 'row', justifyContent: 'center' },
-  title: { flex: 1, fontSize: 20, lineHeight: 24, paddingVertical: SPACE.sm },
+  title: { flex: 1, fontSize: 20, lineHeight: 24, marginVertical: SPACE.sm },
   content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   add: {
     position: 'absolute',

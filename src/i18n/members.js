@@ -7,6 +7,7 @@ export const members = {
       emptyMessage: 'People who have left show here, with their history.',
       seeActive: 'See active members',
       identity: 'Account',
+      emailHint: 'Changing it signs this member out, and removes a password that they chose.',
       position: 'Place in the company',
       name: 'Full name',
       role: 'Role',
@@ -58,6 +59,7 @@ export const members = {
       heir: 'Hand over to',
       heirHint: 'What stays with them can be handed over later, from this member’s page.',
       goesTo: '%{name} takes over.',
+      reportsGoTo: '%{name} becomes their manager, and decides on their requests if their role allows it.',
       channelsGoTo: '%{name} takes over those that they are in. The others are run by their members.',
       staysPrivate: 'Their payslips, conversations and unshared files go to nobody.',
       handOver: 'Hand over',
@@ -73,6 +75,7 @@ export const members = {
       emptyMessage: 'Les personnes parties apparaissent ici, avec leur historique.',
       seeActive: 'Voir les membres actifs',
       identity: 'Compte',
+      emailHint: 'La modifier déconnecte ce membre et supprime le mot de passe qu’il a choisi.',
       position: 'Poste et rattachement',
       name: 'Nom complet',
       role: 'Rôle',
@@ -125,6 +128,7 @@ export const members = {
       heir: 'Transmettre à',
       heirHint: 'Ce qui lui reste pourra être transmis plus tard, depuis la fiche de ce membre.',
       goesTo: '%{name} prend le relais.',
+      reportsGoTo: '%{name} devient leur responsable, et valide leurs demandes si son rôle le permet.',
       channelsGoTo:
         '%{name} reprend ceux dont il ou elle fait partie. Les autres sont gérés par leurs membres.',
       staysPrivate:

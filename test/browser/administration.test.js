@@ -46,7 +46,7 @@ test('an administrator follows the first steps, changes settings and permissions
   await app.tap('Deactivate');
   await app.tap('Hand over to');
   await app.choose(outsider.name, 'checkbox');
-  await app.sees('Omar Oudin takes over.');
+  await app.sees(/^Omar Oudin becomes their manager/);
   await app.tap('Deactivate');
   await app.sees('Reactivate');
 

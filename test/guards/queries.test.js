@@ -47,6 +47,7 @@ const { conversationId, seq } = await world.perform(named('POST /conversations/:
 await report.api.patch(`/conversations/${conversationId}`, { open: true, addMemberIds: [hired[0].id] });
 await hired[0].api.post(`/conversations/${conversationId}/read`, { seq });
 await addHoliday(company, '2027-01-01');
+await world.perform(named('POST /assistant'), report);
 
 for (const route of readingRoutes) {
   test(`${route.name} makes no more queries as the company grows`, async () => {

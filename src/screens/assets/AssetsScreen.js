@@ -13,15 +13,13 @@ import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { useList } from '../../hooks/useData.js';
+import { useFilters } from '../../hooks/useFilters.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { assetsApi } from '../../store/assetsApi.js';
 import { directoryApi } from '../../store/directoryApi.js';
-import { queryOf } from '../../utils/filters.js';
 import { useSeen } from '../notifications/useSeen.js';
-
-const NO_FILTERS = { status: [], assignedTo: [] };
 
 function AssetCard({ asset: { id, name, serial, status, holderName, assignedAt }, mine }) {
   const t = useT();
@@ -74,20 +72,14 @@ export function AssetsScreen({ navigation, route }) {
   const t = useT();
   const may = useMay();
   const [q, setQ] = useState();
-  const [view, setView] = useState(NO_FILTERS);
-  const query = queryOf(view);
   const people = { endpoint: directoryApi.directory, first: useMe() };
-  const filters = [
+  const { query, unfilter, controls } = useFilters([
     { name: 'status', label: t('tasks.status'), options: optionsOf('asset', t), several: true },
     { name: 'assignedTo', label: t('assets.holder'), source: people },
-  ];
+  ]);
   const add = may('assets.edit') && {
     label: t('assets.new'),
     onPress: () => navigation.navigate('NewAsset'),
-  };
-  const unfilter = Object.keys(query).length > 0 && {
-    label: t('tasks.clearFilters'),
-    onPress: () => setView(NO_FILTERS),
   };
 
   return (
@@ -116,7 +108,7 @@ export function AssetsScreen({ navigation, route }) {
       header={
         <View>
           <SearchField label={t('assets.search')} onSearch={setQ} />
-          <Filters filters={filters} view={view} onChange={(changes) => setView({ ...view, ...changes })} />
+          <Filters {...controls} />
         </View>
       }
     />

@@ -31,7 +31,8 @@ function HandOver({ member: { id, name, active }, holdings }) {
 
   function outcomeOf(holding) {
     if (!heir || !holding.handsOver) return holding.left;
-    return t(holding.name === 'channels' ? 'members.channelsGoTo' : 'members.goesTo', { name: heir.name });
+    const particular = { channels: 'members.channelsGoTo', reports: 'members.reportsGoTo' }[holding.name];
+    return t(particular ?? 'members.goesTo', { name: heir.name });
   }
 
   const action = active

@@ -33,7 +33,7 @@ export const memberForm = ({
 });
 
 /** With no `passwordHint` there is no password field. */
-export function MemberFields({ form, passwordLabel, passwordHint }) {
+export function MemberFields({ form, emailHint, passwordLabel, passwordHint }) {
   const t = useT();
   const role = useWatch({ control: form.control, name: 'role' });
   const roles = ROLES.map((value) => ({ value, label: t(`roles.${value}`) }));
@@ -42,7 +42,14 @@ export function MemberFields({ form, passwordLabel, passwordHint }) {
     <>
       <Card title={t('members.identity')}>
         <TextField form={form} name="name" kind="name" autoComplete="off" label={t('members.name')} />
-        <TextField form={form} name="email" kind="email" autoComplete="off" label={t('auth.email')} />
+        <TextField
+          form={form}
+          name="email"
+          kind="email"
+          autoComplete="off"
+          label={t('auth.email')}
+          hint={emailHint}
+        />
         {passwordHint && (
           <TextField
             form={form}

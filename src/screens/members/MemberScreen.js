@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { changesIn, useForm } from '../../hooks/useForm.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { useMay } from '../../hooks/useMe.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
 import { NotSignedIn } from './Awaited.js';
@@ -19,6 +19,7 @@ function EditForm({ member }) {
   const t = useT();
   const send = useSend();
   const goBack = useGoBack();
+  const me = useMe();
   const shape = memberForm(member);
   const isFirst = !member.hasPassword && !member.hasSignedIn;
 
@@ -38,6 +39,9 @@ function EditForm({ member }) {
     <Form form={form}>
       <MemberFields
         form={form}
+        emailHint={
+          me.workspace.sendsMail && member.hasSignedIn && member.id !== me.id && t('members.emailHint')
+        }
         passwordLabel={t(isFirst ? 'members.firstPassword' : 'members.replacementPassword')}
         passwordHint={
           member.can.setPassword && t(isFirst ? 'members.passwordNeeded' : 'members.passwordReplaces')

@@ -7,36 +7,28 @@ import { SearchField } from '../../components/SearchField.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useList } from '../../hooks/useData.js';
+import { useFilters } from '../../hooks/useFilters.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
-import { queryOf } from '../../utils/filters.js';
 import { QueuedTickets } from './QueuedTickets.js';
 import { TicketCard } from './TicketCard.js';
-
-const NO_FILTERS = { status: [], priority: [], assigneeId: [], reporterId: [] };
 
 export function TicketsScreen({ navigation }) {
   const t = useT();
   const may = useMay();
   const [q, setQ] = useState();
-  const [view, setView] = useState(NO_FILTERS);
-  const query = queryOf(view);
   const people = { endpoint: directoryApi.directory, first: useMe() };
-  const filters = [
+  const { query, unfilter, controls } = useFilters([
     { name: 'status', label: t('tasks.status'), options: optionsOf('ticket', t), several: true },
     { name: 'priority', label: t('tasks.priority'), options: optionsOf('priority', t), several: true },
     { name: 'assigneeId', label: t('tickets.assignee'), source: people },
     { name: 'reporterId', label: t('tickets.reporter'), source: people },
-  ];
+  ]);
   const add = may('tickets.edit') && {
     label: t('tickets.new'),
     onPress: () => navigation.navigate('NewTicket'),
-  };
-  const unfilter = Object.keys(query).length > 0 && {
-    label: t('tasks.clearFilters'),
-    onPress: () => setView(NO_FILTERS),
   };
 
   return (
@@ -56,7 +48,7 @@ export function TicketsScreen({ navigation }) {
         <>
           <View style={styles.controls}>
             <SearchField label={t('tickets.search')} onSearch={setQ} />
-            <Filters filters={filters} view={view} onChange={(changes) => setView({ ...view, ...changes })} />
+            <Filters {...controls} />
           </View>
           <RefusedItems module="tickets" />
           <QueuedTickets />
