@@ -1,6 +1,7 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { ApiError } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
+import { mapInTurns } from '../../core/turns.js';
 import { convert } from '../previews/service.js';
 import { plain } from './words.js';
 
@@ -16,10 +17,13 @@ export const REFUSALS = {
   columns: 422,
   twoColumns: 422,
   twoSheets: 422,
+  otherAmount: 422,
+  otherDays: 422,
+  otherMonth: 422,
   empty: 422,
 };
 
-function refusal({ locale }, reason, params) {
+export function refusal({ locale }, reason, params) {
   const t = runtime.translators[locale];
   return new ApiError(REFUSALS[reason], 'import_file', {
     params: { why: t(`imports.refusals.${reason}`, params) },
@@ -44,10 +48,10 @@ export async function bytesOf(viewer, { pieces, length }) {
 const namesOf = (wordsIn, others) =>
   [...Object.values(runtime.translators).map(wordsIn), ...others.split(',')].map(plain);
 
-function describeColumn([key, { type = 'text', required, also, choices = {} }], ownT) {
+function describeColumn([key, { type = 'text', required, unless, also, choices = {} }], ownT) {
   const choiceIn = (value) => (t) => t(`imports.choices.${value}`);
   return {
-    ...{ key, type, required },
+    ...{ key, type, required, unless },
     heading: headingOf(key, ownT),
     names: namesOf((t) => headingOf(key, t), `${key}, ${also}`),
     offered: Object.keys(choices)
@@ -61,11 +65,38 @@ function describeColumn([key, { type = 'text', required, also, choices = {} }], 
   };
 }
 
-/** A CSV file's or a workbook's `rows`, those of the `columns` that it has, and the headings `ignored`. */
+/** Makes one column of those that are `partOf` another. */
+async function joined(table, columns, t) {
+  const key = table.columns.map((found) => columns[found.key].partOf).find(Boolean);
+  if (!key) return table;
+  const wholeOf = (each) => columns[each].partOf ?? each;
+  const rowOf = ({ line, values, problems }) => {
+    const others = Object.entries(values).filter(([each]) => wholeOf(each) !== key);
+    const whole = columns[key].join(values);
+    return {
+      line,
+      values: { ...(whole && { [key]: whole }), ...Object.fromEntries(others) },
+      problems: Object.fromEntries(
+        Object.entries(problems).map(([each, problem]) => [wholeOf(each), problem]),
+      ),
+    };
+  };
+  return {
+    ...table,
+    columns: [
+      { key, type: 'text', heading: headingOf(key, t) },
+      ...table.columns.filter((found) => wholeOf(found.key) !== key),
+    ],
+    rows: await mapInTurns(table.rows, rowOf),
+  };
+}
+
+/** A file's `rows`, those of the `columns` that it has, the headings `ignored`, and the `months` of its title. */
 export async function readTable(viewer, columns, bytes) {
   const t = runtime.translators[viewer.locale];
   const wanted = Object.entries(columns).map((column) => describeColumn(column, t));
-  const table = await convert({ bytes, columns: wanted, currency: viewer.workspace.currency }, READER);
-  if (table.reason) throw refusal(viewer, table.reason, table.params);
-  return table;
+  const { currency } = viewer.workspace;
+  const table = await convert({ bytes, columns: wanted, currency }, READER);
+  if (table.reason) throw refusal(viewer, table.reason, { ...table.params, currency });
+  return joined(table, columns, t);
 }

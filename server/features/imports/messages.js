@@ -11,6 +11,8 @@ export const messages = {
       onLine: 'Line %{line}: %{message}',
       columns: {
         firstName: 'First name',
+        lastName: 'Last name',
+        fullName: 'Full name',
         name: 'Name',
         email: 'E-mail',
         role: 'Role',
@@ -42,6 +44,12 @@ export const messages = {
         twoColumns: 'The columns “%{first}” and “%{second}” could both be %{heading}. Rename or remove one.',
         twoSheets:
           'The sheets “%{first}” and “%{second}” could both be the one to import. Remove or hide one.',
+        otherAmount:
+          'The column “%{first}” may not be one month’s amount in %{currency}. If it is, rename it “%{heading}”.',
+        otherDays:
+          'The column “%{first}” may not be a balance in days. If it is, rename it “%{heading}”. If not, remove it.',
+        otherMonth:
+          'This import is for %{month}, but the file’s title or sheet says %{named}. Choose that month, or correct the file.',
         empty: 'This file has no rows under its headings.',
       },
       problems: {
@@ -75,6 +83,8 @@ export const messages = {
       onLine: 'Ligne %{line} : %{message}',
       columns: {
         firstName: 'Prénom',
+        lastName: 'Nom de famille',
+        fullName: 'Nom complet',
         name: 'Nom',
         email: 'E-mail',
         role: 'Rôle',
@@ -108,6 +118,12 @@ export const messages = {
           'Les colonnes « %{first} » et « %{second} » correspondent toutes deux à %{heading}. Renommez ou supprimez l’une d’elles.',
         twoSheets:
           'Les feuilles « %{first} » et « %{second} » peuvent toutes deux être importées. Supprimez ou masquez l’une d’elles.',
+        otherAmount:
+          'La colonne « %{first} » n’est peut-être pas un montant du mois en %{currency}. Si c’en est un, renommez-la « %{heading} ».',
+        otherDays:
+          'La colonne « %{first} » n’est peut-être pas un solde en jours. Si c’en est un, renommez-la « %{heading} ». Sinon, supprimez-la.',
+        otherMonth:
+          'Cet import porte sur %{month}, mais le titre ou la feuille du fichier indique %{named}. Choisissez ce mois, ou corrigez le fichier.',
         empty: 'Ce fichier n’a aucune ligne sous ses en-têtes.',
       },
       problems: {

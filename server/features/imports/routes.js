@@ -13,7 +13,7 @@ export const KINDS = [members, assets, payslips];
 
 function sendTemplate(kind, { viewer, query: { locale = viewer.locale }, res }) {
   const columns = Object.keys(kind.columns)
-    .filter((key) => !kind.columns[key].unlisted)
+    .filter((key) => !kind.columns[key].unlisted && !kind.columns[key].partOf)
     .map((key) => ({ key, heading: headingOf(key, runtime.translators[viewer.locale]) }));
   return sendCsv(res, { name: `${kind.name}.csv`, locale, columns, rows: [] });
 }

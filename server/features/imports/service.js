@@ -1,9 +1,10 @@
 // The one importer. A kind, in kinds/, has:
 //
 // - `name`: its module, and the start of its routes. `options` are further fields of its query.
-// - `columns`, by key: each one's `type` (see read/values.js), whether it is `required`, what it is `also` headed,
-//   and whether it is `unlisted` in the template.
-// - `prepare(viewer, values, query, transaction)`, which looks up what the rows refer to, and gives:
+// - `columns`, by key: each one's `type` (see read/values.js), whether it is `required`, `unless` one of some sets
+//   of others is there, what it is `also` headed, and whether it is `unlisted` in the template. One may `join` those
+//   that are `partOf` it.
+// - `prepare(viewer, { rows, months }, query, transaction)`, which looks up what the rows refer to, and gives:
 //   - `identify(values)`: a row's `key`, if it can be told, and whether its record `exists`. It gets each row in turn.
 //   - `check(values)`: `{ data, fields }`, which are what to write, and what is wrong by column.
 // - `write(viewer, records, transaction, query)`, which gets each new row's `data` as a record.
@@ -15,10 +16,10 @@ import { readTable } from './files.js';
 import { present, refusalOf } from './replies.js';
 
 /** Gives a function from a status to the rows that have it. */
-async function judge(viewer, kind, rows, query, transaction) {
+async function judge(viewer, kind, { rows, months }, query, transaction) {
   const { identify, check } = await kind.prepare(
     viewer,
-    rows.map(({ values }) => values),
+    { rows: rows.map(({ values }) => values), months },
     query,
     transaction,
   );
@@ -44,11 +45,11 @@ async function judge(viewer, kind, rows, query, transaction) {
 
 export async function importFile(viewer, kind, bytes, query) {
   const table = await readTable(viewer, kind.columns, bytes);
-  if (query.dryRun) return present(viewer, table, await judge(viewer, kind, table.rows, query));
+  if (query.dryRun) return present(viewer, table, await judge(viewer, kind, table, query));
 
   return transact(async (transaction) => {
     await takeTurn(`${kind.name} ${viewer.workspaceId}`, transaction);
-    const rowsThatAre = await judge(viewer, kind, table.rows, query, transaction);
+    const rowsThatAre = await judge(viewer, kind, table, query, transaction);
     if (rowsThatAre('invalid').length > 0) throw refusalOf(viewer, rowsThatAre('invalid'));
 
     const outcome = present(viewer, table, rowsThatAre);

@@ -12,10 +12,10 @@ const LOGGED = ['name', 'email', 'role', 'department', 'managerId'];
 // A change of access is one NOTIFY, which holds under 8,000 bytes.
 const MOST_NAMED = 150;
 
-/** Each member's `{ id, deactivatedAt }`, by their e-mail address. */
+/** Each member's `{ id, department, deactivatedAt }`, by their e-mail address. */
 export async function membersByEmail({ workspaceId }, transaction) {
   const found = await Member.findAll({
-    attributes: ['id', 'email', 'deactivatedAt'],
+    attributes: ['id', 'email', 'department', 'deactivatedAt'],
     where: { workspaceId },
     transaction,
   });

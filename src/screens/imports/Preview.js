@@ -42,7 +42,7 @@ export const RowCard = memo(function RowCard({ row: { line, status, values, prob
     choice: (role) => t(`roles.${role}`),
   };
   const sound = columns.filter(({ key }) => values[key] && !problems.some(({ column }) => column === key));
-  const named = sound.filter(({ key }) => key === 'firstName' || key === (values.name ? 'name' : 'email'));
+  const named = sound.find(({ key }) => key === (values.name ? 'name' : 'email'));
   const detailOf = ({ key, type, heading }) =>
     t('imports.cell', { heading, text: writers[type]?.(values[key]) ?? values[key] });
 
@@ -60,9 +60,9 @@ export const RowCard = memo(function RowCard({ row: { line, status, values, prob
         </Text>
         <StatusBadge of="importRow" status={status} />
       </View>
-      {named.length > 0 && <Text variant="bodyLarge">{named.map(({ key }) => values[key]).join(' ')}</Text>}
+      {named && <Text variant="bodyLarge">{values[named.key]}</Text>}
       <Text variant="bodySmall" tone="grey">
-        {dotted(...sound.filter((column) => !named.includes(column)).map(detailOf))}
+        {dotted(...sound.filter((column) => column !== named).map(detailOf))}
       </Text>
       {problems.map((problem) => (
         <Text key={String(problem.column)} tone="red">

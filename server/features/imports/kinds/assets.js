@@ -39,7 +39,7 @@ export const assets = {
     notes: { type: 'lines', also: 'note, comments, remarque, commentaire, commentaires' },
   },
 
-  async prepare(viewer, rows, query, transaction) {
+  async prepare(viewer, file, query, transaction) {
     const people = await membersByEmail(viewer, transaction);
     const stored = await identitiesOf(viewer, transaction);
     const serials = new Set(stored.map(({ serial }) => serial.toLowerCase()));

@@ -3,13 +3,15 @@ import { check } from '@cadran/common/i18n/fieldErrors.js';
 import { LEAVE_TYPES } from '@cadran/common/leave/days.js';
 import { balanceUpdate } from '@cadran/common/schemas/leave.js';
 import { memberCreate } from '@cadran/common/schemas/members.js';
+import { folded } from '@cadran/common/text.js';
 import * as z from 'zod';
 import { mapInTurns } from '../../../core/turns.js';
 import { openBalancesAt } from '../../leave/opening.js';
 import { enrol, membersByEmail } from '../../members/enrolling.js';
+import { NAME_COLUMNS } from './names.js';
 
 export const EMAIL =
-  'e-mail address, mail, work e-mail, courriel, adresse e-mail, adresse mail, adresse électronique, mél';
+  'e-mail address, mail, work e-mail, courriel, adresse e-mail, adresse mail, adresse électronique, mél, e-mail professionnel, e-mail pro';
 
 /** Those who would report to themselves. Nobody who is already a member reports to a newcomer, so only those can. */
 function inCycles(newcomers) {
@@ -25,16 +27,17 @@ function inCycles(newcomers) {
   return cyclic;
 }
 
+/** Filters and reports would take VENTES and Ventes for two departments, so the first spelling stands for both. */
+function spellingsOf(people) {
+  const written = [...new Set(people.map(({ department = '' }) => department))];
+  return new Map(written.reverse().map((department) => [folded(department), department]));
+}
+
 export const members = {
   name: 'members',
   options: { invite: z.stringbool().optional().describe('With false, nobody is sent an invitation yet.') },
   columns: {
-    // Beside it, a column headed "Nom" holds only the family name.
-    firstName: { unlisted: true, also: 'given name, forename, prénoms' },
-    name: {
-      required: true,
-      also: 'full name, employee name, last name, family name, surname, nom complet, nom et prénom, prénom et nom, nom de famille',
-    },
+    ...NAME_COLUMNS,
     email: { required: true, type: 'email', also: EMAIL },
     role: {
       required: true,
@@ -48,7 +51,10 @@ export const members = {
       },
     },
     department: { also: 'dept, département' },
-    manager: { type: 'email', also: 'manager e-mail, manager’s e-mail, reports to, e-mail du responsable' },
+    manager: {
+      type: 'email',
+      also: 'manager e-mail, manager’s e-mail, reports to, line manager, e-mail du responsable, responsable hiérarchique',
+    },
     annual: {
       type: 'days',
       also: 'annual balance, annual leave balance, congés, congés annuels, CP, solde CP',
@@ -57,7 +63,7 @@ export const members = {
     unpaid: { type: 'days', also: 'unpaid balance, unpaid leave balance, sans solde, congés sans solde' },
   },
 
-  async prepare(viewer, rows, query, transaction) {
+  async prepare(viewer, { rows }, query, transaction) {
     const known = await membersByEmail(viewer, transaction);
     const newcomers = new Map(
       rows
@@ -65,11 +71,12 @@ export const members = {
         .map(({ email, manager }) => [email, { id: randomUUID(), manager }]),
     );
     const cyclic = inCycles(newcomers);
+    const spellings = spellingsOf([...known.values(), ...rows]);
 
     return {
       identify: ({ email }) => ({ key: email, exists: known.has(email) }),
-      check({ firstName, name, email, role, department = '', manager, ...balances }) {
-        const profile = { name: firstName && name ? `${firstName} ${name}` : name, email, role, department };
+      check({ name, email, role, department = '', manager, ...balances }) {
+        const profile = { name, email, role, department: spellings.get(folded(department)) };
         const { data, fields = {} } = check(memberCreate, profile);
         const above = known.get(manager) ?? newcomers.get(manager);
         if (manager && (!above || above.deactivatedAt)) fields.manager = ['imports.problems.manager'];

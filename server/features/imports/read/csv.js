@@ -35,10 +35,14 @@ async function* rowsOf(bytes, delimiter, isSkimming) {
   }
 }
 
+const hasHalves = (cells) =>
+  cells.some(({ text }, place) => /^\d/.test(text) && /\d$/.test(cells[place - 1]?.text));
+
 /** The file as each separator would split it. The right one is that which yields the headings. */
 export function readingsOf(bytes) {
   const text = Buffer.from(iconv.decode(bytes, encodingOf(bytes)).replace(NAMED_DELIMITER, '\n'));
   return DELIMITERS.map((delimiter) => ({
     rows: ({ isSkimming } = {}) => rowsOf(text, delimiter, isSkimming),
+    maySplitNumber: (cells) => delimiter === ',' && hasHalves(cells),
   }));
 }

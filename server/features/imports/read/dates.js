@@ -54,3 +54,19 @@ export function monthsIn(text) {
   const whole = first.length === 4 && !isWord(first) ? dateOf(first, second, 1) : dateOf(second, first, 1);
   return (third ? datesIn(text) : [whole, whole]).map((date) => date?.slice(0, 7));
 }
+
+const MONTH_NAME =
+  'jan(v|vier|uary)?|feb(ruary)?|fev(r|rier)?|mar(s|ch)?|a[pv]r(il)?|ma[yi]|june?|juin|july?|juil(let)?|aug(ust)?|aout|' +
+  'sept?|oct|nov|dec|(septem|octo|novem|decem)b(er|re)';
+const MONTH_ALONE = new RegExp(
+  `(?<!\\b\\d\\d?(st|nd|rd|th|er)?[ /.-])\\b(((${MONTH_NAME})\\.?[ -]|\\d\\d[/.-])20\\d\\d|20\\d\\d-\\d\\d(?!-))\\b`,
+  'g',
+);
+const LAST_DAY_OF_SPAN = /(?<=\d (au|to|-) )\d+[/.-]\d+[/.-]\d+/g;
+
+/** The months that a title speaks of, in order. A single day, such as that of printing or of payment, names none. */
+export function monthsNamedIn(title) {
+  const text = folded(title).replace(/[^\S\n]+/g, ' ');
+  const mentions = [MONTH_ALONE, LAST_DAY_OF_SPAN].flatMap((pattern) => text.match(pattern) ?? []);
+  return [...new Set(mentions.flatMap(monthsIn).filter(Boolean))].sort();
+}

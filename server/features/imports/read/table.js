@@ -1,9 +1,12 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { plain } from '../words.js';
+import { isOfAnother } from './units.js';
 
 const HEADER_WITHIN = 30;
 const MOST_IGNORED = 20;
-const TOTAL = /^((grand|sub|sous)?total|totals|totaux|totalgeneral|sum|somme)$/;
+const TOTAL = /^((grand)?total|totals|totaux|totalgeneral|sum|somme)$/;
+const SUBTOTAL = /^\s*(sub|sous)[ -]?total\b/i;
+const TOTAL_OF = /^\s*(grand )?tota(ls?|ux)\b/i;
 
 /** Its message is the reason why a file can't be imported. */
 export class Unreadable extends Error {
@@ -15,12 +18,14 @@ export class Unreadable extends Error {
 
 // A row of dashes or other marks is as good as empty.
 const isFilled = (cell) => Boolean(cell?.unsolved) || /[\p{L}\p{N}]/u.test(cell?.text ?? '');
-const wordIn = (cell) => plain(cell?.text.slice(0, LIMITS.name) ?? '');
+const hasWords = ({ text }) => /\p{L}/u.test(text);
+const startOf = (cell) => cell?.text.slice(0, LIMITS.name) ?? '';
+const wordIn = (cell) => plain(startOf(cell));
 
 /** Of the first rows, the one that names the most columns. Each is `found` with its `places`. */
 async function headerOf(source, columns) {
   let header = { found: [] };
-  let seen = 0;
+  const seen = [];
   for await (const { number, cells } of source.rows({ isSkimming: true })) {
     if (!cells.some(isFilled)) continue;
     const words = cells.map(wordIn);
@@ -30,37 +35,50 @@ async function headerOf(source, columns) {
         places: words.flatMap((word, place) => (column.names.includes(word) ? place : [])),
       }))
       .filter(({ places }) => places.length > 0);
-    if (found.length > header.found.length) header = { source, number, cells, found };
-    if (++seen === HEADER_WITHIN) break;
+    if (found.length > header.found.length) header = { source, number, cells, found, title: seen.join('\n') };
+    if (seen.push(cells.filter(isFilled).map(startOf).join(' ')) === HEADER_WITHIN) break;
   }
   return header;
 }
 
+/** A column's one place, among those whose headings name it. */
+function placeOf(column, cells, withoutUnit) {
+  const { places, heading, type } = column;
+  const sure = places.filter((place) => !isOfAnother(startOf(cells[place]), column, withoutUnit));
+  const [first, second] = sure.map((place) => startOf(cells[place]));
+  if (!first)
+    throw new Unreadable(type === 'days' ? 'otherDays' : 'otherAmount', {
+      first: startOf(cells[places[0]]),
+      heading,
+    });
+  if (second) throw new Unreadable('twoColumns', { first, second, heading });
+  return sure[0];
+}
+
 function chooseHeader(headers, columns) {
   const [header = { found: [] }, other] = headers.toSorted((a, b) => b.found.length - a.found.length);
-  const missingIn = ({ found }) =>
-    columns.filter(({ key, required }) => required && !found.some((column) => column.key === key));
+  const missingIn = ({ found }) => {
+    const has = (keys) => keys.every((key) => found.some((column) => column.key === key));
+    return columns.filter(({ key, required, unless = [] }) => required && ![[key], ...unless].some(has));
+  };
   const missing = missingIn(header).map(({ heading }) => heading);
   if (missing.length > 0) throw new Unreadable('columns', { headings: missing.join(', ') });
   if (header.source.name && other?.found.length === header.found.length && missingIn(other).length === 0)
     throw new Unreadable('twoSheets', { first: header.source.name, second: other.source.name });
-
-  for (const { places, heading } of header.found) {
-    const [first, second] = places.map((place) => header.cells[place].text.slice(0, LIMITS.name));
-    if (second) throw new Unreadable('twoColumns', { first, second, heading });
-  }
   return header;
 }
 
 /**
  * Finds the table among `sources`, which are a workbook's sheets or a text's readings. Each of its `rows` has its
- * `line` and a cell for each column `found`.
+ * `line` and a cell for each column `found`. Its `titles` are what stands above it, then its sheet's name.
  */
-export async function findTable(sources, columns) {
+export async function findTable(sources, columns, withoutUnit) {
   const headers = [];
   for (const source of sources) headers.push(await headerOf(source, columns));
   const { source, found, ...header } = chooseHeader(headers, columns);
-  const places = found.flatMap((column) => column.places);
+  const places = found.map((column) => placeOf(column, header.cells, withoutUnit));
+  // In a list of things, a row may well be a Total station.
+  const isOfPeople = found.some(({ type, required }) => required && type === 'email');
   const rows = [];
   let endsInTotal = false;
 
@@ -68,10 +86,14 @@ export async function findTable(sources, columns) {
     const cells = places.map((place) => all[place]);
     if (line <= header.number || !cells.some(isFilled)) continue;
     if (found.every(({ names }, index) => names.includes(wordIn(cells[index])))) continue;
-    // A separator inside a value that isn't quoted moves every later cell.
-    const overflows = !source.name && all.slice(header.cells.length).some(isFilled);
+    const label = all.some(({ text }) => text.includes('@')) ? '' : startOf(all.find(isFilled));
+    if (SUBTOTAL.test(label) || (isOfPeople && TOTAL_OF.test(label) && all.filter(hasWords).length === 1))
+      continue;
+    // A separator inside a value that isn't quoted moves every later cell. With 12,5 the last may be an empty one.
+    const beyond = source.name ? [] : all.slice(header.cells.length);
+    const overflows = beyond.some(isFilled) || (beyond.length > 0 && source.maySplitNumber(all));
     if (rows.push({ line, cells, overflows }) > LIMITS.importRows + 1) break;
-    endsInTotal = TOTAL.test(wordIn(all.find(isFilled))) && !all.some(({ text }) => text.includes('@'));
+    endsInTotal = TOTAL.test(plain(label.split(':')[0]));
   }
   if (endsInTotal) rows.pop();
   if (rows.length > LIMITS.importRows) throw new Unreadable('tooManyRows');
@@ -81,6 +103,7 @@ export async function findTable(sources, columns) {
   return {
     found,
     rows,
+    titles: [header.title, source.name ?? ''],
     ignored: ignored.slice(0, MOST_IGNORED).map(({ text }) => text.trim().slice(0, LIMITS.name)),
   };
 }

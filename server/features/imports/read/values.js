@@ -1,7 +1,8 @@
 // From cells as people write them to values as the API takes them.
-import { AMOUNT_READERS, signsOf } from '@cadran/common/typedAmounts.js';
+import { AMOUNT_READERS } from '@cadran/common/typedAmounts.js';
 import { plain } from '../words.js';
 import { datesIn, monthsIn } from './dates.js';
+import { unitsOf } from './units.js';
 
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|##+)$/;
 const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
@@ -9,6 +10,14 @@ const SHORTENED = /^\d([.,]\d+)?E\+\d+$/i;
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d=+@-].*)$/s;
 const EXCEL_DIGITS = 15;
 const OF_DIGITS = ['code', 'amount', 'days'];
+const DASH = /^[-–—]+$/;
+const UNIT = /[\p{L}\p{Sc}%]/u;
+
+// What people write for "there is none". Na or Sans may be a name, so a text has fewer such words than a reference.
+const NO_TEXT = /^([-–—?/.]+|n\/a)$/i;
+const NO_REFERENCE =
+  /^\(?([-–—?/.]+|n[/.]?[acd]\.?|s\/o|tb[cd]|none|unknown|unassigned|aucune?|n[ée]ant|inconnue?|sans( objet)?|non attribu[ée]e?|([ie]n )?stock)\)?$/i;
+const NOTHING = { text: NO_TEXT, code: NO_REFERENCE, email: NO_REFERENCE, date: NO_REFERENCE };
 
 const tidy = (text) =>
   text
@@ -18,29 +27,29 @@ const tidy = (text) =>
     .replace(KEPT_AS_TEXT, '$1$2');
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 
-const TEXTS = {
+const textsFor = (currency, withoutUnit) => ({
   text: oneLine,
   code: oneLine,
   lines: (text) => text.replace(/\r\n?/g, '\n'),
   email: (text) => (/<([^<>]+)>$/.exec(text)?.[1] ?? text).toLowerCase().replace(/^mailto:/, ''),
   choice: (text, { choices }) => choices.get(plain(text)),
-};
+  currency: (text) => (withoutUnit.amount(text) ? text : currency),
+});
 
 // A float's last digits are noise, the more so after a subtraction.
 const exactly = (number) => String(Number(Number(number.toPrecision(EXCEL_DIGITS)).toFixed(8)));
 
-function numbersIn(units) {
-  const unit = new RegExp(`^(${units})|(${units})$`, 'i');
-  return ({ number, text }) =>
-    AMOUNT_READERS.map((read) =>
-      number === undefined ? read(text.replace(unit, '').trim()) : exactly(number),
-    );
+/** A workbook's `number` is `shown` by its format, which may give it another unit than the column's. */
+function numbersIn(shown, number) {
+  if (number === undefined) return AMOUNT_READERS.map((read) => read(shown));
+  return UNIT.test(shown) && Number(shown) !== number ? [] : AMOUNT_READERS.map(() => exactly(number));
 }
 
 /** For each type that two conventions write, what a cell means under each of them. */
-const meaningsFor = (currency) => ({
-  amount: numbersIn(signsOf(currency)),
-  days: numbersIn('days?|jours?|d|j'),
+const meaningsFor = (withoutUnit) => ({
+  // The Accounting format writes zero as a dash.
+  amount: ({ text, number }) => numbersIn(withoutUnit.amount(text).replace(DASH, '0'), number),
+  days: ({ text, number }) => numbersIn(withoutUnit.days(text), number),
   date: ({ text }) => datesIn(text),
   month: ({ text }) => monthsIn(text),
 });
@@ -64,7 +73,9 @@ function faultOf({ text, number, unsolved }, { type }) {
  * read keeps its text. 1,234 or 01/02/2027 is read only if the file's other cells prove a single convention.
  */
 export function valuesOf(rows, columns, currency) {
-  const meaningsOf = meaningsFor(currency);
+  const withoutUnit = unitsOf(currency);
+  const textOf = textsFor(currency, withoutUnit);
+  const meaningsOf = meaningsFor(withoutUnit);
   const proven = Object.fromEntries(Object.keys(meaningsOf).map((type) => [type, new Set()]));
   const doubts = [];
 
@@ -73,8 +84,8 @@ export function valuesOf(rows, columns, currency) {
     const fail = (problem) => void (row.problems[key] = problem);
     const fault = faultOf(cell, column);
     if (fault) return fail(fault);
-    if (TEXTS[type])
-      return TEXTS[type](cell.text, column) ?? fail(['invalid.oneOf', { values: column.offered }]);
+    if (textOf[type])
+      return textOf[type](cell.text, column) ?? fail(['invalid.oneOf', { values: column.offered }]);
 
     const meanings = meaningsOf[type](cell);
     const [first, second] = meanings.filter(Boolean);
@@ -87,6 +98,7 @@ export function valuesOf(rows, columns, currency) {
     const row = { line, values: {}, problems: overflows ? { row: ['imports.problems.overflow'] } : {} };
     columns.forEach((column, index) => {
       const cell = { ...cells[index], text: tidy(cells[index]?.text ?? '') };
+      if (NOTHING[column.type]?.test(cell.text)) return;
       if (cell.text || cell.unsolved) row.values[column.key] = read(row, column, cell) ?? cell.text;
     });
     return row;
