@@ -111,6 +111,24 @@ test('assets with no serial number are not imported twice, even after changing h
   });
 });
 
+test('an asset that has changed hands answers for one row, in an old file or an updated one', async () => {
+  const { admin, manager, report } = await createCompany(server);
+  const stools = (...holders) =>
+    importAs(
+      admin,
+      'assets',
+      fileOf('name,holder', ...holders.map((holder) => `Stool,${holder?.email ?? ''}`)),
+    );
+  await stools(report, null);
+  for (const { id, assignedTo } of (await admin.api.get('/assets')).items)
+    await admin.api.patch(`/assets/${id}`, { assignedTo: assignedTo ? manager.id : report.id });
+
+  assertHas(await stools(report, null), { created: 0 });
+  assertHas(await stools(report, manager), { created: 0 });
+  assertHas(await stools(manager, report, null), { created: 1, skipped: 2 });
+  assertHas(await stools(manager, report, null), { created: 0 });
+});
+
 test("assets are imported within the importer's scope", async () => {
   const { admin, manager, report, outsider } = await createCompany(server);
   const file = fileOf('name,holder', `Saw,${report.email}`, `Saw,${outsider.email}`, 'Saw');

@@ -13,14 +13,30 @@ const schema = assetCreate.extend({ assignedAt: date.optional() });
 
 const likenessOf = (name = '', holderId = null) => `${holderId} ${name.toLowerCase()}`;
 
-/** How many assets without a serial number have, or were imported with, each name and holder. */
-function countAlike(stored) {
-  const counts = new Map();
-  for (const { name, serial, assignedTo, importedAs } of stored) {
-    const likeness = !serial && likenessOf(name, assignedTo);
-    for (const each of new Set([likeness, importedAs])) counts.set(each, (counts.get(each) ?? 0) + 1);
+const asItIs = ({ name, serial, assignedTo }) => !serial && likenessOf(name, assignedTo);
+const asImported = ({ importedAs }) => importedAs;
+
+/** Has each stored asset answer for one row at most, trying the `ways` of knowing it in turn. */
+function pair(stored, likenesses, ways) {
+  const tallies = new Map(likenesses.map((likeness) => [likeness, { rows: 0, known: 0 }]));
+  for (const likeness of likenesses) tallies.get(likeness).rows += 1;
+  const spare = new Set(stored);
+  for (const way of ways) {
+    for (const asset of spare) {
+      const tally = tallies.get(way(asset));
+      if (!tally || tally.known === tally.rows) continue;
+      tally.known += 1;
+      spare.delete(asset);
+    }
   }
-  return counts;
+  return { tallies, spare };
+}
+
+/** How many rows of each likeness are `known`. The file may be an old one, or have been kept up to date. */
+function talliesOf(stored, likenesses) {
+  const old = pair(stored, likenesses, [asImported, asItIs]);
+  const current = pair(stored, likenesses, [asItIs, asImported]);
+  return (current.spare.size < old.spare.size ? current : old).tallies;
 }
 
 export const assets = {
@@ -39,22 +55,21 @@ export const assets = {
     notes: { type: 'lines', also: 'note, comments, remarque, commentaire, commentaires' },
   },
 
-  async prepare(viewer, file, query, transaction) {
+  async prepare(viewer, { rows }, query, transaction) {
     const people = await membersByEmail(viewer, transaction);
     const stored = await identitiesOf(viewer, transaction);
     const serials = new Set(stored.map(({ serial }) => serial.toLowerCase()));
-    const unmatched = countAlike(stored);
     const today = todayFor(viewer);
     const holderOf = (email) => people.get(email)?.id ?? email;
+    const likenessIn = ({ name, assignedTo }) => likenessOf(name, holderOf(assignedTo));
+    const tallies = talliesOf(stored, rows.filter(({ serial }) => !serial).map(likenessIn));
 
     return {
       identify({ name, serial, assignedTo }) {
         if (serial) return { key: serial.toLowerCase(), exists: serials.has(serial.toLowerCase()) };
         // Six rows of chairs are six chairs, so each stored one answers for a single row.
-        const likeness = likenessOf(name, holderOf(assignedTo));
-        const left = unmatched.get(likeness) ?? 0;
-        unmatched.set(likeness, left - 1);
-        return { exists: left > 0 && mayPlaceWith(viewer, holderOf(assignedTo)) };
+        const isKnown = tallies.get(likenessIn({ name, assignedTo })).known-- > 0;
+        return { exists: isKnown && mayPlaceWith(viewer, holderOf(assignedTo)) };
       },
       check({ assignedTo: email, ...values }) {
         const holder = people.get(email);
