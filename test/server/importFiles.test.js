@@ -157,3 +157,18 @@ test("each template is in the member's language, and is read back whole", async 
     }
   }
 });
+
+test('a cell that is merged down serves each of its rows, and a row that is merged whole counts once', async () => {
+  const rows = [['Name', 'Assigned to'], ['Laptop', report.email], ['Badge'], ['Desk'], [], ['Chair']];
+  const file = await sheetOf(rows, (sheet) => ['B2:B3', 'A4:A5'].forEach((range) => sheet.mergeCells(range)));
+  assert.deepEqual(valuesIn(await assets(file)), [
+    { name: 'Laptop', assignedTo: report.email },
+    { name: 'Badge', assignedTo: report.email },
+    { name: 'Desk' },
+    { name: 'Chair' },
+  ]);
+});
+
+test('a character that was lost in saving is pointed out', async () => {
+  assert.deepEqual(problemsIn(await assets('Name\nCl\ufffd')), ['2 name']);
+});

@@ -59,6 +59,7 @@ export const messages = {
         days: 'Enter from 0 to 999 days, with at most 2 decimals.',
         formula: 'This cell’s formula has an error or no saved result. Enter its value.',
         future: 'This day is still to come.',
+        garbled: 'A character could not be read. Type it again, and save the file as CSV UTF-8 or .xlsx.',
         holder: 'This row says when it was assigned, but not to whom.',
         manager: 'Enter the e-mail address of an active member, or of another row.',
         member: 'No active member has this e-mail address.',
@@ -134,6 +135,8 @@ export const messages = {
         formula:
           'La formule de cette cellule est en erreur ou sans résultat enregistré. Saisissez sa valeur.',
         future: 'Cette date est à venir.',
+        garbled:
+          'Un caractère est illisible. Ressaisissez-le, puis enregistrez le fichier en CSV UTF-8 ou en .xlsx.',
         holder: 'Cette ligne a une date d’attribution, mais pas de détenteur.',
         manager: 'Saisissez l’adresse e-mail d’un membre actif, ou celle d’une autre ligne.',
         member: 'Aucun membre actif n’a cette adresse e-mail.',

@@ -68,6 +68,18 @@ function chooseHeader(headers, columns) {
   return header;
 }
 
+/** Gives a function of each row in turn, which gives it with the cells that are merged down into it. */
+function fillingDown(merges = []) {
+  const startingOn = new Map();
+  for (const merge of merges) startingOn.set(merge.top, [...(startingOn.get(merge.top) ?? []), merge]);
+  let open = [];
+  return (line, cells) => {
+    const opened = (startingOn.get(line) ?? []).map((merge) => ({ ...merge, cell: cells[merge.left] }));
+    open = [...open, ...opened].filter(({ bottom, cell }) => cell && bottom >= line);
+    return Object.assign(cells.slice(), Object.fromEntries(open.map(({ left, cell }) => [left, cell])));
+  };
+}
+
 /**
  * Finds the table among `sources`, which are a workbook's sheets or a text's readings. Each of its `rows` has its
  * `line` and a cell for each column `found`. Its `titles` are what stands above it, then its sheet's name.
@@ -79,12 +91,14 @@ export async function findTable(sources, columns, withoutUnit) {
   const places = found.map((column) => placeOf(column, header.cells, withoutUnit));
   // In a list of things, a row may well be a Total station.
   const isOfPeople = found.some(({ type, required }) => required && type === 'email');
+  const filledDown = fillingDown((await source.merges?.())?.filter(({ top }) => top > header.number));
   const rows = [];
   let endsInTotal = false;
 
   for await (const { number: line, cells: all } of source.rows()) {
-    const cells = places.map((place) => all[place]);
-    if (line <= header.number || !cells.some(isFilled)) continue;
+    const filled = filledDown(line, all);
+    const cells = places.map((place) => filled[place]);
+    if (line <= header.number || !places.some((place) => isFilled(all[place]))) continue;
     if (found.every(({ names }, index) => names.includes(wordIn(cells[index])))) continue;
     const label = all.some(({ text }) => text.includes('@')) ? '' : startOf(all.find(isFilled));
     if (SUBTOTAL.test(label) || (isOfPeople && TOTAL_OF.test(label) && all.filter(hasWords).length === 1))

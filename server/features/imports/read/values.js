@@ -63,6 +63,7 @@ const UNREAD = {
 
 function faultOf({ text, number, unsolved }, { type }) {
   if (unsolved || FORMULA_ERROR.test(text)) return ['imports.problems.formula'];
+  if (text.includes('\ufffd')) return ['imports.problems.garbled'];
   if (OF_DIGITS.includes(type) && (SHORTENED.test(text) || number >= 10 ** EXCEL_DIGITS))
     return ['imports.problems.shortened'];
   return undefined;

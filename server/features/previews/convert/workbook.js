@@ -75,12 +75,13 @@ async function openWorkbook(archive, language) {
   return { tabs, cells: await cellReader(archive, parts, { language, from1904 }) };
 }
 
-/** Runs `read` on the visible sheets. Each has a `name`, and `rows()` with the cells as they are stored. */
+/** Runs `read` on the visible sheets. Each has a `name`, `merges()`, and `rows()` with the cells as they are stored. */
 export async function withSheets(archive, read) {
   const { tabs, cells } = await openWorkbook(archive, 'en');
   const sheets = tabs.map(({ name, part }) => ({
     name,
     rows: () => rowsOf(archive, part, cells.readStored),
+    merges: async () => (await mergesAndDrawings(archive, part, Infinity)).merges,
   }));
   return read(sheets).finally(cells.close);
 }
