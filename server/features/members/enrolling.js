@@ -1,4 +1,4 @@
-// Adding many members at once, in the same few statements however many they are.
+// Adding members, in the same few statements however many they are.
 import { accessChanged } from '../../core/access/viewers.js';
 import { insertAll } from '../../core/database/records.js';
 import { publish } from '../../core/events/publish.js';
@@ -8,7 +8,7 @@ import { departmentSpellings } from './departments.js';
 import { invite } from './jobs.js';
 import { Member } from './models.js';
 
-const LOGGED = ['name', 'email', 'role', 'department', 'managerId'];
+export const PROFILE = ['name', 'email', 'role', 'department', 'managerId'];
 // A change of access is one NOTIFY, which holds under 8,000 bytes.
 const MOST_NAMED = 150;
 
@@ -33,7 +33,7 @@ export async function enrol(viewer, rows, { invited }, transaction) {
     action: 'member.added',
     recordId: member.id,
     memberId: member.id,
-    details: difference({}, member, LOGGED),
+    details: { ...difference({}, member, PROFILE), ...(member.passwordHash && { passwordSet: true }) },
   });
   await recordAudit(viewer, await mapInTurns(added, entryOf), transaction);
 
@@ -45,6 +45,9 @@ export async function enrol(viewer, rows, { invited }, transaction) {
     { workspaceId, memberIds: managerIds.length > MOST_NAMED ? undefined : managerIds },
     transaction,
   );
+  // The workspace's id stands for every member.
+  const about = added.length === 1 ? added[0].id : workspaceId;
   for (const module of ['members', 'directory'])
-    publish({ workspaceId, module, id: workspaceId, ownerIds: [workspaceId] }, transaction);
+    publish({ workspaceId, module, id: about, ownerIds: [about] }, transaction);
+  return added;
 }

@@ -4,13 +4,14 @@ import { Op } from 'sequelize';
 import { accessChanged } from '../../core/access/viewers.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
-import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { createOnce, pick, update } from '../../core/database/records.js';
 import { invalid } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
 import { difference, isAChange, recordAudit } from '../audit/service.js';
 import { hashPassword, withSignInsEnded } from './accounts.js';
 import { departmentSpellings } from './departments.js';
 import { directory } from './directory.js';
+import { enrol, PROFILE } from './enrolling.js';
 import { settleHoldings } from './handOver.js';
 import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
 import { invite } from './jobs.js';
@@ -19,8 +20,6 @@ import { hasColleague } from './newcomers.js';
 import { BY_NAME, namesIn } from './people.js';
 import { members } from './policy.js';
 import { tellOfSignInChange } from './signInChanges.js';
-
-const PROFILE = ['name', 'email', 'role', 'department', 'managerId'];
 
 export const profileOf = (member) => ({
   ...pick(member, ['id', 'workspaceId', ...PROFILE, 'mustChangePassword']),
@@ -78,13 +77,9 @@ async function afterChange(viewer, action, { before, after }, transaction) {
 export async function createMember(viewer, { id, password, ...profile }) {
   const secret = await firstPassword(password);
   const member = await createOnce(Member, viewer, id, async (record, transaction) => {
-    const row = { ...record, ...profile, ...secret };
-    if (row.department) row.department = (await departmentSpellings(viewer, transaction))(row.department);
+    const row = { ...record, department: '', ...profile, ...secret };
     if (row.managerId) await demandSoundManager(viewer, row, transaction);
-    const after = await insert(Member, row, { transaction });
-    if (!password) await invite(viewer, [after], transaction);
-    await afterChange(viewer, 'member.added', { before: {}, after }, transaction);
-    return after;
+    return (await enrol(viewer, [row], { invited: !password }, transaction))[0];
   });
   return presentOne(viewer, member);
 }
