@@ -22,3 +22,20 @@ CREATE INDEX tasks_by_project ON tasks ("projectId", rank, id)
 CREATE INDEX entries_hours ON attendance_entries ("workspaceId", date) INCLUDE ("memberId", "clockIn", hours)
   WHERE status = 'closed';
 ALTER TABLE attendance_entries SET (autovacuum_vacuum_scale_factor = 0.02, autovacuum_vacuum_insert_scale_factor = 0.02);
+
+-- A workspace's tallies also count completions: under the status "completed", with their UTC day as the date.
+CREATE FUNCTION tally_completion() RETURNS trigger LANGUAGE plpgsql AS '
+BEGIN
+  INSERT INTO task_tallies ("withinId", status, priority, "dueDate", count, minutes)
+  SELECT workspace, ''completed'', ''any'', (at AT TIME ZONE ''UTC'')::date, count, 0
+  FROM (VALUES (OLD."workspaceId", OLD."completedAt", -1), (NEW."workspaceId", NEW."completedAt", 1))
+    AS change (workspace, at, count) WHERE at IS NOT NULL;
+  RETURN NULL;
+END';
+CREATE TRIGGER tally_new_completion AFTER INSERT ON tasks
+  FOR EACH ROW WHEN (NEW."completedAt" IS NOT NULL) EXECUTE FUNCTION tally_completion();
+CREATE TRIGGER tally_completion AFTER DELETE OR UPDATE OF "completedAt" ON tasks
+  FOR EACH ROW EXECUTE FUNCTION tally_completion();
+INSERT INTO task_tallies ("withinId", status, priority, "dueDate", count, minutes)
+  SELECT "workspaceId", 'completed', 'any', ("completedAt" AT TIME ZONE 'UTC')::date, count(*), 0
+  FROM tasks WHERE status = 'done' GROUP BY 1, 4;

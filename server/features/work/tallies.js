@@ -1,6 +1,8 @@
 // Totals over more tasks than a request has time to count. The migration says how they are kept.
 // A project's author chooses its id, which may be a workspace's, so its rows are told by having no priority.
-import { LONG_AGO } from '@cadran/common/work/tasks.js';
+import { endOfDay, startOfDay } from '@cadran/common/reports/periods.js';
+import { addDays, dateIn } from '@cadran/common/time.js';
+import { LONG_AGO, OPEN_STATUSES, rankOf } from '@cadran/common/work/tasks.js';
 import sql from 'sql-template-tag';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { rowsOf } from '../../core/database/statements.js';
@@ -20,6 +22,27 @@ export function tallyByStatus({ workspaceId }, { matches, isDue, dates, statuses
     WHERE "withinId" = ${workspaceId} AND priority IS NOT NULL AND status = ANY(${statuses})
       AND ${matches} AND ${dated}
     GROUP BY status`);
+}
+
+/** The same for the tasks that were open at any time in a period: all but those done before it or created after. */
+export function tallyOverPeriod({ workspaceId, workspace: { timeZone } }, { from, to }, { statuses }) {
+  const start = startOfDay(from, timeZone);
+  const firstWholeDay = addDays(dateIn(start, 'UTC'), 1);
+  const [earliest, tallied] = [start, firstWholeDay].map((completedAt) =>
+    rankOf({ status: 'done', completedAt }),
+  );
+  const tallies = sql`task_tallies WHERE "withinId" = ${workspaceId} AND priority IS NOT NULL`;
+  const tasks = sql`tasks WHERE "workspaceId" = ${workspaceId} AND rank <= ${earliest}`;
+  return rowsOf(
+    sql`SELECT status, sum(count)::integer AS count FROM (
+        SELECT status, count FROM ${tallies} AND status = ANY(${OPEN_STATUSES}) AND "dueDate" = 'infinity'
+        UNION ALL SELECT 'done', count FROM ${tallies} AND status = 'completed' AND "dueDate" >= ${firstWholeDay}
+        UNION ALL SELECT status, 1 FROM ${tasks} AND rank > ${tallied}
+        UNION ALL SELECT status, -1 FROM ${tasks} AND "createdAt" >= ${endOfDay(to, timeZone)}
+      ) AS parts WHERE status = ANY(${statuses}) GROUP BY status`,
+    undefined,
+    { planAnew: true },
+  );
 }
 
 const NO_TASKS = { taskCount: 0, tasksDone: 0, minutes: 0 };

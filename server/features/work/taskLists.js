@@ -5,14 +5,14 @@ import { narrowed, reach } from '../../core/access/policy.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { tasks } from './policy.js';
-import { tallyByStatus } from './tallies.js';
+import { tallyByStatus, tallyOverPeriod } from './tallies.js';
 import { filtersFor } from './taskFilters.js';
 import { presentTasks, selectTasks } from './taskReading.js';
 
 // PostgreSQL plans well only for a limit that it can read, and there is a statement for each.
 const PAGE_SIZES = [10, LIMITS.shortPage, LIMITS.page, LIMITS.pageMax];
 
-const NOT_TALLIED = ['assigneeId', 'projectId', 'parentId', 'q', 'from', 'to', 'department', 'scope'];
+const NOT_TALLIED = ['assigneeId', 'projectId', 'parentId', 'q', 'department', 'scope'];
 
 /** A filter that has an index of its own leads the way. Otherwise the viewer's scope does. */
 function inScope(viewer, query, select) {
@@ -54,8 +54,10 @@ function countByStretch(viewer, query, { matches, statuses, stretches }) {
 
 /** Rows of `{ status, count }`, for the tasks that a query finds. */
 export function countByStatus(viewer, query, filters = filtersFor(viewer, query)) {
-  if (!reach(viewer, 'tasks') && !NOT_TALLIED.some((filter) => query[filter]))
-    return tallyByStatus(viewer, filters);
+  const isTallied = !reach(viewer, 'tasks') && !NOT_TALLIED.some((filter) => query[filter]);
+  if (isTallied && !query.from && !query.to) return tallyByStatus(viewer, filters);
+  if (isTallied && query.from && query.to && !query.priority && !filters.dates)
+    return tallyOverPeriod(viewer, query, filters);
   if (query.from) return countByStretch(viewer, query, filters);
   const select = (seen) =>
     sql`SELECT status FROM tasks WHERE ${every(seen, filters.matches, filters.isDue)} AND status = ANY(${filters.statuses})`;
