@@ -40,3 +40,4 @@ CREATE TABLE articles (
 CREATE INDEX ON articles ("workspaceId", "sortName", id);
 CREATE INDEX ON articles ("workspaceId", category, "sortName", id);
 CREATE INDEX ON articles USING gin (words) WITH (fastupdate = off);
+CREATE INDEX ON articles ("workspaceId", "updatedAt", id);

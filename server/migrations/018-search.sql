@@ -10,4 +10,7 @@ CREATE INDEX tasks_latest ON tasks ("workspaceId", "createdAt");
 ALTER FUNCTION searchable COST 5000;
 CREATE INDEX ON members USING gin (searchable(name || ' ' || department || ' ' || email)) WITH (fastupdate = off);
 CREATE INDEX ON projects USING gin (searchable(name || ' ' || description)) WITH (fastupdate = off);
-CREATE INDEX ON file_items USING gin (searchable(name)) WITH (gin_pending_list_limit = 256) WHERE "deletedAt" IS NULL;
+
+-- Stored, because a share rewrites every row beneath it.
+ALTER TABLE file_items ADD words tsvector NOT NULL GENERATED ALWAYS AS (searchable(name)) STORED;
+CREATE INDEX ON file_items USING gin (words) WITH (gin_pending_list_limit = 256) WHERE "deletedAt" IS NULL;

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
 import { filtersOf, pageFrom, readCursor } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
-import { rowsOf } from '../../core/database/statements.js';
+import { every, rowsOf } from '../../core/database/statements.js';
 import { readSearch } from '../../core/database/textSearch.js';
 import { namesIn } from '../members/people.js';
 import { articles } from './policy.js';
@@ -45,11 +45,15 @@ export async function listCategories(viewer) {
 }
 
 export async function listForOffline(viewer) {
-  const items = await rowsOf(sql`SELECT id, "updatedAt" FROM (
-      SELECT id, "updatedAt", sum(octet_length(body) + octet_length(title) + ${BYTES_AROUND})
-        OVER (ORDER BY "updatedAt" DESC, id) AS bytes
-      FROM articles WHERE ${articles.shows(viewer, 'articles')}
-    ) AS latest WHERE bytes <= ${LIMITS.articleBytesKept}`);
+  const latest = (
+    condition,
+  ) => sql`(SELECT id, "updatedAt", octet_length(body) + octet_length(title) + ${BYTES_AROUND} AS bytes
+    FROM articles WHERE ${every(articles.shows(viewer, 'articles'), condition)} ORDER BY "updatedAt" DESC, id DESC LIMIT 1)`;
+  const items = await rowsOf(sql`WITH RECURSIVE kept AS (${latest()} UNION ALL
+      SELECT older.id, older."updatedAt", kept.bytes + older.bytes
+      FROM kept, LATERAL ${latest(sql`("updatedAt", id) < (kept."updatedAt", kept.id)`)} AS older
+      WHERE kept.bytes + older.bytes <= ${LIMITS.articleBytesKept}
+    ) SELECT id, "updatedAt" FROM kept`);
   return { items, nextCursor: null };
 }
 

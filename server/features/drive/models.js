@@ -1,4 +1,13 @@
-import { ARRAY, DATE, optional, recordColumns, required, TEXT, UUID } from '../../core/database/columns.js';
+import {
+  ARRAY,
+  DATE,
+  optional,
+  recordColumns,
+  required,
+  TEXT,
+  TSVECTOR,
+  UUID,
+} from '../../core/database/columns.js';
 import { defineModel } from '../../core/database/connection.js';
 import { onViolation } from '../../core/database/failures.js';
 import { conflict, invalid } from '../../core/errors.js';
@@ -11,6 +20,7 @@ export const FileItem = defineModel('file_items', {
   kind: required(TEXT),
   name: required(TEXT),
   sortName: required(TEXT),
+  words: required(TSVECTOR),
   // This folder's own shares. The workspace's id among them publishes it.
   sharedWith: required(ARRAY(UUID)),
   sharedToEdit: required(ARRAY(UUID)),

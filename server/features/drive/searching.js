@@ -15,7 +15,6 @@ export async function searchFiles(asked) {
   const rows = await bestMatches(asked, {
     model: FileItem,
     shown: liveFiles.shows(asked.viewer, 'hit'),
-    words: sql`searchable(name)`,
     title: sql`name`,
     columns: sql`name AS title`,
   });

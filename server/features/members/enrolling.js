@@ -25,7 +25,9 @@ export async function membersByEmail({ workspaceId }, transaction) {
 /** Stores new records whose managers have been checked. Those may be among them. */
 export async function enrol(viewer, rows, { invited }, transaction) {
   const { workspaceId } = viewer;
-  const spelt = await departmentSpellings(viewer, transaction);
+  const spelt = rows.some(({ department }) => department)
+    ? await departmentSpellings(viewer, transaction)
+    : () => '';
   const records = await mapInTurns(rows, (row) => ({ ...row, department: spelt(row.department) }));
   const added = await insertAll(Member, records, { transaction });
   if (invited) await invite(viewer, added, transaction);
