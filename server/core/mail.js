@@ -1,5 +1,4 @@
 import { SECOND } from '@cadran/common/time.js';
-import { createTransport } from 'nodemailer';
 
 /** A mailer has `send({ to, subject, text, replyTo?, attachments? })`. With no mail server there is none. */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
@@ -9,6 +8,11 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, 15 * SECOND);
   }
-  const transport = createTransport(url.href, { from: mailFrom });
-  return { send: (mail) => transport.sendMail(mail) };
+  let transport;
+  return {
+    async send(mail) {
+      const { createTransport } = await import('nodemailer');
+      return (transport ??= createTransport(url.href, { from: mailFrom })).sendMail(mail);
+    },
+  };
 }

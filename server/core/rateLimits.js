@@ -1,7 +1,7 @@
 // Counts over a quarter of an hour, which all servers share. A limit is `{ key, most }`.
 import { hash } from 'node:crypto';
 import { MINUTE, SECOND } from '@cadran/common/time.js';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
 import { sequelize } from './database/connection.js';
 import { ApiError } from './errors.js';
 
