@@ -1,10 +1,10 @@
 // What can be read of tasks with no network, beyond the very screens that were opened.
 import { LIMITS } from '@cadran/common/limits.js';
 import { allows } from '@cadran/common/permissions.js';
+import { folded } from '@cadran/common/text.js';
 import { MINUTE } from '@cadran/common/time.js';
 import { byRank, isDue, OPEN_STATUSES } from '@cadran/common/work/tasks.js';
 import { queryOf } from '../utils/filters.js';
-import { folded } from '@cadran/common/text.js';
 import { homeApi } from './homeApi.js';
 import { savedKey } from './saved.js';
 import { selectTaskView } from './taskView.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { startsWords } from '@cadran/common/text.js';
 import fc from 'fast-check';
 import { startOf, treeOf } from '../../src/screens/chat/messages/code.js';
 import {
@@ -11,7 +12,6 @@ import {
   withPick,
   writingOf,
 } from '../../src/screens/chat/writing/writing.js';
-import { startsWords } from '@cadran/common/text.js';
 
 const [first, second] = [randomUUID(), randomUUID()].map((id) => ({ id, name: 'Hélène Roux' }));
 const typed = (writing, more) => retyped(writing, writing.text + more);

@@ -37,7 +37,8 @@ export async function readSearch(q = '') {
   const weighty = terms.some(({ isSlight }) => !isSlight) ? terms.filter(({ isSlight }) => !isSlight) : terms;
   // "on" is taken whole once another word follows. The index is slow to gather all that starts with a common one.
   const isWhole = ({ word, isSlight }) => isSlight && !folded(q).endsWith(word);
-  const start = (term) => isWhole(term) ? [quote(term.word)] : [`${quote(term.word)}:*`, ...otherNumbersOf(term.word).map(quote)];
+  const start = (term) =>
+    isWhole(term) ? [quote(term.word)] : [`${quote(term.word)}:*`, ...otherNumbersOf(term.word).map(quote)];
   const forms = (term) => [...start(term), ...term.stems.map(quote)];
   return {
     whole: asQuery(terms, '&', ({ word }) => [quote(word)]),

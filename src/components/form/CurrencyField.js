@@ -1,11 +1,11 @@
 import { CURRENCIES } from '@cadran/common/currencies.js';
+import { folded } from '@cadran/common/text.js';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useMe } from '../../hooks/useMe.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 import { capitalised, dotted } from '../../utils/text.js';
-import { folded } from '@cadran/common/text.js';
 import { Dialog } from '../Dialog.js';
 import { Icon } from '../Icon.js';
 import { PagedList } from '../Page.js';

@@ -1,3 +1,4 @@
+import { holdsWords } from '@cadran/common/text.js';
 import { useCallback, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { MenuDialog } from '../../components/MenuDialog.js';
@@ -12,7 +13,6 @@ import { UNREACHABLE } from '../../services/http.js';
 import { byActivity } from '../../store/chat/summaries.js';
 import { catchUpOnChat } from '../../store/chat/taps.js';
 import { directoryApi } from '../../store/directoryApi.js';
-import { holdsWords } from '@cadran/common/text.js';
 import { ConversationRow } from './ConversationRow.js';
 import { useMessageMember } from './useConversation.js';
 import { draftKeyOf } from './writing/writing.js';

@@ -1,4 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { holdsWords } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { Card } from '../../components/Card.js';
 import { Filters } from '../../components/Filters.js';
@@ -7,7 +8,6 @@ import { SearchField } from '../../components/SearchField.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
-import { holdsWords } from '@cadran/common/text.js';
 import { ColleagueRow } from './ColleagueRow.js';
 
 /** Until the server answers a search, it is run on the colleagues that the device has. */

@@ -1,4 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { folded } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button.js';
@@ -8,7 +9,6 @@ import { Row } from '../../components/Row.js';
 import { useList } from '../../hooks/useData.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
-import { folded } from '@cadran/common/text.js';
 import { clientValues, isBlank } from './invoiceValues.js';
 
 const MOST_OFFERED = 3;

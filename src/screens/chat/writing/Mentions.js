@@ -1,4 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { startsWords } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -11,7 +12,6 @@ import { useT } from '../../../hooks/useT.js';
 import { usePlatform } from '../../../platform/context.js';
 import { chatApi } from '../../../store/chatApi.js';
 import { directoryApi } from '../../../store/directoryApi.js';
-import { startsWords } from '@cadran/common/text.js';
 import { useMembers } from '../useMembers.js';
 import { askedAt } from './writing.js';
 
