@@ -74,7 +74,7 @@ export async function bestMatches(
     rowsOf(
       sql`SELECT id, "createdAt", ${columns}, ${title ? closenessOf(sql`words_of(${title})`, search) : raw('0')} AS closeness,
           count(*) OVER ()::int AS "among"
-        FROM (${found} ${latest} LIMIT ${wanted}) AS hit ORDER BY closeness DESC, "createdAt" DESC LIMIT ${limit}`,
+        FROM (${found} ${latest}, id LIMIT ${wanted}) AS hit ORDER BY closeness DESC, "createdAt" DESC, id LIMIT ${limit}`,
       undefined,
       { planAnew: true },
     );
