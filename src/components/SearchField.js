@@ -8,10 +8,10 @@ import { useT } from '../hooks/useT.js';
 const PAUSE_MS = 200;
 
 /** Calls `onSearch` with the words, or with nothing, once typing pauses. */
-export function SearchField({ label, autoFocus, onSearch }) {
+export function SearchField({ label, initial = '', autoFocus, onSearch }) {
   const t = useT();
   const { colors } = useTheme();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(initial);
 
   useEffect(() => {
     const timer = setTimeout(() => onSearch(typed.trim() || undefined), PAUSE_MS);

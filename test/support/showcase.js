@@ -132,5 +132,5 @@ export async function createShowcase(server) {
     ...(await giveBilling(company)),
   };
   const addresses = declaredScreens().map(({ name, pattern }) => [name, addressOf(pattern, values)]);
-  return { ...company, screens: Object.fromEntries(addresses) };
+  return { ...company, screens: { ...Object.fromEntries(addresses), Search: 'search?q=lobby' } };
 }

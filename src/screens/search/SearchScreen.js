@@ -41,10 +41,11 @@ const grouped = (hits) =>
     hits: hits.filter(({ kind }) => kind === id),
   }));
 
-export function SearchScreen() {
+export function SearchScreen({ route }) {
   const t = useT();
   const ask = useAskAssistant();
-  const [{ q, kind }, setView] = useState({});
+  const initial = route.params?.q;
+  const [{ q, kind }, setView] = useState({ q: initial });
   const onSearch = useCallback((words) => setView((view) => ({ q: words, kind: words && view.kind })), []);
   const found = useList(
     searchApi.search,
@@ -65,7 +66,7 @@ export function SearchScreen() {
 
   const header = (
     <>
-      <SearchField autoFocus label={t('search.everything')} onSearch={onSearch} />
+      <SearchField autoFocus initial={initial} label={t('search.everything')} onSearch={onSearch} />
       {kind && (
         <Row
           flush
