@@ -1,2 +1,2 @@
-/** What this process was handed when it started: `config`, `log`, `mailer` (or null) and `translators`. */
+/** What this process was handed when it started: `config`, `log`, `translators`, and a `mailer` and a `model` or null. */
 export const runtime = {};
