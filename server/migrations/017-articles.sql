@@ -1,6 +1,7 @@
 -- Wi-Fi is also wifi.
 CREATE FUNCTION also_joined(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN CASE WHEN strpos($1, '-') > 0 THEN regexp_replace($1, '\m([[:alpha:]]+)-([[:alpha:]]+)', '\& \1\2', 'g') ELSE $1 END;
+  RETURN CASE WHEN strpos($1, '-') = 0 THEN $1 ELSE $1 || ' ' || array_to_string(ARRAY(
+    SELECT halves[1] || halves[2] FROM regexp_matches($1, '\m([[:alpha:]]+)-([[:alpha:]][[:alnum:]]*)', 'g') AS halves), ' ') END;
 
 CREATE OR REPLACE FUNCTION searchable(text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN words_of(also_joined($1) || ' ' || array_to_string(ARRAY(SELECT (regexp_matches($1, '[[:alpha:]]([0-9]+)', 'g'))[1]), ' '));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
 import { idsOf } from '../support/api.js';
 import { createCompany } from '../support/company.js';
+import { fc } from '../support/properties.js';
 import { serverForFile } from '../support/server.js';
 import { addTask, boardCounts, deleteTask, editTask, titlesFor } from '../support/work.js';
 
@@ -18,6 +18,7 @@ const FOUND_BY = {
   'Relire «\u202fAurore\u202f»… vite': ['aurore', '«Aurore»', 'vite'],
   'Pay 150€ for E27/B22 bulbs': ['150', '150€', '150 €', 'b22', 'e27/b22'],
   'Проверить Лампы': ['лампы', 'ПРОВ'],
+  'Fit the Wi-Fi6 router': ['wi-fi6', 'wifi6', 'wifi', 'fi6'],
   '🔥Fuse box': ['fuse', '🔥fuse'],
 };
 for (const title of Object.keys(FOUND_BY)) await addTask(report, title);
@@ -55,6 +56,6 @@ test('a task is found at each letter as its title is typed', async () => {
       }
       await deleteTask(finance, task);
     }),
-    { numRuns: 40, examples: [['2E27A'], ['12e5b']] },
+    { numRuns: 40, examples: [['2E27A'], ['12e5b'], ['a-a2']] },
   );
 });
