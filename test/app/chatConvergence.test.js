@@ -4,7 +4,6 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { glimpseOf, mentionOf } from '@cadran/common/chat/messages.js';
-import fc from 'fast-check';
 import { pick } from '../../server/core/database/records.js';
 import {
   deleteMessage,
@@ -18,6 +17,7 @@ import { channel, direct, historyFor, shownOn, summaryFor } from '../support/cha
 import { createCompany } from '../support/company.js';
 import { openDevice } from '../support/device.js';
 import { spawnServer } from '../support/process.js';
+import { fc } from '../support/properties.js';
 import { startTestServer } from '../support/server.js';
 import { until } from '../support/until.js';
 
@@ -68,7 +68,6 @@ const step = fc.record({
   number: fc.nat(1000),
 });
 const scripts = fc.sample(fc.noBias(fc.array(step, { minLength: 200, maxLength: 200 })), {
-  seed: 2027,
   numRuns: 6,
 });
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MIB } from '@cadran/common/limits.js';
-import fc from 'fast-check';
 import decode from 'heic-decode';
 import sharp from 'sharp';
 import { applyMasks, locationMasks } from '../../src/services/uploads/locationTags.js';
 import { portrait, PORTRAIT_HEIC, tellsLocation } from '../support/photos.js';
+import { fc } from '../support/properties.js';
 
 const CHUNK = 7;
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { amountsIn } from '@cadran/common/typedAmounts.js';
 import Big from 'big.js';
-import fc from 'fast-check';
 import { readAmount, readPercent, typeAmount } from '../../src/utils/typedAmount.js';
+import { fc } from '../support/properties.js';
 
 test('an amount is read as people type it in either language', () => {
   const meanings = {

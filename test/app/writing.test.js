@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startsWords } from '@cadran/common/text.js';
-import fc from 'fast-check';
 import { startOf, treeOf } from '../../src/screens/chat/messages/code.js';
 import {
   askedAt,
@@ -12,6 +11,7 @@ import {
   withPick,
   writingOf,
 } from '../../src/screens/chat/writing/writing.js';
+import { fc } from '../support/properties.js';
 
 const [first, second] = [randomUUID(), randomUUID()].map((id) => ({ id, name: 'Hélène Roux' }));
 const typed = (writing, more) => retyped(writing, writing.text + more);
@@ -70,7 +70,7 @@ test('a message loses nothing but the marks around its code', () => {
   const bare = (text) => text.replace(/[`\s]/g, '');
   fc.assert(
     fc.property(pieces, (parts) => bare(textOf(treeOf(parts.join('')))) === bare(parts.join(''))),
-    { seed: 1, numRuns: 2000 },
+    { numRuns: 2000 },
   );
 });
 

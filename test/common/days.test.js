@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { currentDay, dayOf, daysOf, PRESENCE_GROUPS } from '@cadran/common/attendance/days.js';
 import { closedAt, placeEntry, STILL_OPEN, totalHours } from '@cadran/common/attendance/entries.js';
-import fc from 'fast-check';
 import { assertHas } from '../support/assertions.js';
 import { march } from '../support/attendance.js';
+import { fc } from '../support/properties.js';
 import { always, dateAfter, MINUTE, moment, shift, timeOfDay, wallClock, weekdays } from './arbitraries.js';
 
 const PARIS = 'Europe/Paris';

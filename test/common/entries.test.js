@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as entries from '@cadran/common/attendance/entries.js';
 import { scheduleAround } from '@cadran/common/attendance/shifts.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import { always, HOUR, MINUTE, moment, shift, timeOfDay, wallClock } from './arbitraries.js';
 
 const HUNDREDTH = 36_000;

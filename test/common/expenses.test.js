@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { nextDateOf, nextDatesOf } from '@cadran/common/expenses/recurrence.js';
 import { byCurrency } from '@cadran/common/expenses/totals.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import { always, DAY } from './arbitraries.js';
 
 const dateAt = (time) => new Date(time).toISOString().slice(0, 10);

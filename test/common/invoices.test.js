@@ -4,7 +4,7 @@ import { CURRENCIES, decimalsOf } from '@cadran/common/currencies.js';
 import { lineAmount, percentAsRate, rateAsPercent, statusOn, totalsOf } from '@cadran/common/invoices.js';
 import { writeMoney } from '@cadran/common/money.js';
 import { addPeriods, addsUp, yearUpTo } from '@cadran/common/payslips.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import { always } from './arbitraries.js';
 
 // The second method counts in whole millionths, with integers alone.

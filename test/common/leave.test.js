@@ -10,7 +10,7 @@ import {
 } from '@cadran/common/leave/balances.js';
 import { costOf, daysIn, overlap, refundOf } from '@cadran/common/leave/days.js';
 import { monthOf } from '@cadran/common/time.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import { always } from './arbitraries.js';
 
 // A wall calendar for 2027 to 2030, written out with no Date. It starts on a Friday.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fitsCurrency, inCurrency, percentage } from '@cadran/common/money.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 
 test("an amount is rounded half up to its currency's minor unit, with none of a float's error", () => {
   for (const [amount, currency, expected] of [

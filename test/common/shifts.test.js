@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { remainsOf, scheduleAround, scheduleOn } from '@cadran/common/attendance/shifts.js';
 import { datesBetween, weekdayOf } from '@cadran/common/time.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import {
   always,
   dateAfter,

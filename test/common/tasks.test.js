@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, DAY, iso, ms, tappedAt } from '@cadran/common/time.js';
 import { DUE_FILTERS, isDue, rankOf } from '@cadran/common/work/tasks.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import { inListOrder, IS_DUE, PRIORITIES, STATUSES } from '../support/taskModel.js';
 
 const NOW = ms('2027-03-01T12:00:00Z');

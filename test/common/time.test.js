@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import * as time from '@cadran/common/time.js';
-import fc from 'fast-check';
+import { fc } from '../support/properties.js';
 import {
   always,
   asUtc,

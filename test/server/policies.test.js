@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SCOPES } from '@cadran/common/permissions.js';
-import fc from 'fast-check';
 import sql, { raw } from 'sql-template-tag';
 import { sees } from '../../server/core/access/policy.js';
 import { rowsOf } from '../../server/core/database/statements.js';
 import { projects, tasks } from '../../server/features/work/policy.js';
 import { createCompany } from '../support/company.js';
+import { fc } from '../support/properties.js';
 import { serverForFile } from '../support/server.js';
 import { addProject, addTask, editTask } from '../support/work.js';
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, ms } from '@cadran/common/time.js';
-import fc from 'fast-check';
 import { createRandom } from '../../dev/random.js';
 import { everyItem, idsOf } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
@@ -9,6 +8,7 @@ import { march } from '../support/attendance.js';
 import { setClock } from '../support/clock.js';
 import { createCompany } from '../support/company.js';
 import { runJob } from '../support/jobs.js';
+import { fc } from '../support/properties.js';
 import { serverForFile } from '../support/server.js';
 import { DUE, expectedTasks, PRIORITIES, STATUSES } from '../support/taskModel.js';
 import { addProject, addTask, deleteTask, editTask, logTime, readProject } from '../support/work.js';
