@@ -9,14 +9,14 @@ import { createAudience } from './audience.js';
 import { bus, isListening } from './bus.js';
 import { takeCalls } from './calls.js';
 import { hearFrame } from './frames.js';
-import { join, withViewer } from './outlets.js';
+import { checkOn, encode, join, withViewer, write } from './outlets.js';
 
 const HEARTBEAT = 30 * SECOND;
 const GOING_AWAY = 1001;
 const TRY_AGAIN = 1013;
 const SIGNED_OUT = 4401;
 
-const changed = (module, id) => JSON.stringify({ type: 'record.changed', data: { module, id } });
+const changed = (module, id) => [encode('record.changed', { module, id })];
 
 function verifyClient({ req }, answer) {
   req.claims = claimsOf(new URL(req.url, 'ws://server').searchParams.get('token'));
@@ -65,8 +65,7 @@ export function serveSockets(server, calls) {
   }
 
   function welcome(socket, { claims, socket: link }) {
-    Object.assign(socket, { claims, link, answered: true, waiting: [] });
-    socket.on('pong', () => (socket.answered = true));
+    Object.assign(socket, { claims, link, waiting: [] });
     socket.on('close', () => audience.leave(socket));
     socket.on('error', (error) => runtime.log.debug({ err: error }, 'socket failed'));
     join(socket);
@@ -82,26 +81,21 @@ export function serveSockets(server, calls) {
   }
 
   function announce(event) {
-    const frame = changed(event.module, event.id);
-    for (const socket of audience.of(event)) socket.send(frame);
-    for (const socket of inDoubt) withViewer(socket, (viewer) => sees(viewer, event) && socket.send(frame));
+    const frames = changed(event.module, event.id);
+    for (const socket of audience.of(event)) write(socket, frames);
+    for (const socket of inDoubt)
+      withViewer(socket, (viewer) => sees(viewer, event) && write(socket, frames));
   }
 
   function readmit(change) {
     for (const socket of sockets.clients) {
       if (concerns(change, socket.claims)) {
-        admit(socket).then(() => socket.send(changed('me', socket.claims.memberId)));
+        admit(socket).then(() => write(socket, changed('me', socket.claims.memberId)));
       }
     }
   }
 
-  const heartbeat = setInterval(() => {
-    for (const socket of sockets.clients) {
-      if (socket.answered) socket.ping();
-      else socket.terminate();
-      socket.answered = false;
-    }
-  }, HEARTBEAT);
+  const heartbeat = setInterval(() => sockets.clients.forEach(checkOn), HEARTBEAT);
 
   const subscriptions = [
     [server, 'upgrade', (request, link, head) => sockets.handleUpgrade(request, link, head, welcome)],
