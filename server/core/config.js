@@ -8,6 +8,7 @@ const SECRET_ADVICE = 'must be at least 32 random characters; make one with: ope
 const DATABASE_ADVICE = 'must name a database, as in postgres://user:password@localhost:5432/cadran';
 const CONTEXT_ADVICE = "must be the model's context in tokens, at least 2048";
 const TIMEOUT_ADVICE = `must be a number of seconds, at most ${LIMITS.answerSeconds}`;
+const STOP_ADVICE = 'must be a number of seconds, at most 3600';
 const ESCAPING_ADVICE = 'is not a valid address; in a password, write / # ? % as %2F %23 %3F %25';
 
 // The driver would fail on such an address with an error that prints it, password and all.
@@ -50,6 +51,7 @@ const settings = z
       .positive(TIMEOUT_ADVICE)
       .max(LIMITS.answerSeconds, TIMEOUT_ADVICE)
       .default(120),
+    STOP_TIMEOUT: z.coerce.number(STOP_ADVICE).min(0, STOP_ADVICE).max(3600, STOP_ADVICE).default(10),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((env) => ({
@@ -69,6 +71,7 @@ const settings = z
       context: env.ASSISTANT_CONTEXT,
       seconds: env.ASSISTANT_TIMEOUT,
     },
+    stopSeconds: env.STOP_TIMEOUT,
     logLevel: env.LOG_LEVEL,
   }));
 

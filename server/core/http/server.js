@@ -9,8 +9,6 @@ import { browserApp } from './browserApp.js';
 import { answerFailure } from './failures.js';
 import { handlerOf } from './routes.js';
 
-const SHUTDOWN_PATIENCE = 10 * SECOND;
-
 const securityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
@@ -72,7 +70,7 @@ export function createHttpServer(routes, middleware) {
 }
 
 /** Starts listening. Gives the function that stops, once the requests under way have been answered. */
-export async function listen(server, { host, port }) {
+export async function listen(server, { host, port, stopSeconds }) {
   try {
     await once(server.listen({ host, port, backlog: 4096 }), 'listening');
   } catch (error) {
@@ -81,7 +79,7 @@ export async function listen(server, { host, port }) {
   return async () => {
     const timers = [
       setInterval(() => server.closeIdleConnections(), 50),
-      setTimeout(() => server.closeAllConnections(), SHUTDOWN_PATIENCE),
+      setTimeout(() => server.closeAllConnections(), stopSeconds * SECOND),
     ];
     await once(server.close(), 'close');
     timers.forEach(clearTimeout);
