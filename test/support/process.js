@@ -5,7 +5,7 @@ import { until } from './until.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
-function launch(script, { args = [], env, input, timeout }) {
+export function launch(script, { args = [], env, input, timeout }) {
   // Away from the root, and with no inherited environment, a developer's own settings can't reach it.
   const child = spawn(process.execPath, [path.join(ROOT, script), ...args], {
     cwd: import.meta.dirname,

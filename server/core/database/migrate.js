@@ -8,6 +8,9 @@ const FOLDER = path.resolve(import.meta.dirname, '../../migrations');
 const MAY_CREATE = `SELECT has_database_privilege(current_database(), 'CREATE')
   AND has_schema_privilege(current_schema(), 'CREATE') AS allowed`;
 
+export const knownMigrations = async () =>
+  (await readdir(FOLDER)).filter((name) => /^\d+-.+\.sql$/.test(name)).sort();
+
 /** Applies the SQL files that this database hasn't had, all or none. Servers that start together take turns. */
 export const migrate = () =>
   transact(async (transaction) => {
@@ -19,11 +22,12 @@ export const migrate = () =>
     await run('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
     const applied = (await run('SELECT name FROM migrations')).map((row) => row.name);
 
-    const known = (await readdir(FOLDER)).filter((name) => /^\d+-.+\.sql$/.test(name)).sort();
+    const known = await knownMigrations();
     if (applied.some((name) => !known.includes(name)))
       throw new StartError('A later version of Cadran has migrated this database. Run that version.');
     for (const name of known.filter((each) => !applied.includes(each))) {
-      await run(await readFile(path.join(FOLDER, name), 'utf8'));
+      // First, because it waits for a backup's dump, and must hold no other table meanwhile.
       await run('INSERT INTO migrations VALUES ($1)', [name]);
+      await run(await readFile(path.join(FOLDER, name), 'utf8'));
     }
   });

@@ -19,7 +19,7 @@ const erase = (id) =>
   transact(async (transaction) => {
     const where = { id, state: 'discarded' };
     if (!(await Attachment.findOne({ where, transaction, lock: true }))) return;
-    await removeFiles(id);
+    if (!(await removeFiles(id, transaction))) return;
     await Attachment.destroy({ where: { ...where, ...untouchedFor(SETTLED_AFTER) }, transaction });
   });
 

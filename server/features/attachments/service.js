@@ -105,3 +105,16 @@ export async function openLink(token) {
   if (!viewer) throw notFound();
   return { viewer, attachment: await getAttachment(viewer, link.id), path: pathOf(link.id) };
 }
+
+/** Every file that the database names, with its `size` where that is known, and whether it is still `underWay`. */
+export async function storedFiles(transaction) {
+  const rows = await rowsOf(
+    sql`SELECT id, "createdAt", received, width, state = 'arriving' AS "underWay" FROM attachments
+      WHERE state IN ('ready', 'attached') OR (state = 'arriving' AND received > 0)`,
+    transaction,
+  );
+  return rows.flatMap(({ received, width, ...file }) => [
+    { ...file, part: 'original', size: Number(received) },
+    ...(width ? ['image', 'thumbnail'] : []).map((part) => ({ ...file, part })),
+  ]);
+}

@@ -4,13 +4,14 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { finished, pipeline } from 'node:stream/promises';
 import { MIB } from '@cadran/common/limits.js';
+import { runPrepared, takeTurn } from '../../core/database/connection.js';
 import { ApiError } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
 
 // PostgreSQL may share the disk, and a punch matters more than a file.
 const KEPT_FREE = { share: 0.05, atMost: 512 * MIB };
 
-const root = () => path.resolve(runtime.config.dataDir, 'attachments');
+export const root = () => path.resolve(runtime.config.dataDir, 'attachments');
 const folderOf = (id) => path.join(root(), id.slice(0, 2), id);
 
 /** `part` is `original`, or for an image also `image` and `thumbnail`. */
@@ -23,13 +24,19 @@ function explainFailure(error) {
   throw ['ENOSPC', 'EDQUOT'].includes(error.code) || error.errno === -122 ? diskFull() : error;
 }
 
-export async function demandRoom(bytes) {
-  await fs.mkdir(root(), { recursive: true, mode: 0o700 }).catch(explainFailure);
-  const { bavail, blocks, bsize } = await fs.statfs(root());
-  if (bavail * bsize - bytes < Math.min(blocks * bsize * KEPT_FREE.share, KEPT_FREE.atMost)) throw diskFull();
+export async function hasRoom(folder, bytes) {
+  const { bavail, blocks, bsize } = await fs.statfs(folder);
+  return bavail * bsize - bytes >= Math.min(blocks * bsize * KEPT_FREE.share, KEPT_FREE.atMost);
 }
 
-async function syncFolder(folder) {
+export async function demandRoom(bytes) {
+  await fs.mkdir(root(), { recursive: true, mode: 0o700 }).catch(explainFailure);
+  if (!(await hasRoom(root(), bytes))) throw diskFull();
+}
+
+export async function syncFolder(folder) {
+  // Windows cannot sync a folder.
+  if (process.platform === 'win32') return;
   const handle = await fs.open(folder);
   await handle.sync().finally(() => handle.close());
 }
@@ -39,8 +46,7 @@ export async function createOriginal(id) {
   const folder = folderOf(id);
   await fs.mkdir(folder, { recursive: true }).catch(explainFailure);
   await fs.writeFile(pathOf(id), '').catch(explainFailure);
-  // Windows cannot sync a folder.
-  if (process.platform !== 'win32') await Promise.all([folder, path.dirname(folder), root()].map(syncFolder));
+  await Promise.all([folder, path.dirname(folder), root()].map(syncFolder));
 }
 
 export const sizeOnDisk = (id) =>
@@ -61,4 +67,18 @@ export async function writeAt(id, start, pieces) {
 export const writePart = (id, part, bytes) =>
   fs.writeFile(pathOf(id, part), bytes, { flush: true }).catch(explainFailure);
 
-export const removeFiles = (id) => fs.rm(folderOf(id), { recursive: true, force: true, maxRetries: 3 });
+const HOLD = 'files on hold';
+
+/** No server removes a file until the transaction ends. Those that ask for this take turns. */
+export const holdFiles = (transaction) => takeTurn(HOLD, transaction);
+
+/**
+ * For an attachment whose discarding is committed, so that a backup which starts later does not look for it.
+ * Gives false while files are on hold.
+ */
+export async function removeFiles(id, transaction) {
+  const ask = 'SELECT pg_try_advisory_xact_lock_shared(hashtextextended($1, 0)) AS free';
+  const [{ free }] = await runPrepared(ask, [HOLD], transaction);
+  if (free) await fs.rm(folderOf(id), { recursive: true, force: true, maxRetries: 3 });
+  return free;
+}
