@@ -1,6 +1,6 @@
 // Dates are `YYYY-MM-DD`, times `HH:mm`, and instants anything that `new Date` takes.
 // Nothing here reads the time zone of the device that it runs on.
-import moment from 'moment-timezone';
+import { rulesOf } from './zones.js';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -14,7 +14,16 @@ export const iso = (instant) => new Date(instant).toISOString();
 export const isDate = (text) =>
   /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
 
-export const addDays = (date, days) => iso(ms(date) + days * DAY).slice(0, 10);
+// Writing a date out is slow, and a company's timesheets ask for the same few over and over.
+const written = new Map();
+
+function dateAt(time) {
+  const day = Math.floor(time / DAY);
+  if (written.size > 10_000) written.clear();
+  return written.get(day) ?? written.set(day, iso(time).slice(0, 10)).get(day);
+}
+
+export const addDays = (date, days) => dateAt(ms(date) + days * DAY);
 export const daysBetween = (from, to) => (ms(to) - ms(from)) / DAY;
 export const minutesBetween = (start, end) => Math.round((ms(end) - ms(start)) / MINUTE);
 export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
@@ -32,24 +41,12 @@ export function monthOf(date) {
   return { from, to: addDays(`${addDays(from, 31).slice(0, 8)}01`, -1) };
 }
 
-// Zones come from this package and not from Intl, whose edition differs between Node, browsers and phones.
-const zones = {};
-const offsetAt = (zone, time) => -(zones[zone] ??= moment.tz.zone(zone)).utcOffset(time) * MINUTE;
+const offsetAt = (zone, time) => -rulesOf(zone).utcOffset(time) * MINUTE;
 
-/** The zones that countries use, without their older names. */
-export const zonesInUse = () => [
-  ...new Set(moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code))),
-  'UTC',
-];
+const wallClock = (instant, zone) => ms(instant) + offsetAt(zone, ms(instant));
 
-/** A zone's name as it is properly written, or nothing if there is no such zone. */
-export const zoneNamed = (name) =>
-  moment.tz.names().find((zone) => zone.toLowerCase() === name.toLowerCase());
-
-const wallClock = (instant, zone) => iso(ms(instant) + offsetAt(zone, ms(instant)));
-
-export const dateIn = (instant, zone) => wallClock(instant, zone).slice(0, 10);
-export const timeIn = (instant, zone) => wallClock(instant, zone).slice(11, 16);
+export const dateIn = (instant, zone) => dateAt(wallClock(instant, zone));
+export const timeIn = (instant, zone) => iso(wallClock(instant, zone)).slice(11, 16);
 
 /** A time that a clock change skips moves forward with the clocks; one that it repeats means the first. */
 export function instantAt(date, time, zone) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { AUDIT_KINDS } from '../audit.js';
 import { MODULES, ROLES, SCOPES } from '../permissions.js';
-import { zoneNamed } from '../time.js';
+import { zoneNamed } from '../zones.js';
 import { expenseSettings } from './expenses.js';
 import { currency, date, id, listOf, name, search, someOf, weekday } from './fields.js';
 import { sellerSettings } from './invoices.js';

@@ -1,5 +1,6 @@
 import { holdsWords } from '@cadran/common/text.js';
-import { timeIn, zonesInUse } from '@cadran/common/time.js';
+import { timeIn } from '@cadran/common/time.js';
+import { zonesInUse } from '@cadran/common/zones.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog.js';
