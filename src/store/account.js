@@ -68,11 +68,12 @@ export const openAccount =
     const chat = createChatLink({ client, shelf, memberId, dispatch, getState });
     const requestFor = (item) =>
       item.module === 'chat' ? (config) => chat.deliver(item, config) : client.request;
+    const expectHint = ({ module }) => extra.account.current?.live.expectHint(module);
     const outbox = createOutbox({
       shelf,
       send: (config, item) => afterUploads(uploader, requestFor(item), config),
       onChange: (items) => dispatch(outboxChanged(items)),
-      onSettled: (item) => dispatch(api.util.invalidateTags([item.module])),
+      onSettled: expectHint,
     });
     const files = extra.platform.uploads.openFiles(memberId);
     const uploader = createUploader({
@@ -80,7 +81,7 @@ export const openAccount =
       request: client.request,
       mark: outbox.mark,
       onChange: (uploads) => dispatch(uploadsChanged(uploads)),
-      onRecorded: ({ module }) => dispatch(api.util.invalidateTags([module])),
+      onRecorded: expectHint,
     });
 
     const [caches, drafts, chats] = await Promise.all([
@@ -96,9 +97,9 @@ export const openAccount =
     dispatch(draftsRestored(drafts));
     dispatch(chatActions.chatRestored(chats));
 
-    const live = stayLive({ server, client, outbox, uploader, chat }, dispatch, extra);
+    const live = stayLive({ server, memberId, client, outbox, uploader, chat }, dispatch, extra);
     const close = () => [client, outbox, uploader, chat, live].forEach((part) => part.close());
-    extra.account.current = { memberId, client, shelf, outbox, files, uploader, chat, close };
+    extra.account.current = { memberId, client, shelf, outbox, files, uploader, chat, live, close };
     dispatch(arrival);
     // Home carries the member's permissions, so it is kept fresh whichever screen is showing.
     dispatch(homeApi.home.initiate());

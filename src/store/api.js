@@ -2,8 +2,8 @@ import { MODULES } from '@cadran/common/permissions.js';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { UNREACHABLE } from '../services/http.js';
 
-/** A query is tagged with the modules that it shows, as `record.changed` names them. */
-export const TAGS = [...MODULES, 'members', 'shifts', 'notifications', 'me'];
+/** A query is tagged with the modules that it shows, as `record.changed` names them, and with `punches` if it shows colleagues'. */
+export const TAGS = [...MODULES, 'punches', 'members', 'shifts', 'notifications', 'me'];
 
 async function baseQuery(request, { extra }) {
   const account = extra.account.current;

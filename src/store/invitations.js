@@ -2,8 +2,6 @@ import { passwordSignIn } from '@cadran/common/schemas/auth.js';
 import { originOf } from '../services/address.js';
 import { codeRequestChanged } from './session.js';
 
-const account = passwordSignIn.pick({ workspace: true, email: true });
-
 /**
  * Offers to sign in as an invitation's link says, or gives the key of why not. Any other link is left alone.
  * The device keeps its own server and workspace until a code has worked, so no password can go to the link's.
@@ -16,6 +14,7 @@ export const openInvitation =
     const given = Object.fromEntries(new URLSearchParams(query));
     const { address, changeable, accepts } = platform.server;
     const server = changeable && given.server ? originOf(given.server) : address;
+    const account = passwordSignIn.pick({ workspace: true, email: true });
     const { workspace, email } = account.safeParse(given).data ?? {};
     if (!server || !email) return 'auth.brokenLink';
     if (!accepts(server)) return 'invalid.insecureServer';

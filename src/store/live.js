@@ -9,12 +9,13 @@ import { closeUndoWindows } from './taskTaps.js';
 const REFETCH_EVERY = 2 * MINUTE;
 // An administrator hears of every punch in the company.
 const BETWEEN_HINTS = SECOND;
+const HINT_COMES_WITHIN = 150;
 // Their events name a member, as nearly every reply does.
 const ABOUT_MEMBERS = ['me', 'members', 'directory', 'notifications'];
 
-/** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, and `close`. */
+/** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, `expectHint` and `close`. */
 export function stayLive(
-  { server, client, outbox, uploader, chat },
+  { server, memberId, client, outbox, uploader, chat },
   dispatch,
   { platform, WebSocket, openPushChannel },
 ) {
@@ -36,12 +37,19 @@ export function stayLive(
 
   function onFrame({ type, data }) {
     frameListeners.forEach((listener) => listener({ type, data }));
-    if (type === 'record.changed') hinted.add(data.module);
+    if (type === 'record.changed')
+      hinted.add((data.punchOf ?? memberId) === memberId ? data.module : 'punches');
     if (type === 'record.changed' && !ABOUT_MEMBERS.includes(data.module)) changed.push(data.id);
     if (type === 'notification' && data.seq) dispatch(notificationPushed(data));
     if (type === 'notification' && !isPassing(data)) hinted.add('notifications');
     chat.hear({ type, data });
     if (!resting) followHints();
+  }
+
+  /** For the member's own write. Its event is on its way, and one refetch serves for both. */
+  function expectHint(module) {
+    hinted.add(module);
+    resting ??= setTimeout(followHints, HINT_COMES_WITHIN);
   }
 
   const channel = openPushChannel?.({
@@ -86,5 +94,5 @@ export function stayLive(
     stopWatchingSleep?.();
   }
 
-  return { socket, close };
+  return { socket, expectHint, close };
 }

@@ -1,17 +1,13 @@
 // A policy's scope as SQL. A scope is the `workspaceId`, the `owners` columns, and the `ids` of the members
 // whose records it takes in, or null for everyone's.
 import sql, { join, raw } from 'sql-template-tag';
-import { anyOf, every } from '../database/statements.js';
+import { anyOf, every, isAmong } from '../database/statements.js';
 
 export const holdsSeveral = (column) => column.endsWith('Ids');
 export const andEveryone = (ids, workspaceId) => (ids.length > 0 ? [...ids, workspaceId] : ids);
 
 // Saying so changes no result, and lets the index on a later owner leave out the rows where they are the same.
 const differ = (earlier, column) => sql`${earlier} IS DISTINCT FROM ${column}`;
-
-// PostgreSQL takes an array for ten values, and would plan a statement about one member anew each time.
-const isAmong = (column, ids) =>
-  ids.length === 1 ? sql`${column} = ${ids[0]}` : sql`${column} = ANY(${ids})`;
 
 export function ownedBy({ workspaceId, owners, ids }, alias) {
   const named = (column) => raw(`${alias}."${column}"`);

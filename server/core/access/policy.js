@@ -1,6 +1,9 @@
 import { allows, SCOPES } from '@cadran/common/permissions.js';
 import { literal, Op } from 'sequelize';
+import sql from 'sql-template-tag';
 import { allOf, findPage } from '../database/lists.js';
+import { findRow } from '../database/records.js';
+import { every } from '../database/statements.js';
 import { forbidden, notFound } from '../errors.js';
 import { publish } from '../events/publish.js';
 import { andEveryone, holdsSeveral, ownedBy, splitByOwner } from './ownership.js';
@@ -69,10 +72,16 @@ export function definePolicy({ model, module, owners }) {
     shows: (viewer, alias) => ownedBy(scopeOf(viewer), alias),
     byOwner: (viewer, select, filter) => splitByOwner(scopeOf(viewer), select, filter),
 
-    /** One record, or 404. Within a transaction it stays locked until the end, unless `lock` says otherwise. */
-    async find(viewer, id, options = {}) {
-      const lock = options.transaction?.LOCK.NO_KEY_UPDATE;
-      const record = await model.findOne({ lock, ...options, where: where(viewer, { id }, options.where) });
+    /**
+     * One record, or 404. Within a transaction it stays locked until the end, unless `lock` says otherwise.
+     * `only` is a further condition, as SQL.
+     */
+    async find(viewer, id, { only, ...options } = {}) {
+      const wanted = every(sql`id = ${id}`, ownedBy(scopeOf(viewer), 'record'), only);
+      const record = await findRow(model, wanted, {
+        lock: options.transaction?.LOCK.NO_KEY_UPDATE,
+        ...options,
+      });
       if (!record) throw notFound();
       return record;
     },

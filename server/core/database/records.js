@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { conflict } from '../errors.js';
 import { mapInTurns } from '../turns.js';
 import { quoted, runPrepared, takeTurn, transact } from './connection.js';
@@ -16,6 +17,16 @@ export function columnsOf(model) {
   if (!columnLists.has(model)) columnLists.set(model, quoted(Object.keys(model.getAttributes())));
   return columnLists.get(model);
 }
+
+/** The row that meets a condition, if any. `lock` is one of a transaction's `LOCK`, or true for the strongest. */
+export async function findRow(model, condition, { attributes, transaction, lock } = {}) {
+  const columns = attributes ? quoted(attributes) : columnsOf(model);
+  const locking = lock ? `FOR ${lock === true ? transaction.LOCK.UPDATE : lock}` : '';
+  const text = `SELECT ${columns} FROM "${model.tableName}" AS record WHERE ${condition.text} ${locking}`;
+  return (await runPrepared(text, condition.values, transaction))[0] ?? null;
+}
+
+export const findById = (model, id, options) => findRow(model, sql`id = ${id}`, options);
 
 // Rows travel as one JSON parameter, so a statement is the same however many there are.
 const givenRows = (model, columns) =>
@@ -48,8 +59,7 @@ export async function update(model, record, changes, transaction) {
 
 /** The record that this viewer already created under `id`, if any. Anyone else's is a conflict. */
 export async function findRepeat(model, viewer, id, transaction) {
-  const text = `SELECT ${columnsOf(model)} FROM "${model.tableName}" WHERE id = $1`;
-  const [earlier = null] = id ? await runPrepared(text, [id], transaction) : [];
+  const earlier = id ? await findById(model, id, { transaction }) : null;
   if (earlier && earlier.createdById !== viewer.id) throw conflict('id_taken');
   return earlier;
 }

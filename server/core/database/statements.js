@@ -6,6 +6,10 @@ import { runPrepared } from './connection.js';
 export const every = (...conditions) => join([sql`true`, ...conditions.filter(Boolean)], ' AND ');
 export const anyOf = (...conditions) => join([sql`false`, ...conditions.filter(Boolean)], ' OR ', '(', ')');
 
+// PostgreSQL takes an array for ten values, and would plan a statement about one member anew each time.
+export const isAmong = (column, ids) =>
+  ids.length === 1 ? sql`${column} = ${ids[0]}` : sql`${column} = ANY(${ids})`;
+
 /** As `matching` in lists.js, for the expression `text`. */
 export const holdsWords = (text, q) =>
   q &&

@@ -16,7 +16,7 @@ const GOING_AWAY = 1001;
 const TRY_AGAIN = 1013;
 const SIGNED_OUT = 4401;
 
-const changed = (module, id) => [encode('record.changed', { module, id })];
+const changed = ({ module, id, more }) => encode('record.changed', { module, id, ...more });
 
 function verifyClient({ req }, answer) {
   req.claims = claimsOf(new URL(req.url, 'ws://server').searchParams.get('token'));
@@ -66,36 +66,44 @@ export function serveSockets(server, calls) {
 
   function welcome(socket, { claims, socket: link }) {
     Object.assign(socket, { claims, link, waiting: [] });
-    socket.on('close', () => audience.leave(socket));
+    // Each has its own beat, since pinging thousands at once would hold up every request.
+    const heartbeat = setInterval(checkOn, HEARTBEAT * (1 - Math.random() / 10), socket);
+    socket.on('close', () => {
+      clearInterval(heartbeat);
+      audience.leave(socket);
+    });
     socket.on('error', (error) => runtime.log.debug({ err: error }, 'socket failed'));
     join(socket);
     listenTo(socket);
     admit(socket);
   }
 
-  function deliver(events, from) {
-    for (const event of events) {
-      if (event.frame) hearFrame(event, from);
-      else announce(event);
-    }
+  /** In the morning rush an administrator hears of every punch, so a socket gets a whole batch in one write. */
+  function announce(changes) {
+    const frames = changes.map(changed);
+    const framesOf = new Map();
+    changes.forEach((change, index) => {
+      for (const socket of audience.of(change))
+        (framesOf.get(socket) ?? framesOf.set(socket, []).get(socket)).push(frames[index]);
+    });
+    for (const [socket, its] of framesOf) write(socket, its);
+    const seenBy = (viewer) => frames.filter((_, index) => sees(viewer, changes[index]));
+    for (const socket of inDoubt) withViewer(socket, (viewer) => write(socket, seenBy(viewer)));
   }
 
-  function announce(event) {
-    const frames = changed(event.module, event.id);
-    for (const socket of audience.of(event)) write(socket, frames);
-    for (const socket of inDoubt)
-      withViewer(socket, (viewer) => sees(viewer, event) && write(socket, frames));
+  function deliver(events, from) {
+    const changes = events.filter((event) => !event.frame);
+    if (changes.length > 0) announce(changes);
+    for (const event of events) if (event.frame) hearFrame(event, from);
   }
 
   function readmit(change) {
     for (const socket of sockets.clients) {
       if (concerns(change, socket.claims)) {
-        admit(socket).then(() => write(socket, changed('me', socket.claims.memberId)));
+        admit(socket).then(() => write(socket, [changed({ module: 'me', id: socket.claims.memberId })]));
       }
     }
   }
-
-  const heartbeat = setInterval(() => sockets.clients.forEach(checkOn), HEARTBEAT);
 
   const subscriptions = [
     [server, 'upgrade', (request, link, head) => sockets.handleUpgrade(request, link, head, welcome)],
@@ -108,7 +116,6 @@ export function serveSockets(server, calls) {
 
   return () => {
     for (const [emitter, name, listener] of subscriptions) emitter.off(name, listener);
-    clearInterval(heartbeat);
     sockets.close();
     closeAll(GOING_AWAY);
   };

@@ -9,7 +9,7 @@ import { defineRequestType } from '../approvals/types.js';
 import { setHours, timesFor } from './hours.js';
 import { Correction } from './models.js';
 import { placeFor, takeHoursTurn } from './placing.js';
-import { entries, touching, withStatus } from './policy.js';
+import { entries, ofMembers, touching, withStatus } from './policy.js';
 
 // People round their arrival: one at 09:00 is the one that they punched at 08:55 and never closed.
 const missedJustBefore = (start) =>
@@ -42,8 +42,8 @@ function widening(entry, asked) {
 /** The entry that a correction is about, if any yet, and the correction's columns as things stand now. */
 async function resolve(viewer, correction, transaction) {
   const entryId = correction.entryId ?? (await entryUnder(viewer, correction, transaction));
-  const where = { memberId: correction.memberId };
-  const entry = entryId && (await entries.find(viewer, entryId, { where, transaction }));
+  const only = ofMembers(correction.memberId);
+  const entry = entryId && (await entries.find(viewer, entryId, { only, transaction }));
   const { clockIn, clockOut } = entry && !correction.entryId ? widening(entry, correction) : correction;
   const previous = { previousClockIn: entry?.clockIn, previousClockOut: entry?.clockOut };
   return { entry, columns: { entryId, clockIn, clockOut, ...previous } };

@@ -14,7 +14,7 @@ import { conflict } from '../../core/errors.js';
 import { takeBackMissed } from './missed.js';
 import { Entry } from './models.js';
 import { markMissed, placeAll } from './placing.js';
-import { entries, touching } from './policy.js';
+import { announcePunch, entries, ofMembers, touching } from './policy.js';
 import { attendanceAuthority, presentEntry } from './reading.js';
 
 const place = batched(placeAll);
@@ -73,7 +73,7 @@ export async function clockIn(viewer, punch) {
     clockSkewed: isClockOff(punch, arrivedAt),
   };
   const stored = (await insertIfFree(entry)) ?? (await reconsider(viewer, entry));
-  entries.announce(stored);
+  announcePunch(stored);
   return presentEntry(await attendanceAuthority(viewer), stored);
 }
 
@@ -88,7 +88,7 @@ export async function clockOut(viewer, punch) {
   const arrivedAt = new Date();
   if (punch.offline) await markMissed({ memberId: viewer.id });
   const stored = await transact(async (transaction) => {
-    const entry = await entries.find(viewer, punch.entryId, { where: { memberId: viewer.id }, transaction });
+    const entry = await entries.find(viewer, punch.entryId, { only: ofMembers(viewer.id), transaction });
     const outcome = afterClockOut(entry, punchTime(punch, arrivedAt));
     if (hasHeard(entry, punch, outcome)) return entry;
     if (isSettled(entry)) {
@@ -102,7 +102,7 @@ export async function clockOut(viewer, punch) {
       clockSkewed: entry.clockSkewed || isClockOff(punch, arrivedAt),
     };
     if (outcome.status === 'closed') await takeBackMissed(entry, transaction);
-    entries.announce(entry, transaction);
+    announcePunch(entry, transaction);
     return update(Entry, entry, { ...outcome, ...trace }, transaction);
   });
   return presentEntry(await attendanceAuthority(viewer), stored);

@@ -42,7 +42,10 @@ export const getEntry = async (viewer, id) =>
   presentEntry(await attendanceAuthority(viewer), await entries.find(viewer, id));
 
 const summed = (viewer, where) =>
-  entries.all(viewer, { where, attributes: [[literal('coalesce(sum(hours), 0)'), 'hours']] });
+  entries.all(viewer, {
+    where: allOf(where, { status: 'closed' }),
+    attributes: [[literal('coalesce(sum(hours), 0)'), 'hours']],
+  });
 
 /** The conditions of a list's query. */
 export async function filtered(viewer, query) {

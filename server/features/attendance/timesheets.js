@@ -2,13 +2,13 @@ import { currentDay, daysOf, PRESENCE_GROUPS } from '@cadran/common/attendance/d
 import { totalHours } from '@cadran/common/attendance/entries.js';
 import { addDays, dateIn, instantAt, weekOf } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
-import { allOf } from '../../core/database/lists.js';
 import { indexBy } from '../../core/database/records.js';
+import { mapInTurns } from '../../core/turns.js';
 import { timeOffOf } from '../leave/calendar.js';
 import { peopleIn, presentPerson } from '../members/people.js';
 import { shiftsOf } from '../shifts/schedule.js';
 import { todayFor } from '../workspace/service.js';
-import { datedWithin, entries } from './policy.js';
+import { entriesOver } from './policy.js';
 import { attendanceAuthority, countMissed, presentEntries } from './reading.js';
 
 const people = peopleIn('attendance');
@@ -33,7 +33,7 @@ export const BRIEF = [
 export async function loadSheets(viewer, memberId, dates, attributes) {
   const [timeOffFor, ...found] = await Promise.all([
     timeOffOf(viewer, [memberId].flat(), dates),
-    entries.all(viewer, { attributes, where: allOf({ memberId }, datedWithin(dates)) }),
+    entriesOver(viewer, memberId, dates, attributes),
     shiftsOf(memberId, dates),
   ]);
   const [entriesOf, shiftsFor] = found.map((rows) => indexBy(rows, 'memberId'));
@@ -121,7 +121,9 @@ export async function listPresence(viewer, query) {
   const ids = await people.activeIds(viewer);
   const sheetOf = await loadSheets(viewer, ids, { from: addDays(today, -2), to: addDays(today, 1) }, BRIEF);
   const now = Date.now();
-  const days = new Map(ids.map((id) => [id, currentDay(sheetOf(id), viewer.workspace.timeZone, now)]));
+  const days = new Map(
+    await mapInTurns(ids, (id) => [id, currentDay(sheetOf(id), viewer.workspace.timeZone, now)]),
+  );
   const idsIn = (group) => ids.filter((id) => PRESENCE_GROUPS[group](days.get(id)));
 
   const page = await people.page(viewer, query, { ids: query.group ? idsIn(query.group) : ids });

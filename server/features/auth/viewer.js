@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { MINUTE, ms } from '@cadran/common/time.js';
-import { findAccount } from '../members/accounts.js';
+import { batchedById } from '../../core/database/batches.js';
+import { accountById } from '../members/accounts.js';
 import { avatarOf } from '../members/directory.js';
 import { reportIdsOf } from '../members/hierarchy.js';
 import { profileOf } from '../members/service.js';
@@ -17,9 +18,12 @@ export async function viewerOf(member, workspace) {
   return { ...profile, profile, photoId: member.photoId, workspace, permissions, reportIds, accessVersion };
 }
 
+// After a restart, or a change of permissions, a whole company's viewers are loaded at once.
+const sessionById = batchedById(Session);
+
 export async function loadViewer({ sessionId, memberId }, workspace) {
-  const session = await Session.findByPk(sessionId);
-  const member = session && (await findAccount({ id: memberId }));
+  const session = await sessionById(sessionId);
+  const member = session && (await accountById(memberId));
   if (!member || member.signInEpoch !== session.epoch) return null;
   return { ...(await viewerOf(member, workspace)), sessionId, codeUsedAt: session.codeUsedAt };
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { Op } from 'sequelize';
 import sql from 'sql-template-tag';
 import { takeTurn, transact } from '../../core/database/connection.js';
-import { updateAll } from '../../core/database/records.js';
+import { findById, updateAll } from '../../core/database/records.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { forbidden } from '../../core/errors.js';
 import { FileItem } from './models.js';
@@ -47,7 +47,7 @@ export const changeItem = async (viewer, ...change) =>
  * and only while no folder above it is in the bin too.
  */
 export async function place({ id, parentId }, before, transaction) {
-  const above = parentId && (await FileItem.findByPk(parentId, { transaction }));
+  const above = parentId && (await findById(FileItem, parentId, { transaction }));
   const [ancestors, readers, editors] = above
     ? [[...above.ancestorIds, parentId], above.readerIds, [...above.editorIds, ...above.sharedToEdit]]
     : [[], [], []];
@@ -76,7 +76,7 @@ export async function place({ id, parentId }, before, transaction) {
       SELECT DISTINCT unnest("sharedWith") AS id FROM placed`,
     transaction,
   );
-  const item = await FileItem.findByPk(id, { transaction });
+  const item = await findById(FileItem, id, { transaction });
   const readerIds = [...before.readerIds, ...sharedBeneath.map((reader) => reader.id)];
   files.announce(item, transaction, { ...before, readerIds });
   return item;

@@ -21,7 +21,7 @@ const isNotOthersDraft = (viewer, table = '') =>
 /** The usual policy, but for a draft, which is its author's alone whatever anyone's scope. */
 export const expenses = {
   ...{ model, module, ownersOf },
-  find: (viewer, id, options) => inScope.find(viewer, id, withoutOthersDrafts(viewer, options)),
+  find: (viewer, id, options) => inScope.find(viewer, id, { ...options, only: isNotOthersDraft(viewer) }),
   all: (viewer, options) => inScope.all(viewer, withoutOthersDrafts(viewer, options)),
   shows: (viewer, alias) => every(inScope.shows(viewer, alias), isNotOthersDraft(viewer, `${alias}.`)),
   byOwner: (viewer, select, filter) =>

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { reaches } from '../../core/access/policy.js';
 import { indexBy } from '../../core/database/records.js';
-import { every, rowsOf } from '../../core/database/statements.js';
+import { every, isAmong, rowsOf } from '../../core/database/statements.js';
 import { STANDS } from './policy.js';
 
 const holidaysWithin = (workspaceId, { from, to }) => sql`SELECT date, name FROM holidays
@@ -12,7 +12,7 @@ const holidaysWithin = (workspaceId, { from, to }) => sql`SELECT date, name FROM
 const leaveWithin = (memberIds, { from, to }, condition) => sql`
   SELECT id, "memberId", status, type, start, "end", half FROM leave_requests
   WHERE ${every(
-    memberIds.length === 1 ? sql`"memberId" = ${memberIds[0]}` : sql`"memberId" = ANY(${memberIds})`,
+    isAmong(sql`"memberId"`, memberIds),
     sql`"end" >= ${from}`,
     to && sql`start <= ${to}`,
     condition,

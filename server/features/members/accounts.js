@@ -1,5 +1,6 @@
 // A member as signing in needs them. There is no viewer yet, so no policy applies.
 import { hash, verify } from '@node-rs/argon2';
+import { batchedById } from '../../core/database/batches.js';
 import { update } from '../../core/database/records.js';
 import { Member } from './models.js';
 import { ACTIVE } from './people.js';
@@ -13,6 +14,8 @@ export const hashPassword = (password) => hash(normalised(password));
 /** The active member with this `{ id }` or `{ workspaceId, email }`, or null. A transaction locks them. */
 export const findAccount = (where, transaction) =>
   Member.findOne({ where: { ...where, ...ACTIVE }, transaction, lock: transaction?.LOCK.NO_KEY_UPDATE });
+
+export const accountById = batchedById(Member, ACTIVE);
 
 export async function findByPassword(where, password) {
   const member = await findAccount(where);

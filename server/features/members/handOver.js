@@ -37,7 +37,7 @@ function demandFit(viewer, heir, { name, need }) {
 export async function settleHoldings(viewer, leaver, heirId, transaction) {
   const heir = heirId && (await heirOf(viewer, leaver, heirId, transaction));
   const held = {};
-  for (const holding of holdings) {
+  for (const holding of holdings.filter(({ handOver, end }) => (heir && handOver) || end)) {
     const count = await holding.count(leaver, transaction);
     if (count === 0) continue;
     if (heir && holding.handOver) {

@@ -1,3 +1,5 @@
+import { batched } from '../../core/database/batches.js';
+import { indexBy } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 import { ACTIVE, demandColleagues } from './people.js';
@@ -33,11 +35,9 @@ export async function demandAnAdminLeft({ workspaceId }, transaction) {
 }
 
 /** Deactivated reports count too: their history stays with their manager. */
-export async function reportIdsOf(member) {
-  const reports = await Member.findAll({
-    attributes: ['id'],
-    where: { managerId: member.id },
-    order: ['id'],
-  });
-  return reports.map((report) => report.id);
-}
+export const reportIdsOf = batched(async (members) => {
+  const where = { managerId: members.map(({ id }) => id) };
+  const reports = await Member.findAll({ attributes: ['id', 'managerId'], where, order: ['id'] });
+  const reportsOf = indexBy(reports, 'managerId');
+  return members.map((member) => reportsOf(member.id).map(({ id }) => id));
+});

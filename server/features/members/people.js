@@ -104,14 +104,20 @@ export async function accessOf(workspace, ids, transaction) {
 
 const APPROVERS = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL
   AND (role = ANY($3) OR (id = $4 AND role = ANY($5)))`;
+const ONE_APPROVER = `${APPROVERS} LIMIT 1`;
 
 const rolesApproving = ({ roles }, module, scope) =>
   ROLES.filter((role) => roles[role][module].scope === scope && allows(roles[role], `${module}.approve`));
 
-/** Who is to decide on a member's records of `module`: their manager if allowed to, else all others who are. */
-export async function approversOf({ id, managerId, workspace }, module, transaction) {
+function approversFound(statement, { id, managerId, workspace }, module, transaction) {
   const [overAll, overTeam] = ['all', 'team'].map((scope) => rolesApproving(workspace, module, scope));
-  const found = await runPrepared(APPROVERS, [workspace.id, id, overAll, managerId, overTeam], transaction);
+  return runPrepared(statement, [workspace.id, id, overAll, managerId, overTeam], transaction);
+}
+
+/** Who is to decide on a member's records of `module`: their manager if allowed to, else all others who are. */
+export async function approversOf(member, module, transaction) {
+  const { managerId } = member;
+  const found = await approversFound(APPROVERS, member, module, transaction);
   const ids = found.map((approver) => approver.id);
   return ids.includes(managerId) ? [managerId] : ids;
 }
@@ -121,5 +127,5 @@ export async function hasApprover(viewer, module) {
   // A workspace always has an active administrator.
   if (viewer.role !== 'admin' && rolesApproving(viewer.workspace, module, 'all').includes('admin'))
     return true;
-  return (await approversOf(viewer, module)).length > 0;
+  return (await approversFound(ONE_APPROVER, viewer, module)).length > 0;
 }

@@ -1,10 +1,12 @@
 // Shifts as other services need them, for members whom the caller has already been allowed to see.
 import { remainsOf } from '@cadran/common/attendance/shifts.js';
 import { Op } from 'sequelize';
+import sql, { raw } from 'sql-template-tag';
 import { definePolicy } from '../../core/access/policy.js';
-import { quoted, runPrepared, takeTurn } from '../../core/database/connection.js';
+import { quoted, takeTurn } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
 import { insertAll, newRecord, pick } from '../../core/database/records.js';
+import { isAmong, rowsOf } from '../../core/database/statements.js';
 import { recordAudit } from '../audit/service.js';
 import { Shift } from './models.js';
 
@@ -14,12 +16,15 @@ export const PATTERN = ['start', 'end', 'weekdays', 'validFrom', 'validTo', 'one
 
 export const notEndedBefore = (date) => ({ validTo: { [Op.or]: [null, { [Op.gte]: date }] } });
 
-const SHIFTS_BETWEEN = `SELECT "memberId", ${quoted(PATTERN)} FROM shifts
-  WHERE "memberId" = ANY($1) AND coalesce("validTo" >= $2, true) AND coalesce("validFrom" <= $3, true)`;
+const SCHEDULED = raw(quoted(['memberId', ...PATTERN]));
 
 /** The shifts of one or several members that apply on or after `from`, and by `to` if given. */
 export const shiftsOf = (memberId, { from, to }, transaction) =>
-  runPrepared(SHIFTS_BETWEEN, [[memberId].flat(), from, to], transaction);
+  rowsOf(
+    sql`SELECT ${SCHEDULED} FROM shifts WHERE ${isAmong(sql`"memberId"`, [memberId].flat())}
+      AND coalesce("validTo" >= ${from}, true) AND coalesce("validFrom" <= ${to}, true)`,
+    transaction,
+  );
 
 export const takeShiftsTurn = (viewer, transaction) => takeTurn(`shifts ${viewer.workspaceId}`, transaction);
 
