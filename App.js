@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Shell } from './src/navigation/Shell.js';
@@ -41,11 +40,9 @@ export function App({ platform, WebSocket = globalThis.WebSocket, adapter, openP
   return (
     <PlatformContext value={platform}>
       <Provider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <Shell />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <Shell />
+        </SafeAreaProvider>
       </Provider>
     </PlatformContext>
   );

@@ -11,11 +11,18 @@ const interpolate = (i18n, message, params) =>
     (placeholder, name) => params[name] ?? i18n.missingPlaceholder(i18n, placeholder, message, params),
   );
 
+// The library's `store` copies every phrase, which a phone would pay for at each start.
+function joined(all, more) {
+  const both = { ...all };
+  for (const key in more) both[key] = typeof all[key] === 'object' ? joined(all[key], more[key]) : more[key];
+  return both;
+}
+
 /** Joins catalogues, each `{ en, fr }`, and gives one `t(key, params)` for each locale. */
 export function createTranslators(catalogues) {
   const i18n = new I18n();
+  i18n.translations = catalogues.reduce(joined, invalid);
   i18n.interpolate = interpolate;
-  [invalid, ...catalogues].forEach((catalogue) => i18n.store(catalogue));
   // French counts everything below two as singular: 0 heure, 1,5 heure.
   i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
   return Object.fromEntries(

@@ -9,7 +9,7 @@ import { Text } from './Text.js';
 export function Badge({ icon, tone, text }) {
   const { tones } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.badge, tones[tone].wash]}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
       <Text variant="labelMedium" tone={tone} style={styles.text}>
         {text}

@@ -8,12 +8,10 @@ import { Text } from './Text.js';
  * A card of `rows` packs them, as they bring their own padding.
  */
 export function Card({ title, aside, rows, edge, style, children }) {
-  const { colors, tones } = useTheme();
+  const { card, tones } = useTheme();
   const edged = edge && { borderLeftWidth: SPACE.xs, borderLeftColor: tones[edge].color };
   return (
-    <View
-      style={[styles.card, rows && styles.rows, { backgroundColor: colors.surfaceVariant }, edged, style]}
-    >
+    <View style={[styles.card, rows && styles.rows, card, edged, style]}>
       {Boolean(title) && (
         <View style={[styles.head, rows && styles.headOfRows]}>
           <Text role="heading" aria-level={2} variant="titleMedium" bold style={styles.title}>

@@ -47,6 +47,9 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
     <FlatList
       data={list.items}
       renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       onEndReached={list.loadMore}
       ListEmptyComponent={

@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
+import { usePlatform } from '../platform/context.js';
 import { UploadsSign } from '../screens/uploads/UploadsSign.js';
+import { dotted } from '../utils/text.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { OfflineBanner } from './OfflineBanner.js';
@@ -49,7 +51,8 @@ export function PageFrame({ title, root, lead, aside, add, pinned, children }) {
   const insets = useSafeAreaInsets();
   const clear = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const { namePage } = usePlatform();
+  useFocusEffect(useCallback(() => namePage?.(dotted(title, t('common.appName'))), [namePage, title, t]));
 
   return (
     <KeyboardAvoidingView

@@ -1,16 +1,19 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Searchbar, useTheme } from 'react-native-paper';
-import { RADIUS } from '../constants/themes.js';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
+import { IconButton } from './Button.js';
+import { Icon } from './Icon.js';
 
 const PAUSE_MS = 200;
 
 /** Calls `onSearch` with the words, or with nothing, once typing pauses. */
 export function SearchField({ label, initial = '', autoFocus, onSearch }) {
   const t = useT();
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
+  const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState(initial);
 
   useEffect(() => {
@@ -18,25 +21,41 @@ export function SearchField({ label, initial = '', autoFocus, onSearch }) {
     return () => clearTimeout(timer);
   }, [typed, onSearch]);
 
+  const borderColor = focused ? colors.primary : colors.outline;
   return (
-    <Searchbar
-      value={typed}
-      onChangeText={setTyped}
-      placeholder={label}
-      aria-label={label}
-      searchAccessibilityLabel={t('common.search')}
-      clearAccessibilityLabel={t('common.clear')}
-      autoFocus={autoFocus}
-      autoCorrect={false}
-      maxLength={LIMITS.name}
-      placeholderTextColor={colors.onSurfaceVariant}
-      inputStyle={[styles.input, { color: colors.onSurface }]}
-      style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-    />
+    <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        value={typed}
+        onChangeText={setTyped}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        placeholder={label}
+        aria-label={label}
+        returnKeyType="search"
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        maxLength={LIMITS.name}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        style={[styles.input, { color: colors.onSurface, fontFamily: fonts.default.fontFamily }]}
+      />
+      {Boolean(typed) && <IconButton icon="close" label={t('common.clear')} onPress={() => setTyped('')} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { borderRadius: RADIUS.md, borderWidth: 1 },
-  input: { minHeight: 48, minWidth: 0 },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 14,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+  // The frame shows the focus.
+  input: { flex: 1, minHeight: 50, minWidth: 0, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { DefaultTheme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, round: 999 };
@@ -47,10 +48,16 @@ const DARK = {
   },
 };
 
-function paperTheme(base, palette, inverse) {
+// A browser draws a style from a sheet much faster than one that is written in place.
+const toneOf = ([color, tint, light], onFill) => ({
+  ...{ color, tint, light, onFill },
+  ...StyleSheet.create({ ink: { color }, wash: { backgroundColor: tint } }),
+});
+
+function paperTheme(palette, inverse) {
   const { page, bar, card, text, divider, outline, onFill, accents } = palette;
   const tones = Object.fromEntries(
-    Object.entries(accents).map(([name, [color, tint, light]]) => [name, { color, tint, light, onFill }]),
+    Object.entries(accents).map(([name, accent]) => [name, toneOf(accent, onFill)]),
   );
   const role = (name, Name, { color, tint }) => ({
     [name]: color,
@@ -60,7 +67,9 @@ function paperTheme(base, palette, inverse) {
   });
 
   return {
-    ...base,
+    ...DefaultTheme,
+    ...(palette === DARK && { dark: true, mode: 'adaptive' }),
+    ...StyleSheet.create({ ink: { color: text }, card: { backgroundColor: card } }),
     tones,
     colors: {
       ...role('primary', 'Primary', tones.blue),
@@ -96,6 +105,6 @@ function paperTheme(base, palette, inverse) {
 }
 
 export const THEMES = {
-  light: paperTheme(MD3LightTheme, LIGHT, DARK),
-  dark: paperTheme(MD3DarkTheme, DARK, LIGHT),
+  light: paperTheme(LIGHT, DARK),
+  dark: paperTheme(DARK, LIGHT),
 };

@@ -12,7 +12,6 @@ import { usePlatform } from '../platform/context.js';
 import { ENTRY_STEPS } from '../screens/auth/navigation.js';
 import { useInvitationLinks } from '../screens/auth/useInvitationLinks.js';
 import { Banners } from '../screens/notifications/Banners.js';
-import { dotted } from '../utils/text.js';
 import { SCREENS } from './areas.js';
 import { ScreensContext } from './context.js';
 import { linkingFor } from './linking.js';
@@ -62,7 +61,6 @@ const navigationTheme = ({ dark, colors }) => ({
 });
 
 export function Navigator() {
-  const t = useT();
   const paperTheme = useTheme();
   const { links } = usePlatform();
   const linking = useMemo(() => linkingFor(links), [links]);
@@ -84,16 +82,11 @@ export function Navigator() {
   );
 
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={theme}
-      documentTitle={{ formatter: (options) => dotted(options?.title, t('common.appName')) }}
-    >
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       {/* A link that was opened before signing in is followed afterwards. */}
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         screenLayout={screenLayout}
-
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {step ? <Stack.Screen name={step.name} getComponent={step.getComponent} /> : memberScreens}

@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-// In a browser the other screens' controls would stay within reach of the keyboard.
 export function OnlyInFront({ children }) {
-  return <View style={{ flex: 1, visibility: useIsFocused() ? 'visible' : 'hidden' }}>{children}</View>;
+  return <View style={[styles.screen, !useIsFocused() && styles.behind]}>{children}</View>;
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // A browser would go on styling the other screens, and keep their controls within reach of the keyboard.
+  behind: Platform.select({ web: { visibility: 'hidden', contentVisibility: 'hidden' }, default: {} }),
+});

@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { CrashGuard } from '../components/CrashGuard.js';
-import { Icon } from '../components/Icon.js';
+import { Icon, useIconsSettled } from '../components/Icon.js';
 import { Toasts } from '../components/Toasts.js';
 import { THEMES } from '../constants/themes.js';
 import { usePlatform } from '../platform/context.js';
@@ -18,7 +18,8 @@ const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 /** Dresses the screens in the chosen theme, once the device's storage has been read. */
 export function Shell() {
   const platform = usePlatform();
-  const ready = useSelector((state) => state.status.ready);
+  const restored = useSelector((state) => state.status.ready);
+  const ready = useIconsSettled() && restored;
   const { theme: choice, language } = useSelector((state) => state.preferences);
   const system = useColorScheme();
   const dark = (choice === 'system' ? system : choice) === 'dark';

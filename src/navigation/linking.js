@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { ENTRY_STEPS } from '../screens/auth/navigation.js';
 import { SCREENS } from './areas.js';
 import { TABS } from './Tabs.js';
@@ -10,9 +11,14 @@ const parsersOf = (params = {}) =>
 const addressesOf = (screens) =>
   Object.fromEntries(screens.map(({ name, path, params }) => [name, { path, parse: parsersOf(params) }]));
 
+const AT_HOME = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home' }] } }] };
+
 /** Every screen's address. Whichever one is opened, the tabs lie beneath it. */
 export const linkingFor = ({ prefixes, path }) => ({
   prefixes,
+  // Most starts are at Home, and need not wait for a pattern to be made of every address.
+  getStateFromPath: (address, config) =>
+    address.replaceAll('/', '') === path ? AT_HOME : getStateFromPath(address, config),
   config: {
     path,
     initialRouteName: 'Tabs',

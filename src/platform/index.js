@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 // The bundler resolves this choice, so neither side's modules reach the other's bundle.
@@ -7,15 +7,11 @@ const loadAdapters = () =>
 
 /** A root component that gives `Component` this device's adapters, as `platform`. */
 export function withPlatform(Component) {
-  const Loaded = lazy(async () => {
-    const { platform } = await loadAdapters();
-    return { default: () => <Component platform={platform} /> };
-  });
+  const loading = loadAdapters();
+  // Not through Suspense, which would hold the app back for 300 ms.
   return function Root() {
-    return (
-      <Suspense>
-        <Loaded />
-      </Suspense>
-    );
+    const [adapters, setAdapters] = useState();
+    useEffect(() => void loading.then(setAdapters), []);
+    return adapters && <Component platform={adapters.platform} />;
   };
 }

@@ -44,6 +44,8 @@ export const platform = {
   keepForOffline: () =>
     navigator.serviceWorker?.register('/app/offline.js', { scope: '/app' }).catch(() => null),
 
+  namePage: (title) => void (document.title = title),
+
   describePage({ language, dark }) {
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = dark ? 'dark' : 'light';

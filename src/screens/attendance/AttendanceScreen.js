@@ -3,6 +3,7 @@ import { placeEntry, totalHours } from '@cadran/common/attendance/entries.js';
 import { ButtonPair, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Figures } from '../../components/Figures.js';
+import { Later } from '../../components/Later.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Page } from '../../components/Page.js';
 import { WeekBanner } from '../../components/WeekBanner.js';
@@ -98,7 +99,9 @@ export function AttendanceScreen({ navigation, route }) {
           <>
             <WeekFigures days={days} />
             {own && <OwnActions navigation={navigation} />}
-            <DayList days={days} onFill={addEntry || askFor || undefined} />
+            <Later>
+              <DayList days={days} onFill={addEntry || askFor || undefined} />
+            </Later>
           </>
         );
       }}

@@ -1,6 +1,7 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { Later } from '../../components/Later.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
@@ -68,31 +69,35 @@ export function HomeScreen({ navigation }) {
       query={home}
     >
       {(data) => (
-        <Appear>
+        <>
           {sheet ? (
             <Today sheet={sheet} />
           ) : (
             <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
           )}
-          <SetupOffer />
-          <RefusedPunches entries={sheet?.entries} />
-          {sheet && <ReminderOffer sheet={sheet} />}
-          <RefusedItems />
-          {data.meetings && <MeetingsToday meetings={data.meetings} />}
-          {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
-          {may('requests.approve') && <ToReview home={data} />}
-          {sheet && <WeekCard sheet={sheet} />}
-          <TimeOff sheet={sheet} />
-          {me.mustChangePassword && (
-            <Notice tone="orange" message={t('password.stillFirst')}>
-              <Button
-                tone="orange"
-                label={t('password.change')}
-                onPress={() => navigation.navigate('Password')}
-              />
-            </Notice>
-          )}
-        </Appear>
+          <Later>
+            <Appear>
+              <SetupOffer />
+              <RefusedPunches entries={sheet?.entries} />
+              {sheet && <ReminderOffer sheet={sheet} />}
+              <RefusedItems />
+              {data.meetings && <MeetingsToday meetings={data.meetings} />}
+              {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
+              {may('requests.approve') && <ToReview home={data} />}
+              {sheet && <WeekCard sheet={sheet} />}
+              <TimeOff sheet={sheet} />
+              {me.mustChangePassword && (
+                <Notice tone="orange" message={t('password.stillFirst')}>
+                  <Button
+                    tone="orange"
+                    label={t('password.change')}
+                    onPress={() => navigation.navigate('Password')}
+                  />
+                </Notice>
+              )}
+            </Appear>
+          </Later>
+        </>
       )}
     </Page>
   );

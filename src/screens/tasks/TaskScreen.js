@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { Folded } from '../../components/Folded.js';
+import { Later } from '../../components/Later.js';
 import { Page } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
@@ -70,27 +71,25 @@ export function TaskScreen({ navigation, route }) {
           <RefusedItems recordId={id} />
           <Summary task={task} />
           <TaskDetails task={task} onEdit={edit} />
-          {!task.parentId && <Subtasks task={task} />}
-          <TaskTime task={task} />
-          <Comments
-            target={{ id, title: task.title, module: 'tasks' }}
-
-            open={task.can.edit}
-          />
-          {Boolean(task.createdByName) && (
-            <Text variant="bodySmall" tone="grey" centred>
-              {t('tasks.addedBy', { name: task.createdByName, moment: format.moment(task.createdAt) })}
-            </Text>
-          )}
-          {task.can.delete && (
-            <DeleteButton
-              id={id}
-              endpoint={workApi.deleteTask}
-              label={t('tasks.delete')}
-              message={t('tasks.deleteMessage')}
-              done={t('tasks.deleted')}
-            />
-          )}
+          <Later>
+            {!task.parentId && <Subtasks task={task} />}
+            <TaskTime task={task} />
+            <Comments target={{ id, title: task.title, module: 'tasks' }} open={task.can.edit} />
+            {Boolean(task.createdByName) && (
+              <Text variant="bodySmall" tone="grey" centred>
+                {t('tasks.addedBy', { name: task.createdByName, moment: format.moment(task.createdAt) })}
+              </Text>
+            )}
+            {task.can.delete && (
+              <DeleteButton
+                id={id}
+                endpoint={workApi.deleteTask}
+                label={t('tasks.delete')}
+                message={t('tasks.deleteMessage')}
+                done={t('tasks.deleted')}
+              />
+            )}
+          </Later>
         </>
       )}
     </Page>
