@@ -17,7 +17,7 @@ const SOURCE = path.resolve(import.meta.dirname, '../../src');
 const DECLARATIONS = /^(screens\/(?!auth\/)\w+\/navigation|navigation\/Tabs)\.js$/;
 
 // Node can't load the screens, so this reads their declarations. test/phone holds it to the app's own list.
-const declaredScreens = () =>
+export const declaredScreens = () =>
   readdirSync(SOURCE, { recursive: true })
     .filter((file) => DECLARATIONS.test(file.replaceAll(path.sep, '/')))
     .map((file) => readFileSync(path.join(SOURCE, file), 'utf8'))
