@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
+import { Server as Listener } from 'node:net';
 import { SECOND } from '@cadran/common/time.js';
 import express from 'express';
 import helmet from 'helmet';
@@ -8,6 +9,10 @@ import { runtime } from '../runtime.js';
 import { browserApp } from './browserApp.js';
 import { answerFailure } from './failures.js';
 import { handlerOf } from './routes.js';
+
+// A proxy may be sending a write down an idle connection just as that is closed, and cannot repeat it. So it gets
+// this long to use each once more, and to be told in the reply that it is closing.
+const LAST_CALL = 2 * SECOND;
 
 const securityHeaders = helmet({
   contentSecurityPolicy: {
@@ -70,18 +75,21 @@ export function createHttpServer(routes, middleware) {
 }
 
 /** Starts listening. Gives the function that stops, once the requests under way have been answered. */
-export async function listen(server, { host, port, stopSeconds }) {
+export async function listen(server, { host, port, stopSeconds, trustProxy }) {
   try {
     await once(server.listen({ host, port, backlog: 4096 }), 'listening');
   } catch (error) {
     throw new StartError(`Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`);
   }
   return async () => {
+    const idleUntil = performance.now() + (trustProxy ? LAST_CALL : 0);
+    server.prependListener('request', (req, res) => res.setHeader('Connection', 'close'));
     const timers = [
-      setInterval(() => server.closeIdleConnections(), 50),
+      setInterval(() => performance.now() > idleUntil && server.closeIdleConnections(), 50),
       setTimeout(() => server.closeAllConnections(), stopSeconds * SECOND),
     ];
-    await once(server.close(), 'close');
+    // An HTTP server's own `close` would end the idle connections at once.
+    await once(Listener.prototype.close.call(server), 'close');
     timers.forEach(clearTimeout);
   };
 }
