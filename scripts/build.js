@@ -1,5 +1,5 @@
 // Builds the browser app into dist/, with its service worker and a compressed copy of each file.
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -26,6 +26,7 @@ for (const file of files.map((name) => path.join(DIST, name))) {
 const build = {
   name: `cadran-${fingerprint.digest('hex').slice(0, 16)}`,
   files: files.map((file) => `/app/${file.replaceAll(path.sep, '/')}`),
+  page: `sha256-${hash('sha256', readFileSync(path.join(DIST, 'index.html')), 'base64')}`,
 };
 const worker = readFileSync(path.join(ROOT, 'src/platform/browser/offlineWorker.js'), 'utf8');
 writeFileSync(path.join(DIST, 'offline.js'), `const BUILD = ${JSON.stringify(build)};\n${worker}`);

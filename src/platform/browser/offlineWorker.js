@@ -1,11 +1,15 @@
 /* global BUILD */
 // The service worker that lets the browser app start with no network. It keeps the app's own files and
-// nothing else. scripts/build.js puts `BUILD`, this build's `{ name, files }`, in front of it.
+// nothing else. scripts/build.js puts `BUILD`, this build's `{ name, files }` and the hash of its `page`, in front of it.
 
 const PAGE = '/app/index.html';
 
 self.addEventListener('install', (event) => {
-  event.waitUntil(caches.open(BUILD.name).then((cache) => cache.addAll(BUILD.files)));
+  // During an upgrade another server may answer with its own page. That fails the install, until the next start.
+  const requests = BUILD.files.map(
+    (path) => new Request(path, { integrity: path === PAGE ? BUILD.page : '' }),
+  );
+  event.waitUntil(caches.open(BUILD.name).then((cache) => cache.addAll(requests)));
   self.skipWaiting();
 });
 
