@@ -11,9 +11,10 @@ const AT_ONCE = 8;
 export async function measure(file, { signal, length = Infinity, onPiece }) {
   const hash = createHash('sha256');
   let size = 0;
-  for await (const read of createReadStream(file, { highWaterMark: MIB })) {
+  // With an `end`, a small file takes a small buffer.
+  const end = Math.max(0, Math.min(length, (await fs.stat(file)).size) - 1);
+  for await (const piece of createReadStream(file, { end, highWaterMark: MIB })) {
     signal.throwIfAborted();
-    const piece = read.subarray(0, length - size);
     hash.update(piece);
     await onPiece?.(piece);
     size += piece.length;

@@ -6,13 +6,13 @@ import { startTool, toDatabase } from './tools.js';
 
 const JOBS = 'graphile_worker';
 // What a server writes before it has a workspace.
-const HOUSEKEEPING = ['migrations', 'rate_limits'];
+const HOUSEKEEPING = ['migrations', 'rate_limits', 'job_leases'];
 
 const notBuiltIn = (namespace) => `${namespace}::regnamespace::text !~ '^(pg_.*|information_schema|${JOBS})$'
   AND oid NOT IN (SELECT objid FROM pg_depend WHERE deptype = 'e')`;
 const TABLES = `SELECT oid::regclass::text AS name FROM pg_class
   WHERE relkind IN ('r', 'p') AND ${notBuiltIn('relnamespace')}`;
-const FUNCTIONS = `SELECT oid::regprocedure::text AS name FROM pg_proc
+const ROUTINES = `SELECT oid::regprocedure::text AS name FROM pg_proc
   WHERE pg_get_userbyid(proowner) = current_user AND ${notBuiltIn('pronamespace')}`;
 const SERVERS = `SELECT FROM pg_stat_activity
   WHERE datname = current_database() AND application_name = 'cadran listener'`;
@@ -21,7 +21,7 @@ const SERVERS = `SELECT FROM pg_stat_activity
 export async function demandEmpty(query) {
   const namesOf = async (text) => (await query(text)).map(({ name }) => name);
   const tables = await namesOf(TABLES);
-  const isCadran = [...HOUSEKEEPING, 'workspaces'].every((name) => tables.includes(name));
+  const isCadran = ['migrations', 'workspaces', 'sign_in_codes'].every((name) => tables.includes(name));
   for (const name of tables) {
     if (isCadran && HOUSEKEEPING.includes(name)) continue;
     if (!isCadran || (await query(`SELECT FROM ${name} LIMIT 1`)).length > 0)
@@ -32,7 +32,7 @@ export async function demandEmpty(query) {
   if ((await query(SERVERS)).length > 0)
     throw new StartError('A Cadran server is running on this database. Stop it first.');
   if (!isCadran) return '';
-  return `DROP SCHEMA IF EXISTS ${JOBS} CASCADE; DROP TABLE ${tables}; DROP FUNCTION ${await namesOf(FUNCTIONS)};`;
+  return `DROP SCHEMA IF EXISTS ${JOBS} CASCADE; DROP TABLE ${tables}; DROP ROUTINE ${await namesOf(ROUTINES)};`;
 }
 
 /**
