@@ -9,6 +9,9 @@ export const folded = (text) =>
     .toLowerCase()
     .replace(/[æœßøłđı]/g, (letter) => PLAINLY[letter]);
 
+/** No script puts over 30 marks on a letter, and normalising them takes the square of their number. */
+export const hasPileOfMarks = (text) => /\p{M}{31}/u.test(text);
+
 export const wordsIn = (text) => folded(text).match(/[^\s'’-]+/g) ?? [];
 
 const NUMBERS = [

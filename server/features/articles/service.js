@@ -1,19 +1,25 @@
-import { articleParser, isTooIntricate, proseOf } from '@cadran/common/prose.js';
 import { folded } from '@cadran/common/text.js';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { recordAudit } from '../audit/service.js';
+import { convert } from '../previews/service.js';
 import { Article } from './models.js';
 import { articles } from './policy.js';
 import { listCategories, presentInFull } from './reading.js';
 
+const PARSER = new URL('./parsing.js', import.meta.url).href;
+// Longer Markdown can take seconds, and hundreds of megabytes.
+const SURELY_CHEAP = 5000;
+
 async function withProse(input) {
   if (input.body === undefined) return input;
-  const { default: markdownIt } = await import('markdown-it');
-  const tokens = articleParser(markdownIt).parse(input.body, {});
-  if (isTooIntricate(tokens)) throw invalid('body', 'invalid.articleBlocks');
-  return { ...input, prose: proseOf(tokens) };
+  const { prose, problem = 'invalid.articleBlocks' } =
+    input.body.length > SURELY_CHEAP
+      ? await convert(input.body, PARSER)
+      : (await import(PARSER)).default(input.body);
+  if (prose === undefined) throw invalid('body', problem);
+  return { ...input, prose };
 }
 
 /** "securite" joins "Sécurité", unless the article is alone there and so may respell it. */

@@ -1,4 +1,4 @@
-// The program that images.js runs for each image.
+// Runs in a process of its own, for images.js.
 import { readFile, stat } from 'node:fs/promises';
 import { MIB } from '@cadran/common/limits.js';
 import { fitted } from '@cadran/common/uploads.js';
@@ -9,6 +9,9 @@ const THUMBNAIL_SIDE = 480;
 
 // Cameras write files with small faults that every viewer forgives.
 const READING = { limitInputPixels: MOST.pixels, failOn: 'error', autoOrient: true };
+
+sharp.concurrency(1);
+sharp.cache(false);
 
 async function openHeic(buffer) {
   const { default: decode } = await import('heic-decode');
@@ -24,19 +27,14 @@ const shrunk = (image, size) =>
     .webp({ quality: 82, effort: 1 })
     .toBuffer();
 
-async function render(file, mime) {
+export default async function render({ file, isHeic }) {
   if ((await stat(file)).size > MOST.bytes) throw new Error('too many bytes');
   // Given bytes and no path, an SVG can't draw other files into itself.
   const bytes = await readFile(file);
-  const still = /^image\/hei[cf]/.test(mime) ? await openHeic(bytes) : sharp(bytes, READING);
+  const still = isHeic ? await openHeic(bytes) : sharp(bytes, READING);
   const { autoOrient: size, pages, delay } = await still.metadata();
   const moves = delay?.length > 1 && size.width * size.height * pages <= MOST.animatedPixels;
   const image = await shrunk(moves ? sharp(bytes, { animated: true }) : still, fitted(size));
   const thumbnail = await shrunk(sharp(image), { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE });
   return { ...size, parts: { image, thumbnail } };
 }
-
-// Listening also keeps this process alive until the server has read the answer.
-process.on('disconnect', () => process.exit());
-sharp.concurrency(1);
-process.send(await render(...process.argv.slice(2)).catch((error) => ({ reason: String(error) })));

@@ -1,4 +1,5 @@
 import { IMPORT_TYPES, importQuery, templateQuery } from '@cadran/common/schemas/imports.js';
+import pLimit from 'p-limit';
 import { sendCsv } from '../../core/csv.js';
 import { route } from '../../core/http/routes.js';
 import { runtime } from '../../core/runtime.js';
@@ -10,6 +11,17 @@ import { outcome } from './replies.js';
 import { importFile } from './service.js';
 
 export const KINDS = [members, assets, payslips];
+
+const AT_ONCE = 3;
+const queues = new Map();
+
+/** A file is held in memory, so those that wait for their turn stay unread. */
+function importInTurn(kind, { viewer, query, body }) {
+  if (!queues.has(viewer.workspaceId)) queues.set(viewer.workspaceId, pLimit(AT_ONCE));
+  return queues.get(viewer.workspaceId)(async () =>
+    importFile(viewer, kind, await bytesOf(viewer, body), query),
+  );
+}
 
 function sendTemplate(kind, { viewer, query: { locale = viewer.locale }, res }) {
   const columns = Object.keys(kind.columns)
@@ -32,6 +44,6 @@ export const routes = KINDS.flatMap((kind) => [
     query: importQuery.extend(kind.options ?? {}),
     takes: IMPORT_TYPES,
     reply: outcome,
-    handle: async ({ viewer, query, body }) => importFile(viewer, kind, await bytesOf(viewer, body), query),
+    handle: (request) => importInTurn(kind, request),
   }),
 ]);

@@ -1,17 +1,14 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { SECOND } from '@cadran/common/time.js';
+import pLimit from 'p-limit';
+import { runApart, TooCostly } from '../../core/apart.js';
 import { ApiError } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
 
 const PATIENCE = 30 * SECOND;
 const MOST_UNDER_WAY = 32;
-const POOL = {
-  filename: new URL('./convert/worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 15 * SECOND,
-  resourceLimits: { maxOldGenerationSizeMb: 256 },
-};
+const AT_ONCE = 2;
+const CONVERTER = new URL('./convert/worker.js', import.meta.url).href;
 
 // The first that matches "<type> <name>". The name only says what a file of no clear type was meant to be.
 const FORMATS = [
@@ -31,24 +28,19 @@ const USUAL_IMAGE = /^image\/(jpeg|png|gif|webp|avif|hei[cf]|tiff|svg\+xml)$/;
 const none = (reason) => ({ kind: 'none', reason });
 const busy = () => new ApiError(429, 'previews_busy', { retryAfter: 5 });
 
-let pool;
-let underWay = 0;
+const inTurn = pLimit(AT_ONCE);
 
-/** Reads a file in another thread. `filename` is the module that does so, if it isn't for a preview. */
-export async function convert(file, filename) {
-  if (underWay >= MOST_UNDER_WAY) throw busy();
-  pool ??= import('piscina').then(({ Piscina }) => new Piscina(POOL));
-  const waitsItsTurn = underWay >= POOL.maxThreads;
-  underWay += 1;
+/** Reads a file in another process. `module` is the one that does so, if it isn't for a preview. */
+export async function convert(file, module = CONVERTER) {
+  const ahead = inTurn.activeCount + inTurn.pendingCount;
+  if (ahead >= MOST_UNDER_WAY) throw busy();
+  const signal = AbortSignal.timeout(PATIENCE);
   try {
-    return await (await pool).run(file, { filename, signal: AbortSignal.timeout(PATIENCE) });
+    return await inTurn(runApart, module, file, { signal });
   } catch (error) {
-    if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') return none('tooComplex');
-    if (error.name !== 'AbortError') throw error;
-    if (waitsItsTurn) throw busy();
+    if (!(error instanceof TooCostly)) throw error;
+    if (signal.aborted && ahead >= AT_ONCE) throw busy();
     return none('tooComplex');
-  } finally {
-    underWay -= 1;
   }
 }
 

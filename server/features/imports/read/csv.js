@@ -5,6 +5,7 @@ import { AS_SAVED, DELIMITERS, encodingOf, NAMED_DELIMITER } from '../../preview
 import { Unreadable } from './table.js';
 
 const PIECE = 4096;
+const ENDLESS_LINE = /^.{1000000}/m;
 const LINE_BREAK = /\r\n?|\n/g;
 
 function* piecesOf(bytes) {
@@ -40,7 +41,9 @@ const hasHalves = (cells) =>
 
 /** The file as each separator would split it. The right one is that which yields the headings. */
 export function readingsOf(bytes) {
-  const text = Buffer.from(iconv.decode(bytes, encodingOf(bytes)).replace(NAMED_DELIMITER, '\n'));
+  const decoded = iconv.decode(bytes, encodingOf(bytes));
+  if (ENDLESS_LINE.test(decoded)) throw new Unreadable('tooComplex');
+  const text = Buffer.from(decoded.replace(NAMED_DELIMITER, '\n'));
   return DELIMITERS.map((delimiter) => ({
     rows: ({ isSkimming } = {}) => rowsOf(text, delimiter, isSkimming),
     maySplitNumber: (cells) => delimiter === ',' && hasHalves(cells),

@@ -94,6 +94,7 @@ export async function findTable(sources, columns, withoutUnit) {
   const filledDown = fillingDown((await source.merges?.())?.filter(({ top }) => top > header.number));
   const rows = [];
   let endsInTotal = false;
+  let characters = 0;
 
   for await (const { number: line, cells: all } of source.rows()) {
     const filled = filledDown(line, all);
@@ -106,6 +107,9 @@ export async function findTable(sources, columns, withoutUnit) {
     // A separator inside a value that isn't quoted moves every later cell. With 12,5 the last may be an empty one.
     const beyond = source.name ? [] : all.slice(header.cells.length);
     const overflows = beyond.some(isFilled) || (beyond.length > 0 && source.maySplitNumber(all));
+    // A workbook can put one long text in every row, and the server would get a copy for each.
+    characters += cells.reduce((sum, cell) => sum + (cell?.text.length ?? 0), 0);
+    if (characters > LIMITS.importBytes) throw new Unreadable('tooLarge');
     if (rows.push({ line, cells, overflows }) > LIMITS.importRows + 1) break;
     endsInTotal = TOTAL.test(plain(label.split(':')[0]));
   }

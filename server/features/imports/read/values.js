@@ -1,4 +1,5 @@
 // From cells as people write them to values as the API takes them.
+import { hasPileOfMarks } from '@cadran/common/text.js';
 import { AMOUNT_READERS } from '@cadran/common/typedAmounts.js';
 import { plain } from '../words.js';
 import { datesIn, monthsIn } from './dates.js';
@@ -20,8 +21,7 @@ const NO_REFERENCE =
 const NOTHING = { text: NO_TEXT, code: NO_REFERENCE, email: NO_REFERENCE, date: NO_REFERENCE };
 
 const tidy = (text) =>
-  text
-    .normalize()
+  (hasPileOfMarks(text) ? text : text.normalize())
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .trim()
     .replace(KEPT_AS_TEXT, '$1$2');
@@ -64,6 +64,7 @@ const UNREAD = {
 function faultOf({ text, number, unsolved }, { type }) {
   if (unsolved || FORMULA_ERROR.test(text)) return ['imports.problems.formula'];
   if (text.includes('\ufffd')) return ['imports.problems.garbled'];
+  if (hasPileOfMarks(text)) return ['invalid.characters'];
   if (OF_DIGITS.includes(type) && (SHORTENED.test(text) || number >= 10 ** EXCEL_DIGITS))
     return ['imports.problems.shortened'];
   return undefined;

@@ -1,4 +1,4 @@
-// Runs in a thread of the previews. The server's thread loads nothing of this folder.
+// Runs in a process of its own, as previews do. The server loads nothing of this folder.
 import { Refusal, withArchive } from '../../previews/convert/archive.js';
 import { withSheets } from '../../previews/convert/workbook.js';
 import { readingsOf } from './csv.js';

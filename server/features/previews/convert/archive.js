@@ -1,9 +1,11 @@
 // Word and Excel files are zips of XML. Both are streamed, so a reader pays only for what it takes.
-import { LIMITS } from '@cadran/common/limits.js';
+import { LIMITS, MIB } from '@cadran/common/limits.js';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 
 const MOST_PARTS = 10_000;
+// A cell of Excel holds 32,767 characters.
+const MOST_BETWEEN_TAGS = 2 * MIB;
 
 /** Its message is the reason why a file isn't shown. */
 export class Refusal extends Error {}
@@ -52,7 +54,10 @@ export async function* elementsOf(archive, part, ...names) {
   parser.on('text', addText);
   parser.on('cdata', addText);
 
+  let sinceTag = 0;
   for await (const bytes of await archive.open(part)) {
+    sinceTag = bytes.includes('<') ? 0 : sinceTag + bytes.length;
+    if (sinceTag > MOST_BETWEEN_TAGS) throw new Refusal('tooComplex');
     parser.write(decoder.decode(bytes, { stream: true }));
     yield* found.splice(0);
   }

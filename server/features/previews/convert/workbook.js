@@ -6,6 +6,7 @@ import { takeRows } from './grid.js';
 
 const PIXELS_PER_CHARACTER = 7;
 const MOST_TABS = 1000;
+const EXCEL_COLUMNS = 16_384;
 const MERGE_OR_DRAWING = /<(?:\w+:)?(?:drawing\s|mergeCell\s+ref=.([A-Z]+)(\d+):([A-Z]+)(\d+)\D)/g;
 
 const columnOf = (reference) =>
@@ -37,7 +38,9 @@ async function* rowsOf(archive, part, readCell, { spans = [], hiddenRows } = {})
     }
     const cells = [];
     for (const cell of children) {
-      cells[cell.attributes.r ? columnOf(cell.attributes.r) : cells.length] = await readCell(cell);
+      const column = cell.attributes.r ? columnOf(cell.attributes.r) : cells.length;
+      if (column >= EXCEL_COLUMNS) throw new Error('A cell lies outside the sheet.');
+      cells[column] = await readCell(cell);
     }
     yield { number, cells };
   }

@@ -1,4 +1,4 @@
-// Runs in a thread of its own. The server's thread loads nothing of this folder.
+// Runs in a process of its own. The server loads nothing of this folder.
 import { readFile } from 'node:fs/promises';
 import { finished } from 'node:stream/promises';
 import { Refusal, withArchive } from './archive.js';
