@@ -8,7 +8,8 @@ const TOO_BIG = { string: 'invalid.tooLong', array: 'invalid.tooMany' };
 
 function messageOf(issue) {
   if (issue.input === undefined || issue.input === null || issue.input === '') return ['invalid.required'];
-  if (issue.message.startsWith('invalid.')) return [issue.message, issue.params];
+  if (issue.message.startsWith('invalid.'))
+    return [issue.message, issue.maximum ? { limit: issue.maximum } : issue.params];
   switch (issue.code) {
     case 'too_small':
       return [TOO_SMALL[issue.origin] ?? 'invalid.tooSmall', { limit: issue.minimum }];

@@ -2,12 +2,17 @@
 import * as z from 'zod';
 import { CURRENCIES } from '../currencies.js';
 import { LIMITS } from '../limits.js';
+import { hasPileOfMarks } from '../text.js';
 import { iso } from '../time.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const storable = (schema) => schema.refine((value) => !UNSTORABLE.test(value), 'invalid.characters');
+export const storable = (schema) =>
+  schema.refine((value) => !UNSTORABLE.test(value) && !hasPileOfMarks(value), {
+    error: 'invalid.characters',
+    abort: true,
+  });
 const thisCentury = (schema) => schema.refine((value) => value.startsWith('20'), 'invalid.century');
 
 export const id = z.guid().toLowerCase();

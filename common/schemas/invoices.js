@@ -28,14 +28,10 @@ const described = z
     clientTaxId: code,
     reference: code.describe("The client's own, such as an order number."),
     lines: z
-      .array(z.unknown())
+      .array(invoiceLine)
+      .max(LIMITS.invoiceLines, 'invalid.tooManyLines')
       .min(1, 'invalid.noLine')
-      .refine((lines) => lines.length <= LIMITS.invoiceLines, {
-        error: 'invalid.tooManyLines',
-        params: { limit: LIMITS.invoiceLines },
-      })
-      .pipe(z.array(invoiceLine))
-      .describe('Each is `{ desc, qty, unitPrice }`. The price of a discount is negative.'),
+      .describe('The price of a discount is negative.'),
     taxRate: z
       .string('invalid.taxRate')
       .regex(/^(0(\.\d{1,6})?|1(\.0{1,6})?)$/, 'invalid.taxRate')

@@ -17,7 +17,7 @@ export const uploadCreate = z
   })
   .refine(
     ({ mime, durationSec }) => !(mime?.startsWith('audio/') && durationSec > LIMITS.voiceNoteSeconds),
-    on('durationSec', 'invalid.tooBig', { limit: LIMITS.voiceNoteSeconds }),
+    on('durationSec', 'invalid.voiceNoteLength', { limit: LIMITS.voiceNoteSeconds / 60 }),
   );
 
 export const chunkPlace = z.object({ offset: z.coerce.number().int().min(0) });
@@ -25,4 +25,4 @@ export const byLink = z.object({ token: z.string().max(LIMITS.name) });
 export const byRendition = byLink.extend({ rendition: z.enum(['thumbnail', 'image']) });
 
 /** The field of a record that takes uploads. */
-export const attachmentIds = z.array(id).max(LIMITS.attachments);
+export const attachmentIds = z.array(id).max(LIMITS.attachments, 'invalid.tooManyFiles');

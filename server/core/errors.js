@@ -14,6 +14,7 @@ export class ApiError extends Error {
 export const unauthenticated = (code = 'unauthenticated') => new ApiError(401, code);
 export const forbidden = (code = 'forbidden') => new ApiError(403, code);
 export const notFound = (code = 'not_found') => new ApiError(404, code);
+export const tooLarge = () => new ApiError(413, 'too_large');
 export const conflict = (code, field) =>
   new ApiError(409, code, field && { fields: { [field]: [`errors.${code}`] } });
 export const invalid = (field, message) => new ApiError(422, 'invalid', { fields: { [field]: [message] } });

@@ -21,5 +21,7 @@ export function refusalFor(error) {
   if (error instanceof ConnectionError || neverAnswered || DOWN.test(code))
     return new ApiError(503, 'unavailable');
   if (code.startsWith('40')) return new ApiError(503, 'busy');
+  // Such as the size of a text's search index, which some characters swell.
+  if (code === '54000') return new ApiError(422, 'too_intricate');
   return refusals.get(constraint)?.();
 }

@@ -7,7 +7,7 @@ import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
 import { createAudience } from './audience.js';
 import { bus, isListening } from './bus.js';
-import { takeCalls } from './calls.js';
+import { CallingSocket, takeCalls } from './calls.js';
 import { hearFrame } from './frames.js';
 import { checkOn, encode, join, withViewer, write } from './outlets.js';
 
@@ -38,6 +38,7 @@ export function serveSockets(server, calls) {
     maxPayload: LIMITS.jsonBytes,
     closeTimeout: 2 * SECOND,
     verifyClient,
+    WebSocket: CallingSocket,
   });
   const closeAll = (code) => sockets.clients.forEach((socket) => socket.close(code));
 

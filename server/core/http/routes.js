@@ -1,10 +1,9 @@
-import { LIMITS } from '@cadran/common/limits.js';
 import { byId } from '@cadran/common/schemas/fields.js';
-import express from 'express';
 import { demand } from '../access/policy.js';
 import { claimsOf } from '../access/tokens.js';
 import { viewerFor } from '../access/viewers.js';
-import { ApiError, notFound, unauthenticated, validate } from '../errors.js';
+import { notFound, unauthenticated, validate } from '../errors.js';
+import { jsonBody, rawBody } from './bodies.js';
 
 /**
  * Declares a route, as in `route('GET /things/:id', { … })`. Validation, the OpenAPI document, the guard
@@ -32,21 +31,6 @@ export function route(name, declaration) {
   };
 }
 
-const parseJson = express.json({ limit: LIMITS.jsonBytes });
-
-async function readBody(req, res) {
-  if (req.is('json') === false && req.headers['content-length'] !== '0') throw new ApiError(422, 'malformed');
-  await new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve())));
-  return req.body ?? {};
-}
-
-function rawBody(req, res) {
-  // What a refusal leaves unread is drained, since closing the connection could lose the answer.
-  res.on('finish', () => req.resume());
-  const length = req.headers['content-length'];
-  return { pieces: req.iterator({ destroyOnReturn: false }), length: length && Number(length) };
-}
-
 const readQuery = (req) => Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''));
 
 function readParams(schema, req) {
@@ -70,7 +54,7 @@ export const handlerOf = (declared) => async (req, res) => {
   const query = declared.query && validate(declared.query, readQuery(req));
   const body = declared.takes
     ? rawBody(req, res)
-    : declared.body && validate(declared.body, await readBody(req, res));
+    : declared.body && (await jsonBody(declared.body, req, res));
 
   const reply = await declared.handle({ viewer, params, query, body, req, res });
   if (declared.gives && !(declared.reply && reply)) return;
