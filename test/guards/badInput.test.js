@@ -1,121 +1,154 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { isUtf8 } from 'node:buffer';
+import { afterEach, mock, test } from 'node:test';
 import { inspect } from 'node:util';
-import { HOUR, iso, ms } from '@cadran/common/time.js';
-import { routes } from '../../server/features/index.js';
-import { everyItem } from '../support/api.js';
-import { times } from '../support/assertions.js';
+import pLimit from 'p-limit';
+import { pathOf } from '../../server/features/attachments/storage.js';
+import { calls, jobs, routes } from '../../server/features/index.js';
+import { everyItem, holdToDeclaration } from '../support/api.js';
 import { setClock } from '../support/clock.js';
 import { createCompany } from '../support/company.js';
-import { fieldsOf, kindOf, NOW, send, TODAY, withValue } from '../support/inputs.js';
+import { NOW } from '../support/inputs.js';
+import { NOT_AN_OBJECT, recodersOf } from '../support/oddEncodings.js';
+import { jsonOf, spoilersOf } from '../support/oddValues.js';
 import { serverForFile } from '../support/server.js';
+import { openSocket } from '../support/socket.js';
+import { until } from '../support/until.js';
+import { sendWire, wireOf } from '../support/wire.js';
 import { readingRoutes, worldOf } from '../support/world.js';
+import { filesOf, watchRows } from '../support/writes.js';
 
+// Jobs wait until the end, so that whatever is written meanwhile is a request's doing.
+const putOff = [];
+for (const job of jobs) {
+  const { run } = job;
+  mock.method(job, 'run', (payload) => putOff.push(() => run(payload)));
+}
+
+// Thousands of commits need not each wait for the disk.
+process.env.PGOPTIONS = '-c synchronous_commit=off';
 setClock(NOW);
 const server = await serverForFile();
 const company = await createCompany(server);
 const { admin, report, workspace } = company;
 const world = worldOf(company);
+const written = await watchRows(server);
 
-// 255 characters that each unfold into several, in an order that doesn't compress.
-const SWELLING = String.fromCodePoint(...times(255, (n) => 0x3300 + (((n * n * n + 7 * n) % 257) % 88)));
-const TEXTS = [
-  '',
-  'a\0b',
-  '\ud800',
-  `'"\\ $1 :id ? %_ %{x}`,
-  '__proto__',
-  '\u0301',
-  SWELLING,
-  'x'.repeat(10_000),
-];
-const DATES = ['0000-01-01', '2027-02-29', '2000-01-01', '2099-12-31', '9999-12-31', '+275760-09-13', NOW];
-const INSTANTS = [
-  '0000-01-01T00:00:00.000Z',
-  '2000-01-01T00:00:00Z',
-  '2099-12-31T23:59:59Z',
-  '2016-12-31T23:59:60Z',
-  ...['24:00:00Z', '20:00:00', '20:00:00+99:99'].map((time) => `${TODAY}T${time}`),
-];
-// Odd ways to write the instant that a valid request holds, which get further than an odd instant does.
-const RESPELLINGS = [
-  (valid) => valid.replace(':00.000Z', '-00:00'),
-  (valid) => valid.replace('000Z', `${'9'.repeat(30)}Z`),
-  (valid) => iso(ms(valid) + 23 * HOUR).replace('Z', '+23:00'),
-];
-const NUMBERS = [-1, 0.5, 2 ** 53, 1e308, 5e-324, 'NaN'];
-const CURSORS = [
-  ...[null, {}, [], [TODAY, 'id']],
-  ...[
-    null,
-    { gt: 1 },
-    ...TEXTS.slice(0, 4),
-    ...DATES,
-    ...INSTANTS,
-    ...RESPELLINGS.map((respell) => respell(iso(NOW))),
-  ].map((key) => [key, randomUUID()]),
-].map((cursor) => Buffer.from(JSON.stringify(cursor)).toString('base64url'));
-const BODIES = [
-  'null',
-  '[]',
-  '{}',
-  '"text"',
-  '{"a":',
-  '{"__proto__":{"id":1}}',
-  '['.repeat(20_000) + ']'.repeat(20_000),
+/** What a refusal is meant to write, by the start of its route's path. */
+const MEANT = [
+  // A failed attempt has to count.
+  ...['/auth/', '/workspaces/check', '/me/password'].map((start) => [start, /^rate_limits/]),
+  // The lease was taken and given back.
+  ['/uploads/:id/chunk', /^attachments\.(lease|changedAt)/],
+  // An entry past its deadline is marked as missed, which a job would otherwise do.
+  ['/attendance/clock-', /^attendance_entries\.status$/],
 ];
 
-function oddValuesFor({ place, name, field }) {
-  const { type, format, enum: choices } = kindOf(field);
-  const byKind = {
-    date: DATES,
-    'date-time': [...INSTANTS, ...RESPELLINGS],
-    uuid: [randomUUID().toUpperCase(), '00000000-0000-0000-0000-000000000000'],
-    string: choices ? ['__proto__'] : TEXTS,
-    integer: NUMBERS,
-    number: NUMBERS,
-    array: [[], [null], [[1]], [0], times(2000, () => randomUUID())],
-  };
-  const wrongTypes =
-    place === 'body' ? [undefined, null, true, 7, ['a'], { a: 1 }, 'x'.repeat(200_000)] : ['7'];
-  return new Set([
-    ...wrongTypes,
-    'a\0b',
-    ...(name === 'cursor' ? CURSORS : (byKind[format] ?? byKind[type] ?? [])),
-  ]);
+const shown = (cause) => inspect(cause, { maxStringLength: 600 });
+
+function assertNoErrorLogged(cause) {
+  const [line] = server.logs.splice(0).filter(({ level }) => level >= 50);
+  if (line) assert.fail(`${line.msg}: ${line.err?.message}, after ${shown(cause)}`);
+}
+afterEach((t) => assertNoErrorLogged(t.name));
+
+async function assertNothingWritten(cause, meant) {
+  const left = (await written()).filter((name) => !meant?.test(name));
+  if (left.length > 0) assert.fail(`Wrote ${left}, though it refused ${shown(cause)}`);
 }
 
-const spoiling = (slot) => (odd) => (input) =>
-  withValue(input, slot, typeof odd === 'function' ? odd(input[slot.place][slot.name] ?? iso(NOW)) : odd);
+// Each route that takes a body writes about a member of its own.
+const inTurn = pLimit(4);
+const hired = await Promise.all(routes.map((route) => (route.body ? inTurn(company.hire) : report)));
 
-/** Functions that each spoil one thing in a valid request. */
-const spoilersOf = (route) => [
-  ...fieldsOf(route).flatMap((slot) => [...oddValuesFor(slot)].map(spoiling(slot))),
-  ...(route.body ? BODIES : []).map((raw) => (input) => ({ ...input, raw })),
-];
-
-for (const route of routes.filter((each) => fieldsOf(each).length > 0)) {
-  test(`${route.name} does not fail on bad input`, async (t) => {
-    t.after(() => admin.api.patch('/workspace', workspace));
-    const member = route.body ? await company.hire() : report;
+for (const [index, route] of routes.entries()) {
+  test(`${route.name} neither fails nor half-writes on bad input`, async (t) => {
+    if (route.name === 'PATCH /workspace') t.after(() => admin.api.patch('/workspace', workspace));
+    const member = hired[index];
+    const caller = world.callerFor(route, member);
+    const wired = (input) => wireOf(caller, route, input);
+    const ways = [
+      ...spoilersOf(route).map((spoil) => (input) => wired(spoil(input))),
+      ...recodersOf(route).map((recode) => (input) => recode(wired(input))),
+    ];
     let input;
-    for (const spoil of spoilersOf(route)) {
-      input ??= await world.input(route, member);
-      const { status } = await send(world.callerFor(route, member), route, spoil(input));
-      if (status >= 500) {
-        const { err } = server.logs.findLast((line) => line.err);
-        assert.fail(`${status}, "${err.message}", for ${inspect(spoil(input), { maxStringLength: 200 })}`);
+    for (const spoil of ways) {
+      if (!input) {
+        input = await world.input(route, member);
+        await written();
       }
-      // A write that went through may have used its record up.
-      if (status < 400 && route.method !== 'get') input = undefined;
+      const wire = spoil(input);
+      const answer = await sendWire(server, wire);
+      assertNoErrorLogged(wire);
+      if (![206, 304].includes(answer.status))
+        holdToDeclaration(wire.method, { pathname: wire.path }, answer);
+      if (answer.status >= 400) {
+        await assertNothingWritten(wire, MEANT.find(([start]) => route.path.startsWith(start))?.[1]);
+        // Or the rest would stop at the limit on attempts.
+        if (answer.status === 429) await server.sql('DELETE FROM rate_limits');
+      } else if (route.method === 'get') await written();
+      else {
+        // A write that went through may have used its record up.
+        input = undefined;
+        if (route.path === '/auth/logout') await caller.api.signIn(caller.credentials);
+      }
     }
   });
 }
+
+for (const call of calls) {
+  test(`a frame of type ${call.type} neither fails nor half-writes on bad input`, async () => {
+    // Its line in the log tells that a frame has been dealt with, and how.
+    call.quiet = false;
+    const declared = { name: call.type, path: '/ws', body: call.data };
+    const framed = (data) => `{"type":"${call.type}","data":${data}}`;
+    const valid = ({ body }) => framed(jsonOf(body));
+    const ways = [
+      valid,
+      ...spoilersOf(declared).map((spoil) => (input) => valid(spoil(input))),
+      ...NOT_AN_OBJECT.flatMap((text) => [text, framed(text), `{"type":${text}}`]).map((text) => () => text),
+      ...['utf8', 'utf16le'].map((encoding) => (input) => Buffer.from(`\ufeff${valid(input)}`, encoding)),
+      (input) => Buffer.from(valid(input).replace('"data"', '"\xe9":1,"data"'), 'latin1'),
+    ];
+    const { ws } = await openSocket(report.api);
+    let input;
+    for (const [turn, spoil] of ways.entries()) {
+      input ??= await world.input(declared, report);
+      await written();
+      const bytes = Buffer.from(spoil(input));
+      // Text that isn't UTF-8 would close the socket.
+      ws.send(bytes.subarray(0, 9), { binary: turn % 2 === 1 || !isUtf8(bytes), fin: false });
+      ws.send(bytes.subarray(9));
+      const { status } = await until(() => server.logs.find(({ msg }) => msg === 'frame'));
+      assertNoErrorLogged(String(bytes));
+      if (spoil === valid)
+        assert.equal(status, 200, 'Add what it needs to EXAMPLES, in test/support/inputs.js');
+      if (!isUtf8(bytes)) assert.equal(status, 422);
+      if (status >= 400) await assertNothingWritten(String(bytes));
+      else input = undefined;
+    }
+    ws.terminate();
+  });
+}
+
+test('DATA_DIR holds the bytes that were accepted, and no others', async () => {
+  const files = filesOf(server);
+  for (const { id, received, width, state } of await server.sql('SELECT * FROM attachments')) {
+    if (state !== 'discarded') assert.equal(files[pathOf(id)] ?? 0, Number(received));
+    for (const part of width ? ['original', 'image', 'thumbnail'] : ['original'])
+      delete files[pathOf(id, part)];
+  }
+  assert.deepEqual(files, {});
+});
 
 test('whatever of that was stored, every list can still be read to its end', async () => {
   for (const { path } of readingRoutes.filter(({ query, params }) => query?.shape.cursor && !params)) {
     const { items } = await everyItem(admin.api, path, { limit: 20 });
     assert.equal(new Set(items.map((item) => JSON.stringify(item))).size, items.length, path);
   }
+});
+
+test('and every job that it queued can be done', async () => {
+  assert.ok(putOff.length > 0);
+  while (putOff.length > 0) await Promise.all(putOff.splice(0, 8).map((run) => run()));
 });

@@ -7,7 +7,7 @@ const patterns = routes.map(({ name }) => new RegExp(`^${name.replace(/:\w+/g, '
 const routeFor = (method, { pathname }) =>
   routes.find((_, index) => patterns[index].test(`${method} ${pathname}`));
 
-function holdToDeclaration(method, url, { status, body }) {
+export function holdToDeclaration(method, url, { status, body }) {
   const answered = `${method} ${url.pathname} answered ${status} ${JSON.stringify(body)?.slice(0, 500)}`;
   const route = routeFor(method, url);
   if (status < 400) assert.equal(status, route?.status, `${answered}, which is not its declared status`);

@@ -23,7 +23,11 @@ let periodsUsed = 0;
 /** What the guards send to these routes, beyond what the schemas tell. */
 export const BILLING_EXAMPLES = {
   'POST /invoices': ({ id }) => ({ number: undefined, lines: [line('1', '1', `Of ${id}`)] }),
-  'PATCH /invoices/:id': () => ({ number: undefined, revision: undefined }),
+  'PATCH /invoices/:id': ({ id }) => ({
+    number: undefined,
+    revision: undefined,
+    lines: [line('1', '1', `Of ${id}`)],
+  }),
   'POST /invoices/:id/send': () => ({ to: undefined, message: undefined, revision: undefined }),
   'POST /payslips': () => ({ ...PAY, period: addPeriods('2000-01', periodsUsed++), ...NO_FILE }),
   'PATCH /payslips/:id': () => ({ ...PAY, ...NO_FILE }),

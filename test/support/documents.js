@@ -46,7 +46,10 @@ export const rawWorkbookOf = (...sheets) =>
     '_rels/.rels': relations(['officeDocument', '/xl/workbook.xml']),
     'xl/workbook.xml': `<x:workbook xmlns:x="${OPENXML}/spreadsheetml/2006/main" xmlns:r="${RELATIONS}"><x:sheets>
       ${sheets.map(([name], index) => `<x:sheet name="${name}" r:id="r${index}"/>`).join('')}</x:sheets></x:workbook>`,
-    'xl/_rels/workbook.xml.rels': relations(...sheets.map(([, part]) => ['worksheet', part])),
+    'xl/_rels/workbook.xml.rels': relations(...sheets.map(([, part]) => ['worksheet', part]), [
+      'sharedStrings',
+      'sharedStrings.xml',
+    ]),
     ...Object.fromEntries(sheets.map(([, part, xml]) => [`xl/${part}`, xml])),
   });
 

@@ -10,7 +10,7 @@ export const NOW = `${TODAY}T23:00:00+02:00`;
 
 const MEETING = { start: '2027-06-17T08:00:00Z', end: '2027-06-17T09:00:00Z', link: 'https://example.com' };
 
-/** What a route needs that its schema doesn't tell. `undefined` leaves a field out. */
+/** What a route or a type of frame needs that its schema doesn't tell. `undefined` leaves a field out. */
 const EXAMPLES = {
   ...BILLING_EXAMPLES,
   ...LEAVE_EXAMPLES,
@@ -41,6 +41,8 @@ const EXAMPLES = {
   'POST /conversations/:id/messages': () => ({ replyToId: undefined }),
   'POST /messages/:id/reactions': () => ({ emoji: '👍' }),
   'DELETE /messages/:id/reactions': () => ({ emoji: '🎉' }),
+  'message.send': () => ({ replyToId: undefined }),
+  react: () => ({ emoji: '👍', on: true }),
   'POST /expenses': () => ({ category: 'meals', recurrence: 'monthly' }),
   'PATCH /expenses/:id': () => ({ category: 'travel' }),
   'POST /files': ({ id }) => ({ name: `Of ${id} ${randomUUID()}`, parentId: null, attachmentId: undefined }),

@@ -20,5 +20,5 @@ export async function newInstallation(settings) {
   await runScript('server/commands/createWorkspace.js', { env, args, input: founder.password });
   const server = await spawnServer(env);
   after(() => server.stop().then(database.drop));
-  return { server, founder };
+  return { server: { ...server, env }, founder };
 }

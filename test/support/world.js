@@ -43,6 +43,7 @@ const REFERENCES = {
   removeMemberIds: 'member',
   mentions: 'member',
   inviteeIds: 'member',
+  messageId: '/messages',
   replyToId: '/messages',
   reporterId: 'member',
   ticketHandlerId: 'member',
@@ -106,7 +107,7 @@ export function worldOf({ admin }) {
     if (name === 'token') return (await upload(member, 'Dot.png', DOT_PNG)).url.split('/').at(-1);
     if (route.path === '/me/photo') return (await upload(member, 'Me.png', DOT_PNG)).id;
     if (route.path === '/meetings/:id/response') return newInvitationId(member);
-    if (name === 'receiptId') return (await upload(member, `Of ${member.id}.png`, DOT_PNG)).id;
+    if (name === 'receiptId') return (await upload(member, `Of ${member.id}.pdf`, '%PDF-1.4\n')).id;
     const references = { ...REFERENCES, parentId: `/${route.path.split('/')[1]}` };
     const target = place === 'params' && name === 'id' ? route.path.split('/:id')[0] : references[name];
     assert.ok(target, `Say what ${name} of ${route.name} refers to in REFERENCES, in test/support/world.js`);
