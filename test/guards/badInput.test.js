@@ -34,6 +34,11 @@ const { admin, report, workspace } = company;
 const world = worldOf(company);
 const written = await watchRows(server);
 
+// No count of attempts grows, or requests would stop short of their handlers.
+await server.sql(`
+  CREATE FUNCTION first_attempt() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN NEW.points = 1; RETURN NEW; END';
+  CREATE TRIGGER first_attempt BEFORE UPDATE ON rate_limits FOR EACH ROW EXECUTE FUNCTION first_attempt()`);
+
 /** What a refusal is meant to write, by the start of its route's path. */
 const MEANT = [
   // A failed attempt has to count.
@@ -84,8 +89,6 @@ for (const [index, route] of routes.entries()) {
         holdToDeclaration(wire.method, { pathname: wire.path }, answer);
       if (answer.status >= 400) {
         await assertNothingWritten(wire, MEANT.find(([start]) => route.path.startsWith(start))?.[1]);
-        // Or the rest would stop at the limit on attempts.
-        if (answer.status === 429) await server.sql('DELETE FROM rate_limits');
       } else if (route.method === 'get') await written();
       else {
         // A write that went through may have used its record up.
