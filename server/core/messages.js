@@ -11,6 +11,7 @@ export const messages = {
       too_large: 'The request is over the limit of 1 MB.',
       too_intricate: 'This holds too much to be stored. Shorten it, or split it.',
       id_taken: 'This id already belongs to another record.',
+      already_deleted: 'This was already saved, and has since been deleted. Save again to add it anew.',
       unavailable: 'The server cannot reach its database. Try again in a moment.',
       busy: 'Another change got in the way. Try again.',
       internal: 'Something went wrong on the server. Try again in a moment.',
@@ -28,6 +29,8 @@ export const messages = {
       too_large: 'La requête dépasse la limite de 1 Mo.',
       too_intricate: 'Ce contenu est trop chargé pour être enregistré. Raccourcissez-le ou scindez-le.',
       id_taken: 'Cet identifiant appartient déjà à un autre élément.',
+      already_deleted:
+        'Cet élément a déjà été enregistré, puis supprimé. Enregistrez à nouveau pour le recréer.',
       unavailable: 'Le serveur ne parvient pas à joindre sa base de données. Réessayez dans un instant.',
       busy: 'Une autre modification était en cours. Réessayez.',
       internal: 'Une erreur s’est produite sur le serveur. Réessayez dans un instant.',

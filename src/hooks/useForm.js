@@ -2,6 +2,7 @@ import { check, translateFields } from '@cadran/common/i18n/fieldErrors.js';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
 import * as z from 'zod';
+import { ALREADY_DELETED } from '../services/http.js';
 import { describeError } from '../utils/errors.js';
 import { useDraft } from './useDraft.js';
 import { useT } from './useT.js';
@@ -82,6 +83,10 @@ export function useForm({
       await submit(input, { id: draft.idFor(input), original, values: getValues(), draft });
       draft.end();
     } catch (error) {
+      if (error.code === ALREADY_DELETED) {
+        draft.forgetSent();
+        draft.keepUnanswered(undefined);
+      }
       const beside = placed(error.fields ?? {}, getValues()).filter(([field]) => field in original);
       for (const [field, problem] of beside) form.setError(field, problem, { shouldFocus: true });
       if (beside.length === 0) setFailure(describeError(error, t));

@@ -6,6 +6,9 @@ const TIMEOUT = 15 * SECOND;
 /** Requests fail with a plain `{ status, code, message?, fields? }`. This one is for no answer from Cadran. */
 export const UNREACHABLE = Object.freeze({ status: 0, code: 'unreachable' });
 
+/** The code that refuses a create whose id is that of a deleted record. */
+export const ALREADY_DELETED = 'already_deleted';
+
 /** Gives `request({ method, url, params, data, token })`. `onContact` hears whether each one got through. */
 export function createHttp({ server, adapter, getLanguage, onContact }) {
   const instance = axios.create({

@@ -1,6 +1,7 @@
 import { iso, ms, SECOND } from '@cadran/common/time.js';
 import { backoff } from '../utils/backoff.js';
 import { oneAtATime } from '../utils/oneAtATime.js';
+import { ALREADY_DELETED } from './http.js';
 
 const OFFLINE_AFTER = 10 * SECOND;
 const SENT_ITEMS_KEPT = 30;
@@ -82,6 +83,8 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
       (result) => ({ state: 'sent', result: item.dropsResult ? null : result }),
       (error) => (isRefusal(error) ? { state: 'failed', error } : Promise.reject(error)),
     );
+    // An earlier try got through, and someone has since deleted what it made.
+    if (outcome.error?.code === ALREADY_DELETED) return remove(item.id);
     if (outcome.state === 'sent' && item.leavesWhenSent) return remove(item.id);
     await amend(item.id, () => ({ ...outcome, settled: mark() }));
     if (!closed) onSettled(item);

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { conflict } from '../errors.js';
 import { mapInTurns } from '../turns.js';
-import { quoted, runPrepared, takeTurn, transact } from './connection.js';
+import { key, UUID } from './columns.js';
+import { defineModel, quoted, runPrepared, takeTurn, transact } from './connection.js';
+
+// Triggers fill it.
+defineModel('deleted_records', { id: key(UUID) });
 
 export const newRecord = (viewer, id = randomUUID()) => ({
   id,
@@ -32,11 +36,21 @@ export const findById = (model, id, options) => findRow(model, sql`id = ${id}`, 
 const givenRows = (model, columns) =>
   `SELECT ${quoted(columns)} FROM json_populate_recordset(NULL::"${model.tableName}", $1)`;
 
-/** Inserts rows that have the same columns. `ignoreDuplicates` leaves out those that a constraint turns away. */
+// ON CONFLICT alone would wait for a deletion that is under way, and then bring the record back.
+const neverStored = (
+  model,
+) => `AS given WHERE coalesce((SELECT id FROM "${model.tableName}" WHERE id = given.id),
+  (SELECT id FROM deleted_records WHERE id = given.id)) IS NULL`;
+
+/**
+ * Inserts rows that have the same columns. `ignoreDuplicates` leaves out those that a constraint turns away, and
+ * records that have been deleted.
+ */
 export async function insertAll(model, rows, { transaction, ignoreDuplicates } = {}) {
   if (rows.length === 0) return [];
   const columns = Object.keys(rows[0]);
-  const text = `INSERT INTO "${model.tableName}" (${quoted(columns)}) ${givenRows(model, columns)}
+  const filter = ignoreDuplicates && columns.includes('createdById') ? neverStored(model) : '';
+  const text = `INSERT INTO "${model.tableName}" (${quoted(columns)}) ${givenRows(model, columns)} ${filter}
     ${ignoreDuplicates ? 'ON CONFLICT DO NOTHING' : ''} RETURNING ${columnsOf(model)}`;
   return runPrepared(text, [`[${(await mapInTurns(rows, JSON.stringify)).join()}]`], transaction);
 }
@@ -57,9 +71,12 @@ export async function update(model, record, changes, transaction) {
   return (await runPrepared(text, [JSON.stringify([changes]), record.id], transaction))[0];
 }
 
-/** The record that this viewer already created under `id`, if any. Anyone else's is a conflict. */
+/** The record that this viewer already created under `id`, if any. Anyone else's is a conflict, as is a deleted one. */
 export async function findRepeat(model, viewer, id, transaction) {
-  const earlier = id ? await findById(model, id, { transaction }) : null;
+  const text = `SELECT ${columnsOf(model)} FROM (SELECT * FROM "${model.tableName}" WHERE id = $1) AS kept
+    FULL JOIN (SELECT id FROM deleted_records WHERE id = $1) AS deleted USING (id)`;
+  const [earlier = null] = id ? await runPrepared(text, [id], transaction) : [];
+  if (earlier && !earlier.createdAt) throw conflict('already_deleted');
   if (earlier && earlier.createdById !== viewer.id) throw conflict('id_taken');
   return earlier;
 }
