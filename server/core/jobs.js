@@ -1,20 +1,33 @@
 import { Logger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import pg from 'pg';
 import { runPrepared, takeTurn, transact } from './database/connection.js';
+import { Link } from './database/link.js';
+import { keepJobsMoving, whileRunning } from './jobRecovery.js';
 import { runtime } from './runtime.js';
 
 const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
-// The worker's own metadata holds payloads, which stay out of the log.
-const workerOptions = () => ({
-  connectionString: runtime.config.databaseUrl,
-  maxPoolSize: 4,
-  logger: new Logger(() => (level, message) => runtime.log[LEVELS[level]](message)),
-});
+function workerOptions() {
+  const pgPool = new pg.Pool({
+    Client: Link,
+    connectionString: runtime.config.databaseUrl,
+    application_name: 'cadran jobs',
+    max: 4,
+  });
+  // The pool repeats the errors of its idle connections.
+  pgPool.on('error', () => null);
+  pgPool.on('connect', (link) => link.on('error', ({ message }) => runtime.log.warn(message)));
+  // The worker's own metadata holds payloads, which stay out of the log.
+  return { pgPool, logger: new Logger(() => (level, message) => runtime.log[LEVELS[level]](message)) };
+}
 
 export const migrateJobs = () =>
   transact(async (transaction) => {
     await takeTurn('migrations', transaction);
-    await runMigrations(workerOptions());
+    // The worker migrates on connections of its own, while this one only holds the turn.
+    await runPrepared('SET LOCAL idle_in_transaction_session_timeout = 0', [], transaction);
+    const options = workerOptions();
+    await runMigrations(options).finally(() => options.pgPool.end());
   });
 
 /** Queues a job, which is rolled back with the transaction. A job may run twice. */
@@ -38,12 +51,13 @@ export const enqueueAll = (name, payloads, transaction) =>
 
 /** Runs jobs, each `{ name, run, schedule? }` with a cron schedule. Gives the function that stops them. */
 export async function startJobs(jobs) {
+  const options = workerOptions();
   const runner = await run({
-    ...workerOptions(),
+    ...options,
     concurrency: 3,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, async (payload) => void (await job.run(payload))]),
+      jobs.map((job) => [job.name, (payload, { job: { id } }) => whileRunning(id, () => job.run(payload))]),
     ),
     parsedCronItems: parseCronItems(
       jobs
@@ -51,12 +65,17 @@ export async function startJobs(jobs) {
         .map((job) => ({
           task: job.name,
           match: job.schedule,
-          options: { maxAttempts: 1, jobKey: job.name },
+          options: { maxAttempts: 5, jobKey: job.name },
         })),
     ),
   });
   // The worker doesn't await the query that ends a job, so a connection lost just then would end the process.
   const logRejection = (error) => runtime.log.error({ err: error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
-  return () => runner.stop().finally(() => process.off('unhandledRejection', logRejection));
+  const stopRecovery = keepJobsMoving();
+  return async () => {
+    await runner.stop().finally(stopRecovery);
+    await options.pgPool.end();
+    process.off('unhandledRejection', logRejection);
+  };
 }

@@ -1,6 +1,9 @@
 import { SECOND } from '@cadran/common/time.js';
 
-/** A mailer has `send({ to, subject, text, replyTo?, attachments? })`. With no mail server there is none. */
+/**
+ * A mailer has `send({ to, subject, text, replyTo?, attachments? })`, and may have `hasReturned()`, which is true once
+ * after each outage. With no mail server there is none.
+ */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   if (!smtpUrl) return null;
   const url = new URL(smtpUrl);
@@ -8,11 +11,32 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, 15 * SECOND);
   }
-  let transport;
+  let opening;
+  const transport = () =>
+    (opening ??= import('nodemailer').then(({ createTransport }) =>
+      createTransport(url.href, { from: mailFrom }),
+    ));
+
+  // A wrong password counts as an answer, because trying it again and again could lock the account.
+  const answers = async () => (await transport()).verify().catch(({ code }) => code === 'EAUTH');
+
+  // It may have been away, or its settings wrong, before this process started.
+  let wasAway = true;
+
   return {
     async send(mail) {
-      const { createTransport } = await import('nodemailer');
-      return (transport ??= createTransport(url.href, { from: mailFrom })).sendMail(mail);
+      try {
+        return await (await transport()).sendMail(mail);
+      } catch (error) {
+        wasAway ||= !(await answers());
+        throw error;
+      }
+    },
+
+    async hasReturned() {
+      if (!wasAway || !(await answers())) return false;
+      wasAway = false;
+      return true;
     },
   };
 }

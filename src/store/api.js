@@ -5,7 +5,7 @@ import { UNREACHABLE } from '../services/http.js';
 /** A query is tagged with the modules that it shows, as `record.changed` names them, and with `punches` if it shows colleagues'. */
 export const TAGS = [...MODULES, 'punches', 'members', 'shifts', 'notifications', 'me'];
 
-async function baseQuery(request, { extra }) {
+async function baseQuery(request, { extra, type }) {
   const account = extra.account.current;
   if (!account) return { error: UNREACHABLE };
   // Tells which items of the outbox this reply is sure to know of.
@@ -18,7 +18,9 @@ async function baseQuery(request, { extra }) {
     (error) => ({ error }),
   );
   // A slow reply must not reach whoever has signed in since.
-  return extra.account.current === account ? outcome : { error: UNREACHABLE };
+  if (extra.account.current !== account) return { error: UNREACHABLE };
+  if (outcome.error && type === 'query') account.live.readFailed(outcome.error);
+  return outcome;
 }
 
 /** Each area adds its endpoints, from its own file. */

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@cadran/common/time.js';
 import { followPushChannel } from '../services/pushChannel.js';
 import { openSocket } from '../services/socket.js';
+import { backoff } from '../utils/backoff.js';
 import { api, TAGS } from './api.js';
 import { isPassing, notificationPushed } from './banners.js';
 import { renewMentions, renewOldest } from './renewals.js';
@@ -13,7 +14,7 @@ const HINT_COMES_WITHIN = 150;
 // Their events name a member, as nearly every reply does.
 const ABOUT_MEMBERS = ['me', 'members', 'directory', 'notifications'];
 
-/** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, `expectHint` and `close`. */
+/** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, `expectHint`, `readFailed` and `close`. */
 export function stayLive(
   { server, memberId, client, outbox, uploader, chat },
   dispatch,
@@ -25,6 +26,7 @@ export function stayLive(
   let resting = null;
   let changed = [];
   let followed = null;
+  let [gapTimer, retryTimer, retries] = [null, null, 0];
 
   function followHints() {
     // A turn later, by when those on screen have been refetched.
@@ -42,6 +44,7 @@ export function stayLive(
     if (type === 'record.changed' && !ABOUT_MEMBERS.includes(data.module)) changed.push(data.id);
     if (type === 'notification' && data.seq) dispatch(notificationPushed(data));
     if (type === 'notification' && !isPassing(data)) hinted.add('notifications');
+    if (type === 'gap') gapTimer ??= setTimeout(catchUp, data.refetchInMs);
     chat.hear({ type, data });
     if (!resting) followHints();
   }
@@ -58,7 +61,20 @@ export function stayLive(
   });
   const push = channel && followPushChannel(channel, (pushed) => dispatch(notificationPushed(pushed)));
 
+  // Without the socket there is no use in trying, and its return brings a catch-up.
+  function retryReads() {
+    retryTimer = null;
+    if (socket.isOpen()) refetch(TAGS);
+  }
+
+  /** A read can meet a failing server while the socket is on a sound one. */
+  function readFailed({ status }) {
+    if (status === 0 || status === 503) retryTimer ??= setTimeout(retryReads, backoff((retries += 1)));
+  }
+
   function catchUp() {
+    [gapTimer, retryTimer].forEach((each) => clearTimeout(each));
+    [gapTimer, retryTimer, retries] = [null, null, 0];
     push?.retry();
     outbox.resume();
     uploader.resume();
@@ -89,10 +105,10 @@ export function stayLive(
     socket.close();
     push?.close();
     clearInterval(timer);
-    clearTimeout(resting);
+    [resting, gapTimer, retryTimer].forEach((each) => clearTimeout(each));
     stopWatching();
     stopWatchingSleep?.();
   }
 
-  return { socket, expectHint, close };
+  return { socket, expectHint, readFailed, close };
 }

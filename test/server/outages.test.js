@@ -3,17 +3,15 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { test } from 'node:test';
 import { blockedQuery, scratchDatabase, whileLocked } from '../support/database.js';
-import { openLine } from '../support/line.js';
+import { lineTo } from '../support/line.js';
 import { spawnServer } from '../support/process.js';
 import { randomSecret } from '../support/server.js';
 import { until } from '../support/until.js';
 
 async function serverBehindLine(t) {
   const database = await scratchDatabase();
-  const address = new URL(database.url);
-  const line = await openLine({ host: address.hostname, port: address.port || 5432 });
-  address.host = new URL(line.url).host;
-  const server = await spawnServer({ DATABASE_URL: address.href, SECRET_KEY: randomSecret() });
+  const line = await lineTo(database.url);
+  const server = await spawnServer({ DATABASE_URL: line.address, SECRET_KEY: randomSecret() });
   t.after(() => server.stop('SIGKILL').then(line.close).then(database.drop));
   return { database, line, server, health: async () => (await fetch(`${server.url}/health`)).status };
 }

@@ -6,7 +6,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { LIMITS, MIB } from '@cadran/common/limits.js';
-import { pathOf, sizeOnDisk } from '../../server/features/attachments/storage.js';
+import { createOriginal, pathOf, sizeOnDisk } from '../../server/features/attachments/storage.js';
 import { apiClient, refused } from '../support/api.js';
 import { assertHas, times } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
@@ -207,4 +207,10 @@ test('a voice note keeps its duration, of five minutes at most', async () => {
     member.api.post('/uploads', { name: 'Note.m4a', mime: 'audio/mp4', size: 1, durationSec });
   await refused(note(301), 422, 'durationSec');
   assert.equal((await sendChunk(member, (await note(12.5)).id, 0, 'x')).body.attachment.durationSec, 12.5);
+});
+
+test('a server that starts on a file after another has finished it empties nothing', async () => {
+  const { id, url } = await upload(member, 'Plans.bin', FIRST);
+  await createOriginal(id);
+  assert.equal(sha256((await download(server, url)).bytes), sha256(FIRST));
 });

@@ -5,11 +5,12 @@ import { connect, createServer } from 'node:net';
 export async function openLine({ port, host = '127.0.0.1' }) {
   const links = new Set();
   const fars = new WeakSet();
+  const silent = new WeakSet();
   let isCut = false;
 
-  const relay = createServer((near) => {
+  const relay = createServer({ noDelay: true }, (near) => {
     if (isCut) return near.destroy();
-    const far = connect(port, host);
+    const far = connect({ port, host, noDelay: true });
     fars.add(far);
     for (const [from, to] of [
       [near, far],
@@ -17,7 +18,7 @@ export async function openLine({ port, host = '127.0.0.1' }) {
     ]) {
       links.add(from);
       from
-        .on('error', () => to.destroy())
+        .on('error', () => silent.has(from) || to.destroy())
         .on('close', () => links.delete(from))
         .pipe(to);
     }
@@ -35,7 +36,17 @@ export async function openLine({ port, host = '127.0.0.1' }) {
     cut,
     /** What is sent over the links that are open still arrives, and nothing comes back. */
     loseReplies: () => links.forEach((link) => fars.has(link) && link.unpipe().resume()),
+    /** The links that are open carry nothing from now on, not even the news that one end has closed. */
+    silence: () => links.forEach((link) => silent.add(link.unpipe().resume())),
     mend: () => (isCut = false),
     close: () => relay.close() && cut(),
   };
+}
+
+/** A line to the service at a URL. Its `address` is that URL by way of the line. */
+export async function lineTo(url) {
+  const address = new URL(url);
+  const line = await openLine({ host: address.hostname, port: address.port || 5432 });
+  address.host = new URL(line.url).host;
+  return { ...line, address: address.href };
 }

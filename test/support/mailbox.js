@@ -17,6 +17,8 @@ export async function startMailbox() {
       }, done);
     },
   });
+  // A sender may be killed in the middle of a mail.
+  smtp.on('error', () => null);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   async function next(address) {

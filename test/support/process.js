@@ -35,5 +35,5 @@ export async function spawnServer(env) {
     child.kill(signal);
     return ended;
   }
-  return { url: `http://127.0.0.1:${port}`, port: Number(port), pid: child.pid, output, stop };
+  return { url: `http://127.0.0.1:${port}`, port: Number(port), pid: child.pid, output, ended, stop };
 }

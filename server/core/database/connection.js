@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { ConnectionError, DatabaseError, Model, Sequelize } from 'sequelize';
 import { StartError } from '../errors.js';
+import { Link } from './link.js';
 
 const definitions = [];
 
@@ -22,7 +23,7 @@ const asIso = (text) =>
 function afterConnect(client) {
   client.setTypeParser(pg.types.builtins.TIMESTAMPTZ, asIso);
   // PostgreSQL says that it is ending a connection a moment before it does, and the pool would lend it meanwhile.
-  client.connection.on('errorMessage', ({ code }) => code?.startsWith('57P') && client.end());
+  client.connection.on('errorMessage', ({ code }) => /^(57P|25P03)/.test(code) && client.end());
 }
 
 export async function openDatabase(url) {
@@ -33,7 +34,8 @@ export async function openDatabase(url) {
     define: { timestamps: false },
     hooks: { afterConnect },
     pool: { max: 10, acquire: 10_000, idle: 60_000 },
-    dialectOptions: { application_name: 'cadran', keepAlive: true, connectionTimeoutMillis: 5000 },
+    dialectModule: { ...pg, Client: Link },
+    dialectOptions: { application_name: 'cadran' },
   });
   for (const { model, tableName, attributes } of definitions) {
     model.init(attributes, { sequelize, tableName, modelName: tableName });

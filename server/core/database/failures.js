@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { ConnectionError, DatabaseError } from 'sequelize';
 import { ApiError } from '../errors.js';
+import { isLoss } from './link.js';
 
 const refusals = new Map();
 
@@ -8,7 +9,8 @@ const refusals = new Map();
 export const onViolation = (constraint, refusal) => refusals.set(constraint, refusal);
 
 // SQLSTATE classes: 08 is a lost connection, 53 a lack of resources, 57 a shutdown, 40 a deadlock.
-const DOWN = /^(08|53|57)/;
+// 25P03 ends a transaction that was left waiting.
+const DOWN = /^(08|53|57|25P03)/;
 
 /** The refusal that a database error stands for, if it stands for one. */
 export function refusalFor(error) {
@@ -17,7 +19,8 @@ export function refusalFor(error) {
     code = '',
     severity,
   } = error.parent ?? (error instanceof pg.DatabaseError ? error : {});
-  const neverAnswered = error instanceof DatabaseError && !severity;
+  // Sequelize passes on as it is an error that comes while it sets a connection up.
+  const neverAnswered = isLoss(error) || (error instanceof DatabaseError && !severity);
   if (error instanceof ConnectionError || neverAnswered || DOWN.test(code))
     return new ApiError(503, 'unavailable');
   if (code.startsWith('40')) return new ApiError(503, 'busy');

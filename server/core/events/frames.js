@@ -3,6 +3,7 @@
 import { WebSocket } from 'ws';
 import { viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
+import { reportGap } from './bus.js';
 import { encode, socketsFor, write } from './outlets.js';
 import { publish } from './publish.js';
 
@@ -16,7 +17,10 @@ function inTurn(hear) {
     if (waiting.push(event) > 1) return;
     hearing = hearing
       .then(() => hear(waiting.splice(0)))
-      .catch((error) => runtime.log.warn({ err: error }, 'could not send frames'));
+      .catch((error) => {
+        runtime.log.warn({ err: error }, 'could not send frames');
+        reportGap();
+      });
   };
 }
 

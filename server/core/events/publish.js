@@ -1,5 +1,5 @@
 import { runtime } from '../runtime.js';
-import { notify } from './bus.js';
+import { notify, reportGap } from './bus.js';
 
 const GATHER_MS = 25;
 // A NOTIFY holds under 8,000 bytes, envelope included.
@@ -11,9 +11,11 @@ let bytes = 0;
 let timer = null;
 let sending = Promise.resolve();
 
-// Events are hints: the app makes up for a lost one when it next refetches.
 const send = (events) =>
-  notify('changes', events).catch((error) => runtime.log.warn({ err: error }, 'could not send events'));
+  notify('changes', events).catch((error) => {
+    runtime.log.warn({ err: error }, 'could not send events');
+    reportGap();
+  });
 
 /** Batches go one at a time, which keeps their order and leaves the pool to requests. */
 export function flushEvents() {

@@ -12,6 +12,7 @@ import { hearFrame } from './frames.js';
 import { checkOn, encode, join, withViewer, write } from './outlets.js';
 
 const HEARTBEAT = 30 * SECOND;
+const BETWEEN_CATCH_UPS_MS = 10;
 const GOING_AWAY = 1001;
 const TRY_AGAIN = 1013;
 const SIGNED_OUT = 4401;
@@ -98,6 +99,13 @@ export function serveSockets(server, calls) {
     for (const event of events) if (event.frame) hearFrame(event, from);
   }
 
+  // Each app is given its own moment, so that they don't all refetch at once.
+  function tellOfGap() {
+    [...sockets.clients].forEach((socket, place) =>
+      write(socket, [encode('gap', { refetchInMs: place * BETWEEN_CATCH_UPS_MS })]),
+    );
+  }
+
   function readmit(change) {
     for (const socket of sockets.clients) {
       if (concerns(change, socket.claims)) {
@@ -109,6 +117,7 @@ export function serveSockets(server, calls) {
   const subscriptions = [
     [server, 'upgrade', (request, link, head) => sockets.handleUpgrade(request, link, head, welcome)],
     [bus, 'changes', deliver],
+    [bus, 'gap', tellOfGap],
     // Without the listener a change of access could go unheard. Apps reconnect, and refetch as they do.
     [bus, 'lost', () => closeAll(TRY_AGAIN)],
     [viewerChanges, 'dropped', readmit],

@@ -45,7 +45,8 @@ export async function syncFolder(folder) {
 export async function createOriginal(id) {
   const folder = folderOf(id);
   await fs.mkdir(folder, { recursive: true }).catch(explainFailure);
-  await fs.writeFile(pathOf(id), '').catch(explainFailure);
+  // It empties nothing: a server that stalled may get here after another has taken the upload over.
+  await fs.appendFile(pathOf(id), '').catch(explainFailure);
   await Promise.all([folder, path.dirname(folder), root()].map(syncFolder));
 }
 
