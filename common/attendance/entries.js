@@ -60,5 +60,18 @@ export function afterClockOut(entry, punchedAt) {
 export const punchTime = ({ offline, deviceTime }, arrivedAt) =>
   new Date(offline ? Math.min(ms(deviceTime), ms(arrivedAt)) : arrivedAt);
 
+/**
+ * A clock-out that took the server's time can fall a moment after a clock-in that was tapped later, and kept the
+ * device's. Gives the end of the last such entry among `others`, from which the clock-in then counts.
+ */
+export function overtakenUntil({ clockIn, clockInDeviceTime }, others) {
+  const ends = others
+    .filter(({ clockOut, clockOutDeviceTime }) => clockOut && clockOutDeviceTime && clockInDeviceTime)
+    .filter(({ clockOutDeviceTime }) => ms(clockOutDeviceTime) <= ms(clockInDeviceTime))
+    .map(({ clockOut }) => ms(clockOut))
+    .filter((end) => end > ms(clockIn) && end - ms(clockIn) <= CLOCK_TOLERANCE);
+  return ends.length > 0 ? new Date(Math.max(...ends)) : null;
+}
+
 export const isClockOff = ({ sentAt }, arrivedAt) =>
   Boolean(sentAt) && Math.abs(ms(sentAt) - ms(arrivedAt)) > CLOCK_TOLERANCE;

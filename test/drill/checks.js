@@ -5,11 +5,11 @@ import { download, sha256 } from '../support/uploads.js';
 const text = (given) => JSON.stringify(given, (name, value) => (name === 'checkedAt' ? undefined : value));
 const has = (row, fields) => Object.entries(fields).every(([name, value]) => row[name] === value);
 
-function* queues({ people }) {
+function* queues({ people }, unwanted = 'pending') {
   for (const { name, device } of people) {
     const { outbox, uploads } = device.state();
     for (const { id, kind = 'upload', state, error } of [...outbox, ...uploads])
-      if (state !== 'sent') yield `${name}'s ${kind} ${id} is ${state}: ${text(error)}`;
+      if (state === unwanted) yield `${name}'s ${kind} ${id} is ${state}: ${text(error)}`;
   }
 }
 
@@ -111,7 +111,8 @@ const isInternalError = (line) =>
   (line.includes('unhandled rejection') && !/batch(Complete|Fail)Jobs/.test(line));
 
 /** What no waiting can put right. */
-export const damageTo = ({ site: { fleet }, refusals }) => [
+export const damageTo = ({ site: { fleet }, people, refusals }) => [
+  ...queues({ people }, 'failed'),
   ...fleet.crashes,
   ...refusals,
   ...fleet.outputs.flatMap(({ stdout }) =>

@@ -137,3 +137,15 @@ test('a queued punch that contradicts what is recorded is refused, and says why'
   );
   assert.deepEqual(await history(), [closed]);
 });
+
+test('a clock-in tapped just after a clock-out that was slow to arrive counts from that clock-out', async () => {
+  const report = await company.hire();
+  const morning = await clockInAt(report, march(8, '09:00'));
+  await clockOutAt(report, morning, march(8, '12:00:09'), { deviceTime: march(8, '12:00:00') });
+  await refused(clockInAt(report, march(8, '12:01'), queued(march(8, '11:59:59'))), 409, 'entry_overlap');
+
+  const punch = { id: randomUUID(), ...queued(march(8, '12:00:04')) };
+  const entry = await clockInAt(report, march(8, '12:01'), punch);
+  assertHas(entry, { status: 'open', clockIn: march(8, '12:00:09') });
+  assert.deepEqual(await clockInAt(report, march(8, '12:02'), punch), entry);
+});

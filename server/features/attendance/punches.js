@@ -2,6 +2,7 @@ import {
   afterClockOut,
   isClockOff,
   isSettled,
+  overtakenUntil,
   punchTime,
   STILL_OPEN,
 } from '@cadran/common/attendance/entries.js';
@@ -18,6 +19,8 @@ import { announcePunch, entries, ofMembers, touching } from './policy.js';
 import { attendanceAuthority, presentEntry } from './reading.js';
 
 const place = batched(placeAll);
+const placed = ({ id, workspace }, start) =>
+  place({ memberId: id, clockIn: start, zone: workspace.timeZone });
 
 // Simultaneous inserts deadlock on the exclusion constraint, unless they give way and go in the same order.
 const insertIfFree = batched(async (rows) => {
@@ -25,6 +28,8 @@ const insertIfFree = batched(async (rows) => {
   const storedFor = indexBy(await insertAll(Entry, ordered, { ignoreDuplicates: true }), 'memberId');
   return rows.map((row) => storedFor(row.memberId).find(({ id }) => id === row.id));
 });
+
+const store = async (viewer, entry) => (await insertIfFree(entry)) ?? reconsider(viewer, entry);
 
 /** Finds out why a clock-in was turned away, and stores it after all where that is right. */
 async function reconsider(viewer, entry) {
@@ -35,6 +40,9 @@ async function reconsider(viewer, entry) {
       touching(entry.clockIn, entry.deadline),
     ),
   });
+  const start = overtakenUntil(entry, others);
+  if (start) return store(viewer, { ...entry, ...(await placed(viewer, start)) });
+
   const obstacle = others.find(
     (other) =>
       !entry.clockInOffline ||
@@ -58,11 +66,7 @@ export async function clockIn(viewer, punch) {
   const arrivedAt = record.createdAt;
   const entry = {
     ...record,
-    ...(await place({
-      memberId: viewer.id,
-      clockIn: punchTime(punch, arrivedAt),
-      zone: viewer.workspace.timeZone,
-    })),
+    ...(await placed(viewer, punchTime(punch, arrivedAt))),
     ...STILL_OPEN,
     memberId: viewer.id,
     lat: punch.lat,
@@ -72,7 +76,7 @@ export async function clockIn(viewer, punch) {
     clockInReceivedAt: arrivedAt,
     clockSkewed: isClockOff(punch, arrivedAt),
   };
-  const stored = (await insertIfFree(entry)) ?? (await reconsider(viewer, entry));
+  const stored = await store(viewer, entry);
   announcePunch(stored);
   return presentEntry(await attendanceAuthority(viewer), stored);
 }
