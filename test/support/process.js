@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { until } from './until.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 
@@ -26,10 +25,16 @@ export const runScript = (script, options) => launch(script, { timeout: 60_000, 
 /** The shipped server as a process of its own. A test server's `env` makes it a second one on that database. */
 export async function spawnServer(env) {
   const { child, output, ended } = launch('server/index.js', { env: { PORT: '0', ...env } });
-  const port = await until(async () => {
-    if (child.exitCode !== null) throw new Error(`The server did not start: ${(await ended).stderr}`);
-    return output.stdout.match(/"port":(\d+),"msg":"listening"/)?.[1];
-  }, 'the server to listen');
+  const giveUp = setTimeout(() => child.kill('SIGKILL'), 120_000);
+  const port = await new Promise((resolve, reject) => {
+    child.stdout.on('data', function look() {
+      const [, found] = output.stdout.match(/"port":(\d+),"msg":"listening"/) ?? [];
+      if (!found) return;
+      child.stdout.off('data', look);
+      resolve(found);
+    });
+    ended.then(({ stderr }) => reject(new Error(`The server did not start: ${stderr}`)));
+  }).finally(() => clearTimeout(giveUp));
 
   function stop(signal = 'SIGTERM') {
     child.kill(signal);
