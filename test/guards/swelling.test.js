@@ -1,6 +1,7 @@
 // Input within its limits that would cost far more memory or time than its size suggests.
 import assert from 'node:assert/strict';
 import { MIB } from '@cadran/common/limits.js';
+import pLimit from 'p-limit';
 import { refused } from '../support/api.js';
 import { times } from '../support/assertions.js';
 import { gif, gzipOfBlanks, heic, jpeg, png, svg, swollen, tiff, webp } from '../support/bombs.js';
@@ -20,12 +21,14 @@ const posting = (path, more) => ({
   headers: { authorization: `Bearer ${api.tokens.accessToken}`, 'content-type': 'application/json', ...more },
 });
 const post = async (path, bytes, more) => sendWire(server, { ...posting(path, more), bytes: await bytes });
-const imported = async (bytes) => (await post('/assets/import', bytes)).status;
+// Enough to keep both of the server's converters busy, and few enough that none waits too long on a slow machine.
+const inTurn = pLimit(4);
+const imported = async (bytes) => (await inTurn(post, '/assets/import', bytes)).status;
 const publish = (body) => api.post('/articles', { title: 'Rules', category: 'Work', body });
 
 async function previewed(name, bytes) {
   const { previewUrl } = await upload(admin, name, await bytes);
-  const { kind, reason } = await api.get(`${previewUrl}/content`);
+  const { kind, reason } = await inTurn(api.get, `${previewUrl}/content`);
   return reason ?? kind;
 }
 
