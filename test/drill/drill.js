@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@cadran/common/time.js';
 import { createRandom } from '../../dev/random.js';
+import { countWaiting } from '../../src/store/outbox.js';
 import { times } from '../support/assertions.js';
 import { copiesOf, damageTo, findingsOf } from './checks.js';
 import { FAULTS } from './faults.js';
@@ -9,6 +10,9 @@ import { openLedger } from './ledger.js';
 import { seat } from './person.js';
 import { openSite } from './site.js';
 import * as taps from './taps.js';
+
+// People pause at this, or a slow machine would build up more than it can then work off.
+const MOST_WAITING = 20;
 
 // A habit is the seconds between two acts, and the acts, which come in turn. A person's habits run side by side.
 const HABITS = {
@@ -34,6 +38,8 @@ async function keepUp(person, [seconds, ...acts], drill, goesOn) {
       drill.refusals.push(`${person.name} could not ${act.name}: ${error.message} ${JSON.stringify(error)}`),
     );
     if (goesOn()) await sleep((0.5 + drill.random.fraction()) * seconds * SECOND);
+    while (goesOn() && !person.hasLeft && countWaiting(person.device.state()) > MOST_WAITING)
+      await sleep(SECOND);
   }
 }
 
