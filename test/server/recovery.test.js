@@ -116,17 +116,33 @@ describe('with nobody stepping in', { concurrency: true }, () => {
   });
 });
 
-test('a connection that is lost while it is being set up gives 503', async (t) => {
+const LOSSES = {
+  during: [(link) => link.drop(), /gone silent/],
+  'just before': [(link) => link.connection.emit('error', new Error('Reset')), /not queryable/],
+};
+
+for (const [when, [lose, message]] of Object.entries(LOSSES)) {
+  test(`a connection that is lost ${when} its set-up gives 503`, async (t) => {
+    const { query } = Link.prototype;
+    t.mock.method(Link.prototype, 'query', function interrupted(text, ...rest) {
+      if (String(text).includes('SET TIME ZONE')) lose(this);
+      return query.call(this, text, ...rest);
+    });
+    await until(async () => {
+      await here.sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND application_name = 'cadran'`);
+      assert.notEqual((await fetch(`${here.url}/health`)).status, 500);
+      return here.logs.some(({ msg, err }) => msg === 'request failed' && message.test(err.message));
+    });
+  });
+}
+
+test('a connection that is lost while a rate limit is read gives 503', async (t) => {
   const { query } = Link.prototype;
-  t.mock.method(Link.prototype, 'query', function interrupted(text, ...rest) {
-    if (String(text).includes('SET TIME ZONE')) this.drop();
-    return query.call(this, text, ...rest);
+  const founder = await foundIn(here.env);
+  t.mock.method(Link.prototype, 'query', function interrupted(statement, ...rest) {
+    if (statement.text?.includes('rate_limits')) this.drop();
+    return query.call(this, statement, ...rest);
   });
-  await here.sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND application_name = 'cadran'`);
-  const isAtSetUp = ({ msg, err }) => msg === 'request failed' && err.message.includes('gone silent');
-  await until(async () => {
-    assert.notEqual((await fetch(`${here.url}/health`)).status, 500);
-    return here.logs.some(isAtSetUp);
-  });
+  await refused(apiClient(here).signIn(founder), 503, 'unavailable');
 });

@@ -19,7 +19,7 @@ export function refusalFor(error) {
     code = '',
     severity,
   } = error.parent ?? (error instanceof pg.DatabaseError ? error : {});
-  // Sequelize passes on as it is an error that comes while it sets a connection up.
+  // The rate limiter, and Sequelize while it sets a connection up, pass the driver's errors on as they are.
   const neverAnswered = isLoss(error) || (error instanceof DatabaseError && !severity);
   if (error instanceof ConnectionError || neverAnswered || DOWN.test(code))
     return new ApiError(503, 'unavailable');

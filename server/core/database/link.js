@@ -18,7 +18,7 @@ const AT_WORK = `SELECT FROM pg_stat_activity
 const open = new Set();
 const losses = new WeakSet();
 
-/** Whether an error is that of a lost connection. */
+/** Whether an error is that of a statement that PostgreSQL never answered. */
 export const isLoss = (error) => losses.has(error);
 
 /** Emits `unanswered` when a connection is lost during a statement, which may or may not have taken effect. */
@@ -51,13 +51,20 @@ export class Link extends pg.Client {
     const config = { ...given, ...keepAlive, connectionTimeoutMillis: PATIENCE };
     super(config);
     this.#config = config;
-    this.on('error', (error) => losses.add(error));
+    // Pools only listen once it is open. An error also fails the statement that it interrupts.
+    this.on('error', () => null);
     this.on('end', () => open.delete(this) && !this.readyForQuery && links.emit('unanswered'));
   }
 
   connect(callback) {
     const opening = this.#open();
     return callback ? void opening.then(() => callback(null, this), callback) : opening;
+  }
+
+  query(...given) {
+    const answer = super.query(...given);
+    answer?.catch((error) => error.severity || losses.add(error));
+    return answer;
   }
 
   isIdle() {
