@@ -62,9 +62,10 @@ export class Link extends pg.Client {
   }
 
   query(...given) {
-    const answer = super.query(...given);
-    answer?.catch((error) => error.severity || losses.add(error));
-    return answer;
+    return super.query(...given)?.catch((error) => {
+      if (!error.severity) losses.add(error);
+      throw error;
+    });
   }
 
   isIdle() {
