@@ -30,6 +30,7 @@ async function pick(label, choice, systemZone) {
     }));
     await tap(label);
   }
+  await screen.findByRole('button', { name: label, value: { text: choice.time ?? /2037/ } });
   return waitFor(() => shown[mode]);
 }
 
