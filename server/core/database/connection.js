@@ -33,7 +33,8 @@ export async function openDatabase(url) {
     query: { raw: true },
     define: { timestamps: false },
     hooks: { afterConnect },
-    pool: { max: 10, acquire: 10_000, idle: 60_000 },
+    // A connection keeps the first statements that it meets. Renewed now and then, it keeps those now in use.
+    pool: { max: 10, acquire: 10_000, idle: 60_000, maxUses: 20_000 },
     dialectModule: { ...pg, Client: Link },
     dialectOptions: { application_name: 'cadran' },
   });
