@@ -87,7 +87,7 @@ export function createOutbox({ shelf, send, onChange, onSettled }) {
     if (outcome.error?.code === ALREADY_DELETED) return remove(item.id);
     if (outcome.state === 'sent' && item.leavesWhenSent) return remove(item.id);
     await amend(item.id, () => ({ ...outcome, settled: mark() }));
-    if (!closed) onSettled(item);
+    if (!closed) onSettled({ ...item, ...outcome });
     const sent = items.filter(({ state, module }) => state === 'sent' && module === item.module);
     for (const old of sent.slice(0, -SENT_ITEMS_KEPT)) await remove(old.id);
     return undefined;

@@ -68,7 +68,7 @@ export const openAccount =
     const chat = createChatLink({ client, shelf, memberId, dispatch, getState });
     const requestFor = (item) =>
       item.module === 'chat' ? (config) => chat.deliver(item, config) : client.request;
-    const expectHint = ({ module }) => extra.account.current?.live.expectHint(module);
+    const expectHint = (item) => extra.account.current?.live.expectHint(item);
     const outbox = createOutbox({
       shelf,
       send: (config, item) => afterUploads(uploader, requestFor(item), config),
@@ -97,7 +97,7 @@ export const openAccount =
     dispatch(draftsRestored(drafts));
     dispatch(chatActions.chatRestored(chats));
 
-    const live = stayLive({ server, memberId, client, outbox, uploader, chat }, dispatch, extra);
+    const live = stayLive({ server, client, outbox, uploader, chat }, { dispatch, getState }, extra);
     const close = () => [client, outbox, uploader, chat, live].forEach((part) => part.close());
     extra.account.current = { memberId, client, shelf, outbox, files, uploader, chat, live, close };
     dispatch(arrival);

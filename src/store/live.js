@@ -4,6 +4,7 @@ import { openSocket } from '../services/socket.js';
 import { backoff } from '../utils/backoff.js';
 import { api, TAGS } from './api.js';
 import { isPassing, notificationPushed } from './banners.js';
+import { isPunch, leavesHomeAlone } from './punches.js';
 import { renewMentions, renewOldest } from './renewals.js';
 import { closeUndoWindows } from './taskTaps.js';
 
@@ -16,8 +17,8 @@ const ABOUT_MEMBERS = ['me', 'members', 'directory', 'notifications'];
 
 /** Keeps what is on screen fresh and the outbox moving. Gives the `socket`, `expectHint`, `readFailed` and `close`. */
 export function stayLive(
-  { server, memberId, client, outbox, uploader, chat },
-  dispatch,
+  { server, client, outbox, uploader, chat },
+  { dispatch, getState },
   { platform, WebSocket, openPushChannel },
 ) {
   const refetch = (tags) => dispatch(api.util.invalidateTags(tags));
@@ -39,8 +40,7 @@ export function stayLive(
 
   function onFrame({ type, data }) {
     frameListeners.forEach((listener) => listener({ type, data }));
-    if (type === 'record.changed')
-      hinted.add((data.punchOf ?? memberId) === memberId ? data.module : 'punches');
+    if (type === 'record.changed') hinted.add(leavesHomeAlone(getState(), data) ? 'punches' : data.module);
     if (type === 'record.changed' && !ABOUT_MEMBERS.includes(data.module)) changed.push(data.id);
     if (type === 'notification' && data.seq) dispatch(notificationPushed(data));
     if (type === 'notification' && !isPassing(data)) hinted.add('notifications');
@@ -50,8 +50,8 @@ export function stayLive(
   }
 
   /** For the member's own write. Its event is on its way, and one refetch serves for both. */
-  function expectHint(module) {
-    hinted.add(module);
+  function expectHint(item) {
+    hinted.add(isPunch(item) && item.state === 'sent' ? 'punches' : item.module);
     resting ??= setTimeout(followHints, HINT_COMES_WITHIN);
   }
 

@@ -26,6 +26,12 @@ export const clockOut = (id, entryId) => queue(punch('clock-out', id, { entryId 
 export const isPunch = (item) => item.lane === 'attendance';
 const entryIdOf = (item) => item.data.entryId ?? item.data.id;
 
+/** Whether Home has no need to hear of this change: a punch that is a colleague's, or that it already shows. */
+export const leavesHomeAlone = ({ outbox, session }, { id, punch: kind, memberId }) =>
+  Boolean(kind) &&
+  (memberId !== session.me?.id ||
+    outbox.some((item) => item.kind === kind && item.state !== 'failed' && entryIdOf(item) === id));
+
 function afterPunch(entry, item, shifts, zone) {
   if (item.state === 'sent') return item.result;
   if (item.kind === 'clock-in') {

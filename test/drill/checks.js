@@ -55,11 +55,25 @@ async function* mail({ site, ledger }) {
   for (const queued of ledger.mails) if (!copiesOf(queued, site.mailbox)) yield `No mail ${text(queued)}`;
 }
 
+/** Home lays the device's own punches over its reply, and works `today` out from them. */
+const homeWith = (home, entries) => ({
+  ...home,
+  attendance: {
+    ...home.attendance,
+    today: null,
+    entries: entries.toSorted((a, b) => a.id.localeCompare(b.id)),
+  },
+});
+
 async function* screens({ people }) {
   for (const person of people) {
     for (const { url, endpoint, arg } of person.screens) {
       const { data } = endpoint.select(arg)(person.device.state());
-      const [shown, fresh] = [data?.pages?.[0] ?? data, await person.request({ url })];
+      const fetched = await person.request({ url });
+      const [shown, fresh] =
+        url === '/home' && data
+          ? [homeWith(data, person.device.entries()), homeWith(fetched, fetched.attendance.entries)]
+          : [data?.pages?.[0] ?? data, fetched];
       const stale = Object.keys(fresh).filter((part) => text(shown?.[part]) !== text(fresh[part]));
       if (stale.length > 0) yield `${person.name}'s ${url} is behind in: ${stale}`;
     }

@@ -54,7 +54,10 @@ test('a frame names the module and the record only, and a refused write sends no
   const request = await askForShift(report);
   await socket.hears('attendance', request.id);
   const frameOf = (data) => ({ type: 'record.changed', data: { module: 'attendance', ...data } });
-  assert.deepEqual(socket.frames, [{ id: entry.id, punchOf: report.id }, { id: request.id }].map(frameOf));
+  assert.deepEqual(
+    socket.frames,
+    [{ id: entry.id, punch: 'clock-in', memberId: report.id }, { id: request.id }].map(frameOf),
+  );
 });
 
 test('a changed manager, role or cell applies at once to open sockets', async () => {

@@ -89,7 +89,6 @@ export function definePolicy({ model, module, owners }) {
     all: (viewer, options) => model.findAll({ ...options, where: where(viewer, options.where) }),
     page: (viewer, paging, options) =>
       findPage(model, paging, { ...options, where: where(viewer, options.where) }),
-    count: (viewer, ...conditions) => model.count({ where: where(viewer, ...conditions) }),
 
     /** Tells those who see the record, or saw it as it was `before`, once the transaction has committed. */
     announce(record, transaction, before = record) {

@@ -32,9 +32,10 @@ export function createAudience() {
   }
 
   function of(event) {
-    const keys = [wholeWorkspace(event.workspaceId, event.module), ...event.ownerIds];
-    const candidates = new Set(keys.flatMap((key) => [...(watching.get(key) ?? [])]));
-    return [...candidates].filter((socket) => sees(viewers.get(socket), event));
+    const found = new Set();
+    for (const key of [wholeWorkspace(event.workspaceId, event.module), ...event.ownerIds])
+      for (const socket of watching.get(key) ?? []) if (sees(viewers.get(socket), event)) found.add(socket);
+    return found;
   }
 
   return { join, leave, of };

@@ -7,6 +7,7 @@ const AS_TEXT = { fin: true, opcode: 1 };
 // Half a minute at 1 Mbit/s. A device that is this far behind catches up sooner by reconnecting.
 const MOST_UNSENT = 4 * MIB;
 const MOST_UNSENT_IN_ALL = 64 * MIB;
+const MOST_COPIED = MIB / 32;
 
 const socketsOf = new Map();
 // What each socket that is behind had left to read when last looked at.
@@ -69,8 +70,11 @@ export const encode = (type, data) =>
 export function write(socket, frames) {
   if (socket.readyState === WebSocket.OPEN) limitUnsent(socket);
   if (socket.readyState !== WebSocket.OPEN) return;
+  // Copying small frames costs less than handing each over. Large ones stay shared among their sockets.
+  const size = frames.reduce((sum, frame) => sum + frame.length, 0);
+  const pieces = frames.length > 1 && size <= MOST_COPIED ? [Buffer.concat(frames, size)] : frames;
   socket.link.cork();
-  for (const frame of frames) socket.link.write(frame);
+  for (const piece of pieces) socket.link.write(piece);
   socket.link.uncork();
 }
 

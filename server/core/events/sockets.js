@@ -5,6 +5,7 @@ import { sees } from '../access/policy.js';
 import { claimsOf } from '../access/tokens.js';
 import { concerns, viewerChanges, viewerFor } from '../access/viewers.js';
 import { runtime } from '../runtime.js';
+import { paced } from '../turns.js';
 import { createAudience } from './audience.js';
 import { bus, isListening } from './bus.js';
 import { CallingSocket, takeCalls } from './calls.js';
@@ -93,9 +94,10 @@ export function serveSockets(server, calls) {
     for (const socket of inDoubt) withViewer(socket, (viewer) => write(socket, seenBy(viewer)));
   }
 
+  const announceSoon = paced(announce);
+
   function deliver(events, from) {
-    const changes = events.filter((event) => !event.frame);
-    if (changes.length > 0) announce(changes);
+    announceSoon(events.filter((event) => !event.frame));
     for (const event of events) if (event.frame) hearFrame(event, from);
   }
 

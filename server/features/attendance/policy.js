@@ -6,16 +6,16 @@ import { definePolicy } from '../../core/access/policy.js';
 import { quoted } from '../../core/database/connection.js';
 import { allOf } from '../../core/database/lists.js';
 import { columnsOf } from '../../core/database/records.js';
-import { every, isAmong, rowsOf } from '../../core/database/statements.js';
+import { every, isAmong, rowsOf, unseen } from '../../core/database/statements.js';
 import { publish } from '../../core/events/publish.js';
 import { Entry } from './models.js';
 
 export const entries = definePolicy({ model: Entry, module: 'attendance', owners: ['memberId'] });
 
-/** A punch that is made in time changes nothing on a colleague's Home, and its event lets the app know. */
-export function announcePunch(entry, transaction) {
+/** A punch that is made in time is no reason to fetch Home again, and its event lets the app know. */
+export function announcePunch(kind, entry, transaction) {
   const { workspaceId, id, memberId } = entry;
-  const more = statusAt(entry, Date.now()) === 'open' ? { punchOf: memberId } : undefined;
+  const more = statusAt(entry, Date.now()) === 'open' ? { punch: kind, memberId } : undefined;
   publish({ workspaceId, module: entries.module, id, ownerIds: [memberId], more }, transaction);
 }
 
@@ -45,8 +45,8 @@ export const entriesOver = (viewer, memberId, { from, to }, attributes) =>
     WHERE ${every(
       entries.shows(viewer, 'entry'),
       ofMembers(memberId),
-      sql`date >= ${from} AND "clockIn" >= ${earliestOn(from)}`,
-      to && sql`date <= ${to} AND "clockIn" < ${latestOn(to)}`,
+      sql`date >= ${unseen(from, 'date')} AND "clockIn" >= ${unseen(earliestOn(from), 'timestamptz')}`,
+      to && sql`date <= ${unseen(to, 'date')} AND "clockIn" < ${unseen(latestOn(to), 'timestamptz')}`,
     )}`);
 
 /** Entries that hold any time from `start` to `end`. A missed or absent one holds only its clock-in. */

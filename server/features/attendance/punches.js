@@ -77,7 +77,7 @@ export async function clockIn(viewer, punch) {
     clockSkewed: isClockOff(punch, arrivedAt),
   };
   const stored = await store(viewer, entry);
-  announcePunch(stored);
+  announcePunch('clock-in', stored);
   return presentEntry(await attendanceAuthority(viewer), stored);
 }
 
@@ -106,7 +106,7 @@ export async function clockOut(viewer, punch) {
       clockSkewed: entry.clockSkewed || isClockOff(punch, arrivedAt),
     };
     if (outcome.status === 'closed') await takeBackMissed(entry, transaction);
-    announcePunch(entry, transaction);
+    announcePunch('clock-out', entry, transaction);
     return update(Entry, entry, { ...outcome, ...trace }, transaction);
   });
   return presentEntry(await attendanceAuthority(viewer), stored);

@@ -1,8 +1,10 @@
 import { statusAt, totalHours } from '@cadran/common/attendance/entries.js';
 import { literal } from 'sequelize';
+import sql from 'sql-template-tag';
 import { may, narrowed } from '../../core/access/policy.js';
 import { allOf } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
+import { every, rowsOf } from '../../core/database/statements.js';
 import { authorityOf } from '../approvals/authority.js';
 import { chosenMembers } from '../members/departments.js';
 import { namesIn, peopleIn } from '../members/people.js';
@@ -78,5 +80,16 @@ export async function listMissed(viewer, query) {
   return { ...page, items: await presentEntries(authority, page.items) };
 }
 
-export const countMissed = ({ viewer, where }) =>
-  may(viewer, 'attendance.approve') ? entries.count(viewer, withStatus('missed'), where) : 0;
+export async function countMissed({ viewer, covers }) {
+  if (!may(viewer, 'attendance.approve')) return 0;
+  const toReview = every(
+    entries.shows(viewer, 'entry'),
+    !covers(viewer.id) && sql`"memberId" <> ${viewer.id}`,
+  );
+  // Counted apart, each is one range of an index.
+  const [marked, due] = [sql`status = 'missed'`, sql`status = 'open' AND deadline <= ${new Date()}`].map(
+    (isMissed) =>
+      sql`(SELECT count(*)::int FROM attendance_entries AS entry WHERE ${toReview} AND ${isMissed})`,
+  );
+  return (await rowsOf(sql`SELECT ${marked} + ${due} AS count`))[0].count;
+}

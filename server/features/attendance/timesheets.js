@@ -3,10 +3,11 @@ import { totalHours } from '@cadran/common/attendance/entries.js';
 import { addDays, dateIn, instantAt, weekOf } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
 import { indexBy } from '../../core/database/records.js';
+import { rowsOfEach } from '../../core/database/statements.js';
 import { mapInTurns } from '../../core/turns.js';
-import { timeOffOf } from '../leave/calendar.js';
+import { timeOffIn, timeOffWithin } from '../leave/calendar.js';
 import { peopleIn, presentPerson } from '../members/people.js';
-import { shiftsOf } from '../shifts/schedule.js';
+import { shiftsWithin } from '../shifts/schedule.js';
 import { todayFor } from '../workspace/service.js';
 import { entriesOver } from './policy.js';
 import { attendanceAuthority, countMissed, presentEntries } from './reading.js';
@@ -31,12 +32,13 @@ export const BRIEF = [
 
 /** Gives a function from a member's id to their sheet: `{ entries, shifts, leave, holidays }` over these dates. */
 export async function loadSheets(viewer, memberId, dates, attributes) {
-  const [timeOffFor, ...found] = await Promise.all([
-    timeOffOf(viewer, [memberId].flat(), dates),
-    entriesOver(viewer, memberId, dates, attributes),
-    shiftsOf(memberId, dates),
+  const ids = [memberId].flat();
+  const [entries, { shifts, ...timeOff }] = await Promise.all([
+    entriesOver(viewer, ids, dates, attributes),
+    rowsOfEach({ shifts: shiftsWithin(ids, dates), ...timeOffWithin(viewer, ids, dates) }),
   ]);
-  const [entriesOf, shiftsFor] = found.map((rows) => indexBy(rows, 'memberId'));
+  const timeOffFor = timeOffIn(viewer, timeOff);
+  const [entriesOf, shiftsFor] = [entries, shifts].map((rows) => indexBy(rows, 'memberId'));
   return (id) => ({ entries: entriesOf(id), shifts: shiftsFor(id), ...timeOffFor(id) });
 }
 

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { reaches } from '../../core/access/policy.js';
 import { indexBy } from '../../core/database/records.js';
-import { every, isAmong, rowsOf } from '../../core/database/statements.js';
+import { every, isAmong, rowsOf, unseen } from '../../core/database/statements.js';
 import { STANDS } from './policy.js';
 
 const holidaysWithin = (workspaceId, { from, to }) => sql`SELECT date, name FROM holidays
@@ -29,16 +29,19 @@ export const standingLeaveOf = (memberId, dates) => rowsOf(leaveWithin([memberId
 export const approvedLeaveOf = (memberIds, dates, transaction) =>
   rowsOf(leaveWithin(memberIds, dates, APPROVED), transaction);
 
+/** The statements for these members' approved `leave` and the `holidays` over these dates. */
+export function timeOffWithin({ workspaceId }, memberIds, { from, to }) {
+  // For a whole company, the workspace's index is the shorter way.
+  const wanted = every(APPROVED, memberIds.length > 1 && sql`"workspaceId" = ${workspaceId}`);
+  const dates = { from: to ? from : unseen(from, 'date'), to };
+  return { leave: leaveWithin(memberIds, dates, wanted), holidays: holidaysWithin(workspaceId, dates) };
+}
+
 /**
- * Gives a function from a member's id to their approved `leave` and the `holidays` over these dates.
+ * From their rows, a function that gives one member's share.
  * That someone is off sick is only for those who may see their leave.
  */
-export async function timeOffOf(viewer, memberIds, dates) {
-  // For a whole company, the workspace's index is the shorter way.
-  const wanted = every(APPROVED, memberIds.length > 1 && sql`"workspaceId" = ${viewer.workspaceId}`);
-  const [{ leave, holidays }] = await rowsOf(sql`SELECT
-    (SELECT coalesce(json_agg(found), '[]') FROM (${leaveWithin(memberIds, dates, wanted)}) AS found) AS leave,
-    (SELECT coalesce(json_agg(found), '[]') FROM (${holidaysWithin(viewer.workspaceId, dates)}) AS found) AS holidays`);
+export function timeOffIn(viewer, { leave, holidays }) {
   const leaveOf = indexBy(leave, 'memberId');
   return (memberId) => ({
     holidays,

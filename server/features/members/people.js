@@ -1,9 +1,11 @@
 // What other features may know of members.
 import { allows, ROLES } from '@cadran/common/permissions.js';
 import { Op } from 'sequelize';
+import sql from 'sql-template-tag';
 import { definePolicy, reaches } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
+import { rowsOf, unseen } from '../../core/database/statements.js';
 import { invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 
@@ -58,16 +60,15 @@ export async function idsOfColleagues({ workspaceId }, q) {
   return found.map(({ id }) => id);
 }
 
-const NAMES = 'SELECT id, name FROM members WHERE "workspaceId" = $1 AND id = ANY($2)';
-
 /** Gives a function from id to name, for the members that these columns of these records name. */
 export async function namesIn(viewer, records, columns, transaction) {
   const names = new Map([[viewer.id, viewer.name]]);
   const ids = new Set(records.flatMap((record) => columns.map((column) => record[column])));
   const unknown = [...ids].filter((id) => id && !names.has(id));
   if (unknown.length > 0) {
-    for (const { id, name } of await runPrepared(NAMES, [viewer.workspaceId, unknown], transaction))
-      names.set(id, name);
+    const statement = sql`SELECT id, name FROM members
+      WHERE "workspaceId" = ${viewer.workspaceId} AND id = ANY(${unseen(unknown, 'uuid[]')}::uuid[])`;
+    for (const { id, name } of await rowsOf(statement, transaction)) names.set(id, name);
   }
   return (id) => names.get(id) ?? null;
 }

@@ -18,13 +18,13 @@ export const notEndedBefore = (date) => ({ validTo: { [Op.or]: [null, { [Op.gte]
 
 const SCHEDULED = raw(quoted(['memberId', ...PATTERN]));
 
-/** The shifts of one or several members that apply on or after `from`, and by `to` if given. */
-export const shiftsOf = (memberId, { from, to }, transaction) =>
-  rowsOf(
-    sql`SELECT ${SCHEDULED} FROM shifts WHERE ${isAmong(sql`"memberId"`, [memberId].flat())}
-      AND coalesce("validTo" >= ${from}, true) AND coalesce("validFrom" <= ${to}, true)`,
-    transaction,
-  );
+/** The shifts of these members that apply on or after `from`, and by `to` if given. */
+export const shiftsWithin = (memberIds, { from, to }) => sql`SELECT ${SCHEDULED} FROM shifts
+  WHERE ${isAmong(sql`"memberId"`, memberIds)}
+    AND coalesce("validTo" >= ${from}, true) AND coalesce("validFrom" <= ${to}, true)`;
+
+export const shiftsOf = (memberId, dates, transaction) =>
+  rowsOf(shiftsWithin([memberId].flat(), dates), transaction);
 
 export const takeShiftsTurn = (viewer, transaction) => takeTurn(`shifts ${viewer.workspaceId}`, transaction);
 
