@@ -1,5 +1,4 @@
-import { registerRootComponent } from 'expo';
 import { App } from './App.js';
-import { withPlatform } from './src/platform/index.js';
+import { launch } from './src/platform/index.js';
 
-registerRootComponent(withPlatform(App));
+launch(App);

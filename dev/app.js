@@ -1,10 +1,9 @@
 // The app as it ships, pointed at the development server, which speaks plain http.
-import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App.js';
-import { withPlatform } from '../src/platform/index.js';
+import { launch } from '../src/platform/index.js';
 import { localPushChannel } from './pushChannel.js';
 
 const openPushChannel = localPushChannel(Platform.OS);
@@ -26,4 +25,4 @@ function DevApp({ platform }) {
   );
 }
 
-registerRootComponent(withPlatform(DevApp));
+launch(DevApp);

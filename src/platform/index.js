@@ -1,3 +1,4 @@
+import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -5,13 +6,18 @@ import { Platform } from 'react-native';
 const loadAdapters = () =>
   Platform.OS === 'web' ? import('./browser/index.js') : import('./phone/index.js');
 
-/** A root component that gives `Component` this device's adapters, as `platform`. */
-export function withPlatform(Component) {
-  const loading = loadAdapters();
+function register(Component) {
   // Not through Suspense, which would hold the app back for 300 ms.
-  return function Root() {
+  registerRootComponent(function Root() {
     const [adapters, setAdapters] = useState();
-    useEffect(() => void loading.then(setAdapters), []);
+    useEffect(() => void loadAdapters().then(setAdapters), []);
     return adapters && <Component platform={adapters.platform} />;
-  };
+  });
+}
+
+/** Starts the app with `Component`, which gets this device's adapters as `platform`. */
+export function launch(Component) {
+  // React makes errors as it loads. With the whole script on their stack, Chromium would parse it all again.
+  if (Platform.OS === 'web') queueMicrotask(() => register(Component));
+  else register(Component);
 }

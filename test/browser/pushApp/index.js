@@ -1,8 +1,7 @@
 // The shipped app, handed the local PushChannel. What the channel delivers is also kept in `window.pushed`.
-import { registerRootComponent } from 'expo';
 import { App } from '../../../App.js';
 import { localPushChannel } from '../../../dev/pushChannel.js';
-import { withPlatform } from '../../../src/platform/index.js';
+import { launch } from '../../../src/platform/index.js';
 
 window.pushed = [];
 
@@ -12,4 +11,4 @@ function openPushChannel(signIn) {
   return channel;
 }
 
-registerRootComponent(withPlatform(({ platform }) => <App {...{ platform, openPushChannel }} />));
+launch(({ platform }) => <App {...{ platform, openPushChannel }} />);
