@@ -4,6 +4,7 @@ import {
   DATEONLY,
   DECIMAL,
   DOUBLE,
+  key,
   optional,
   recordColumns,
   required,
@@ -55,3 +56,10 @@ export const Correction = defineModel('attendance_corrections', {
 
 onViolation('entries_no_overlap', () => conflict('entry_overlap'));
 onViolation('entries_end_after_start', () => invalid('clockOut', 'invalid.endBeforeStart'));
+
+// A trigger keeps these.
+export const HourTally = defineModel('hour_tallies', {
+  memberId: key(UUID),
+  workspaceId: required(UUID),
+  hours: required(DECIMAL),
+});

@@ -8,9 +8,10 @@ import { allOf } from '../../core/database/lists.js';
 import { columnsOf } from '../../core/database/records.js';
 import { every, isAmong, rowsOf, unseen } from '../../core/database/statements.js';
 import { publish } from '../../core/events/publish.js';
-import { Entry } from './models.js';
+import { Entry, HourTally } from './models.js';
 
 export const entries = definePolicy({ model: Entry, module: 'attendance', owners: ['memberId'] });
+export const tallies = definePolicy({ model: HourTally, module: 'attendance', owners: ['memberId'] });
 
 /** A punch that is made in time is no reason to fetch Home again, and its event lets the app know. */
 export function announcePunch(kind, entry, transaction) {

@@ -8,7 +8,7 @@ import { every, rowsOf } from '../../core/database/statements.js';
 import { authorityOf } from '../approvals/authority.js';
 import { chosenMembers } from '../members/departments.js';
 import { namesIn, peopleIn } from '../members/people.js';
-import { datedWithin, entries, withStatus } from './policy.js';
+import { datedWithin, entries, tallies, withStatus } from './policy.js';
 import * as replies from './replies.js';
 
 const people = peopleIn('attendance');
@@ -43,11 +43,12 @@ export const presentEntry = async (authority, entry) => (await presentEntries(au
 export const getEntry = async (viewer, id) =>
   presentEntry(await attendanceAuthority(viewer), await entries.find(viewer, id));
 
-const summed = (viewer, where) =>
-  entries.all(viewer, {
-    where: allOf(where, { status: 'closed' }),
-    attributes: [[literal('coalesce(sum(hours), 0)'), 'hours']],
-  });
+function summed(viewer, { from, to, status }, where) {
+  const attributes = [[literal('coalesce(sum(hours), 0)'), 'hours']];
+  return from || to || status
+    ? entries.all(viewer, { attributes, where: allOf(where, { status: 'closed' }) })
+    : tallies.all(viewer, { attributes, where });
+}
 
 /** The conditions of a list's query. */
 export async function filtered(viewer, query) {
@@ -67,7 +68,7 @@ export async function listEntries(viewer, query) {
   const isWhole = !query.cursor && !page.nextCursor;
   const [items, counted] = await Promise.all([
     attendanceAuthority(viewer).then((authority) => presentEntries(authority, page.items)),
-    isWhole ? page.items : summed(reader, where),
+    isWhole ? page.items : summed(reader, query, where),
   ]);
   return { ...page, items, totalHours: totalHours(counted) };
 }
