@@ -44,3 +44,11 @@ test('a notification that the server cannot read is logged, and stops nothing', 
   await until(() => server.output.stdout.includes('could not handle an event'));
   assert.equal(await health(), 200);
 });
+
+test('a change that cannot be announced stops nothing either, though it has waited for its turn', async (t) => {
+  const { database, server, health } = await serverBehindLine(t);
+  const notifying = (change) => `NOTIFY cadran, '${JSON.stringify({ topic: 'changes', data: [change] })}';`;
+  await database.sql(notifying({ module: 'tasks', ownerIds: [] }) + notifying({ module: 'tasks' }));
+  await until(() => `${server.output.stdout}${server.output.stderr}`.includes('ownerIds'));
+  assert.equal(await health(), 200);
+});

@@ -94,7 +94,15 @@ export function serveSockets(server, calls) {
     for (const socket of inDoubt) withViewer(socket, (viewer) => write(socket, seenBy(viewer)));
   }
 
-  const announceSoon = paced(announce);
+  // It may run from a timer, where an error would end the process.
+  const announceSoon = paced((changes) => {
+    try {
+      announce(changes);
+    } catch (error) {
+      runtime.log.error({ err: error }, 'could not handle an event');
+      tellOfGap();
+    }
+  });
 
   function deliver(events, from) {
     announceSoon(events.filter((event) => !event.frame));
