@@ -1,5 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/themes.js';
@@ -13,6 +13,7 @@ const PAUSE_MS = 200;
 export function SearchField({ label, initial = '', autoFocus, onSearch }) {
   const t = useT();
   const { colors, fonts } = useTheme();
+  const input = useRef();
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState(initial);
 
@@ -21,11 +22,18 @@ export function SearchField({ label, initial = '', autoFocus, onSearch }) {
     return () => clearTimeout(timer);
   }, [typed, onSearch]);
 
+  // The button goes with the text, and would take the focus with it.
+  function clear() {
+    setTyped('');
+    input.current.focus();
+  }
+
   const borderColor = focused ? colors.primary : colors.outline;
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <Icon name="magnify" />
       <TextInput
+        ref={input}
         role="searchbox"
         value={typed}
         onChangeText={setTyped}
@@ -41,7 +49,7 @@ export function SearchField({ label, initial = '', autoFocus, onSearch }) {
         selectionColor={colors.primary}
         style={[styles.input, { color: colors.onSurface, fontFamily: fonts.default.fontFamily }]}
       />
-      {Boolean(typed) && <IconButton icon="close" label={t('common.clear')} onPress={() => setTyped('')} />}
+      {Boolean(typed) && <IconButton icon="close" label={t('common.clear')} onPress={clear} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { isDenial, savedKey } from '../store/saved.js';
 
@@ -7,8 +7,8 @@ import { isDenial, savedKey } from '../store/saved.js';
 const shownOf =
   (arg) =>
   ({ data, currentData, error, isFetching, hasNextPage }) => ({
-    // While someone types, the last matches stay in place of a skeleton.
-    fetched: arg?.q && !(error && !isFetching) ? data : currentData,
+    // While someone types, the last matches stay in place of a skeleton, until the new search fails.
+    fetched: arg?.q && !error ? data : currentData,
     error: isFetching ? undefined : error,
     isDenied: isDenial(error),
     hasNextPage,
@@ -37,17 +37,24 @@ export function useList(endpoint, arg = {}, { skip, afresh } = {}) {
   });
   const { data, ...rest } = useWithSaved(endpoint, arg, skip, query);
   const items = useMemo(() => itemsIn(data), [data]);
-  const soFar = () => endpoint.select(arg)(store.getState());
-  const loadMore = () => query.hasNextPage && soFar().isSuccess && query.fetchNextPage();
+  const soFar = (state = store.getState()) => endpoint.select(arg)(state);
+
+  // A list tells of its end once, and that may be while it is being fetched again.
+  const { hasNextPage, fetchNextPage } = query;
+  const end = hasNextPage && `${savedKey(endpoint.name, arg)} ${data?.pages.length}`;
+  const [reached, setReached] = useState(null);
+  const isDue = useSelector((state) => reached === end && soFar(state).isSuccess);
+  useEffect(() => void (isDue && fetchNextPage()), [isDue, fetchNextPage]);
+  const loadMore = () => end && setReached(end);
 
   async function loadAll() {
     let loaded = soFar();
-    while (loaded.hasNextPage && !loaded.isError) loaded = await query.fetchNextPage();
+    while (loaded.hasNextPage && !loaded.isError) loaded = await fetchNextPage();
     // A part of the list must not pass for all of it.
     return loaded.isError ? [] : itemsIn(loaded.data);
   }
 
-  return { ...rest, data: data?.pages[0], items, hasMore: query.hasNextPage, loadMore, loadAll };
+  return { ...rest, data: data?.pages[0], items, hasMore: hasNextPage, loadMore, loadAll };
 }
 
 /** Gives `send(endpoint, arg)`, which resolves to the saved record or throws the server's error. */
