@@ -82,6 +82,14 @@ test('a file that the server has lost fails the backup, which still saves the re
   await fails(start('restore', server, [dir]), /lacks some files.+\.incomplete/);
 });
 
+test('a lost file that the last backup holds is saved again, and the backup still tells of it', async (t) => {
+  const dir = path.dirname(spoilt(() => null));
+  fs.rmSync(pathOf(plan.id));
+  t.after(() => fs.writeFileSync(pathOf(plan.id), 'Plan'));
+  await fails(start('backup', server, [dir]), new RegExp(`lacks 1 .+${plan.id}.+is whole`, 's'));
+  assert.equal(fs.readFileSync(copyOf(path.join(dir, fs.readdirSync(dir).sort()[1]), plan), 'utf8'), 'Plan');
+});
+
 test('a pg_dump that is missing or too old is explained', async () => {
   const old = withTool('pg_dump', 'echo "pg_dump (PostgreSQL) 13.4"');
   await Promise.all([

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { StartError } from '../../core/errors.js';
 import { storedFiles } from '../../features/attachments/service.js';
@@ -64,7 +65,7 @@ async function copyStored({ id, part, size }, to, signal) {
   return content?.size >= (size ?? 1) ? content : fs.rm(to);
 }
 
-/** Adds a backup to `dir`, and gives `{ folder, manifest }`. */
+/** Adds a backup to `dir`, and gives `{ folder, manifest }`, and the files that are `lacking` in DATA_DIR. */
 export const takeBackup = (dir, signal) =>
   atLength(async (query, transaction) => {
     await demandTools(['pg_dump'], query, signal);
@@ -74,7 +75,8 @@ export const takeBackup = (dir, signal) =>
     await holdFiles(transaction);
     const share = await sharingWithLast(dir, signal);
 
-    return addBackup(dir, async (folder) => {
+    const lacking = [];
+    const backup = await addBackup(dir, async (folder) => {
       await demandRoomIn(dir, 1);
       const { migrations, stored } = await dumpDatabase(dumpIn(folder), signal);
       const database = await measure(dumpIn(folder), { signal });
@@ -82,6 +84,7 @@ export const takeBackup = (dir, signal) =>
       await forEach(stored, async (file) => {
         const { id, part, createdAt, size = 1, underWay } = file;
         let content = await share(file, fileIn(folder, file));
+        if (content && !existsSync(pathOf(id, part))) lacking.push(pathOf(id, part));
         if (!content) await demandRoomIn(dir, size);
         content ??= await copyStored(file, fileIn(folder, file), signal);
         if (content) files.push({ id, part, createdAt, ...content });
@@ -92,4 +95,5 @@ export const takeBackup = (dir, signal) =>
       await query('SELECT');
       return { migrations, database, missing, files };
     });
+    return { ...backup, lacking: [...backup.manifest.missing, ...lacking] };
   });
