@@ -11,15 +11,15 @@ import { openSocket } from '../support/socket.js';
 import { until } from '../support/until.js';
 
 const server = await serverForFile({ mail: false, model: false });
-const { report, workspace } = await createCompany(server);
+const { report, finance, workspace } = await createCompany(server);
 
 const MEBIBYTE = encode('filler', 'x'.repeat(MIB));
 const isOpen = (socket) => socket.readyState === socket.OPEN;
 
-/** A client's socket, with the server's `end` of it. */
-async function connect({ reading }) {
-  const client = await openSocket(report.api);
-  const end = socketsFor([report.id]).at(-1);
+/** A client's socket, with the server's `end` of it. By default it is of a member whom no change is about. */
+async function connect({ reading, member = finance }) {
+  const client = await openSocket(member.api);
+  const end = socketsFor([member.id]).at(-1);
   await until(() => end.viewer);
   client.ws.on('error', () => {});
   if (!reading) client.ws.pause();
@@ -28,7 +28,7 @@ async function connect({ reading }) {
 
 /** A client that has stopped reading, and is just short of being dropped for it. */
 async function nearlyFull() {
-  const client = await connect({ reading: false });
+  const client = await connect({ reading: false, member: report });
   const filler = encode('filler', 'x'.repeat(10_000));
   while (client.end.bufferedAmount + filler.length < 4 * MIB) write(client.end, [filler]);
   assert.ok(isOpen(client.end));
