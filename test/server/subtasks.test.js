@@ -73,7 +73,7 @@ test('a new assignee takes over the open subtasks of the last one, and no others
   assert.deepEqual([await titlesFor(report), await titlesFor(finance)], [['Done'], ['Delegated']]);
 });
 
-test('deleting a task leaves nothing of it or of its subtasks', async () => {
+test('deleting a task leaves nothing of it or of its subtasks but their ids', async () => {
   const { manager, report } = await createCompany(server);
   const project = await addProject(manager, []);
   const parent = await giveTask(manager, report, 'Parent', { projectId: project.id });
@@ -84,7 +84,7 @@ test('deleting a task leaves nothing of it or of its subtasks', async () => {
   }
   await deleteTask(manager, parent);
   const left = (await everyRow(server)).filter((row) => row.includes(parent.id) || row.includes(subtask.id));
-  assert.deepEqual(left, []);
+  assert.deepEqual(left, [parent, subtask].map(({ id }) => `deleted_records {"id":"${id}"}`).sort());
   assertHas(await readProject(manager, project), { taskCount: 0, minutes: 0 });
 });
 
