@@ -33,8 +33,7 @@ export async function openDatabase(url) {
     query: { raw: true },
     define: { timestamps: false },
     hooks: { afterConnect },
-    // A connection keeps the first statements that it meets. Renewed now and then, it keeps those now in use.
-    pool: { max: 10, acquire: 10_000, idle: 60_000, maxUses: 20_000 },
+    pool: { max: 10, acquire: 10_000, idle: 60_000 },
     dialectModule: { ...pg, Client: Link },
     dialectOptions: { application_name: 'cadran' },
   });
@@ -58,14 +57,24 @@ export const closeDatabase = () => sequelize.close();
 export const transact = (work) => sequelize.transaction(work);
 
 const STATEMENTS_A_CONNECTION = 300;
+const MOST_UNPREPARED = 2000;
 const statementNames = new WeakMap();
+const unpreparedOn = new WeakMap();
 
 // Filters combine into thousands of statements, and each that is kept costs PostgreSQL memory.
 function nameOn(connection, text) {
   if (!statementNames.has(connection)) statementNames.set(connection, new Map());
   const names = statementNames.get(connection);
   if (!names.has(text) && names.size < STATEMENTS_A_CONNECTION) names.set(text, `cadran_${names.size}`);
+  if (!names.has(text)) unpreparedOn.set(connection, (unpreparedOn.get(connection) ?? 0) + 1);
   return names.get(text);
+}
+
+/** One that is full of statements that are no longer used makes way for a new one. */
+function giveBack(connection) {
+  const { connectionManager } = sequelize;
+  if (unpreparedOn.get(connection) > MOST_UNPREPARED) connectionManager.destroyConnection(connection);
+  else connectionManager.releaseConnection(connection);
 }
 
 export const quoted = (columns) => columns.map((column) => `"${column}"`).join(', ');
@@ -84,7 +93,7 @@ export async function runPrepared(text, values, transaction, { planAnew } = {}) 
   } catch (error) {
     throw new DatabaseError(error);
   } finally {
-    if (!transaction) connectionManager.releaseConnection(connection);
+    if (!transaction) giveBack(connection);
   }
 }
 
