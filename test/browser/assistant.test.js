@@ -18,7 +18,7 @@ async function ask(app, prompt) {
   await app.tap('Ask');
 }
 
-test('asking for a task shows a card, and only confirming it creates the task', async (t) => {
+test('acceptance 11: asking for a task shows a card, and only confirming it creates the task', async (t) => {
   const { manager, report } = await createCompany(server);
   const listed = async (path) => (await manager.api.get(path)).items;
   const app = await openAppAs(t, server, manager);

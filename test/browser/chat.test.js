@@ -12,7 +12,7 @@ import { DOT_PNG } from '../support/uploads.js';
 
 const server = await serverForFile({ mail: false });
 
-test('with the network off a message shows as pending, outlasts a reload, and goes once it is back', async (t) => {
+test('acceptance 8: with the network off a message shows as pending, outlasts a reload, and goes once it is back', async (t) => {
   const { manager, report } = await createCompany(server);
   const talk = await direct(manager, report);
   await say(manager, talk, 'Where are you?');
@@ -43,7 +43,7 @@ test('with the network off a message shows as pending, outlasts a reload, and go
   assert.equal(history[1].attachments[0].name, 'Meter.txt');
 });
 
-test('typing @helene offers both Hélènes, and the mention opens and tells the one picked', async (t) => {
+test('acceptance 9: typing @helene offers both Hélènes, and the mention opens and tells the one picked', async (t) => {
   const { manager, report, hire } = await createCompany(server);
   const namesake = await hire({ name: report.name, department: 'Shipping' });
   const app = await openChatAs(t, server, manager, await channel(manager, [report, namesake]));

@@ -20,7 +20,7 @@ async function employeeAtHome(t, options) {
   return { member, stored, app: await openAppAs(t, server, member, options) };
 }
 
-test('one tap clocks in and history shows the entry open; another closes it with its hours', async (t) => {
+test('acceptance 1: one tap clocks in and history shows the entry open; another closes it with its hours', async (t) => {
   const geolocation = { latitude: 45.76, longitude: 4.84 };
   const { app, stored } = await employeeAtHome(t, { geolocation, permissions: ['geolocation'] });
   await app.sees('09:00 – 17:00');

@@ -30,7 +30,7 @@ async function wordsOn({ page, open }, address) {
   ]);
 }
 
-test('every screen opens at its address, and switching to French changes every label', async (t) => {
+test('acceptance 10: every screen opens at its address, and switching to French changes every label', async (t) => {
   const app = await openAppAs(t, server, admin);
   for (const [name, address] of Object.entries(screens)) {
     const words = await wordsOn(app, address);

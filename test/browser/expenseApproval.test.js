@@ -22,7 +22,7 @@ const pushApp = express
   .use('/app', express.static(root), (req, res) => res.sendFile('index.html', { root }));
 const server = await serverForFile({ mail: false, middleware: [pushApp] });
 
-test("an expense with a receipt is approved from the queue, and the employee's PushChannel hears of it", async (t) => {
+test("acceptance 5: an expense with a receipt is approved from the queue, and the employee's PushChannel hears of it", async (t) => {
   const { manager, report } = await createCompany(server);
   const open = (person) => openAppAs(t, server, person, { serviceWorkers: 'block' });
   const [employee, boss] = [await open(report), await open(manager)];

@@ -12,7 +12,7 @@ async function act(app, name, action) {
   await app.tap(action);
 }
 
-test('a folder that is shared with a colleague shows in their Files, until the share is withdrawn', async (t) => {
+test('acceptance 12: a folder that is shared with a colleague shows in their Files, until the share is withdrawn', async (t) => {
   const { report, outsider } = await createCompany(server);
   const [owner, guest] = [await openAppAs(t, server, report), await openAppAs(t, server, outsider)];
   for (const app of [owner, guest]) {

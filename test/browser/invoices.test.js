@@ -10,7 +10,7 @@ const server = await serverForFile();
 
 const newest = async ({ api }) => api.get(`/invoices/${(await api.get('/invoices')).items[0].id}`);
 
-test('2 × 50 with 10% tax shows 110.00, and the invoice goes on to be mailed and paid', async (t) => {
+test('acceptance 6: 2 × 50 with 10% tax shows 110.00, and the invoice goes on to be mailed and paid', async (t) => {
   const { finance } = await createCompany(server);
   const app = await openAppAs(t, server, finance);
   await app.choose('More', 'tab');

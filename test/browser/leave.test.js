@@ -24,7 +24,7 @@ async function seesBalance(app, name, ...figures) {
     await app.page.getByRole('group', { name }).getByLabel(figure, { exact: true }).waitFor();
 }
 
-test('with 2 annual days left, a request for 3 shows an error and is not saved', async (t) => {
+test('acceptance 4: with 2 annual days left, a request for 3 shows an error and is not saved', async (t) => {
   const company = await team();
   const { report } = company;
   await setTotal(company, report, '2');

@@ -21,7 +21,7 @@ async function team() {
   return company;
 }
 
-test('a manager closes one missed clock-out with an end time, and marks another absent', async (t) => {
+test('acceptance 2: a manager closes one missed clock-out with an end time, and marks another absent', async (t) => {
   const { manager, report } = await team();
   const [older, newer] = [await clockIn(report, at(-2, '09:00')), await clockIn(report, at(-1, '09:00'))];
   const app = await openAppAs(t, server, manager);

@@ -21,7 +21,7 @@ const seesCounts = (app, role, ...counts) =>
     return texts.join().replaceAll('\n', ' ') === counts.join();
   }, counts.join());
 
-test('a completion that is undone within 5 seconds leaves the task to do, and the server sees no write', async (t) => {
+test('acceptance 3: a completion that is undone within 5 seconds leaves the task to do, and the server sees no write', async (t) => {
   const member = await company.hire();
   const [kept, finished] = [await addTask(member, 'Sand the frame'), await addTask(member, 'Oil the hinges')];
   const row = () => server.sql('SELECT xmin::text, * FROM tasks WHERE id = $1', [kept.id]);

@@ -7,7 +7,7 @@ import { DOT_PNG } from '../support/uploads.js';
 
 const server = await serverForFile({ mail: false });
 
-test('an employee with the scope own opens Tickets and sees only their own', async (t) => {
+test('acceptance 7: an employee with the scope own opens Tickets and sees only their own', async (t) => {
   const { admin, report, outsider } = await createCompany(server);
   const raise = ({ api }, title) => api.post('/tickets', { title });
   await raise(report, 'Raised by her');
