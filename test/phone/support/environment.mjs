@@ -10,13 +10,20 @@ class PhoneSocket extends WebSocket {
   }
 }
 
+// Compiling the app can block this process for longer than an idle connection is kept, and the server would then close
+// it under the next request.
+function keepNoConnection(req, res, next) {
+  res.set('Connection', 'close');
+  next();
+}
+
 /** Gives each file of tests a real server, and as `outside` whatever isn't on the phone. */
 export default class extends PhoneEnvironment {
   async setup() {
     await super.setup();
     const { startTestServer } = await import('../../support/server.js');
     const { createShowcase } = await import('../../support/showcase.js');
-    this.server = await startTestServer();
+    this.server = await startTestServer({ middleware: [keepNoConnection] });
     this.global.outside = {
       server: this.server,
       company: await createShowcase(this.server),

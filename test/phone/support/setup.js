@@ -52,9 +52,6 @@ for (const part of Object.getOwnPropertyNames(Intl)) {
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Compiling the app can block for longer than the server keeps an idle connection. This lets both ends notice.
-beforeAll(() => new Promise((resolve) => setTimeout(resolve, 100)));
-
 beforeEach(async () => {
   // A real server answers when it likes, so React renders as it does on a phone, and not only within `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
