@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS, SHADOW, SPACE, TOUCH } from '../constants/themes.js';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -74,9 +75,10 @@ const render = (toast) => (toast.text1 ? <Snackbar {...toast} /> : null);
 const LOOKS = { success: render, error: render };
 
 export function Toasts() {
-  return (
-    <Toast config={LOOKS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_ADD_BUTTON} />
-  );
+  const { bottom } = useSafeAreaInsets();
+  // The library keeps clear of the keyboard only on iOS, and Android no longer shrinks the app for it.
+  const above = Math.max(ABOVE_ADD_BUTTON, useKeyboardHeight() + SPACE.md);
+  return <Toast config={LOOKS} position="bottom" avoidKeyboard={false} bottomOffset={bottom + above} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,6 +30,8 @@ export function Shell() {
     platform.describePage?.({ language, dark });
   }, [platform, theme, language, dark]);
 
+  useEffect(() => void platform.followTheme?.(choice), [platform, choice]);
+
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();

@@ -34,6 +34,7 @@ import { createContext, use } from 'react';
  * - `viewer.dropCopies()` deletes those and any others. So does a picked file's `discard()`, only on a phone.
  * - `uploads.fileAt(uri, mime)`: what the camera or the microphone made, as a picked file.
  * - `openSettings()`, only on a phone; `atDesk`, only where there is a mouse and so a keyboard.
+ * - `followTheme(choice)`, only on a phone: makes the keyboard, pickers and system bars light, dark or as the system.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
  */
 export const PlatformContext = createContext(null);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
-import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import { Appearance, DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { company, launch, sees, seesHeading, signIn, tap, type } from './support/phone.js';
 
 test('a first start is in the first of the phone’s languages that Cadran speaks', async () => {
@@ -30,6 +31,22 @@ test('a list in a dialog picks a person for the form beneath', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: company.manager.name }));
   await screen.findByRole('button', { name: `Reports to (optional) · ${company.manager.name}` });
   expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
+});
+
+test('the keyboard and the system’s dialogs take the theme that the member chose', async () => {
+  const told = jest.spyOn(Appearance, 'setColorScheme');
+  await signIn(company.report);
+  launch(company.screens.Settings);
+  for (const [name, scheme] of Object.entries({ Dark: 'dark', System: 'unspecified' })) {
+    fireEvent.press(await screen.findByRole('radio', { name }));
+    await waitFor(() => expect(told).toHaveBeenLastCalledWith(scheme));
+  }
+});
+
+test('a toast shows above the keyboard', async () => {
+  await signIn(company.report);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }));
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
 });
 
 if (Platform.OS === 'android') {

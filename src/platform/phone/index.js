@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import { isPrivateLine } from '../../services/address.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
@@ -20,6 +20,7 @@ export const platform = {
   server: { address: null, changeable: true, accepts: isPrivateLine },
   links: { prefixes: ['cadran://'] },
   openSettings: () => Linking.openSettings(),
+  followTheme: (choice) => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
   MomentInput,
   Pager,
   Scroller,

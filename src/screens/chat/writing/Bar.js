@@ -1,24 +1,14 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../../constants/themes.js';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight.js';
 
 /** The foot of a conversation. It stays clear of the home bar, unless the keyboard covers that. */
 export function Bar({ children }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [hasKeyboard, setHasKeyboard] = useState(false);
-
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setHasKeyboard(true)),
-      Keyboard.addListener('keyboardDidHide', () => setHasKeyboard(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-
-  const paddingBottom = (hasKeyboard ? 0 : bottom) + SPACE.sm;
+  const paddingBottom = (useKeyboardHeight() ? 0 : bottom) + SPACE.sm;
   return (
     <View
       style={[
