@@ -9,7 +9,7 @@ const LEAD = 40;
 const isFound = ([word], starts) => starts.some((start) => folded(word).startsWith(start));
 
 /** The `[from, to]` of each word that was found. */
-export const marksIn = (text, starts) =>
+const marksIn = (text, starts) =>
   [...text.matchAll(WORD)]
     .filter((match) => isFound(match, starts))
     .map(({ 0: word, index }) => [index, index + word.length]);

@@ -12,7 +12,7 @@ export const folded = (text) =>
 /** No script puts over 30 marks on a letter, and normalising them takes the square of their number. */
 export const hasPileOfMarks = (text) => /\p{M}{31}/u.test(text);
 
-export const wordsIn = (text) => folded(text).match(/[^\s'’-]+/g) ?? [];
+const wordsIn = (text) => folded(text).match(/[^\s'’-]+/g) ?? [];
 
 const NUMBERS = [
   [/(...)[sx]$/, '$1'],

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.js';
 import { daysBetween } from '../time.js';
 import { date, id, listOf, name, on, requiredText, text } from './fields.js';
 
-export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
+const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
 export const ALLOWANCE_STARTS = ['now', 'renewal'];
 
 const type = z.enum(LEAVE_TYPES);

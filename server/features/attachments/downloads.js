@@ -8,7 +8,7 @@ const ACTIVE = /^text\/html$|[/+]xml$|script|wasm/;
 const OF_THE_FILE = ['Content-Type', 'Content-Disposition', 'ETag', 'Last-Modified'];
 
 /** Answers with a file, or the range of it that was asked for, in a way that no browser runs. */
-export async function sendStored(res, file, { name, mime }) {
+async function sendStored(res, file, { name, mime }) {
   const headers = {
     'Content-Type': ACTIVE.test(mime) ? 'application/octet-stream' : mime,
     'Content-Disposition': dispositionOf(name, { fallback: name.replace(/[^ -~]/g, '_') }),

@@ -24,7 +24,7 @@ export const Toggle = defineModel('notification_toggles', {
   enabled: required(BOOLEAN),
 });
 
-export const Device = defineModel('devices', {
+defineModel('devices', {
   pushId: key(TEXT),
   workspaceId: required(UUID),
   memberId: required(UUID),
