@@ -51,6 +51,7 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/cache': { lifetime: Infinity } },
     rules: {
       'no-console': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -68,6 +69,8 @@ export default defineConfig([
     },
   },
   { ignores: [...APP, 'common/**'], languageOptions: { globals: globals.node } },
+  // Nothing imports a test, so none is in a cycle, and the rule would walk the whole server for each.
+  { files: ['**/*.test.js'], rules: { 'import/no-cycle': 'off' } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   { files: ['dev/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
   { files: APP, rules: forbid([folders('server', ...TOOLING)], LITERAL_TEXT) },

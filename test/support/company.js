@@ -1,10 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { MODULES } from '@cadran/common/permissions.js';
+import { hash } from '@node-rs/argon2';
 import { foundWorkspace } from '../../server/features/members/founding.js';
+import { Member } from '../../server/features/members/models.js';
 import { apiClient } from './api.js';
 import { randomSecret } from './server.js';
 
 const unique = () => randomBytes(4).toString('hex');
+
+// Tests sign in thousands of times, and a hash says how much work it takes to check.
+const LEAST_WORK = { memoryCost: 8, timeCost: 1 };
 
 /**
  * A new workspace in Europe/Paris, unless `settings` say otherwise, with five people: `admin`, `manager`,
@@ -19,25 +24,25 @@ export async function createCompany(server, settings) {
     password: randomSecret(),
   });
 
-  async function signedIn(credentials) {
+  async function signedIn({ id }, credentials) {
+    // As if they had already chosen a password of their own.
+    const own = { passwordHash: await hash(credentials.password, LEAST_WORK), mustChangePassword: false };
+    await Member.update(own, { where: { id } });
     const api = apiClient(server);
     return { ...(await api.signIn(credentials)), credentials, api };
   }
 
   const founder = credentialsFor({ role: 'admin' });
-  await foundWorkspace(
+  const founded = await foundWorkspace(
     { currency: 'EUR', timeZone: 'Europe/Paris', ...settings, name },
-    { name: 'Alice Aubert', ...founder },
+    { name: 'Alice Aubert', email: founder.email },
   );
-  const admin = await signedIn(founder);
+  const admin = await signedIn(founded.admin, founder);
 
   async function hire(given) {
     const profile = { name: `Member ${unique()}`, role: 'employee', ...given };
     const credentials = credentialsFor(profile);
-    const { id } = await admin.api.post('/members', { ...profile, ...credentials });
-    // As if they had already replaced their first password.
-    await server.sql('UPDATE members SET "mustChangePassword" = false WHERE id = $1', [id]);
-    return signedIn(credentials);
+    return signedIn(await admin.api.post('/members', { ...profile, ...credentials }), credentials);
   }
 
   const [manager, outsider, finance] = await Promise.all([
