@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { useAction } from '../hooks/useAction.js';
+import { usePageLeft } from '../hooks/useLayout.js';
 import { useT } from '../hooks/useT.js';
+import { usePlatform } from '../platform/context.js';
 import { ButtonPair } from './Button.js';
 import { Notice } from './Notice.js';
 import { Text } from './Text.js';
@@ -15,10 +17,15 @@ export function Dialog({ title, action, closeLabel, tall, onClose, children }) {
   const t = useT();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const left = usePageLeft();
+  const { focus } = usePlatform();
+  useEffect(() => focus?.giveBack, [focus]);
+
+  // With any tab index, even -1, a browser would give the backdrop the focus first.
   const backdrop = (
     <Pressable
       aria-hidden
-      tabIndex={-1}
+      tabIndex={null}
       onPress={onClose}
       style={[styles.fill, { backgroundColor: colors.backdrop }]}
     />
@@ -33,7 +40,12 @@ export function Dialog({ title, action, closeLabel, tall, onClose, children }) {
       backdropOpacity={1}
       customBackdrop={backdrop}
       onBackButtonPress={onClose}
-      style={{ marginHorizontal: SPACE.md, marginTop: top + SPACE.md, marginBottom: bottom + SPACE.md }}
+      style={{
+        marginLeft: left + SPACE.md,
+        marginRight: SPACE.md,
+        marginTop: top + SPACE.md,
+        marginBottom: bottom + SPACE.md,
+      }}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + SPACE.lg} style={styles.centre}>
         <View style={[styles.dialog, tall && styles.fill, { backgroundColor: colors.surfaceVariant }]}>

@@ -63,9 +63,11 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A `PagedList` of cards that fills a page, and scrolls clear of its `add` button. */
-export function CardList({ add, ...props }) {
-  return <PagedList {...props} {...useScrolling({ query: props.list, add })} ItemSeparatorComponent={Gap} />;
+/** A `PagedList` of cards that fills a page, and scrolls clear of its `add` button. Lists side by side are `tight`. */
+export function CardList({ add, tight, ...props }) {
+  return (
+    <PagedList {...props} {...useScrolling({ query: props.list, add, tight })} ItemSeparatorComponent={Gap} />
+  );
 }
 
 export function ListPage({ title, root, aside, header, ...props }) {

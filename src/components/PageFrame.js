@@ -1,14 +1,15 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { BOARD_WIDTH, PAGE_WIDTH, RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { useT } from '../hooks/useT.js';
 import { usePlatform } from '../platform/context.js';
 import { UploadsSign } from '../screens/uploads/UploadsSign.js';
 import { dotted } from '../utils/text.js';
-import { IconButton } from './Button.js';
+import { Button, IconButton } from './Button.js';
 import { Icon } from './Icon.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { Text } from './Text.js';
@@ -19,7 +20,8 @@ const ADD_BUTTON = 56;
 const SCROLLS_CLEAR_OF_KEYBOARD = Platform.OS === 'ios';
 
 /** The props of a page's scrolling part: its padding, clear of the add button, and pull to refresh. */
-export function useScrolling({ query, add }) {
+export function useScrolling({ query, add, tight }) {
+  const { isWide } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -34,7 +36,8 @@ export function useScrolling({ query, add }) {
     contentContainerStyle: [
       styles.column,
       styles.content,
-      { paddingBottom: bottom + SPACE.md + (add ? ADD_BUTTON + SPACE.md : 0) },
+      tight && styles.tight,
+      { paddingBottom: bottom + SPACE.md + (add && !isWide ? ADD_BUTTON + SPACE.md : 0) },
     ],
     refreshControl: query && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />,
   };
@@ -42,61 +45,92 @@ export function useScrolling({ query, add }) {
 
 /**
  * What every screen sits in. A `root` screen has its `lead` in place of a way back; `add` is the round button's `{ label, onPress }`.
- * A `pinned` one has a field at its foot, which stays above the keyboard.
+ * On a wide screen that button is in the header, with its label. A `pinned` screen has a field at its foot, which
+ * stays above the keyboard. A `broad` one is as wide as the board.
  */
-export function PageFrame({ title, root, lead, aside, add, pinned, children }) {
+export function PageFrame({ title, root, lead, aside, add, pinned, broad, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const clear = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const { isWide } = useLayout();
+  const clear = { paddingTop: insets.top, paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
 
-  const { namePage } = usePlatform();
+  const page = useRef();
+  const { namePage, focus } = usePlatform();
+  useFocusEffect(useCallback(() => focus?.enter(page.current), [focus]));
   useFocusEffect(useCallback(() => namePage?.(dotted(title, t('common.appName'))), [namePage, title, t]));
 
+  const start = root ? (
+    lead
+  ) : (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+  );
+
   return (
-    <KeyboardAvoidingView
-      behavior={SCROLLS_CLEAR_OF_KEYBOARD && !pinned ? undefined : 'padding'}
-      style={[styles.page, clear, { backgroundColor: colors.background }]}
-    >
-      <View style={[styles.column, styles.header]}>
-        <View style={styles.slot}>
-          {root ? (
-            lead
-          ) : (
-            <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+    <View ref={page} role="main" style={styles.page}>
+      <KeyboardAvoidingView
+        behavior={SCROLLS_CLEAR_OF_KEYBOARD && !pinned ? undefined : 'padding'}
+        style={[styles.page, clear, { backgroundColor: colors.background }]}
+      >
+        <View style={[styles.column, styles.header, isWide && styles.wideHeader, broad && styles.broad]}>
+          {!(isWide && root) && <View style={styles.slot}>{start}</View>}
+          <Text
+            role="heading"
+            tabIndex={-1}
+            bold
+            centred={!isWide}
+            numberOfLines={2}
+            style={[styles.title, isWide && styles.wideTitle]}
+          >
+            {title}
+          </Text>
+          <View style={styles.slot}>
+            {isWide && root && lead}
+            {aside}
+          </View>
+          {add && isWide && (
+            <Button icon="plus" label={add.label} onPress={add.onPress} style={styles.labelledAdd} />
           )}
         </View>
-        <Text role="heading" bold centred numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <View style={styles.slot}>{aside}</View>
-      </View>
-      <UploadsSign />
-      <OfflineBanner />
-      {children}
-      {add && (
-        <View style={styles.column}>
-          <Touchable
-            aria-label={add.label}
-            onPress={add.onPress}
-            style={[styles.add, { bottom: insets.bottom + SPACE.md, backgroundColor: colors.primary }]}
-          >
-            <Icon name="plus" color={colors.onPrimary} />
-          </Touchable>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+        <UploadsSign />
+        <OfflineBanner />
+        {children}
+        {add && !isWide && (
+          <View style={styles.column}>
+            <Touchable
+              aria-label={add.label}
+              onPress={add.onPress}
+              style={[styles.add, { bottom: insets.bottom + SPACE.md, backgroundColor: colors.primary }]}
+            >
+              <Icon name="plus" color={colors.onPrimary} />
+            </Touchable>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
+  broad: { maxWidth: BOARD_WIDTH },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
   slot: { minWidth: 48, flexDirection: 'row', justifyContent: 'center' },
-  title: { flex: 1, fontSize: 20, lineHeight: 24, marginVertical: SPACE.sm },
+  title: {
+    flex: 1,
+    fontSize: 20,
+    lineHeight: 24,
+    marginVertical: SPACE.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  wideHeader: { minHeight: 64 },
+  wideTitle: { fontSize: 22, lineHeight: 28, marginLeft: SPACE.sm },
+  labelledAdd: { maxWidth: '45%', marginHorizontal: SPACE.sm, paddingRight: SPACE.md },
   content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  tight: { paddingHorizontal: SPACE.sm },
   add: {
     position: 'absolute',
     right: SPACE.md,

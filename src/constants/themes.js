@@ -5,7 +5,8 @@ export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, round: 999 };
 export const MOTION = { quick: 100, calm: 250 };
 export const TOUCH = 44;
-export const PAGE_WIDTH = 720;
+export const PAGE_WIDTH = 800;
+export const BOARD_WIDTH = 1200;
 
 export const SHADOW = {
   low: '0 1px 3px rgba(0, 0, 0, 0.18)',

@@ -1,11 +1,13 @@
+import { allows } from '@cadran/common/permissions.js';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { EmptyState } from '../components/EmptyState.js';
 import { Page } from '../components/Page.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { MeContext, useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { usePlatform } from '../platform/context.js';
@@ -17,6 +19,8 @@ import { ScreensContext } from './context.js';
 import { linkingFor } from './linking.js';
 import { onDemand, useLoadAhead } from './onDemand.js';
 import { OnlyInFront } from './OnlyInFront.js';
+import { climbing } from './parents.js';
+import { Rail } from './Rail.js';
 import { Tabs } from './Tabs.js';
 
 const Stack = createStackNavigator();
@@ -39,6 +43,28 @@ function Guarded({ need, children }) {
     </Page>
   );
 }
+
+/** The screens keep their place in the tree whatever the width, so a resize or a rotation loses nothing. */
+function Frame({ state, navigation, children }) {
+  const { isWide } = useLayout();
+  const me = useSelector(({ session }) => session.me);
+  const isInside = Boolean(me) && state.routes[0].name === 'Tabs';
+  return (
+    <View style={styles.frame}>
+      {isInside && isWide && (
+        <MeContext value={me}>
+          <Rail state={state} navigation={navigation} />
+        </MeContext>
+      )}
+      <View style={styles.screens}>
+        {children}
+        {isInside && <Banners />}
+      </View>
+    </View>
+  );
+}
+
+const layout = (props) => <Frame {...props} />;
 
 // Another record opens a screen of its own, and doesn't take over the drafts of the one that is showing.
 const recordIn = ({ params }) => params?.id;
@@ -67,6 +93,9 @@ export function Navigator() {
   const theme = useMemo(() => navigationTheme(paperTheme), [paperTheme]);
   const session = useSelector((state) => state.session);
   const step = ENTRY_STEPS.find(({ isDue }) => isDue(session));
+  const store = useStore();
+  // The router is made once, and outlives each sign-in.
+  const router = climbing((need) => !need || allows(store.getState().session.me.permissions, need));
   useLoadAhead(SCREENS);
   useInvitationLinks();
 
@@ -85,13 +114,19 @@ export function Navigator() {
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       {/* A link that was opened before signing in is followed afterwards. */}
       <Stack.Navigator
+        layout={layout}
+        UNSTABLE_router={router}
         screenOptions={STACK_OPTIONS}
         screenLayout={screenLayout}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {step ? <Stack.Screen name={step.name} getComponent={step.getComponent} /> : memberScreens}
       </Stack.Navigator>
-      {!step && <Banners />}
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1, overflow: 'hidden' },
+});

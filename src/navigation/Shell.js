@@ -2,18 +2,23 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { CrashGuard } from '../components/CrashGuard.js';
 import { Icon, useIconsSettled } from '../components/Icon.js';
 import { Toasts } from '../components/Toasts.js';
 import { THEMES } from '../constants/themes.js';
+import { usePageLeft } from '../hooks/useLayout.js';
 import { usePlatform } from '../platform/context.js';
 import { UndoOffer } from '../screens/tasks/UndoOffer.js';
 import { Navigator } from './Navigator.js';
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+function OverPage({ children }) {
+  return <View style={[styles.overPage, { left: usePageLeft() }]}>{children}</View>;
+}
 
 /** Dresses the screens in the chosen theme, once the device's storage has been read. */
 export function Shell() {
@@ -45,8 +50,14 @@ export function Shell() {
       <CrashGuard>
         <Navigator />
       </CrashGuard>
-      <Toasts />
+      <OverPage>
+        <Toasts />
+      </OverPage>
       <UndoOffer />
     </PaperProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  overPage: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

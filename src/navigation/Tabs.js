@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
 import { load as loadChat } from '../screens/chat/navigation.js';
@@ -34,18 +36,36 @@ const Tab = createBottomTabNavigator();
 
 const screenLayout = ({ children }) => <OnlyInFront>{children}</OnlyInFront>;
 
-export function Tabs() {
+// A browser's Back retraces every step. Android's goes to Home, then leaves.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
+const noBar = () => null;
+
+/** The member's tabs, as the bar and the rail show them. */
+export function useTabs() {
   const t = useT();
   const may = useMay();
+  const count = useSelector(countUnread);
+  const unread = count > 0 && { count: badgeText(count), label: t('chat.tabUnread', { count }) };
+  return TABS.filter(({ need }) => may(need)).map(({ name, component, icon, label }) => ({
+    name,
+    component,
+    iconFor: (chosen) => (chosen ? icon : `${icon}-outline`),
+    title: t(label),
+    label: t(label),
+    ...(name === 'Chat' && unread),
+  }));
+}
+
+export function Tabs() {
+  const tabs = useTabs();
+  const { isWide } = useLayout();
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const count = useSelector(countUnread);
-  const unread = count > 0 && {
-    tabBarBadge: badgeText(count),
-    tabBarAccessibilityLabel: t('chat.tabUnread', { count }),
-  };
   return (
     <Tab.Navigator
+      backBehavior={BACK_BEHAVIOR}
+      tabBar={isWide ? noBar : undefined}
       screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
@@ -55,18 +75,16 @@ export function Tabs() {
         tabBarBadgeStyle: { color: colors.onError },
       }}
     >
-      {TABS.filter(({ need }) => may(need)).map(({ name, component, icon, label }) => (
+      {tabs.map(({ name, component, iconFor, title, label, count }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
           options={{
-            tabBarLabel: t(label),
-            tabBarAccessibilityLabel: t(label),
-            tabBarIcon: ({ focused, color }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
-            ),
-            ...(name === 'Chat' && unread),
+            tabBarLabel: title,
+            tabBarAccessibilityLabel: label,
+            tabBarBadge: count,
+            tabBarIcon: ({ focused, color }) => <Icon name={iconFor(focused)} color={color} />,
           }}
         />
       ))}

@@ -1,5 +1,8 @@
 // An area's screens are a script of their own, so that Home doesn't wait for them.
+import { reloadAppAsync } from 'expo';
 import { createElement, useCallback, useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Page } from '../components/Page.js';
 import { useT } from '../hooks/useT.js';
 import { UNREACHABLE } from '../services/http.js';
@@ -11,24 +14,32 @@ const areas = new Map();
 
 const loadArea = async (load) => areas.set(load, await load()).get(load);
 
+function NotLoaded({ onRetry }) {
+  const t = useT();
+  // A server that answers, yet not with this script, has been upgraded. Only a new start asks for the new one.
+  const online = useSelector((state) => state.status.online);
+  const refetch = async () => (await onRetry()) || (online && reloadAppAsync());
+  return <Page title={t('common.appName')} query={{ error: UNREACHABLE, refetch }} />;
+}
+
 // Not React's `lazy`, which holds a loaded screen back for 300 ms and never tries again after a failure.
 export const onDemand = (name, load) =>
   function OnDemand(props) {
-    const t = useT();
-    const [{ area, error }, setOutcome] = useState({ area: areas.get(load) });
-    const refetch = useCallback(
-      () =>
-        loadArea(load).then(
-          (loaded) => setOutcome({ area: loaded }),
-          () => setOutcome({ error: UNREACHABLE }),
-        ),
-      [],
-    );
+    const [{ area, failed }, setOutcome] = useState({ area: areas.get(load) });
+    const refetch = useCallback(async () => {
+      const loaded = await loadArea(load).catch(() => undefined);
+      setOutcome({ area: loaded, failed: !loaded });
+      return loaded;
+    }, []);
 
     useEffect(() => void (area || refetch()), [area, refetch]);
 
     if (area) return createElement(area[`${name}Screen`], props);
-    return error ? <Page title={t('common.appName')} query={{ error, refetch }} /> : null;
+    return failed ? (
+      <NotLoaded onRetry={refetch} />
+    ) : (
+      <ActivityIndicator aria-hidden style={StyleSheet.absoluteFill} />
+    );
   };
 
 /** Loads every area soon after the start, one at a time, so that a tap finds its screen ready. */

@@ -36,6 +36,8 @@ import { createContext, use } from 'react';
  * - `openSettings()`, only on a phone; `atDesk`, only where there is a mouse and so a keyboard.
  * - `followTheme(choice)`, only on a phone: makes the keyboard, pickers and system bars light, dark or as the system.
  * - `onOtherTab(listener)`, `keepForOffline()` and `describePage({ language, dark })`: only where there is a page.
+ *   So are `namePage(title)`; `keepInHistory()`, after which Back undoes a reset of the stack; and the keyboard's
+ *   `focus`, with `enter(page)`, which gives its undo, and `giveBack()` for when a dialog has closed.
  */
 export const PlatformContext = createContext(null);
 

@@ -10,6 +10,7 @@ function register(Component) {
   // Not through Suspense, which would hold the app back for 300 ms.
   registerRootComponent(function Root() {
     const [adapters, setAdapters] = useState();
+    // A browser fetches them. If they never come, the notice in public/index.html stays.
     useEffect(() => void loadAdapters().then(setAdapters), []);
     return adapters && <Component platform={adapters.platform} />;
   });

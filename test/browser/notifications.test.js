@@ -60,6 +60,9 @@ test('opening a record by its address marks its notifications as read', async (t
   await app.open(`requests/shift_change/${id}`);
   await until(async () => (await unreadOf(manager)) === 1);
   await app.tap('Back');
+  await app.sees('Approvals');
+  await app.tap('Back');
+  await app.choose('Home', 'tab');
   await app.button('1 unread notification').waitFor();
 });
 

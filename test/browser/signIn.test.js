@@ -26,6 +26,7 @@ test('a wrong workspace or password says so, and a link opened before signing in
   await app.typePassword(credentials);
   await app.sees('No requests yet');
   await app.tap('Back');
+  await app.choose('Home', 'tab');
   await app.sees('Hello, Hélène');
 
   const [cookie] = await app.page.context().cookies();

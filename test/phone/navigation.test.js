@@ -56,7 +56,7 @@ if (Platform.OS === 'android') {
     act(() => void (dialog ? dialog.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
   }
 
-  test('Back closes a dialog, then leaves a linked screen for Home, and keeps the draft', async () => {
+  test('Back closes a dialog, then leaves a linked screen for its parent, and keeps the draft', async () => {
     await signIn(company.report);
     launch(company.screens.ShiftChange);
     await type('Reason', 'Dentist');
@@ -67,7 +67,7 @@ if (Platform.OS === 'android') {
     expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
     await seesHeading('Shift change');
     pressBack();
-    await seesHeading('Hello, Hélène');
+    await seesHeading('Attendance');
 
     launch(company.screens.ShiftChange);
     await waitFor(() => expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Dentist'));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { RADIUS, TOUCH } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
+import { usePlatform } from '../../platform/context.js';
 import { Labelled } from './Labelled.js';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -35,13 +36,18 @@ export function Input({ label, kind, ...props }) {
   );
 }
 
-/** On the `last` field of a form, the Enter key saves. A `problem` is better words for an error, if there is one. */
+/**
+ * Enter saves on a form's `last` field, and at a desk on any of one line.
+ * A `problem` is better words for an error, if there is one.
+ */
 export function TextField({ form, name, label, hint, kind, last, problem, ...props }) {
   const t = useT();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control: form.control, name });
+  const { atDesk } = usePlatform();
+  const saves = last || (atDesk && kind !== 'long');
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
 
@@ -63,7 +69,11 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
         error={Boolean(error)}
         secureTextEntry={secret && !revealed}
         right={secret ? eye : undefined}
-        {...(last && { enterKeyHint: 'go', onSubmitEditing: () => form.busy || form.save() })}
+        {...(saves && {
+          enterKeyHint: 'go',
+          blurOnSubmit: !atDesk,
+          onSubmitEditing: () => form.busy || form.save(),
+        })}
         {...props}
       />
     </Labelled>

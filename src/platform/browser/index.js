@@ -1,4 +1,5 @@
 import { isPrivateLine } from '../../services/address.js';
+import { focus } from './focus.js';
 import { MomentInput } from './MomentInput.js';
 import { Pager } from './Pager.js';
 import { Scroller } from './Scroller.js';
@@ -11,6 +12,7 @@ export const platform = {
   server: { address: window.location.origin, changeable: false, accepts: isPrivateLine },
   links: { prefixes: [], path: 'app' },
   atDesk,
+  focus,
   Scroller,
   MomentInput,
   Pager,
@@ -44,9 +46,13 @@ export const platform = {
   keepForOffline: () =>
     navigator.serviceWorker?.register('/app/offline.js', { scope: '/app' }).catch(() => null),
 
+  // React Navigation writes a reset over the current entry, so this gives it a new one to write over.
+  keepInHistory: () => window.history.pushState(null, ''),
+
   namePage: (title) => void (document.title = title),
 
   describePage({ language, dark }) {
+    document.getElementById('stalled')?.remove();
     document.documentElement.lang = language;
     document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
   },

@@ -1,7 +1,7 @@
 export const load = () => import('./screens.js');
 
 export const screens = [
-  { name: 'Administration', path: 'administration' },
+  { name: 'Administration', path: 'administration', parents: ['More'] },
   {
     name: 'WorkspaceSettings',
     path: 'administration/settings',

@@ -12,6 +12,7 @@ export const screens = [
   {
     name: 'Request',
     path: 'requests/:requestType/:id',
+    parents: ['Approvals', 'MyRequests'],
     params: { requestType: (name) => Object.keys(REQUESTS).includes(name) && !REQUESTS[name].screen },
   },
   {

@@ -18,8 +18,9 @@ export const screens = [
     name: 'TeamAssets',
     path: 'equipment/team',
     need: 'assets.oversee',
+    parents: ['MyAssets'],
   },
   { name: 'NewAsset', path: 'equipment/new', need: 'assets.edit' },
-  { name: 'Asset', path: 'equipment/:id', need: 'assets.read' },
+  { name: 'Asset', path: 'equipment/:id', need: 'assets.read', parents: ['Assets', 'MyAssets'] },
   { name: 'EditAsset', path: 'equipment/:id/edit', need: 'assets.edit' },
 ];

@@ -1,11 +1,13 @@
 import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Columns } from '../../components/Columns.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Later } from '../../components/Later.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { SetupOffer } from '../administration/SetupOffer.js';
@@ -52,39 +54,46 @@ export function HomeScreen({ navigation }) {
   const me = useMe();
   const may = useMay();
   const { home, sheet } = useOwnSheet();
+  const { isWide, isDesk } = useLayout();
   useReminderTaps(navigation);
+  const week = sheet && <WeekCard sheet={sheet} />;
 
   return (
     <Page
       root
       title={t('home.greeting', { name: me.name.split(' ')[0] })}
       lead={
-        <IconButton
-          icon="magnify"
-          label={t('search.everything')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        !isDesk && (
+          <IconButton
+            icon="magnify"
+            label={t('search.everything')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        )
       }
-      aside={<Bell />}
+      aside={!isDesk && <Bell />}
       query={home}
     >
       {(data) => (
-        <>
-          {sheet ? (
-            <Today sheet={sheet} />
-          ) : (
-            <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
-          )}
+        <Columns>
+          <>
+            {sheet ? (
+              <Today sheet={sheet} />
+            ) : (
+              <EmptyState icon="home-outline" title={me.workspace.name} message={t('home.noClock')} />
+            )}
+            {isWide && week}
+          </>
           <Later>
             <Appear>
               <SetupOffer />
               <RefusedPunches entries={sheet?.entries} />
               {sheet && <ReminderOffer sheet={sheet} />}
               <RefusedItems />
-              {data.meetings && <MeetingsToday meetings={data.meetings} />}
-              {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
               {may('requests.approve') && <ToReview home={data} />}
-              {sheet && <WeekCard sheet={sheet} />}
+              {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
+              {data.meetings && <MeetingsToday meetings={data.meetings} />}
+              {!isWide && week}
               <TimeOff sheet={sheet} />
               {me.mustChangePassword && (
                 <Notice tone="orange" message={t('password.stillFirst')}>
@@ -97,7 +106,7 @@ export function HomeScreen({ navigation }) {
               )}
             </Appear>
           </Later>
-        </>
+        </Columns>
       )}
     </Page>
   );

@@ -6,6 +6,7 @@ export const screens = [
   {
     name: 'Inbox',
     path: 'notifications',
+    parents: ['Home'],
     menu: {
       group: 'mine',
       icon: 'bell-outline',

@@ -16,7 +16,13 @@ export const screens = [
     params: { period: isPeriod },
     menu: { group: 'finance', icon: 'account-cash-outline', label: 'payslips.published' },
   },
-  { name: 'NewPayslip', path: 'payslips/new', need: 'payslips.edit', params: { period: isPeriod } },
+  {
+    name: 'NewPayslip',
+    path: 'payslips/new',
+    need: 'payslips.edit',
+    parents: ['PublishedPayslips'],
+    params: { period: isPeriod },
+  },
   { name: 'ReplacePayslip', path: 'payslips/published/:period/:memberId', need: 'payslips.edit' },
   { name: 'Payslip', path: 'payslips/:id', need: 'payslips.read' },
 ];

@@ -8,6 +8,6 @@ export const screens = [
     menu: { group: 'administration', icon: 'timetable', label: 'shifts.title' },
   },
   { name: 'SetShift', path: 'shifts/new', need: 'shifts.edit' },
-  { name: 'MemberShifts', path: 'members/:memberId/shifts', need: 'shifts.edit' },
-  { name: 'ShiftChange', path: 'shifts/change', need: 'attendance.edit' },
+  { name: 'MemberShifts', path: 'members/:memberId/shifts', need: 'shifts.edit', parents: ['Shifts'] },
+  { name: 'ShiftChange', path: 'shifts/change', need: 'attendance.edit', parents: ['Attendance'] },
 ];

@@ -1,6 +1,6 @@
 import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Badge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
@@ -9,14 +9,13 @@ import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { STATUSES } from '../../constants/statuses.js';
-import { SPACE, TOUCH } from '../../constants/themes.js';
+import { BOARD_WIDTH, SPACE, TOUCH } from '../../constants/themes.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
 import { TaskCard } from './TaskRow.js';
 import { useMove } from './useTaps.js';
-
-const COLUMN_WIDTH = { least: 300, most: 400 };
 
 /** Sends a card to the column on either side. */
 function Moves({ task }) {
@@ -56,7 +55,11 @@ function ColumnHead({ status, count, chosen, onPress }) {
     <Touchable
       {...(onPress ? { role: 'tab', 'aria-selected': chosen } : { role: 'heading', 'aria-level': 2 })}
       onPress={onPress}
-      style={[styles.head, { borderColor: chosen ? colors.primary : colors.outlineVariant }]}
+      style={[
+        styles.head,
+        !onPress && styles.ownHead,
+        { borderColor: chosen ? colors.primary : colors.outlineVariant },
+      ]}
     >
       <Text variant="labelLarge" tone={chosen ? 'blue' : undefined} bold>
         {t(`tasks.columns.${status}`)}
@@ -66,7 +69,7 @@ function ColumnHead({ status, count, chosen, onPress }) {
   );
 }
 
-/** The columns side by side where they fit. On a phone they page sideways, under tabs, and `status` is in view. */
+/** The columns side by side on a wide screen. On a phone they page sideways, under tabs, and `status` is in view. */
 export function Board({ board, add, status, onStatus }) {
   const t = useT();
   const today = useToday();
@@ -77,13 +80,14 @@ export function Board({ board, add, status, onStatus }) {
     0,
     columns.findIndex((column) => column.status === (status ?? first)),
   );
-  const paged = useWindowDimensions().width < columns.length * COLUMN_WIDTH.least;
+  const paged = !useLayout().isWide;
 
   const lists = columns.map((column) => (
     <View key={column.status} style={styles.fill}>
       <CardList
         list={{ ...board, ...column }}
         add={add}
+        tight={!paged}
         ListHeaderComponent={<RefusedItems module="tasks" spaced />}
         renderItem={(task) => <TaskCard task={task} today={today} Foot={Moves} />}
         empty={{ icon: 'tray-remove', title: t('tasks.emptyColumn') }}
@@ -92,7 +96,7 @@ export function Board({ board, add, status, onStatus }) {
   ));
 
   return (
-    <View style={[styles.board, { maxWidth: Math.max(2, columns.length) * COLUMN_WIDTH.most }]}>
+    <View style={[styles.board, !paged && styles.inset]}>
       <View role={paged ? 'tablist' : undefined} style={styles.across}>
         {columns.map((column, place) => (
           <ColumnHead
@@ -114,7 +118,8 @@ export function Board({ board, add, status, onStatus }) {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, width: '100%', alignSelf: 'center' },
+  board: { flex: 1, width: '100%', maxWidth: BOARD_WIDTH, alignSelf: 'center' },
+  inset: { paddingHorizontal: SPACE.sm },
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
   head: {
@@ -128,5 +133,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xs,
     borderBottomWidth: 2,
   },
-  moves: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -10 },
+  ownHead: { justifyContent: 'flex-start', columnGap: SPACE.sm, marginHorizontal: SPACE.sm },
+  moves: { flexWrap: 'wrap', flexDirection: 'row', justifyContent: 'space-between', marginTop: -10 },
 });

@@ -8,7 +8,7 @@ import { CardList } from '../../components/Page.js';
 import { PageFrame } from '../../components/PageFrame.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
-import { PAGE_WIDTH, SPACE } from '../../constants/themes.js';
+import { BOARD_WIDTH, PAGE_WIDTH, SPACE } from '../../constants/themes.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { changeTaskView, NO_FILTERS, selectTaskView } from '../../store/taskView.js';
@@ -35,6 +35,7 @@ export function TasksScreen({ navigation }) {
 
   const change = (changes) => dispatch(changeTaskView(changes));
   const { layout, icon, label } = OTHER_LAYOUT[view.layout];
+  const isBoard = view.layout === 'board';
   const add = may('tasks.edit') && { label: t('tasks.new'), onPress: () => navigation.navigate('NewTask') };
   const unfilter = Object.keys(queryOf(view)).length > 0 && {
     label: t('tasks.clearFilters'),
@@ -44,18 +45,19 @@ export function TasksScreen({ navigation }) {
   return (
     <PageFrame
       root
+      broad={isBoard}
       title={t('tasks.title')}
       add={add}
       aside={<IconButton icon={icon} label={t(label)} onPress={() => change({ layout })} />}
     >
-      <View style={styles.controls}>
+      <View style={[styles.controls, isBoard && styles.broad]}>
         <View style={styles.spaced}>
           <SearchField label={t('tasks.search')} onSearch={setQ} />
           {board.data?.partial && <Notice message={t('tasks.savedOnly')} />}
         </View>
         <Filters filters={useTaskFilters()} view={view} onChange={change} />
       </View>
-      {view.layout === 'board' && sections.list.items.length > 0 ? (
+      {isBoard && sections.list.items.length > 0 ? (
         <Board board={board} add={add} status={column} onStatus={setColumn} />
       ) : (
         <CardList
@@ -77,5 +79,6 @@ export function TasksScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  broad: { maxWidth: BOARD_WIDTH },
   spaced: { gap: SPACE.sm },
 });
