@@ -23,7 +23,8 @@ export const members = {
       firstPassword: 'First password',
       passwordOrInvite: 'Leave it empty to invite them by e-mail.',
       passwordNeeded: 'Give it to them yourself. They are asked to replace it.',
-      passwordReplaces: 'Only to replace a lost password. It signs them out everywhere.',
+      passwordReplaces:
+        'Only to replace a lost password. It signs them out everywhere, and they are told that you set it.',
       added: '%{name} was added.',
       invited: '%{name} was invited by e-mail.',
       saved: 'Changes saved.',
@@ -91,7 +92,8 @@ export const members = {
       firstPassword: 'Mot de passe provisoire',
       passwordOrInvite: 'Laissez vide pour envoyer une invitation par e-mail.',
       passwordNeeded: 'Transmettez-le vous-même. Il lui sera demandé de le remplacer.',
-      passwordReplaces: 'Seulement pour remplacer un mot de passe perdu. Toutes ses sessions prennent fin.',
+      passwordReplaces:
+        'Seulement pour remplacer un mot de passe perdu. Toutes ses sessions prennent fin, et un avis lui indique que vous l’avez défini.',
       added: '%{name} fait maintenant partie des membres.',
       invited: 'Invitation envoyée à %{name}.',
       saved: 'Modifications enregistrées.',

@@ -27,7 +27,7 @@ export const payslips = {
         both: '%{name} changed your e-mail address and password (%{when}).',
       },
       signInAdvice:
-        'This lets someone sign in as you and read your payslips. If you did not ask for it, tell your employer. This notice stays for 30 days.',
+        'This lets someone sign in as you and read your payslips. If you did not ask for it, tell your employer.',
       published: 'Publish payslips',
       done: 'Published',
       missing: 'Still to publish',
@@ -82,7 +82,7 @@ export const payslips = {
         both: '%{name} a modifié votre adresse e-mail et votre mot de passe (%{when}).',
       },
       signInAdvice:
-        'Cela permet de se connecter à votre place et de lire vos bulletins. Si vous ne l’avez pas demandé, prévenez votre employeur. Cet avis reste affiché 30 jours.',
+        'Cela permet de se connecter à votre place et de lire vos bulletins. Si vous ne l’avez pas demandé, prévenez votre employeur.',
       published: 'Publier les bulletins',
       done: 'Publiés',
       missing: 'À publier',

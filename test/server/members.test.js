@@ -53,7 +53,8 @@ test('members are found whatever the accents and letter case, and filtered by th
 });
 
 test('a change is logged with what differs, and never with the password', async () => {
-  const member = await hire({ department: 'Sales' });
+  const profile = { name: 'Noé', email: 'noe.logged@example.com', role: 'employee', department: 'Sales' };
+  const member = await admin.api.post('/members', profile);
   const changed = await change(member, { name: member.name, department: 'Stores', password: randomSecret() });
   assertHas(changed, { department: 'Stores', email: member.email });
   const [event] = (await admin.api.get('/audit', { recordId: member.id, action: 'member.changed' })).items;

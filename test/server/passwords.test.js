@@ -49,7 +49,7 @@ test('with no mail server no code is offered', async () => {
   await refused(guest().post('/auth/otp', report.credentials), 503, 'no_mail');
 });
 
-test("an administrator's first password ends the member's sign-ins, and is to be replaced", async () => {
+test("an administrator's first password ends the member's sign-ins, is to be replaced, and is told of on Home", async () => {
   const { id, api, credentials } = await hire();
   const [first, own] = times(2, randomSecret);
   await admin.api.patch(`/members/${id}`, { password: first });
@@ -57,6 +57,9 @@ test("an administrator's first password ends the member's sign-ins, and is to be
   assertHas(await api.signIn({ ...credentials, password: first }), { mustChangePassword: true });
   await api.put('/me/password', { password: own });
   assertHas(await api.get('/me'), { mustChangePassword: false, needsCurrentPassword: true });
+  const [told] = (await api.get('/home')).signInChanges;
+  assertHas(told, { changed: 'password', byName: 'Alice Aubert' });
+  assertHas(await admin.api.get('/home'), { signInChanges: [] });
   await refused(admin.api.patch(`/members/${admin.id}`, { password: own }), 422, 'password');
 });
 

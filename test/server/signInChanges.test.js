@@ -28,20 +28,28 @@ test('nothing is said of a change before the first sign-in', async () => {
   assert.deepEqual([await shownTo(credentials), server.mailbox.unread], [[], []]);
 });
 
-test('a member is told who changed their password or address, by mail and for 30 days', async () => {
-  const [email, password] = ['other@example.com', randomSecret()];
+test('where a code can be mailed, nobody sets the password of a member who has signed in', async () => {
+  const password = randomSecret();
+  assert.equal((await admin.api.get(`/members/${report.id}`)).can.setPassword, false);
+  await refused(admin.api.patch(`/members/${report.id}`, { password }), 422, 'password');
+  await refused(apiClient(server).signIn({ ...report.credentials, password }), 401);
+  assert.deepEqual(await shownTo(report.credentials), []);
+});
+
+test('a member is told who changed their address, by mail and for 30 days', async () => {
+  const email = 'other@example.com';
   await admin.api.patch(`/members/${report.id}`, { department: 'Sales', email: report.email });
-  await admin.api.patch(`/members/${report.id}`, { password });
-  assert.match((await server.mailbox.next(report.email)).text, /Alice Aubert has set a new password/);
   await admin.api.patch(`/members/${report.id}`, { email });
   assert.match((await server.mailbox.next(report.email)).text, /Alice Aubert has changed .* to other@/);
 
   await admin.api.patch(`/members/${admin.id}`, { name: 'Someone' });
-  assert.deepEqual(await shownTo({ email, password }), ['email by Alice Aubert', 'password by Alice Aubert']);
-  await server.sql(
-    `UPDATE sign_in_changes SET "createdAt" = now() - interval '1 day' * CASE changed WHEN 'email' THEN 29 ELSE 31 END`,
-  );
-  assert.deepEqual(await shownTo({ email, password }), ['email by Alice Aubert']);
+  assert.match((await server.mailbox.next(email)).subject, /^Join /);
+  async function shownAfter(days) {
+    await server.sql(`UPDATE sign_in_changes SET "createdAt" = now() - interval '1 day' * $1`, [days]);
+    await apiClient(server).post('/auth/otp', { workspace: workspace.name, email });
+    return shownTo({ email, code: await server.mailbox.nextCode(email) });
+  }
+  assert.deepEqual([await shownAfter(29), await shownAfter(31)], [['email by Alice Aubert'], []]);
 });
 
 test('correcting an address shuts out whoever came in by the wrong one, and invites the right one', async () => {

@@ -15,7 +15,8 @@ export async function viewerOf(member, workspace) {
   const permissions = workspace.roles[member.role];
   const reportIds = await reportIdsOf(member);
   const accessVersion = hash('sha1', JSON.stringify([permissions, reportIds]), 'base64url');
-  return { ...profile, profile, photoId: member.photoId, workspace, permissions, reportIds, accessVersion };
+  const { photoId, signInChangedAt } = member;
+  return { ...profile, profile, photoId, signInChangedAt, workspace, permissions, reportIds, accessVersion };
 }
 
 // After a restart, or a change of permissions, a whole company's viewers are loaded at once.

@@ -7,6 +7,8 @@ import { me } from '../auth/replies.js';
 import { presentMe } from '../auth/viewer.js';
 import { meetingsAtHome } from '../meetings/reading.js';
 import { meetingAtHome } from '../meetings/replies.js';
+import { signInChange } from '../members/replies.js';
+import { signInChangesAtHome } from '../members/signInChanges.js';
 import { unreadAtHome } from '../notifications/reading.js';
 import { unread } from '../notifications/replies.js';
 import { workAtHome } from '../work/atHome.js';
@@ -19,17 +21,27 @@ const home = shape({
   meetings: meetingAtHome.array().nullable(),
   pendingApprovals: count,
   notifications: unread,
+  signInChanges: signInChange.array(),
 });
 
 async function homeOf(viewer) {
-  const [attendance, work, meetings, pendingApprovals, notifications] = await Promise.all([
+  const [attendance, work, meetings, pendingApprovals, notifications, signInChanges] = await Promise.all([
     attendanceAtHome(viewer),
     workAtHome(viewer),
     meetingsAtHome(viewer),
     countApprovals(viewer),
     unreadAtHome(viewer),
+    signInChangesAtHome(viewer),
   ]);
-  return { me: presentMe(viewer), attendance, work, meetings, pendingApprovals, notifications };
+  return {
+    me: presentMe(viewer),
+    attendance,
+    work,
+    meetings,
+    pendingApprovals,
+    notifications,
+    signInChanges,
+  };
 }
 
 export const routes = [

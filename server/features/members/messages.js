@@ -19,6 +19,8 @@ export const messages = {
       heir: 'This colleague’s role does not allow taking over “%{title}”. Choose someone else.',
       managerCycle: 'Nobody can report to themselves, directly or through others.',
       ownPassword: 'Change your own password in Settings.',
+      theirPassword:
+        'This member has signed in already, and replaces a lost password with “E-mail me a code”.',
     },
     mail: {
       signInChange: {
@@ -64,6 +66,8 @@ export const messages = {
       heir: 'Le rôle de ce collègue ne permet pas de reprendre « %{title} ». Choisissez quelqu’un d’autre.',
       managerCycle: 'Personne ne peut être son propre responsable, même indirectement.',
       ownPassword: 'Modifiez votre propre mot de passe dans les Réglages.',
+      theirPassword:
+        'Ce membre s’est déjà connecté. Il remplace un mot de passe perdu avec « Recevoir un code par e-mail ».',
     },
     mail: {
       signInChange: {

@@ -28,6 +28,7 @@ export const Member = defineModel('members', {
   // A sign-in holds while it has the member's epoch, so moving the epoch on ends them all.
   signInEpoch: required(INTEGER),
   hasSignedIn: required(BOOLEAN),
+  signInChangedAt: optional(DATE),
   deactivatedAt: optional(DATE),
 });
 

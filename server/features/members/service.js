@@ -27,6 +27,9 @@ export const profileOf = (member) => ({
   hasPassword: Boolean(member.passwordHash),
 });
 
+// Whoever knows a member's password can sign in as them, so it is given only where no mailed code could serve.
+const takesFirstPassword = (member) => !member.hasSignedIn || !runtime.mailer;
+
 async function present(viewer, rows) {
   const nameOf = await namesIn(viewer, rows, ['managerId']);
   const mayLeave = rows.some(({ id }) => id === viewer.id) && (await hasColleague(viewer, { role: 'admin' }));
@@ -37,7 +40,7 @@ async function present(viewer, rows) {
     hasSignedIn: member.hasSignedIn,
     can: {
       invite: Boolean(runtime.mailer) && !member.hasSignedIn && !member.deactivatedAt,
-      setPassword: member.id !== viewer.id,
+      setPassword: member.id !== viewer.id && takesFirstPassword(member),
       deactivate: !member.deactivatedAt && (member.id !== viewer.id || mayLeave),
       reactivate: Boolean(member.deactivatedAt),
     },
@@ -123,11 +126,14 @@ export async function updateMember(viewer, id, { password, ...profile }) {
   if (password && id === viewer.id) throw invalid('password', 'invalid.ownPassword');
   const secret = await firstPassword(password);
   const movesMail = ({ email }) => runtime.mailer && id !== viewer.id && (profile.email ?? email) !== email;
-  return change(viewer, id, 'member.changed', (member) => ({
-    ...profile,
-    ...(movesMail(member) && withOldAddressShutOut(member)),
-    ...(secret && { ...secret, ...withSignInsEnded(member) }),
-  }));
+  return change(viewer, id, 'member.changed', (member) => {
+    if (secret && !takesFirstPassword(member)) throw invalid('password', 'invalid.theirPassword');
+    return {
+      ...profile,
+      ...(movesMail(member) && withOldAddressShutOut(member)),
+      ...(secret && { ...secret, ...withSignInsEnded(member) }),
+    };
+  });
 }
 
 /** For someone who is deactivated already, it only hands over what they still hold. */

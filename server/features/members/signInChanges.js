@@ -1,13 +1,14 @@
 // Whoever sets a member's password or address can sign in as them. So the member is told, in ways that no route undoes.
-import { DAY } from '@cadran/common/time.js';
+import { DAY, ms } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
-import { insert, newRecord } from '../../core/database/records.js';
+import { insert, newRecord, update } from '../../core/database/records.js';
 import { enqueue } from '../../core/jobs.js';
 import { runtime } from '../../core/runtime.js';
-import { SignInChange } from './models.js';
+import { Member, SignInChange } from './models.js';
 import { signInChange } from './replies.js';
 
 const SHOWN_FOR = 30 * DAY;
+const AT_HOME_FOR = 7 * DAY;
 
 export const mailSignInChange = {
   name: 'mailSignInChange',
@@ -31,6 +32,7 @@ export async function tellOfSignInChange(viewer, { before, after }, transaction)
   const changed = password && email ? 'both' : password ? 'password' : 'email';
   const row = { ...newRecord(viewer), memberId: after.id, byName: viewer.name, changed };
   await insert(SignInChange, row, { transaction });
+  await update(Member, after, { signInChangedAt: row.createdAt }, transaction);
   if (!runtime.mailer) return;
   const words = { name: before.name, by: viewer.name, email: after.email, workspace: viewer.workspace.name };
   await enqueue(
@@ -46,3 +48,8 @@ export const signInChangesOf = (viewer) =>
     where: { memberId: viewer.id, createdAt: { [Op.gt]: new Date(Date.now() - SHOWN_FOR) } },
     order: [['createdAt', 'DESC']],
   });
+
+export const signInChangesAtHome = (viewer) =>
+  viewer.signInChangedAt && Date.now() - ms(viewer.signInChangedAt) < AT_HOME_FOR
+    ? signInChangesOf(viewer)
+    : [];

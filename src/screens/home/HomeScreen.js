@@ -16,6 +16,7 @@ import { useOwnSheet } from '../attendance/useSheet.js';
 import { Bell } from '../notifications/Bell.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
+import { SignInChanges } from '../settings/SignInChanges.js';
 import { Appear } from './Appear.js';
 import { MeetingsToday } from './MeetingsToday.js';
 import { TimeOff } from './TimeOff.js';
@@ -86,6 +87,7 @@ export function HomeScreen({ navigation }) {
           </>
           <Later>
             <Appear>
+              {data.signInChanges?.length > 0 && <SignInChanges changes={data.signInChanges} />}
               <SetupOffer />
               <RefusedPunches entries={sheet?.entries} />
               {sheet && <ReminderOffer sheet={sheet} />}

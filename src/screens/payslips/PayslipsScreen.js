@@ -1,5 +1,4 @@
 import { Card } from '../../components/Card.js';
-import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
@@ -7,6 +6,7 @@ import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
 import { ALL_PAYSLIPS, payslipsApi } from '../../store/payslipsApi.js';
+import { SignInChanges } from '../settings/SignInChanges.js';
 import { usePayslipWords } from './usePayslipWords.js';
 
 export function PayslipsScreen({ navigation }) {
@@ -14,18 +14,13 @@ export function PayslipsScreen({ navigation }) {
   const format = useFormat();
   const words = usePayslipWords();
   const list = useList(payslipsApi.payslips, ALL_PAYSLIPS);
-  const changes = (list.data?.signInChanges ?? []).map(({ changed, byName, createdAt }) =>
-    t(`payslips.signInChanges.${changed}`, { name: byName, when: format.moment(createdAt) }),
-  );
-  const warning = [...changes, t('payslips.signInAdvice')].join('\n');
+  const changes = list.data?.signInChanges ?? [];
 
   return (
     <ListPage
       title={t('payslips.title')}
       list={list}
-      header={
-        changes.length > 0 && <Notice tone="orange" title={t('payslips.signInChanged')} message={warning} />
-      }
+      header={changes.length > 0 && <SignInChanges changes={changes} />}
       renderItem={(payslip) => (
         <Card rows>
           <Row
