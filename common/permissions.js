@@ -70,8 +70,12 @@ const ACTIONS = {
 // An upload belongs to no module. It is for whoever may write a record that takes files.
 export const TAKE_FILES = ['files', 'tickets', 'chat', 'expenses', 'payslips'];
 
-// Nor does the place where requests of every type are listed.
-const ANY_OF = { uploads: TAKE_FILES, requests: ['attendance', 'leave', 'expenses'] };
+// Nor does the place where requests of every type are listed. Balances go with leave, and are also the administrator's.
+const ANY_OF = {
+  uploads: TAKE_FILES,
+  requests: ['attendance', 'leave', 'expenses'],
+  balances: ['leave', 'workspace'],
+};
 
 /** Whether permissions meet a need, which is written `module.action`, as in `attendance.approve`. */
 export function allows(permissions, need) {

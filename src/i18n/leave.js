@@ -28,6 +28,7 @@ export const leave = {
       },
       previousMonth: 'Previous month',
       nextMonth: 'Next month',
+      outOfScope: 'Your role does not show this member’s requests',
       emptyTitle: 'No leave yet',
       emptyMessage: 'Each request shows here, with its answer.',
       form: {
@@ -102,6 +103,7 @@ export const leave = {
       },
       previousMonth: 'Mois précédent',
       nextMonth: 'Mois suivant',
+      outOfScope: 'Votre rôle ne montre pas les demandes de ce membre',
       emptyTitle: 'Aucun congé pour l’instant',
       emptyMessage: 'Chaque demande apparaît ici, avec sa réponse.',
       form: {

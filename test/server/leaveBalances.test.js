@@ -199,3 +199,20 @@ test('moving the leave year renews nothing until its month next comes round', as
   setClock('2029-05-31T22:00:00Z');
   assert.deepEqual(await figuresOf(company.report), [75, 0]);
 });
+
+test("an administrator keeps everyone's balances, but not their requests, with a narrower scope in leave", async () => {
+  const { admin, manager, report, outsider } = await inNovember();
+  const about = { memberId: report.id };
+  await report.api.post('/leave/requests', { type: 'sick', start: '2027-11-08', end: '2027-11-08' });
+  for (const [scope, daysTotal] of Object.entries({ own: '26', none: '27' })) {
+    await admin.api.put('/permissions/admin/leave', { scope });
+    await admin.api.put(`/leave/balances/${report.id}/annual`, { daysTotal, reason: scope });
+    assert.equal((await admin.api.get('/leave/members')).items.length, 5);
+    assertHas((await admin.api.get('/leave/changes', about)).items[0], { reason: scope });
+    const { balances, leave, can } = await admin.api.get('/leave/overview', about);
+    assert.equal(Number(balances.find(({ type }) => type === 'annual').daysTotal), Number(daysTotal));
+    assert.deepEqual([leave, can], [[], { read: false, ask: false, record: false, adjust: true }]);
+  }
+  await refused(manager.api.get('/leave/overview', { memberId: outsider.id }), 404);
+  await refused(report.api.get('/leave/members'), 403);
+});

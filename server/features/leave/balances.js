@@ -3,7 +3,7 @@ import { asDays, carriedFrom, daysLeftIn } from '@cadran/common/leave/balances.j
 import { LIMITS } from '@cadran/common/limits.js';
 import { addDays } from '@cadran/common/time.js';
 import sql from 'sql-template-tag';
-import { may } from '../../core/access/policy.js';
+import { may, reaches } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
 import { filtersOf, matching, allOf } from '../../core/database/lists.js';
 import { indexBy, pick } from '../../core/database/records.js';
@@ -17,13 +17,13 @@ import { defineNotification } from '../notifications/types.js';
 import { todayFor } from '../workspace/service.js';
 import { holidaysOf, standingLeaveOf } from './calendar.js';
 import { balancesOf, renewalOf, withLedger } from './ledger.js';
-import { changes, people, shareLeaveTurn } from './policy.js';
+import { asKeeper, changes, people, shareLeaveTurn } from './policy.js';
 import { change } from './replies.js';
 
 const adjusted = defineNotification({ name: 'leave_adjusted', kind: 'decisions', policy: changes });
 
 const memberFor = (viewer, memberId = viewer.id) =>
-  memberId === viewer.id ? viewer : people.find(viewer, memberId);
+  memberId === viewer.id ? viewer : people.find(asKeeper(viewer), memberId);
 
 async function presentBalances(viewer, memberIds) {
   const [balances, pending] = await Promise.all([
@@ -47,7 +47,7 @@ export async function listBalances(viewer, { memberId }) {
 }
 
 export async function listMemberBalances(viewer, query) {
-  const page = await people.page(viewer, query);
+  const page = await people.page(asKeeper(viewer), query);
   const ids = page.items.map(({ id }) => id);
   const balancesFor = indexBy(await balancesOf(viewer, ids), 'memberId');
   const leftTo = ({ id }) =>
@@ -62,12 +62,14 @@ export async function listMemberBalances(viewer, query) {
 export async function getOverview(viewer, { memberId }) {
   const member = await memberFor(viewer, memberId);
   const own = member.id === viewer.id;
+  const read = reaches(viewer, 'leave', member.id);
   const [balances, leave, holidays] = await Promise.all([
     presentBalances(viewer, [member.id]),
-    standingLeaveOf(member.id, { from: addDays(todayFor(viewer), -LIMITS.leaveDays) }),
+    read ? standingLeaveOf(member.id, { from: addDays(todayFor(viewer), -LIMITS.leaveDays) }) : [],
     holidaysOf(viewer.workspaceId, {}),
   ]);
   const can = {
+    read,
     ask: own && may(viewer, 'leave.edit'),
     record: !own && (await authorityOf(viewer, 'leave')).covers(member.id) && !member.deactivatedAt,
     adjust: may(viewer, 'workspace.edit'),
@@ -80,7 +82,7 @@ export async function listChanges(viewer, query) {
   // A renewal that is due is a change too.
   await balancesOf(viewer, [memberId]);
   const where = allOf({ memberId }, filtersOf(query, ['type']), matching(query.q, ['reason']));
-  const page = await changes.page(viewer, query, { where, order: ['position', 'DESC'] });
+  const page = await changes.page(asKeeper(viewer), query, { where, order: ['position', 'DESC'] });
   const nameOf = await namesIn(viewer, page.items, ['authorId']);
   const present = (row) => ({ ...pick(row, Object.keys(change.shape)), authorName: nameOf(row.authorId) });
   return { ...page, items: page.items.map(present) };
@@ -88,7 +90,7 @@ export async function listChanges(viewer, query) {
 
 export async function adjustBalance(viewer, { memberId, type }, { daysTotal, reason }) {
   const { workspace, workspaceId } = viewer;
-  await people.find(viewer, memberId);
+  await people.find(asKeeper(viewer), memberId);
   await transact(async (transaction) => {
     await shareLeaveTurn(workspaceId, transaction);
     await withLedger(workspace, [memberId], transaction, async (ledger) => {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { definePolicy } from '../../core/access/policy.js';
+import { definePolicy, may } from '../../core/access/policy.js';
 import { shareTurn, takeTurn } from '../../core/database/connection.js';
 import { publish } from '../../core/events/publish.js';
 import { peopleIn } from '../members/people.js';
@@ -19,6 +19,13 @@ export const STANDS = sql`status IN ('pending', 'approved')`;
 
 export const people = peopleIn('leave');
 export const changes = definePolicy({ model: BalanceChange, module: 'leave', owners: ['memberId'] });
+
+/** The viewer as balances are read: an administrator keeps everyone's, whatever their scope in leave. */
+export function asKeeper(viewer) {
+  if (!may(viewer, 'workspace.edit')) return viewer;
+  const { permissions } = viewer;
+  return { ...viewer, permissions: { ...permissions, leave: { ...permissions.leave, scope: 'all' } } };
+}
 
 const policy = definePolicy({ model: LeaveRequest, module: 'leave', owners: ['memberId'] });
 

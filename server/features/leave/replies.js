@@ -72,7 +72,7 @@ export const overview = shape({
   balances: balance.array(),
   leave: standing.array().describe('Pending and approved, from a year ago on.'),
   holidays,
-  can: abilities('ask', 'record', 'adjust'),
+  can: abilities('read', 'ask', 'record', 'adjust'),
 });
 
 export const change = shape({

@@ -76,7 +76,7 @@ const requestRoutes = [
 const balanceRoutes = [
   route('GET /leave/balances', {
     summary: "A member's balance of each type",
-    need: 'leave.read',
+    need: 'balances.read',
     query: schemas.ofMember,
     reply: pageOf(replies.balance),
     handle: ({ viewer, query }) => listBalances(viewer, query),
@@ -91,21 +91,21 @@ const balanceRoutes = [
   }),
   route('GET /leave/changes', {
     summary: "Every change of a member's balances, newest first",
-    need: 'leave.read',
+    need: 'balances.read',
     query: schemas.changeList,
     reply: pageOf(replies.change),
     handle: ({ viewer, query }) => listChanges(viewer, query),
   }),
   route('GET /leave/overview', {
     summary: "A member's balances and leave, with the holidays",
-    need: 'leave.read',
+    need: 'balances.read',
     query: schemas.ofMember,
     reply: replies.overview,
     handle: ({ viewer, query }) => getOverview(viewer, query),
   }),
   route('GET /leave/members', {
     summary: 'Members by name, with the days that they have left',
-    need: 'leave.oversee',
+    need: 'balances.oversee',
     query: listOf(),
     reply: pageOf(replies.memberBalances),
     handle: ({ viewer, query }) => listMemberBalances(viewer, query),

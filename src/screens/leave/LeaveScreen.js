@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { useData, useList } from '../../hooks/useData.js';
-import { useMe } from '../../hooks/useMe.js';
+import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { leaveApi } from '../../store/leaveApi.js';
 import { dotted } from '../../utils/text.js';
@@ -17,8 +17,10 @@ export function LeaveScreen({ navigation, route }) {
   const me = useMe();
   const words = useLeaveWords();
   const { memberId } = route.params ?? {};
-  const { data: overview, refetch } = useData(leaveApi.leaveOverview, { memberId });
-  const list = useList(leaveApi.leaveRequests, { memberId: memberId ?? me.id });
+  const { data: overview, error, refetch } = useData(leaveApi.leaveOverview, { memberId });
+  const may = useMay();
+  const skip = !may('leave.read');
+  const list = useList(leaveApi.leaveRequests, { memberId: memberId ?? me.id }, { skip });
 
   const ask = { label: t('leave.ask'), onPress: () => navigation.navigate('NewLeave') };
   const record = {
@@ -49,11 +51,19 @@ export function LeaveScreen({ navigation, route }) {
           onPress={() => navigation.navigate('LeaveHistory', { memberId })}
         />
       }
-      list={{ ...list, refetch: () => Promise.all([refetch(), list.refetch()]) }}
+      list={{
+        ...list,
+        ...(skip && { data: overview, error }),
+        refetch: () => Promise.all([refetch(), list.refetch()]),
+      }}
       add={add}
       header={overview && <Balances overview={overview} />}
       renderItem={renderRequest}
-      empty={{ icon: 'beach', title: t('leave.emptyTitle'), message: t('leave.emptyMessage'), action: add }}
+      empty={
+        overview?.can.read === false
+          ? { icon: 'eye-off-outline', title: t('leave.outOfScope') }
+          : { icon: 'beach', title: t('leave.emptyTitle'), message: t('leave.emptyMessage'), action: add }
+      }
     />
   );
 }

@@ -10,7 +10,7 @@ export const screens = [
     menu: { group: 'mine', icon: 'beach', label: 'leave.title' },
   },
   { name: 'NewLeave', path: 'leave/new', need: 'leave.edit' },
-  { name: 'LeaveHistory', path: 'leave/history', need: 'leave.read' },
+  { name: 'LeaveHistory', path: 'leave/history', need: 'balances.read' },
   {
     name: 'LeaveCalendar',
     path: 'leave/calendar',
@@ -21,10 +21,10 @@ export const screens = [
   {
     name: 'LeaveBalances',
     path: 'leave/members',
-    need: 'leave.oversee',
+    need: 'balances.oversee',
     menu: { group: 'team', icon: 'scale-balance', label: 'leave.balances.title' },
   },
-  { name: 'MemberLeave', path: 'leave/members/:memberId', need: 'leave.oversee' },
+  { name: 'MemberLeave', path: 'leave/members/:memberId', need: 'balances.oversee' },
   { name: 'RecordLeave', path: 'leave/members/:memberId/new', need: 'leave.approve' },
   {
     name: 'LeaveSettings',

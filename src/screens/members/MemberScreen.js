@@ -85,9 +85,7 @@ export function MemberScreen({ route }) {
                 title={t('attendance.title')}
               />
             )}
-            {may('leave.oversee') && (
-              <LinkRow to="MemberLeave" params={{ memberId: id }} icon="beach" title={t('leave.title')} />
-            )}
+            <LinkRow to="MemberLeave" params={{ memberId: id }} icon="beach" title={t('leave.title')} />
             {member.can.deactivate && (
               <LinkRow
                 to="Deactivate"
