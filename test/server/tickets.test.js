@@ -69,6 +69,15 @@ test("a new ticket goes to the workspace's handler, or to the administrator whil
   assert.equal(await assignee(), admin.id);
 });
 
+test('a ticket never goes to an administrator who cannot open it', async () => {
+  const { admin, manager, report, finance, outsider } = await createCompany(server);
+  const assigneeFor = async (reporter) => (await raise(reporter, 'No heating')).assigneeId;
+  await admin.api.put('/permissions/admin/tickets', { scope: 'none' });
+  assert.deepEqual([await assigneeFor(report), await assigneeFor(outsider)], [manager.id, outsider.id]);
+  await admin.api.put('/permissions/finance/tickets', { scope: 'all', canEdit: true });
+  assert.equal(await assigneeFor(outsider), finance.id);
+});
+
 test('a reporter can only close and reopen', async () => {
   const { admin, report } = await createCompany(server);
   const ticket = await raise(report, 'No heating');

@@ -88,9 +88,10 @@ export function demandListed(viewer, ids, field, transaction) {
   return ids.length > 0 && demandColleagues(viewer, ids, field, transaction);
 }
 
-export async function firstAdministrator({ workspaceId }, transaction) {
-  const where = { workspaceId, role: 'admin', ...ACTIVE };
-  return (await Member.findOne({ where, attributes: ['id'], order: ['createdAt'], transaction })).id;
+/** The id of the active member who has been longest in the workspace, among those with this role. */
+export async function longestServing({ workspaceId }, role, transaction) {
+  const where = { workspaceId, role, ...ACTIVE };
+  return (await Member.findOne({ where, attributes: ['id'], order: ['createdAt', 'id'], transaction }))?.id;
 }
 
 const ACCESS = `SELECT id, "workspaceId", role,
@@ -130,3 +131,7 @@ export async function hasApprover(viewer, module) {
     return true;
   return (await approversFound(ONE_APPROVER, viewer, module)).length > 0;
 }
+
+/** A statement for when these members were added. */
+export const additionsOf = ({ workspaceId }, ids) =>
+  sql`SELECT id, "createdAt" FROM members WHERE "workspaceId" = ${workspaceId} AND id = ANY(${unseen(ids, 'uuid[]')}::uuid[])`;

@@ -1,10 +1,11 @@
+import { allows, ROLES } from '@cadran/common/permissions.js';
 import { HOUR } from '@cadran/common/time.js';
 import { may } from '../../core/access/policy.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
 import { conflict, forbidden, invalid, notFound } from '../../core/errors.js';
 import { attach, detach, holderIdOf } from '../attachments/service.js';
-import { accessOf, demandListed, firstAdministrator } from '../members/people.js';
+import { accessOf, demandListed, longestServing } from '../members/people.js';
 import { beforeSettingsChange } from '../workspace/service.js';
 import { Ticket } from './models.js';
 import { handles, holder, movesFor, tickets } from './policy.js';
@@ -19,10 +20,18 @@ beforeSettingsChange(async (viewer, before, { ticketHandlerId: id }, transaction
     throw invalid('ticketHandlerId', 'invalid.handler');
 });
 
-/** The workspace's handler. With none, or one who no longer can, it is the longest-serving administrator. */
+/** The first who can handle it. Past the administrators, it goes only to someone who would see it anyway. */
 async function handlerFor(viewer, transaction) {
-  const { ticketHandlerId: id } = viewer.workspace;
-  return id && (await canHandle(viewer, id, transaction)) ? id : firstAdministrator(viewer, transaction);
+  const { ticketHandlerId, roles } = viewer.workspace;
+  if (ticketHandlerId && (await canHandle(viewer, ticketHandlerId, transaction))) return ticketHandlerId;
+  for (const role of ROLES.toReversed()) {
+    const suits =
+      allows(roles[role], 'tickets.edit') && (role === 'admin' || roles[role].tickets.scope === 'all');
+    const id = suits && (await longestServing(viewer, role, transaction));
+    if (id) return id;
+  }
+  const [manager] = await accessOf(viewer.workspace, [viewer.managerId], transaction);
+  return manager && may(manager, 'tickets.edit') && may(manager, 'tickets.oversee') ? manager.id : viewer.id;
 }
 
 // Tickets are never deleted, so no number comes round twice.
