@@ -34,8 +34,13 @@ function withEntries(entries, timeOff, zone, now) {
   return { state, lateMinutes: due ? minutesLate(due.startsAt, first.clockIn) : 0 };
 }
 
-function withoutEntries(shift, now) {
+/** Nobody is late for, or absent from, such a shift. */
+export const beganBeforeJoining = (shift, { joinedAt }) => ms(shift.startsAt) < ms(joinedAt);
+
+function withoutEntries(sheet, shift, now) {
   if (!shift) return { state: 'off', lateMinutes: 0 };
+  if (beganBeforeJoining(shift, sheet))
+    return { state: ms(now) < ms(shift.endsAt) ? 'expected' : 'off', lateMinutes: 0 };
   if (ms(now) >= Math.min(ms(shift.startsAt) + ABSENT_AFTER, ms(shift.endsAt))) {
     return { state: 'absent', lateMinutes: 0 };
   }
@@ -48,7 +53,7 @@ function excuseFor({ holiday, leave }, date, scheduled) {
   return leave && (scheduled || isWeekday(date)) ? 'leave' : null;
 }
 
-/** One member's day, from a sheet: their `{ entries, shifts, leave, holidays }`. */
+/** One member's day, from a sheet: their `{ joinedAt, entries, shifts, leave, holidays }`. */
 export function dayOf(sheet, date, zone, now) {
   const timeOff = timeOffOn(sheet, date);
   const scheduled = scheduleOn(sheet.shifts, date, zone);
@@ -57,7 +62,7 @@ export function dayOf(sheet, date, zone, now) {
     .filter((entry) => entry.date === date)
     .sort((a, b) => ms(a.clockIn) - ms(b.clockIn));
   const { state, lateMinutes } =
-    entries.length > 0 ? withEntries(entries, timeOff, zone, now) : withoutEntries(shift, now);
+    entries.length > 0 ? withEntries(entries, timeOff, zone, now) : withoutEntries(sheet, shift, now);
   const excuse = !shift && ['off', 'absent'].includes(state) && excuseFor(timeOff, date, scheduled);
   return {
     date,

@@ -1,6 +1,6 @@
 import { costOf, daysIn, LEAVE_TYPES } from '../leave/days.js';
 import { ms } from '../time.js';
-import { daysOf } from './days.js';
+import { beganBeforeJoining, daysOf } from './days.js';
 import { hoursBetween, placeEntry, statusAt, totalHours } from './entries.js';
 import { stillToWork } from './timeOff.js';
 
@@ -11,15 +11,10 @@ function dueOn(day, zone) {
   return stillToWork({ startsAt: kept.scheduledStart, endsAt: kept.scheduledEnd }, day, zone);
 }
 
-/** The days with a shift, from when the member `joined` or, if that is earlier, from their first entry. */
-function scheduledDays(days, joined, zone) {
-  const first = days.find(({ entries }) => entries.length > 0);
-  return days
+const scheduledDays = (days, sheet, zone) =>
+  days
     .map((day) => ({ ...day, shift: dueOn(day, zone) }))
-    .filter(
-      ({ date, shift }) => shift && (ms(shift.startsAt) >= ms(joined) || (first && date >= first.date)),
-    );
-}
+    .filter(({ shift, entries }) => shift && (entries.length > 0 || !beganBeforeJoining(shift, sheet)));
 
 const hoursFrom = (days, instant) =>
   totalHours(
@@ -49,9 +44,9 @@ function contested({ corrections, entries, shifts }, { from, to }, zone) {
  * What payroll needs of one member's sheet over some dates, which here also has their pending `corrections`.
  * Leave that was approved for after the day on which they `left` was never taken.
  */
-export function payrollOf(sheet, { from, to, joined, left }, zone, now) {
+export function payrollOf(sheet, { from, to, left }, zone, now) {
   const days = daysOf(sheet, { from, to }, zone, now);
-  const scheduled = scheduledDays(days, joined, zone);
+  const scheduled = scheduledDays(days, sheet, zone);
   const withStatus = (status) => sheet.entries.filter((entry) => statusAt(entry, now) === status);
   const wasTaken = ({ date }) => from <= date && date <= to && !(left && date > left);
   const taken = (leave) => daysIn(leave.flatMap((each) => costOf(each, sheet.holidays)).filter(wasTaken));

@@ -103,6 +103,7 @@ test("a manager sees who is in, late or absent, opens a report's week and adds a
   const company = await team();
   const { manager, report } = company;
   const absentee = await company.hire({ name: 'Abel Ailleurs', managerId: manager.id });
+  await server.sql('UPDATE members SET "createdAt" = $1 WHERE id = $2', [at(-9, '08:00'), absentee.id]);
   await giveShift(company, absentee, '06:00', '11:00');
   await clockIn(report, at(0, '09:25'));
 

@@ -17,6 +17,7 @@ const officeHours = (company, member) =>
 
 /** It is Thursday at 10:00. The report worked on Monday, never left on Tuesday, and came late today. */
 async function companyOnThursday() {
+  setClock(march(1, '08:00'));
   const company = await createCompany(server);
   await officeHours(company, company.report);
   await work(company.report, march(1, '09:00'), march(1, '17:20'));
@@ -60,13 +61,30 @@ test("a manager sees each report's week, where a scheduled day with no entry is 
   assertHas(sheet, { totalHours, can: { addEntry: true, ask: false } });
 });
 
+test('nobody is late or absent before their account, unless an entry shows that they were there', async () => {
+  const company = await companyOnThursday();
+  const { manager, hire } = company;
+  const { id: memberId } = await hire({ managerId: manager.id });
+  await officeHours(company, { id: memberId });
+  async function states() {
+    const { days } = (await manager.api.get('/attendance/team')).items.find(({ id }) => id === memberId);
+    return days.map(({ state }) => state).join(' ');
+  }
+  assert.equal(await states(), 'off off off expected expected off off');
+  const tuesday = { clockIn: march(2, '09:00'), clockOut: march(2, '17:00') };
+  await manager.api.post('/attendance/entries', { memberId, ...tuesday, reason: 'First day' });
+  assert.equal(await states(), 'off worked absent late expected off off');
+});
+
 test('a manager sees who is in, late or absent today', async () => {
   const company = await companyOnThursday();
   const { manager, report, hire } = company;
+  setClock(march(4, '05:00'));
   const late = await hire({ name: 'Zoé Tardif', managerId: manager.id });
   const absent = await hire({ managerId: manager.id });
   await officeHours(company, late);
   await giveShift(company, absent, '06:00', '14:00');
+  setClock(march(4, '10:00'));
 
   const presence = (group) => manager.api.get('/attendance/presence', { group });
   assert.deepEqual((await presence('in')).counts, { in: 1, late: 2, absent: 1, out: 1, leave: 0 });

@@ -41,8 +41,7 @@ export async function* payrollRows(viewer, { from, to, memberId, department }) {
         ...untilLeaving(sheetOf(member.id), member, timeZone),
         corrections: pendingOf(member.id),
       };
-      const dates = { from, to, joined: member.createdAt, left };
-      const { leaveByType, ...figures } = payrollOf(sheet, dates, timeZone, now);
+      const { leaveByType, ...figures } = payrollOf(sheet, { from, to, left }, timeZone, now);
       const belonged = dateIn(member.createdAt, timeZone) <= to && !(left && left < from);
       if (!belonged && sheet.entries.length === 0 && figures.leave === 0 && figures.unreviewed === 0)
         continue;

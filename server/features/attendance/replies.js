@@ -51,7 +51,14 @@ export const entry = shape({
 
 export const entryPage = pageOf(entry, { totalHours: decimal.describe('Of every page together.') });
 
-export const sheet = shape({ entries: entry.array(), shifts: shiftPattern.array(), ...timeOff });
+export const sheet = shape({
+  joinedAt: instant.describe(
+    'When the member was added or, if earlier, their first clock-in. No shift before it was due.',
+  ),
+  entries: entry.array(),
+  shifts: shiftPattern.array(),
+  ...timeOff,
+});
 export const timesheet = sheet.extend({
   member: person,
   totalHours: decimal,

@@ -1,12 +1,13 @@
 import { currentDay, daysOf, PRESENCE_GROUPS } from '@cadran/common/attendance/days.js';
 import { totalHours } from '@cadran/common/attendance/entries.js';
-import { addDays, dateIn, instantAt, weekOf } from '@cadran/common/time.js';
+import { addDays, dateIn, instantAt, iso, weekOf } from '@cadran/common/time.js';
+import sql from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
 import { indexBy } from '../../core/database/records.js';
 import { rowsOfEach } from '../../core/database/statements.js';
 import { mapInTurns } from '../../core/turns.js';
 import { timeOffIn, timeOffWithin } from '../leave/calendar.js';
-import { peopleIn, presentPerson } from '../members/people.js';
+import { additionsOf, peopleIn, presentPerson } from '../members/people.js';
 import { shiftsWithin } from '../shifts/schedule.js';
 import { todayFor } from '../workspace/service.js';
 import { entriesOver } from './policy.js';
@@ -30,16 +31,31 @@ export const BRIEF = [
   'clockSkewed',
 ];
 
-/** Gives a function from a member's id to their sheet: `{ entries, shifts, leave, holidays }` over these dates. */
+// Entries can be added for days before the account was.
+const joinings = (viewer, ids) => sql`SELECT id,
+    least("createdAt", (SELECT min("clockIn") FROM attendance_entries WHERE "memberId" = added.id)) AS at
+  FROM (${additionsOf(viewer, ids)}) AS added`;
+
+/** Gives a function from a member's id to their sheet: `{ joinedAt, entries, shifts, leave, holidays }` over these dates. */
 export async function loadSheets(viewer, memberId, dates, attributes) {
   const ids = [memberId].flat();
-  const [entries, { shifts, ...timeOff }] = await Promise.all([
+  const [entries, { shifts, joined, ...timeOff }] = await Promise.all([
     entriesOver(viewer, ids, dates, attributes),
-    rowsOfEach({ shifts: shiftsWithin(ids, dates), ...timeOffWithin(viewer, ids, dates) }),
+    rowsOfEach({
+      shifts: shiftsWithin(ids, dates),
+      joined: joinings(viewer, ids),
+      ...timeOffWithin(viewer, ids, dates),
+    }),
   ]);
   const timeOffFor = timeOffIn(viewer, timeOff);
   const [entriesOf, shiftsFor] = [entries, shifts].map((rows) => indexBy(rows, 'memberId'));
-  return (id) => ({ entries: entriesOf(id), shifts: shiftsFor(id), ...timeOffFor(id) });
+  const joinedAt = new Map(joined.map(({ id, at }) => [id, iso(at)]));
+  return (id) => ({
+    joinedAt: joinedAt.get(id),
+    entries: entriesOf(id),
+    shifts: shiftsFor(id),
+    ...timeOffFor(id),
+  });
 }
 
 async function fullSheet(authority, memberId, dates) {
