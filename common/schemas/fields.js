@@ -15,11 +15,17 @@ export const storable = (schema) =>
   });
 const thisCentury = (schema) => schema.refine((value) => value.startsWith('20'), 'invalid.century');
 
+const BREAK = /[\t-\r\u0085\u2028\u2029]/;
+const onOneLine = (value) => value.replace(/[\s\u0085]+/g, (gap) => (BREAK.test(gap) ? ' ' : gap)).trim();
+
+/** Text for one line. As when it is pasted into such a field, a line break or a tab becomes a space. */
+export const line = (length = LIMITS.name) => storable(z.string().trim().max(length)).overwrite(onOneLine);
+
 export const id = z.guid().toLowerCase();
-export const name = storable(z.string().trim().min(1).max(LIMITS.name));
+export const name = line().min(1);
 export const text = storable(z.string().trim().max(LIMITS.text));
 export const requiredText = text.min(1);
-export const search = storable(z.string().trim().max(LIMITS.name));
+export const search = line();
 export const email = z
   .string()
   .trim()

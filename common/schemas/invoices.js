@@ -2,10 +2,23 @@ import * as z from 'zod';
 import { LOCALES } from '../i18n/translator.js';
 import { INVOICE_STATUSES, isSmallEnough } from '../invoices.js';
 import { LIMITS } from '../limits.js';
-import { amount, currency, date, email, id, listOf, name, on, someOf, storable, text } from './fields.js';
+import {
+  amount,
+  currency,
+  date,
+  email,
+  id,
+  line,
+  listOf,
+  name,
+  on,
+  someOf,
+  storable,
+  text,
+} from './fields.js';
 
 const upTo = (length) => storable(z.string().trim().max(length));
-const code = upTo(LIMITS.invoiceCode);
+const code = line(LIMITS.invoiceCode);
 const address = upTo(LIMITS.name);
 const paragraph = upTo(LIMITS.invoiceText);
 
@@ -72,7 +85,7 @@ export const invoicePayment = z.object({ paidDate: date.optional() });
 
 /** The workspace's settings that its invoices print. */
 export const sellerSettings = z.object({
-  sellerName: upTo(LIMITS.name),
+  sellerName: line(),
   sellerAddress: address,
   sellerEmail: email.nullable(),
   sellerPhone: code,
@@ -80,5 +93,5 @@ export const sellerSettings = z.object({
   sellerPayment: paragraph,
   sellerTerms: paragraph,
   // The digits at the end of a number are its place in the sequence.
-  invoicePrefix: upTo(LIMITS.invoiceCode / 2).regex(/(^|\D)$/, 'invalid.invoicePrefix'),
+  invoicePrefix: line(LIMITS.invoiceCode / 2).regex(/(^|\D)$/, 'invalid.invoicePrefix'),
 });

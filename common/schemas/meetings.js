@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { HOUR, ms } from '../time.js';
-import { id, instant, listOf, name, on, someOf, storable, text } from './fields.js';
+import { id, instant, line, listOf, name, on, someOf, storable, text } from './fields.js';
 
 export const MEETING_STATUSES = ['scheduled', 'cancelled'];
 export const MEETING_TIMES = ['upcoming', 'past'];
@@ -18,7 +18,7 @@ const fields = z
   .object({
     title: name,
     description: text,
-    place: storable(z.string().trim().max(LIMITS.name)),
+    place: line(),
     link,
     start: instant,
     end: instant.describe('For a new meeting, an hour after its start unless given.'),

@@ -178,3 +178,23 @@ test('tasks, projects and comments keep to the same limits, and are stored and f
     );
   }
 });
+
+test('a line break in a text of one line becomes a space, and stays in a longer one', async () => {
+  const [typed, kept] = ['Forge \r\n\tdu\u2028Nord', 'Forge du Nord'];
+  const { admin } = await createCompany(server);
+  const settings = {
+    name: typed,
+    sellerName: typed,
+    sellerTaxId: typed,
+    sellerAddress: '1 rue Haute\nLille',
+  };
+  assertHas(await admin.api.patch('/workspace', settings), {
+    ...settings,
+    name: kept,
+    sellerName: kept,
+    sellerTaxId: kept,
+  });
+  assertHas(await addMember(admin, typed, { department: typed }), { name: kept, department: kept });
+  assertHas(await admin.api.post('/tasks', { title: typed }), { title: kept });
+  await refused(admin.api.post('/tasks', { title: '\u0085' }), 422, 'title');
+});
