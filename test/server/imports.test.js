@@ -6,7 +6,7 @@ import { refused } from '../support/api.js';
 import { assertHas, times } from '../support/assertions.js';
 import { PAY, publishPayslip } from '../support/billing.js';
 import { createCompany } from '../support/company.js';
-import { importAs, previewAs, problemsIn } from '../support/imports.js';
+import { importAs, previewAs, problemsIn, sheetOf } from '../support/imports.js';
 import { jobsDone } from '../support/jobs.js';
 import { inboxOf, pushedTo, toldTo } from '../support/notifications.js';
 import { serverForFile } from '../support/server.js';
@@ -205,4 +205,21 @@ test('a long file takes as many statements as a short one', async (t) => {
   const few = await statementsFor(2);
   assert.ok(few > 0);
   assert.equal(await statementsFor(600), few);
+});
+
+test('the heading of a section does not become an asset', async () => {
+  const { admin } = await createCompany(server);
+  const doubted = async (...lines) =>
+    problemsIn(await previewAs(admin, 'assets', fileOf('name,serial', ...lines)));
+  assert.deepEqual(await doubted('Laptops,', 'ThinkPad,A1', 'Phones,', 'Pixel,B2'), ['2 row', '4 row']);
+  assert.deepEqual(await doubted('ThinkPad,A1', 'FURNITURE,', 'Chair,', 'Tools:,', 'Saw,'), [
+    '3 row',
+    '5 row',
+  ]);
+  assert.deepEqual(await doubted('ThinkPad,A1', '', 'Phones,', 'Pixel,B2'), ['4 row']);
+  assert.deepEqual(await doubted('Chair,', 'ThinkPad,A1', 'Desk,', 'Lamp,', 'GOPRO,-', 'Pixel,B2'), []);
+
+  const rows = [['Name', 'Serial number'], ['Laptops'], ['ThinkPad', 'A1'], ['Chair']];
+  const sheet = await sheetOf(rows, (each) => each.mergeCells('A2:B2'));
+  assertHas(await previewAs(admin, 'assets', sheet), { created: 2, invalid: 0 });
 });

@@ -60,6 +60,8 @@ export const messages = {
         formula: 'This cell’s formula has an error or no saved result. Enter its value.',
         future: 'This day is still to come.',
         garbled: 'A character could not be read. Type it again, and save the file as CSV UTF-8 or .xlsx.',
+        heading:
+          'This looks like the heading of a section. Remove the row or, if it is an asset, write - as its serial number.',
         holder: 'This row says when it was assigned, but not to whom.',
         manager: 'Enter the e-mail address of an active member, or of another row.',
         member: 'No active member has this e-mail address.',
@@ -137,6 +139,8 @@ export const messages = {
         future: 'Cette date est à venir.',
         garbled:
           'Un caractère est illisible. Ressaisissez-le, puis enregistrez le fichier en CSV UTF-8 ou en .xlsx.',
+        heading:
+          'Cela ressemble à un titre de section. Supprimez la ligne ou, s’il s’agit de matériel, écrivez - comme numéro de série.',
         holder: 'Cette ligne a une date d’attribution, mais pas de détenteur.',
         manager: 'Saisissez l’adresse e-mail d’un membre actif, ou celle d’une autre ligne.',
         member: 'Aucun membre actif n’a cette adresse e-mail.',

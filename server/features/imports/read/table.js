@@ -1,5 +1,6 @@
 import { LIMITS } from '@cadran/common/limits.js';
 import { plain } from '../words.js';
+import { headingsAmong } from './sections.js';
 import { isOfAnother } from './units.js';
 
 const HEADER_WITHIN = 30;
@@ -19,6 +20,7 @@ export class Unreadable extends Error {
 // A row of dashes or other marks is as good as empty.
 const isFilled = (cell) => Boolean(cell?.unsolved) || /[\p{L}\p{N}]/u.test(cell?.text ?? '');
 const hasWords = ({ text }) => /\p{L}/u.test(text);
+const breaksIn = (cells) => cells.reduce((sum, { text }) => sum + text.split('\n').length - 1, 0);
 const startOf = (cell) => cell?.text.slice(0, LIMITS.name) ?? '';
 const wordIn = (cell) => plain(startOf(cell));
 
@@ -69,7 +71,7 @@ function chooseHeader(headers, columns) {
 }
 
 /** Gives a function of each row in turn, which gives it with the cells that are merged down into it. */
-function fillingDown(merges = []) {
+function fillingDown(merges) {
   const startingOn = new Map();
   for (const merge of merges) startingOn.set(merge.top, [...(startingOn.get(merge.top) ?? []), merge]);
   let open = [];
@@ -91,31 +93,40 @@ export async function findTable(sources, columns, withoutUnit) {
   const places = found.map((column) => placeOf(column, header.cells, withoutUnit));
   // In a list of things, a row may well be a Total station.
   const isOfPeople = found.some(({ type, required }) => required && type === 'email');
-  const filledDown = fillingDown((await source.merges?.())?.filter(({ top }) => top > header.number));
+  const merges = (await source.merges?.())?.filter(({ top }) => top > header.number) ?? [];
+  const filledDown = fillingDown(merges);
+  const spansColumns = ({ left, right }) => places.filter((at) => left <= at && at <= right).length > 1;
+  const banners = new Set(merges.filter(spansColumns).map(({ top }) => top));
   const rows = [];
   let endsInTotal = false;
   let characters = 0;
+  let lastFilled = 0;
 
   for await (const { number: line, cells: all } of source.rows()) {
     const filled = filledDown(line, all);
     const cells = places.map((place) => filled[place]);
+    const afterGap = lastFilled < line - 1;
+    if (all.some(isFilled)) lastFilled = line + (source.name ? 0 : breaksIn(all));
     if (line <= header.number || !places.some((place) => isFilled(all[place]))) continue;
     if (found.every(({ names }, index) => names.includes(wordIn(cells[index])))) continue;
     const label = all.some(({ text }) => text.includes('@')) ? '' : startOf(all.find(isFilled));
     if (SUBTOTAL.test(label) || (isOfPeople && TOTAL_OF.test(label) && all.filter(hasWords).length === 1))
       continue;
+    const alone = isFilled(cells[0]) && all.filter(({ text }) => text.trim()).length === 1;
+    if (label && banners.has(line) && alone) continue;
     // A separator inside a value that isn't quoted moves every later cell. With 12,5 the last may be an empty one.
     const beyond = source.name ? [] : all.slice(header.cells.length);
     const overflows = beyond.some(isFilled) || (beyond.length > 0 && source.maySplitNumber(all));
     // A workbook can put one long text in every row, and the server would get a copy for each.
     characters += cells.reduce((sum, cell) => sum + (cell?.text.length ?? 0), 0);
     if (characters > LIMITS.importBytes) throw new Unreadable('tooLarge');
-    if (rows.push({ line, cells, overflows }) > LIMITS.importRows + 1) break;
+    if (rows.push({ line, cells, overflows, alone, afterGap }) > LIMITS.importRows + 1) break;
     endsInTotal = TOTAL.test(plain(label.split(':')[0]));
   }
   if (endsInTotal) rows.pop();
   if (rows.length > LIMITS.importRows) throw new Unreadable('tooManyRows');
   if (rows.length === 0) throw new Unreadable('empty');
+  if (!isOfPeople) for (const row of headingsAmong(rows)) row.mayBeHeading = true;
 
   const ignored = header.cells.filter((cell, place) => isFilled(cell) && !places.includes(place));
   return {

@@ -96,8 +96,9 @@ export function valuesOf(rows, columns, currency) {
     return !second || first === second ? first : void doubts.push({ row, key, type, meanings });
   }
 
-  const result = rows.map(({ line, cells, overflows }) => {
+  const result = rows.map(({ line, cells, overflows, mayBeHeading }) => {
     const row = { line, values: {}, problems: overflows ? { row: ['imports.problems.overflow'] } : {} };
+    if (mayBeHeading) row.problems.row = ['imports.problems.heading'];
     columns.forEach((column, index) => {
       const cell = { ...cells[index], text: tidy(cells[index]?.text ?? '') };
       if (NOTHING[column.type]?.test(cell.text)) return;
