@@ -3,12 +3,18 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { isDenial, savedKey } from '../store/saved.js';
 
+/** Whether a search is that of a reply, with letters added or taken off its end. */
+function goesOnFrom(data, q) {
+  const before = (data?.pages?.[0] ?? data)?.searchedFor ?? '';
+  return q !== before && (q.startsWith(before) || before.startsWith(q));
+}
+
 // Only what shows, so that a screen isn't drawn again as its request sets out.
 const shownOf =
   (arg) =>
   ({ data, currentData, error, isFetching, hasNextPage }) => ({
-    // While someone types, the last matches stay in place of a skeleton, until the new search fails.
-    fetched: arg?.q && !error ? data : currentData,
+    // While someone types on, the last matches stay in place of a skeleton, until the new search fails.
+    fetched: arg?.q && !error && goesOnFrom(data, arg.q) ? data : currentData,
     error: isFetching ? undefined : error,
     isDenied: isDenial(error),
     hasNextPage,

@@ -3,7 +3,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { UNREACHABLE } from '../services/http.js';
 
 /** A query is tagged with the modules that it shows, as `record.changed` names them, and with `punches` if it shows colleagues'. */
-export const TAGS = [...MODULES, 'punches', 'members', 'shifts', 'notifications', 'me'];
+export const TAGS = [...MODULES, 'punches', 'members', 'shifts', 'notifications', 'audit', 'me'];
 
 async function baseQuery(request, { extra, type }) {
   const account = extra.account.current;
@@ -12,7 +12,7 @@ async function baseQuery(request, { extra, type }) {
   const asOf = account.outbox.mark();
   const outcome = await account.client.request(request).then(
     (data) => ({
-      data: { ...data, asOf },
+      data: { ...data, asOf, ...(request.params?.q && { searchedFor: request.params.q }) },
       meta: { ...request, params: { ...request.params, cursor: undefined } },
     }),
     (error) => ({ error }),

@@ -21,14 +21,16 @@ async function searchForAnouk(t) {
   return { app, field };
 }
 
-test('trying a failed search again does not bring back the matches of the one before', async (t) => {
+test('a new search never shows the matches of the one before, as it waits or is tried again', async (t) => {
   const { app, field } = await searchForAnouk(t);
   const isTheSearch = (url) => url.searchParams.get('q') === 'zoltan';
   const json = { error: { code: 'internal', message: 'Something went wrong.' } };
   app.expectRefusal(500);
-  await app.page.route(isTheSearch, (route) => route.fulfill({ status: 500, json }));
+  const asked = [];
+  await app.page.route(isTheSearch, (route) => asked.push(route));
   await field.fill('zoltan');
   await app.stopsSeeing('Anouk Abel');
+  await (await until(() => asked[0])).fulfill({ status: 500, json });
 
   await app.page.route(isTheSearch, () => null);
   await app.tap('Try again');

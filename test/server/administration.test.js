@@ -7,6 +7,7 @@ import { createCompany, giveShift } from '../support/company.js';
 import { importAs } from '../support/imports.js';
 import { addHoliday } from '../support/leave.js';
 import { serverForFile } from '../support/server.js';
+import { openSocket } from '../support/socket.js';
 
 setClock('2027-06-17T00:30:00+02:00');
 const server = await serverForFile({ mail: false });
@@ -107,4 +108,16 @@ test('the only administrator is not offered to deactivate themselves', async () 
   assert.equal(await offered(), false);
   await hire({ role: 'admin' });
   assert.equal(await offered(), true);
+});
+
+test('administrators, and nobody else, hear of each new line of the audit log', async (t) => {
+  const company = await createCompany(server);
+  const sockets = await Promise.all([company.admin, company.report].map(({ api }) => openSocket(api)));
+  t.after(() => sockets.forEach(({ ws }) => ws.close()));
+  await giveShift(company, company.report, '09:00', '17:00');
+  const { items } = await company.admin.api.get('/audit');
+  const { id } = items.find(({ action }) => action.startsWith('shift'));
+  await sockets[0].hears('audit', id);
+  await sockets[1].gets('record.changed', ({ module }) => module === 'shifts');
+  assert.equal(sockets[1].heard('audit', id), false);
 });

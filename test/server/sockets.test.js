@@ -143,7 +143,7 @@ test('more changes than one notification holds all arrive, in order, with the sh
   });
   await socket.hears('shifts', items.at(-1).id);
   assert.deepEqual(
-    socket.frames.map(({ data }) => data.id),
+    socket.frames.flatMap(({ data }) => (data.module === 'audit' ? [] : data.id)),
     [replaced, ...items].map(({ id }) => id),
   );
 });
