@@ -29,6 +29,7 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   };
 
   const date = dated('d MMM');
+  const dateWithYear = (value) => written(value, 'd MMM yyyy');
   const day = (value) => capitalised(dated('EEE d MMM')(value));
   const longDay = (value) => capitalised(dated('EEEE d MMMM')(value));
   const time = (instant) => timeIn(instant, timeZone);
@@ -46,7 +47,7 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
     longDay,
     dayOf: (instant) => longDay(dateIn(instant, timeZone)),
     moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
-    dates: (from, to) => range(date(from), date(to)),
+    dates: (from, to) => range(...[from, to].map(from.slice(0, 4) === to.slice(0, 4) ? date : dateWithYear)),
     shortMonth: (value) => capitalised(written(value, 'LLL')),
     monthOfYear: (value) => capitalised(written(value, 'LLLL yyyy')),
     number: (value) => plain.format(value),

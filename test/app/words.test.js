@@ -20,6 +20,13 @@ test("dates and times are the workspace's, in each language's own way", () => {
   assert.equal(plain(en.span('2021-03-01T17:30:00Z', '2021-03-02T06:10:00Z')), '18:30 – 07:10 (+1 d)');
 });
 
+test('a range over two years names both', (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date('2028-01-10T12:00:00Z') });
+  assert.equal(en.dates('2027-12-29', '2028-01-04'), '29 Dec 2027 – 4 Jan 2028');
+  assert.equal(fr.dates('2028-12-29', '2029-01-01'), '29 déc. 2028 – 1er janv. 2029');
+  assert.equal(en.dates('2028-01-03', '2028-01-09'), '3 Jan – 9 Jan');
+});
+
 test('numbers and plurals follow the language', () => {
   assert.deepEqual([en.hours('1234.50'), fr.hours('1234.50')].map(plain), ['1,234.50 h', '1 234,50 h']);
   const absences = (language) =>
