@@ -104,6 +104,9 @@ test('first passwords for more than one call make one list, even when a reply is
   await app.sees(/^The server cannot be reached/);
   await app.tap('Continue');
   await app.sees(`${count} passwords created`);
+  await app.tap('Back');
+  await app.sees('Leave without saving the list?');
+  await app.tap('Cancel');
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Save the list')]);
   const rows = rowsIn(await readFile(await download.path()));
   assert.equal(rows.length, count);

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { showToast } from '../../components/Toasts.js';
@@ -116,7 +117,13 @@ export function EditArticleScreen({ route }) {
   const goBack = useGoBack();
   return (
     <Page title={t('articles.edit')} query={useArticle(route.params.id)}>
-      {(article) => <ArticleForm article={article} onSaved={() => goBack(t('articles.saved'))} />}
+      {(article) =>
+        article.can.edit ? (
+          <ArticleForm article={article} onSaved={() => goBack(t('articles.saved'))} />
+        ) : (
+          <Locked />
+        )
+      }
     </Page>
   );
 }

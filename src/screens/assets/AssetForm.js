@@ -3,6 +3,7 @@ import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
 import { PickField } from '../../components/form/PickField.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { useData } from '../../hooks/useData.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
@@ -70,7 +71,7 @@ export function EditAssetScreen({ route }) {
   const t = useT();
   return (
     <Page title={t('assets.edit')} query={useData(assetsApi.asset, { id: route.params.id })}>
-      {(asset) => <AssetForm asset={asset} />}
+      {(asset) => (asset.can.edit ? <AssetForm asset={asset} /> : <Locked />)}
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { on } from '@cadran/common/schemas/fields.js';
 import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { Text } from '../../components/Text.js';
 import { changesIn, useForm } from '../../hooks/useForm.js';
@@ -81,7 +82,7 @@ export function CorrectionScreen({ route }) {
   const query = useEntry(entryId);
   return entryId ? (
     <Page title={t('correction.title')} query={query}>
-      {(entry) => <CorrectionForm entry={entry} />}
+      {(entry) => (entry.waiting || entry.can.correct ? <CorrectionForm entry={entry} /> : <Locked />)}
     </Page>
   ) : (
     <Page title={t('correction.forgottenTitle')}>

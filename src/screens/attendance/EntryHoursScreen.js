@@ -4,6 +4,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { useSend } from '../../hooks/useData.js';
@@ -75,7 +76,7 @@ export function EntryHoursScreen({ route }) {
   const query = useEntry(route.params.id);
   return (
     <Page title={t(query.data?.clockOut ? 'entry.changeHours' : 'entry.setEnd')} query={query}>
-      {(entry) => <HoursForm entry={entry} />}
+      {(entry) => (entry.can.setHours ? <HoursForm entry={entry} /> : <Locked />)}
     </Page>
   );
 }

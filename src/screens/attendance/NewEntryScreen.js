@@ -3,6 +3,7 @@ import { entryCreate } from '@cadran/common/schemas/attendance.js';
 import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -56,7 +57,9 @@ export function NewEntryScreen({ route }) {
   const { memberId, date = today } = route.params;
   return (
     <Page title={t('entry.add')} query={useWeekSheet(memberId, useWeek())}>
-      {({ member = me, shifts }) => <NewEntryForm member={member} date={date} shifts={shifts} />}
+      {({ member = me, shifts, can }) =>
+        can?.addEntry === false ? <Locked /> : <NewEntryForm member={member} date={date} shifts={shifts} />
+      }
     </Page>
   );
 }

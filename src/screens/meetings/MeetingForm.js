@@ -8,6 +8,7 @@ import { Pair } from '../../components/form/Labelled.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { PickField } from '../../components/form/PickField.js';
 import { TextField } from '../../components/form/TextField.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { showToast } from '../../components/Toasts.js';
 import { useData } from '../../hooks/useData.js';
@@ -129,7 +130,13 @@ export function EditMeetingScreen({ route }) {
   const goBack = useGoBack();
   return (
     <Page title={t('meetings.change')} query={useData(meetingsApi.meeting, { id: route.params.id })}>
-      {(meeting) => <MeetingForm meeting={meeting} onSaved={() => goBack(t('meetings.saved'))} />}
+      {(meeting) =>
+        meeting.can.edit ? (
+          <MeetingForm meeting={meeting} onSaved={() => goBack(t('meetings.saved'))} />
+        ) : (
+          <Locked />
+        )
+      }
     </Page>
   );
 }

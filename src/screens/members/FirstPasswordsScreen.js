@@ -1,8 +1,10 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { ConfirmDialog } from '../../components/Dialog.js';
 import { Meter } from '../../components/Meter.js';
 import { Notice } from '../../components/Notice.js';
 import { ListPage, Page } from '../../components/Page.js';
@@ -45,12 +47,34 @@ function useFirstPasswords(filter) {
   return { give, left: left?.length, replies };
 }
 
+function AskBeforeLeaving() {
+  const t = useT();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(true, ({ data }) => setLeaving(data.action));
+  return (
+    leaving && (
+      <ConfirmDialog
+        title={t('firstPasswords.leaveTitle')}
+        message={t('firstPasswords.leaveMessage')}
+        confirmLabel={t('firstPasswords.leave')}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}
+
 function Given({ give, left, replies }) {
   const t = useT();
   const copy = useCopy();
   const dispatch = useDispatch();
   const items = replies.flatMap((reply) => reply.items);
-  const save = useAction(() => dispatch(saveCsv(joined(replies), `${t('firstPasswords.file')}.csv`)));
+  const [savedCount, setSavedCount] = useState(0);
+  const save = useAction(async () => {
+    await dispatch(saveCsv(joined(replies), `${t('firstPasswords.file')}.csv`));
+    setSavedCount(items.length);
+  });
   return (
     <ListPage
       title={t('firstPasswords.title')}
@@ -66,6 +90,7 @@ function Given({ give, left, replies }) {
           <Notice tone="orange" message={t('firstPasswords.once')} />
           {left > 0 && <Button label={t('auth.continue')} {...give} />}
           {!give.busy && <Button icon="download" label={t('firstPasswords.save')} {...save} />}
+          {savedCount < items.length && <AskBeforeLeaving />}
         </>
       }
       renderItem={({ name, email, password }) => (

@@ -1,5 +1,6 @@
 import { projectCreate } from '@cadran/common/schemas/work.js';
 import { Form } from '../../components/form/Form.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { showToast } from '../../components/Toasts.js';
 import { useData } from '../../hooks/useData.js';
@@ -65,7 +66,13 @@ export function EditProjectScreen({ route }) {
   const goBack = useGoBack();
   return (
     <Page title={t('projects.edit')} query={useData(workApi.project, { id: route.params.id })}>
-      {(project) => <ProjectForm project={project} onSaved={() => goBack(t('projects.saved'))} />}
+      {(project) =>
+        project.can.edit ? (
+          <ProjectForm project={project} onSaved={() => goBack(t('projects.saved'))} />
+        ) : (
+          <Locked />
+        )
+      }
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { taskCreate } from '@cadran/common/schemas/work.js';
 import { useDispatch, useSelector } from 'react-redux';
 import { Form } from '../../components/form/Form.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { useData } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -81,7 +82,7 @@ export function EditTaskScreen({ route }) {
   const t = useT();
   return (
     <Page title={t('tasks.edit')} query={useData(workApi.task, { id: route.params.id })}>
-      {(task) => <EditForm task={task} />}
+      {(task) => (task.can.edit ? <EditForm task={task} /> : <Locked />)}
     </Page>
   );
 }

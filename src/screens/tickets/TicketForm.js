@@ -2,6 +2,7 @@ import { ticketCreate } from '@cadran/common/schemas/tickets.js';
 import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
+import { Locked } from '../../components/Locked.js';
 import { Page } from '../../components/Page.js';
 import { Text } from '../../components/Text.js';
 import { useData } from '../../hooks/useData.js';
@@ -67,7 +68,7 @@ export function EditTicketScreen({ route }) {
   const t = useT();
   return (
     <Page title={t('tickets.edit')} query={useData(ticketsApi.ticket, { id: route.params.id })}>
-      {(ticket) => <EditForm ticket={ticket} />}
+      {(ticket) => (ticket.can.edit ? <EditForm ticket={ticket} /> : <Locked />)}
     </Page>
   );
 }
