@@ -3,6 +3,7 @@ import { spelt } from '@cadran/common/chat/messages.js';
 import { View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { CodeBlock, CodeSpan } from '../../../components/Code.js';
+import { treeOf } from './code.js';
 import { Paragraph, Words } from './Words.js';
 
 export function WithCode({ body, names }) {
