@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -20,6 +21,8 @@ export function Dialog({ title, action, closeLabel, tall, onClose, children }) {
   const left = usePageLeft();
   const { focus } = usePlatform();
   useEffect(() => focus?.giveBack, [focus]);
+  // A browser's Back, or a link, can put another screen in front of this one's.
+  if (!useIsFocused()) return null;
 
   // With any tab index, even -1, a browser would give the backdrop the focus first.
   const backdrop = (

@@ -18,10 +18,12 @@ import { Touchable } from './Touchable.js';
 const ADD_BUTTON = 56;
 // With padding alone, iOS leaves a field of several lines under the keyboard.
 const SCROLLS_CLEAR_OF_KEYBOARD = Platform.OS === 'ios';
+// For a browser's scrolling keys.
+const SCROLLS = { scrolls: true };
 
 /** The props of a page's scrolling part: its padding, clear of the add button, and pull to refresh. */
 export function useScrolling({ query, add, tight }) {
-  const { isWide } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -33,6 +35,8 @@ export function useScrolling({ query, add, tight }) {
   return {
     automaticallyAdjustKeyboardInsets: SCROLLS_CLEAR_OF_KEYBOARD,
     keyboardShouldPersistTaps: 'handled',
+    dataSet: SCROLLS,
+    style: [styles.noRing, isDesk && !tight && styles.evenGutters],
     contentContainerStyle: [
       styles.column,
       styles.content,
@@ -46,20 +50,21 @@ export function useScrolling({ query, add, tight }) {
 /**
  * What every screen sits in. A `root` screen has its `lead` in place of a way back; `add` is the round button's `{ label, onPress }`.
  * On a wide screen that button is in the header, with its label. A `pinned` screen has a field at its foot, which
- * stays above the keyboard. A `broad` one is as wide as the board.
+ * stays above the keyboard. A `broad` one is as wide as the board, and one that is `alone` has no rail.
  */
-export function PageFrame({ title, root, lead, aside, add, pinned, broad, children }) {
+export function PageFrame({ title, root, lead, aside, add, pinned, broad, alone, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const isWide = useLayout().isWide && !alone;
   const clear = { paddingTop: insets.top, paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
 
   const page = useRef();
   const { namePage, focus } = usePlatform();
   useFocusEffect(useCallback(() => focus?.enter(page.current), [focus]));
-  useFocusEffect(useCallback(() => namePage?.(dotted(title, t('common.appName'))), [namePage, title, t]));
+  const name = dotted(...new Set([title, t('common.appName')]));
+  useFocusEffect(useCallback(() => namePage?.(name), [namePage, name]));
 
   const start = root ? (
     lead
@@ -112,6 +117,8 @@ export function PageFrame({ title, root, lead, aside, add, pinned, broad, childr
   );
 }
 
+const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 };
+
 const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' },
@@ -123,13 +130,15 @@ const styles = StyleSheet.create({
     fontSize: 20,
     lineHeight: 24,
     marginVertical: SPACE.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_RING,
   },
   wideHeader: { minHeight: 64 },
   wideTitle: { fontSize: 22, lineHeight: 28, marginLeft: SPACE.sm },
   labelledAdd: { maxWidth: '45%', marginHorizontal: SPACE.sm, paddingRight: SPACE.md },
   content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  noRing: NO_RING,
+  // A scroll bar would push the page out of line with its header.
+  evenGutters: Platform.select({ web: { scrollbarGutter: 'stable both-edges' }, default: {} }),
   tight: { paddingHorizontal: SPACE.sm },
   add: {
     position: 'absolute',

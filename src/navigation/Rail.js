@@ -46,6 +46,7 @@ export function Rail({ state, navigation }) {
   function open(name) {
     const [beneath, ...above] = navigation.getState().routes;
     if (name === section && above.every((route) => route.name === name && !route.params)) return;
+    if (isTab(name) && above.length === 0) return navigation.navigate('Tabs', { screen: name });
     keepInHistory?.();
     navigation.reset({
       routes: isTab(name) ? [{ ...beneath, params: { screen: name } }] : [beneath, { name }],

@@ -78,6 +78,11 @@ test('at a desk', async (t) => {
   await t.test('the focus follows the keyboard into a screen, and back to where it was', async () => {
     await inRail('More').press('Enter');
     await hasFocus(heading('More'));
+    await keyboard.press('End');
+    await until(
+      async () => (await app.text('Account').boundingBox()).y < DESK.height - 100,
+      'More to scroll',
+    );
     await app.button('Payslips').press('Space');
     await hasFocus(heading('Payslips'));
     await keyboard.press('Shift+Tab');

@@ -26,9 +26,16 @@ test("with no network, a tab knows of another's punch, and follows it out and in
   await tab.sees('Hello, Omar');
 });
 
-test('the clock button is out of reach from the other tab of the app', async (t) => {
+test('neither the clock button nor a dialog shows from another tab of the app', async (t) => {
   const app = await openAppAs(t, server, outsider);
-  await app.choose('More', 'tab');
+  await app.page.getByRole('tab', { name: 'More' }).press('Space');
   await app.sees('Settings');
   assert.equal(await app.text('Clock in').count(), 0);
+
+  await app.choose('Tasks', 'tab');
+  await app.tap('Priority');
+  await app.sees('Urgent');
+  await app.page.goBack();
+  await app.sees('Settings');
+  await app.stopsSeeing('Urgent');
 });

@@ -1,4 +1,5 @@
 // A browser drops the focus with the screen or the dialog that held it, and the next Tab starts from the top.
+import { helpKey } from './keys.js';
 
 const lastIn = new WeakMap();
 let inFront = null;
@@ -7,6 +8,7 @@ let inFront = null;
 let byKeyboard = false;
 window.addEventListener('keydown', () => (byKeyboard = true), true);
 window.addEventListener('pointerdown', () => (byKeyboard = false), true);
+window.addEventListener('keydown', (event) => helpKey(event, inFront), true);
 
 function focusWithin(page) {
   if (!byKeyboard || page.contains(document.activeElement)) return;

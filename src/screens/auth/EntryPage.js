@@ -10,7 +10,7 @@ import { LanguageChips } from '../settings/LanguageChips.js';
 export function EntryPage({ title, children }) {
   const t = useT();
   return (
-    <Page root title={title}>
+    <Page root alone title={title}>
       <View style={styles.column}>
         <View style={styles.centred}>
           <Image source={logo} aria-hidden style={styles.logo} />

@@ -81,7 +81,7 @@ export function ViewerScreen({ route }) {
   }
 
   return (
-    <PageFrame {...{ title, aside }}>
+    <PageFrame broad {...{ title, aside }}>
       <View style={[styles.fill, { marginBottom: bottom }]}>
         {medium === 'video' || medium === 'audio' ? (
           <Playback address={server + file.url} isVideo={medium === 'video'} {...{ title, onFailure }} />

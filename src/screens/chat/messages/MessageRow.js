@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: 12, paddingVertical: 2 },
   turn: { marginTop: 6 },
   author: { width: AVATAR },
-  side: { flex: 1 },
-  own: { alignItems: 'flex-end', marginLeft: 48 },
+  side: { flex: 1, maxWidth: 560 },
+  own: { alignItems: 'flex-end', marginLeft: 'auto', paddingLeft: 48 },
   theirs: { alignItems: 'flex-start', marginRight: SPACE.xl },
   divider: {
     flexDirection: 'row',
