@@ -61,7 +61,7 @@ test('an administrator follows the first steps, changes settings and permissions
 
 test('an invitee opens the link and only asks for the code', async (t) => {
   const { admin } = await createCompany(server);
-  const { email } = await admin.api.post('/members', {
+  const { id, email } = await admin.api.post('/members', {
     name: 'Inès Petit',
     email: 'ines+work@example.com',
     role: 'employee',
@@ -78,6 +78,10 @@ test('an invitee opens the link and only asks for the code', async (t) => {
   await app.open(link.replace('ines', 'other'));
   await app.sees(/^This invitation is for another account/);
   await app.sees('Hello, Inès');
+
+  app.expectRefusal(401);
+  await admin.api.patch(`/members/${id}`, { email: 'other+work@example.com' });
+  await app.sees('other+work@example.com');
 });
 
 test('first passwords for more than one call make one list, even when a reply is lost', async (t) => {

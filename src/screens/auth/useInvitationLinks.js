@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Linking } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../components/Toasts.js';
 import { useT } from '../../hooks/useT.js';
 import { openInvitation } from '../../store/invitations.js';
@@ -9,8 +9,11 @@ import { openInvitation } from '../../store/invitations.js';
 export function useInvitationLinks() {
   const t = useT();
   const dispatch = useDispatch();
+  const isSignedIn = useSelector((state) => Boolean(state.session.me));
+  const waiting = useRef(null);
   const follow = useEffectEvent((url) => {
     const refusal = dispatch(openInvitation(url));
+    waiting.current = refusal === 'auth.signOutFirst' ? url : null;
     if (refusal) showToast(t(refusal), 'error');
   });
 
@@ -19,4 +22,9 @@ export function useInvitationLinks() {
     const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
     return () => subscription.remove();
   }, []);
+
+  // After a change of address, the sign-in that stood in the link's way has already ended on the server.
+  useEffect(() => {
+    if (!isSignedIn) follow(waiting.current);
+  }, [isSignedIn]);
 }
