@@ -25,13 +25,14 @@ function minutesLate(start, arrival) {
   return minutes > LATE_AFTER_MINUTES ? minutes : 0;
 }
 
-function withEntries(entries, timeOff, zone, now) {
+function withEntries({ joinedAt }, entries, timeOff, zone, now) {
   const has = (status) => entries.some((entry) => statusAt(entry, now) === status);
   const state = has('open') ? 'working' : has('missed') ? 'missed' : has('closed') ? 'worked' : 'absent';
   const first = entries.find((entry) => entry.scheduledStart && entry.status !== 'absent');
   const due =
     first && stillToWork({ startsAt: first.scheduledStart, endsAt: first.scheduledEnd }, timeOff, zone);
-  return { state, lateMinutes: due ? minutesLate(due.startsAt, first.clockIn) : 0 };
+  const cameOnJoining = due && ms(due.startsAt) < ms(joinedAt) && ms(joinedAt) < ms(first.clockIn);
+  return { state, lateMinutes: due && !cameOnJoining ? minutesLate(due.startsAt, first.clockIn) : 0 };
 }
 
 /** Nobody is late for, or absent from, such a shift. */
@@ -62,7 +63,7 @@ export function dayOf(sheet, date, zone, now) {
     .filter((entry) => entry.date === date)
     .sort((a, b) => ms(a.clockIn) - ms(b.clockIn));
   const { state, lateMinutes } =
-    entries.length > 0 ? withEntries(entries, timeOff, zone, now) : withoutEntries(sheet, shift, now);
+    entries.length > 0 ? withEntries(sheet, entries, timeOff, zone, now) : withoutEntries(sheet, shift, now);
   const excuse = !shift && ['off', 'absent'].includes(state) && excuseFor(timeOff, date, scheduled);
   return {
     date,

@@ -74,6 +74,11 @@ test('nobody is late or absent before their account, unless an entry shows that 
   const tuesday = { clockIn: march(2, '09:00'), clockOut: march(2, '17:00') };
   await manager.api.post('/attendance/entries', { memberId, ...tuesday, reason: 'First day' });
   assert.equal(await states(), 'off worked absent late expected off off');
+
+  const newcomer = await hire();
+  await officeHours(company, newcomer);
+  await clockInAt(newcomer, march(4, '10:10'));
+  assertHas((await newcomer.api.get('/home')).attendance.today, { state: 'working', lateMinutes: 0 });
 });
 
 test('a manager sees who is in, late or absent today', async () => {

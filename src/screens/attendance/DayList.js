@@ -55,7 +55,7 @@ function Day({ day, onFill }) {
               day.shift
                 ? t('attendance.shift', { shift: format.shift(day.shift) })
                 : !timeOff && t('status.off'),
-              day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
+              day.lateMinutes > 0 && t('attendance.lateBy', { time: format.minutes(day.lateMinutes) }),
               day.entries.length > 1 && t('attendance.dayTotal', { hours: format.hours(day.hours) }),
             )}
           </Text>

@@ -46,7 +46,7 @@ export function TeamTodayScreen({ navigation }) {
           day.clockOut
             ? t('team.outAt', { time: format.time(day.clockOut) })
             : day.clockIn && t('team.inAt', { time: format.time(day.clockIn) }),
-          day.lateMinutes > 0 && t('attendance.minutesLate', { minutes: day.lateMinutes }),
+          day.lateMinutes > 0 && t('attendance.lateBy', { time: format.minutes(day.lateMinutes) }),
         ]}
         trailing={<StatusBadge of="day" status={day.state} />}
         onPress={() => navigation.navigate('Attendance', { memberId: id })}
