@@ -29,7 +29,6 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   };
 
   const date = dated('d MMM');
-  const dateWithYear = (value) => written(value, 'd MMM yyyy');
   const day = (value) => capitalised(dated('EEE d MMM')(value));
   const longDay = (value) => capitalised(dated('EEEE d MMMM')(value));
   const time = (instant) => timeIn(instant, timeZone);
@@ -37,6 +36,13 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
   const weekOrder = [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];
   const range = (start, end, days) =>
     `${start} – ${end}${days > 0 ? `\u00a0${t('common.daysLater', { days })}` : ''}`;
+  const between = (pattern) => (from, to) => {
+    const ends =
+      from.slice(0, 4) === to.slice(0, 4)
+        ? [written(from, pattern), dated(pattern)(to)]
+        : [from, to].map((end) => written(end, `${pattern} yyyy`));
+    return range(...ends.map(capitalised));
+  };
 
   return {
     date,
@@ -47,7 +53,8 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
     longDay,
     dayOf: (instant) => longDay(dateIn(instant, timeZone)),
     moment: (instant) => t('common.moment', { date: date(dateIn(instant, timeZone)), time: time(instant) }),
-    dates: (from, to) => range(...[from, to].map(from.slice(0, 4) === to.slice(0, 4) ? date : dateWithYear)),
+    dates: between('d MMM'),
+    days: between('EEE d MMM'),
     shortMonth: (value) => capitalised(written(value, 'LLL')),
     monthOfYear: (value) => capitalised(written(value, 'LLLL yyyy')),
     number: (value) => plain.format(value),

@@ -25,6 +25,8 @@ test('a range over two years names both', (t) => {
   assert.equal(en.dates('2027-12-29', '2028-01-04'), '29 Dec 2027 – 4 Jan 2028');
   assert.equal(fr.dates('2028-12-29', '2029-01-01'), '29 déc. 2028 – 1er janv. 2029');
   assert.equal(en.dates('2028-01-03', '2028-01-09'), '3 Jan – 9 Jan');
+  assert.equal(en.dates('2027-12-20', '2027-12-26'), '20 Dec – 26 Dec 2027');
+  assert.equal(en.days('2027-12-29', '2028-01-04'), 'Wed 29 Dec 2027 – Tue 4 Jan 2028');
 });
 
 test('numbers and plurals follow the language', () => {

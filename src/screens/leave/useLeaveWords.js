@@ -20,9 +20,7 @@ export function useLeaveWords() {
     typeOptions: () => LEAVE_TYPES.map((value) => ({ value, label: t(`leave.shortTypes.${value}`) })),
     days: (days) => t('leave.days', { count: Math.abs(days), days: format.number(days) }),
     dates: ({ start, end, half }) =>
-      start === end
-        ? dotted(format.day(start), halfOf({ half }))
-        : `${format.day(start)} – ${format.day(end)}`,
+      start === end ? dotted(format.day(start), halfOf({ half })) : format.days(start, end),
     /** Why a working day is off, wholly or by half, if it is. */
     timeOff: ({ holiday, leave }) => holiday ?? (leave && partsOf(leave)),
   };
