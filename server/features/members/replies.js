@@ -5,6 +5,7 @@ import { abilities, boolean, count, id, instant, oneOf, shape, string } from '..
 export const profile = shape({
   id,
   workspaceId: id,
+  userId: id.describe('The account that signs in. Each belongs to one workspace, so it is the same as `id`.'),
   name: string(),
   email: string(),
   role: oneOf(ROLES),
@@ -15,7 +16,12 @@ export const profile = shape({
   mustChangePassword: boolean(),
 });
 
+export const avatarUrl = string()
+  .nullable()
+  .describe("A path from the server's root, signed like an attachment's.");
+
 export const member = profile.extend({
+  avatarUrl,
   managerName: string().nullable(),
   active: boolean(),
   hasSignedIn: boolean(),
@@ -37,9 +43,6 @@ export const firstPasswords = shape({
 
 export const person = profile.pick({ id: true, name: true, department: true });
 
-export const avatarUrl = string()
-  .nullable()
-  .describe("A path from the server's root, signed like an attachment's.");
 export const colleague = person.extend({ role: profile.shape.role, avatarUrl });
 export const colleagueInFull = colleague.extend({
   email: string(),

@@ -10,7 +10,7 @@ import { runtime } from '../../core/runtime.js';
 import { difference, isAChange, recordAudit } from '../audit/service.js';
 import { hashPassword, withSignInsEnded } from './accounts.js';
 import { departmentSpellings } from './departments.js';
-import { directory } from './directory.js';
+import { avatarOf, directory } from './directory.js';
 import { enrol, PROFILE } from './enrolling.js';
 import { settleHoldings } from './handOver.js';
 import { demandAnAdminLeft, demandSoundManager } from './hierarchy.js';
@@ -23,6 +23,7 @@ import { tellOfSignInChange } from './signInChanges.js';
 
 export const profileOf = (member) => ({
   ...pick(member, ['id', 'workspaceId', ...PROFILE, 'mustChangePassword']),
+  userId: member.id,
   locale: member.locale ?? DEFAULT_LOCALE,
   hasPassword: Boolean(member.passwordHash),
 });
@@ -35,6 +36,7 @@ async function present(viewer, rows) {
   const mayLeave = rows.some(({ id }) => id === viewer.id) && (await hasColleague(viewer, { role: 'admin' }));
   return rows.map((member) => ({
     ...profileOf(member),
+    avatarUrl: avatarOf(viewer, member),
     managerName: nameOf(member.managerId),
     active: !member.deactivatedAt,
     hasSignedIn: member.hasSignedIn,
