@@ -23,7 +23,7 @@ export const administration = {
         signIns: 'Get them signed in',
       },
       hints: {
-        members: 'Import them all from a spreadsheet.',
+        members: 'From a spreadsheet, or one by one.',
         shifts: 'To the whole company, or by department.',
         holidays: 'They count as neither leave nor absence.',
         billing: 'Your address, as invoices print it.',
@@ -97,7 +97,7 @@ export const administration = {
         signIns: 'Faites-les se connecter',
       },
       hints: {
-        members: 'Importez-les tous depuis un tableur.',
+        members: 'Depuis un tableur, ou un par un.',
         shifts: 'À toute l’entreprise, ou par service.',
         holidays: 'Ils ne comptent ni comme congés ni comme absences.',
         billing: 'Votre adresse, telle qu’elle figure sur les factures.',

@@ -1,6 +1,7 @@
 export const imports = {
   en: {
     imports: {
+      oneByOne: 'No file? Add them one by one',
       titles: { members: 'Import members', assets: 'Import assets', payslips: 'Import payslips' },
       prepare: 'Prepare a CSV or Excel file',
       required: 'Required columns',
@@ -55,6 +56,7 @@ export const imports = {
   },
   fr: {
     imports: {
+      oneByOne: 'Pas de fichier ? Ajoutez-les un par un',
       titles: {
         members: 'Importer des membres',
         assets: 'Importer du matériel',

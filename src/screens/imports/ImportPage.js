@@ -18,9 +18,9 @@ import { useImport } from './useImport.js';
 
 /**
  * Imports a `kind` of record, and ends on the screen of their `list`. Its children head the page. `lastStep` shows
- * once the file is right, and sets the `options` that go with it.
+ * once the file is right, and sets the `options` that go with it. `instead` is for those who have no file.
  */
-export function ImportPage({ kind, list, period, options, lastStep, children }) {
+export function ImportPage({ kind, list, period, options, lastStep, instead, children }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -77,6 +77,7 @@ export function ImportPage({ kind, list, period, options, lastStep, children }) 
             )}
             {preview ? <Summary preview={preview} /> : !isChecking && <Guide kind={kind} />}
             {isReady && lastStep}
+            {!file && instead}
           </View>
         }
         ListFooterComponent={

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Card } from '../../components/Card.js';
+import { LinkRow } from '../../components/LinkRow.js';
 import { Notice } from '../../components/Notice.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { useMe } from '../../hooks/useMe.js';
@@ -23,7 +24,12 @@ export function ImportMembersScreen() {
   ) : (
     <Notice message={t('imports.noMail')} />
   );
-  return <ImportPage kind="members" list="Members" options={{ invite }} lastStep={lastStep} />;
+  const instead = (
+    <Card rows>
+      <LinkRow to="NewMember" icon="account-plus-outline" title={t('imports.oneByOne')} />
+    </Card>
+  );
+  return <ImportPage kind="members" list="Members" options={{ invite }} {...{ lastStep, instead }} />;
 }
 
 export const ImportAssetsScreen = () => <ImportPage kind="assets" list="Assets" />;
