@@ -2,6 +2,7 @@ export const approvals = {
   en: {
     approvals: {
       title: 'Approvals',
+      queue: 'Requests to approve',
       show: 'Requests to show',
       filters: {
         pending: 'Pending',
@@ -62,6 +63,7 @@ export const approvals = {
   fr: {
     approvals: {
       title: 'Validations',
+      queue: 'Demandes à valider',
       show: 'Demandes à afficher',
       filters: {
         pending: 'En attente',

@@ -16,10 +16,11 @@ import { REQUEST_TYPES } from './requestTypes.js';
 
 const EVERY_TYPE = { requestType: [] };
 
-export function ApprovalsScreen() {
+export function ApprovalsScreen({ route }) {
   const t = useT();
   const may = useMay();
-  const [view, setView] = useState(EVERY_TYPE);
+  const { requestType } = route.params ?? {};
+  const [view, setView] = useState(requestType ? { requestType: [requestType] } : EVERY_TYPE);
   const [status, setStatus] = useState('pending');
   const list = useList(approvalsApi.approvals, { status, ...queryOf(view), limit: LIMITS.shortPage });
   const resting = useResting(list.items.map(({ id }) => id).join(), (ids, before) => !ids.startsWith(before));

@@ -19,6 +19,7 @@ export const screens = [
     name: 'Approvals',
     path: 'approvals',
     need: 'requests.approve',
+    params: { requestType: (name) => Object.keys(REQUESTS).includes(name) },
     menu: {
       group: 'team',
       icon: 'check-decagram-outline',

@@ -14,6 +14,7 @@ import { useMay, useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { expensesApi } from '../../store/expensesApi.js';
+import { QueueLink } from '../approvals/QueueLink.js';
 import { ExpenseCard } from './ExpenseCard.js';
 import { UnsentExpenses } from './UnsentExpenses.js';
 import { useExpenseView } from './useExpenseView.js';
@@ -82,6 +83,7 @@ export function ExpensesScreen({ navigation }) {
         }}
         header={
           <>
+            <QueueLink module="expenses" requestType="expense" />
             <View style={styles.controls}>
               <SearchField label={t('expenses.search')} onSearch={setQ} />
               <Filters {...filters} />

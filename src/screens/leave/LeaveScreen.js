@@ -8,6 +8,7 @@ import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { leaveApi } from '../../store/leaveApi.js';
 import { dotted } from '../../utils/text.js';
+import { QueueLink } from '../approvals/QueueLink.js';
 import { Balances } from './Balances.js';
 import { useLeaveWords } from './useLeaveWords.js';
 
@@ -57,7 +58,14 @@ export function LeaveScreen({ navigation, route }) {
         refetch: () => Promise.all([refetch(), list.refetch()]),
       }}
       add={add}
-      header={overview && <Balances overview={overview} />}
+      header={
+        overview && (
+          <>
+            {!memberId && <QueueLink module="leave" requestType="leave" />}
+            <Balances overview={overview} />
+          </>
+        )
+      }
       renderItem={renderRequest}
       empty={
         overview?.can.read === false
