@@ -43,6 +43,12 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
     message: t('common.noMatchHint'),
     action: unfilter,
   };
+  // What others fill, its reader can only look for again.
+  const checkAgain = empty?.awaited && {
+    look: 'outlined',
+    label: t('common.checkAgain'),
+    onPress: list.refetch,
+  };
   return (
     <FlatList
       data={list.items}
@@ -53,7 +59,11 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
       windowSize={5}
       onEndReached={list.loadMore}
       ListEmptyComponent={
-        list.data ? <EmptyState {...(filtered ? noMatch : empty)} /> : <Awaiting query={list} />
+        list.data ? (
+          <EmptyState {...(filtered ? noMatch : { ...empty, action: empty.action || checkAgain })} />
+        ) : (
+          <Awaiting query={list} />
+        )
       }
       keyboardShouldPersistTaps="handled"
       {...props}

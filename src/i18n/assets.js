@@ -2,6 +2,7 @@ export const assets = {
   en: {
     assets: {
       title: 'Assets',
+      askFor: 'Ask for equipment',
       mine: 'My assets',
       team: 'Team assets',
       single: 'Asset',
@@ -37,6 +38,7 @@ export const assets = {
   fr: {
     assets: {
       title: 'Matériel',
+      askFor: 'Demander du matériel',
       mine: 'Mon matériel',
       team: 'Matériel de l’équipe',
       single: 'Équipement',

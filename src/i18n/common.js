@@ -2,6 +2,7 @@ export const common = {
   en: {
     common: {
       appName: 'Cadran',
+      checkAgain: 'Check again',
       languageName: 'English',
       back: 'Back',
       cancel: 'Cancel',
@@ -103,6 +104,7 @@ export const common = {
   fr: {
     common: {
       appName: 'Cadran',
+      checkAgain: 'Actualiser',
       languageName: 'Français',
       back: 'Retour',
       cancel: 'Annuler',

@@ -23,6 +23,9 @@ test('a meeting is called from another time zone, moved to today, declined, canc
   await organiser.sees('10:00 – 11:00');
   const [{ id, start }] = (await report.api.get('/meetings')).items;
   assert.equal(start, '2098-07-01T08:00:00.000Z');
+  await invitee.open(`meetings/${id}/edit`);
+  await invitee.sees('You cannot change this');
+  await invitee.open();
 
   await manager.api.patch(`/meetings/${id}`, {
     start: iso(Date.now() - MINUTE),

@@ -82,7 +82,12 @@ export function AuditScreen() {
         <Filters filters={filters} view={view} onChange={(change) => setView({ ...view, ...change })} />
       }
       renderItem={(event) => <EventCard event={event} />}
-      empty={{ icon: 'history', title: t('audit.emptyTitle'), message: t('audit.emptyMessage') }}
+      empty={{
+        icon: 'history',
+        title: t('audit.emptyTitle'),
+        message: t('audit.emptyMessage'),
+        awaited: true,
+      }}
     />
   );
 }

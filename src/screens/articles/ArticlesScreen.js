@@ -60,6 +60,7 @@ export function ArticlesScreen({ navigation: { navigate } }) {
         title: t('articles.emptyTitle'),
         message: t(add ? 'articles.emptyForWriter' : 'articles.emptyMessage'),
         action: add,
+        awaited: true,
       }}
       header={
         <>

@@ -46,7 +46,7 @@ function AssetCard({ asset: { id, name, serial, status, holderName, assignedAt }
   );
 }
 
-export function MyAssetsScreen() {
+export function MyAssetsScreen({ navigation }) {
   const t = useT();
   const me = useMe();
   const may = useMay();
@@ -56,7 +56,16 @@ export function MyAssetsScreen() {
       title={t('assets.mine')}
       list={useList(assetsApi.assets, { assignedTo: me.id })}
       renderItem={(asset) => <AssetCard mine asset={asset} />}
-      empty={{ icon: 'laptop', title: t('assets.noneMineTitle'), message: t('assets.noneMineMessage') }}
+      empty={{
+        icon: 'laptop',
+        title: t('assets.noneMineTitle'),
+        message: t('assets.noneMineMessage'),
+        action: may('tickets.edit') && {
+          label: t('assets.askFor'),
+          onPress: () => navigation.navigate('NewTicket'),
+        },
+        awaited: true,
+      }}
       header={
         may('assets.oversee') ? (
           <Card rows>
@@ -104,6 +113,7 @@ export function AssetsScreen({ navigation, route }) {
         title: t('assets.emptyTitle'),
         message: t('assets.emptyMessage'),
         action: add,
+        awaited: true,
       }}
       header={
         <View>

@@ -107,6 +107,7 @@ export function HolidaysScreen() {
           title: t('holidays.emptyTitle', { year }),
           message: t('holidays.emptyMessage'),
           action: add,
+          awaited: true,
         }}
       />
       {editing && <HolidayDialog holiday={editing} onSaved={onSaved} onClose={() => setEditing(null)} />}

@@ -41,7 +41,7 @@ export function PayslipsScreen({ navigation }) {
         icon: 'cash-lock',
         title: t('payslips.emptyTitle'),
         message: t('payslips.emptyMessage'),
-        action: { look: 'outlined', label: t('payslips.refresh'), onPress: list.refetch },
+        awaited: true,
       }}
     />
   );

@@ -71,15 +71,6 @@ function Overview({ project, tasksSeen }) {
       <Figures figures={figures} />
       <Members members={project.members} />
       {tasksSeen < project.taskCount && <Notice message={t('projects.othersTasks')} />}
-      {project.can.delete && (
-        <DeleteButton
-          id={project.id}
-          endpoint={workApi.deleteProject}
-          label={t('projects.delete')}
-          message={t('projects.deleteMessage')}
-          done={t('projects.deleted')}
-        />
-      )}
     </>
   );
 }
@@ -109,6 +100,17 @@ export function ProjectScreen({ navigation, route }) {
       list={project ? { ...list, refetch } : { ...query, items: [] }}
       renderItem={renderItem}
       header={project && <Overview project={project} tasksSeen={tasksSeen} />}
+      ListFooterComponent={
+        project?.can.delete ? (
+          <DeleteButton
+            id={project.id}
+            endpoint={workApi.deleteProject}
+            label={t('projects.delete')}
+            message={t('projects.deleteMessage')}
+            done={t('projects.deleted')}
+          />
+        ) : null
+      }
       add={add}
       aside={
         project?.can.edit && (

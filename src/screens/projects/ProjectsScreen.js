@@ -37,6 +37,7 @@ export function ProjectsScreen({ navigation }) {
           title: t('projects.emptyTitle'),
           message: t(add ? 'projects.emptyToAdd' : 'projects.emptyToJoin'),
           action: add,
+          awaited: true,
         };
 
   const renderProject = (project) => (
