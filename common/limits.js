@@ -42,7 +42,7 @@ export const LIMITS = {
   expenseCategories: 50,
   expensesAtOnce: 2000,
   recurrenceDaysBack: 366,
-  unreadCounted: 100,
+  badgeCount: 100,
   binDays: 30,
   invoiceLines: 500,
   invoiceText: 1000,

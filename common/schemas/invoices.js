@@ -8,6 +8,7 @@ import {
   date,
   email,
   id,
+  inOrder,
   line,
   listOf,
   name,
@@ -16,6 +17,7 @@ import {
   storable,
   text,
 } from './fields.js';
+import { excelLocale } from './reports.js';
 
 const upTo = (length) => storable(z.string().trim().max(length));
 const code = line(LIMITS.invoiceCode);
@@ -75,6 +77,7 @@ export const invoiceList = listOf({
   number: code.min(1),
   client: name,
 });
+export const invoiceExport = inOrder(z.object({ from: date, to: date, locale: excelLocale }).partial());
 export const invoiceLanguage = described.pick({ locale: true });
 export const invoiceMail = z.object({ to: email, message: text.optional() });
 export const invoiceSending = invoiceMail

@@ -2,6 +2,8 @@ export const home = {
   en: {
     home: {
       tab: 'Home',
+      toReimburse: 'Expenses to reimburse',
+      overdueInvoices: 'Overdue invoices',
       greeting: 'Hello, %{name}',
       shift: 'Today’s shift',
       shiftOf: 'Shift of %{date}',
@@ -24,6 +26,8 @@ export const home = {
   fr: {
     home: {
       tab: 'Accueil',
+      toReimburse: 'Dépenses à rembourser',
+      overdueInvoices: 'Factures en retard',
       greeting: 'Bonjour %{name}',
       shift: 'Horaire du jour',
       shiftOf: 'Horaire du %{date}',

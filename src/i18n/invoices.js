@@ -2,6 +2,9 @@ export const invoices = {
   en: {
     invoices: {
       title: 'Invoices',
+      exportFile: 'invoices-%{period}.csv',
+      exportMessage:
+        'The invoices issued in a month, with their tax, for your accountant. Drafts are left out.',
       numbered: 'Invoice %{number}',
       new: 'New invoice',
       edit: 'Edit the draft',
@@ -130,6 +133,9 @@ export const invoices = {
   fr: {
     invoices: {
       title: 'Factures',
+      exportFile: 'factures-%{period}.csv',
+      exportMessage:
+        'Les factures émises dans le mois, avec leur TVA, pour votre comptable. Les brouillons n’y figurent pas.',
       numbered: 'Facture %{number}',
       new: 'Nouvelle facture',
       edit: 'Modifier le brouillon',

@@ -13,6 +13,7 @@ export const homeApi = addEndpoints(
     'projects',
     'payslips',
     'expenses',
+    'invoices',
   ],
   ({ read, write }) => ({
     home: read('/home'),

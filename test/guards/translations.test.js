@@ -29,6 +29,7 @@ import { EXPORTED } from '../../server/features/expenses/exports.js';
 import { REFUSALS } from '../../server/features/imports/files.js';
 import { KINDS } from '../../server/features/imports/routes.js';
 import { catalogues as serverCatalogues } from '../../server/features/index.js';
+import { INVOICE_COLUMNS } from '../../server/features/invoices/exports.js';
 import { holdings } from '../../server/features/members/holdings.js';
 import { notificationTypes } from '../../server/features/notifications/types.js';
 import { REASONS } from '../../server/features/previews/replies.js';
@@ -161,6 +162,8 @@ const SERVER_ENDINGS = {
   'imports.columns.': KINDS.flatMap(({ columns }) => Object.keys(columns)),
   'imports.refusals.': Object.keys(REFUSALS),
   'expenseExport.columns.': Object.keys(EXPORTED),
+  'invoiceExport.columns.': Object.keys(INVOICE_COLUMNS),
+  'invoiceExport.statuses.': ['sent', 'overdue', 'paid', 'void'],
   'expenseExport.stages.': [...EXPENSE_STATUSES, 'reimbursed'],
   'previews.reasons.': REASONS,
   'reportExport.columns.': Object.values(REPORT_COLUMNS).flatMap(Object.keys),

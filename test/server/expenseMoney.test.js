@@ -4,6 +4,7 @@ import { idsOf, refused } from '../support/api.js';
 import { assertHas, times } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
 import { actOn, addExpense, approvedExpense, reimburse, rowsIn, submitExpense } from '../support/expenses.js';
+import { toldTo } from '../support/notifications.js';
 import { serverForFile } from '../support/server.js';
 import { download } from '../support/uploads.js';
 
@@ -156,4 +157,20 @@ test('a long export holds each row once', async () => {
     amounts.sort((a, b) => a - b),
     times(2500, (n) => n + 1),
   );
+});
+
+test("finance's Home counts what is to be reimbursed, and a member is told once of a payment", async () => {
+  const { finance, manager, report } = await createCompany(server);
+  const paid = [await approvedExpense(report, manager), await approvedExpense(report, manager)];
+  await submitExpense(report);
+  const waiting = () =>
+    Promise.all([finance, manager].map(async ({ api }) => (await api.get('/home')).toReimburse));
+  assert.deepEqual(await waiting(), [2, 0]);
+  await reimburse(finance, ...paid);
+  await finance.api.delete(`/expenses/${paid[0].id}/reimbursement`);
+  assert.deepEqual(await waiting(), [1, 0]);
+  assert.deepEqual((await toldTo(report)).filter((title) => title.includes('reimbursed')).sort(), [
+    '2 of your expenses have been reimbursed',
+    'Fanny Faure marked your expense as not yet reimbursed',
+  ]);
 });

@@ -5,6 +5,7 @@ import { assertHas, times } from '../support/assertions.js';
 import { draftInvoice, line, sentInvoice } from '../support/billing.js';
 import { setClock } from '../support/clock.js';
 import { createCompany } from '../support/company.js';
+import { rowsIn } from '../support/expenses.js';
 import { serverForFile } from '../support/server.js';
 
 setClock('2027-03-01T10:00:00+01:00');
@@ -171,3 +172,30 @@ for (const [timeZone, dueDate, midnight] of [
     assert.deepEqual(await seen(), ['overdue', [], [id], '100.00']);
   });
 }
+
+test("a month's export has its issued invoices, whose columns add up, and Home counts those overdue", async () => {
+  setClock('2027-03-01T10:00:00+01:00');
+  const { finance, manager } = await createCompany(server);
+  const on = (issueDate, fields) => ({ issueDate, dueDate: issueDate, ...fields });
+  await sentInvoice(finance, on('2027-02-01', { client: '=1+1', lines: [line('1', '9')], taxRate: '0.055' }));
+  await finance.api.post(`/invoices/${(await sentInvoice(finance, on('2027-02-28'))).id}/void`);
+  await draftInvoice(finance, on('2027-02-10'));
+  await sentInvoice(finance, on('2027-03-01'));
+
+  const [late, cancelled, ...others] = rowsIn(
+    await finance.api.get('/invoices/export', { from: '2027-02-01', locale: 'fr' }),
+    ';',
+  );
+  assertHas(late, {
+    Client: "'=1+1",
+    'Total HT': '9,00',
+    'TVA (%)': '5,5',
+    TVA: '0,50',
+    'Total TTC': '9,50',
+    Statut: 'En retard',
+  });
+  assertHas(cancelled, { Numéro: 'INV-0002', 'Total TTC': '0,00', Statut: 'Annulée' });
+  assert.deepEqual(others, []);
+  assertHas(await finance.api.get('/home'), { overdueInvoices: 1 });
+  assertHas(await manager.api.get('/home'), { overdueInvoices: 0 });
+});

@@ -26,6 +26,14 @@ export const messages = {
       expense_requested: inEnglish('%{actor} submitted an expense'),
       expense_approved: inEnglish('%{actor} approved your expense'),
       expense_rejected: inEnglish('%{actor} rejected your expense'),
+      expense_reimbursed: {
+        title: {
+          one: 'Your expense has been reimbursed',
+          other: '%{count} of your expenses have been reimbursed',
+        },
+        body: { one: '%{amount} on %{date}', other: 'The latest is %{amount} on %{date}' },
+      },
+      expense_unpaid: inEnglish('%{actor} marked your expense as not yet reimbursed'),
       expense_drafted: {
         title: {
           one: 'A recurring expense is ready to submit',
@@ -89,6 +97,14 @@ export const messages = {
       expense_requested: inFrench('%{actor} a soumis une dépense'),
       expense_approved: inFrench('%{actor} a accepté votre dépense'),
       expense_rejected: inFrench('%{actor} a refusé votre dépense'),
+      expense_reimbursed: {
+        title: {
+          one: 'Votre dépense a été remboursée',
+          other: '%{count} de vos dépenses ont été remboursées',
+        },
+        body: { one: '%{amount} le %{date}', other: 'La plus récente : %{amount} le %{date}' },
+      },
+      expense_unpaid: inFrench('%{actor} a marqué votre dépense comme non remboursée'),
       expense_drafted: {
         title: {
           one: 'Une dépense récurrente est prête à être soumise',

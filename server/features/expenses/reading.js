@@ -1,5 +1,7 @@
+import { LIMITS } from '@cadran/common/limits.js';
 import { inCurrency } from '@cadran/common/money.js';
 import sql, { raw } from 'sql-template-tag';
+import { may } from '../../core/access/policy.js';
 import { seenThrough } from '../../core/access/seen.js';
 import { quoted } from '../../core/database/connection.js';
 import { pageFrom, readCursor } from '../../core/database/lists.js';
@@ -55,6 +57,14 @@ export async function totalExpenses(viewer, filters) {
     FROM expenses AS expense WHERE ${expenses.shows(viewer, 'expense')} AND ${matches(filters)}
     GROUP BY status, "reimbursedAt" IS NULL, currency ORDER BY 1, 2`);
   return { items: rows.map((row) => ({ ...row, amount: inCurrency(row.amount, row.currency) })) };
+}
+
+export async function countToReimburse(viewer) {
+  if (!may(viewer, 'expenses.settle')) return 0;
+  const [{ count }] = await rowsOf(sql`SELECT count(*)::int FROM (SELECT FROM expenses AS expense
+    WHERE ${expenses.shows(viewer, 'expense')} AND ${matches({ status: ['approved'], reimbursed: false })}
+    LIMIT ${LIMITS.badgeCount}) AS owed`);
+  return count;
 }
 
 export const seenExpenses = seenThrough(expenses);

@@ -1,12 +1,18 @@
 import { transact } from '../../core/database/connection.js';
-import { update, updateAll } from '../../core/database/records.js';
+import { indexBy, update, updateAll } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { authorityOf } from '../approvals/authority.js';
 import { presentRequest, presentRequests } from '../approvals/reading.js';
 import { recordAudit } from '../audit/service.js';
+import { notify, notifyEach } from '../notifications/service.js';
+import { defineNotification } from '../notifications/types.js';
 import { Expense } from './models.js';
 import { expenses } from './policy.js';
 import { expenseRequests, listedExpenses } from './requests.js';
+
+const [reimbursed, undone] = ['expense_reimbursed', 'expense_unpaid'].map((name) =>
+  defineNotification({ name, kind: 'decisions', policy: expenses }),
+);
 
 /** All of these expenses, or a refusal. Within a transaction they are locked, always in the same order. */
 export async function selected(viewer, ids, transaction) {
@@ -32,6 +38,19 @@ const eventOf = (action, row) => ({
   details: expenseRequests.params(row),
 });
 
+function noticesOf(rows) {
+  const rowsOf = indexBy(rows, 'memberId');
+  return [...new Set(rows.map(({ memberId }) => memberId))].map((to) => {
+    const [record] = rowsOf(to);
+    return {
+      type: reimbursed,
+      record,
+      to,
+      params: { ...expenseRequests.params(record), count: rowsOf(to).length },
+    };
+  });
+}
+
 /** All or none, so that whoever is about to pay hears that a colleague already has. */
 export const reimburse = (viewer, { expenseIds }) =>
   transact(async (transaction) => {
@@ -41,6 +60,7 @@ export const reimburse = (viewer, { expenseIds }) =>
     await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date() }, transaction);
     const events = rows.map((row) => eventOf('expense.reimbursed', row));
     await recordAudit(viewer, events, transaction);
+    await notifyEach(viewer, noticesOf(rows), transaction);
     for (const row of rows) expenses.announce(row, transaction);
     return { count: rows.length };
   });
@@ -53,6 +73,8 @@ export async function undoReimbursement(viewer, id) {
     if (!before.reimbursedAt) return before;
     authority.demand(before.memberId);
     await authority.log(eventOf('expense.reimbursement_undone', before), transaction);
+    const params = expenseRequests.params(before);
+    await notify(viewer, { type: undone, record: before, to: [before.memberId], params }, transaction);
     expenses.announce(before, transaction);
     return update(Expense, before, { reimbursedAt: null }, transaction);
   });

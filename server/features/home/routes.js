@@ -5,6 +5,8 @@ import { day, sheet } from '../attendance/replies.js';
 import { attendanceAtHome } from '../attendance/timesheets.js';
 import { me } from '../auth/replies.js';
 import { presentMe } from '../auth/viewer.js';
+import { countToReimburse } from '../expenses/reading.js';
+import { countOverdue } from '../invoices/reading.js';
 import { meetingsAtHome } from '../meetings/reading.js';
 import { meetingAtHome } from '../meetings/replies.js';
 import { signInChange } from '../members/replies.js';
@@ -20,29 +22,28 @@ const home = shape({
   work: workReply.nullable(),
   meetings: meetingAtHome.array().nullable(),
   pendingApprovals: count,
+  toReimburse: count.describe('Counting stops at 100.'),
+  overdueInvoices: count.describe('Counting stops at 100.'),
   notifications: unread,
   signInChanges: signInChange.array(),
 });
 
-async function homeOf(viewer) {
-  const [attendance, work, meetings, pendingApprovals, notifications, signInChanges] = await Promise.all([
-    attendanceAtHome(viewer),
-    workAtHome(viewer),
-    meetingsAtHome(viewer),
-    countApprovals(viewer),
-    unreadAtHome(viewer),
-    signInChangesAtHome(viewer),
-  ]);
-  return {
-    me: presentMe(viewer),
-    attendance,
-    work,
-    meetings,
-    pendingApprovals,
-    notifications,
-    signInChanges,
-  };
-}
+const PARTS = {
+  me: presentMe,
+  attendance: attendanceAtHome,
+  work: workAtHome,
+  meetings: meetingsAtHome,
+  pendingApprovals: countApprovals,
+  toReimburse: countToReimburse,
+  overdueInvoices: countOverdue,
+  notifications: unreadAtHome,
+  signInChanges: signInChangesAtHome,
+};
+
+const homeOf = async (viewer) =>
+  Object.fromEntries(
+    await Promise.all(Object.entries(PARTS).map(async ([name, read]) => [name, await read(viewer)])),
+  );
 
 export const routes = [
   route('GET /home', { summary: 'All that Home shows', reply: home, handle: ({ viewer }) => homeOf(viewer) }),

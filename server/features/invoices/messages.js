@@ -1,5 +1,24 @@
 export const messages = {
   en: {
+    invoiceExport: {
+      file: 'invoices-%{from}-%{to}.csv',
+      statuses: { sent: 'Sent', overdue: 'Overdue', paid: 'Paid', void: 'Void' },
+      columns: {
+        number: 'Number',
+        issueDate: 'Issued on',
+        client: 'Client',
+        clientTaxId: 'Client’s tax number',
+        reference: 'Client’s reference',
+        subtotal: 'Subtotal',
+        taxPercent: 'Tax (%)',
+        tax: 'Tax',
+        total: 'Total',
+        currency: 'Currency',
+        status: 'Status',
+        dueDate: 'Due on',
+        paidDate: 'Paid on',
+      },
+    },
     errors: {
       invoice_number_taken: 'Another invoice has this number.',
       invoice_not_draft:
@@ -59,6 +78,25 @@ export const messages = {
     },
   },
   fr: {
+    invoiceExport: {
+      file: 'factures-%{from}-%{to}.csv',
+      statuses: { sent: 'Envoyée', overdue: 'En retard', paid: 'Payée', void: 'Annulée' },
+      columns: {
+        number: 'Numéro',
+        issueDate: 'Date d’émission',
+        client: 'Client',
+        clientTaxId: 'N° de TVA du client',
+        reference: 'Référence du client',
+        subtotal: 'Total HT',
+        taxPercent: 'TVA (%)',
+        tax: 'TVA',
+        total: 'Total TTC',
+        currency: 'Devise',
+        status: 'Statut',
+        dueDate: 'Échéance',
+        paidDate: 'Date du règlement',
+      },
+    },
     errors: {
       invoice_number_taken: 'Une autre facture porte ce numéro.',
       invoice_not_draft:

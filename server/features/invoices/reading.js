@@ -1,7 +1,9 @@
 import { statusOn, totalsOf, UNPAID } from '@cadran/common/invoices.js';
+import { LIMITS } from '@cadran/common/limits.js';
 import { inCurrency } from '@cadran/common/money.js';
 import { literal, Op } from 'sequelize';
 import sql from 'sql-template-tag';
+import { may } from '../../core/access/policy.js';
 import { sequelize } from '../../core/database/connection.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
 import { pick } from '../../core/database/records.js';
@@ -50,6 +52,14 @@ export async function listOwed(viewer) {
   );
   const items = rows.map((row) => ({ ...row, overdue: inCurrency(row.overdue, row.currency) }));
   return { items, nextCursor: null };
+}
+
+export async function countOverdue(viewer) {
+  if (!may(viewer, 'invoices.read')) return 0;
+  const [{ count }] = await rowsOf(sql`SELECT count(*)::int FROM (SELECT FROM invoices
+    WHERE ${invoices.shows(viewer, 'invoices')} AND status = 'sent' AND "dueDate" < ${todayFor(viewer)}
+    LIMIT ${LIMITS.badgeCount}) AS overdue`);
+  return count;
 }
 
 /** The first of these addresses whose latest mail, of any invoice, was not refused. */

@@ -3,6 +3,7 @@ import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
 import { attachment } from '../attachments/replies.js';
 import { documentOf, sendPdf } from './documents.js';
+import { exportInvoices } from './exports.js';
 import { getInvoice, listInvoices, listOwed } from './reading.js';
 import { invoice, invoiceInFull, owed } from './replies.js';
 import * as service from './service.js';
@@ -28,6 +29,14 @@ export const routes = [
     need: 'invoices.read',
     reply: pageOf(owed),
     handle: ({ viewer }) => listOwed(viewer),
+  }),
+  route('GET /invoices/export', {
+    summary:
+      'The invoices issued between two dates, without drafts, as CSV. A missing date is the edge of the month',
+    need: 'invoices.read',
+    query: schemas.invoiceExport,
+    gives: 'text/csv',
+    handle: ({ viewer, query, res }) => exportInvoices(res, viewer, query),
   }),
   route('POST /invoices', {
     summary: 'Draft an invoice',

@@ -37,7 +37,7 @@ async function mail(viewer, ids) {
   await runtime.mailer.send({
     to: viewer.email,
     subject:
-      count < LIMITS.unreadCounted
+      count < LIMITS.badgeCount
         ? t('mail.digest.subject', { count, workspace })
         : t('mail.digest.subjectOfMany', { workspace }),
     text: paragraphs.filter(Boolean).join('\n\n'),

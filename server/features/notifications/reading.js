@@ -52,7 +52,7 @@ export const findNotification = async (viewer, condition) =>
 export async function summarise(viewer, condition, listed) {
   const rows = await rowsOf(
     sql`SELECT *, array_agg("recordId") OVER () AS counted
-      FROM (${newest(viewer, condition, LIMITS.unreadCounted)}) AS shown
+      FROM (${newest(viewer, condition, LIMITS.badgeCount)}) AS shown
       ORDER BY "createdAt" DESC, id DESC LIMIT ${listed}`,
   );
   const counted = rows[0]?.counted ?? [];
@@ -77,7 +77,7 @@ export async function listNotifications(viewer, { cursor, limit }) {
   const [rows, [{ unreadCount }]] = await Promise.all([
     rowsOf(newest(viewer, cursor && before(cursor), limit + 1)),
     rowsOf(
-      sql`SELECT count(*)::int AS "unreadCount" FROM (${newest(viewer, UNREAD, LIMITS.unreadCounted)}) AS shown`,
+      sql`SELECT count(*)::int AS "unreadCount" FROM (${newest(viewer, UNREAD, LIMITS.badgeCount)}) AS shown`,
     ),
   ]);
   const page = pageFrom(rows, limit, 'createdAt');

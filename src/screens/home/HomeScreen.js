@@ -14,6 +14,7 @@ import { SetupOffer } from '../administration/SetupOffer.js';
 import { RefusedPunches } from '../attendance/RefusedPunches.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
 import { Bell } from '../notifications/Bell.js';
+import { badgeText } from '../notifications/useUnread.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
 import { SignInChanges } from '../settings/SignInChanges.js';
@@ -28,7 +29,7 @@ function ToReview({ home }) {
   const t = useT();
   const may = useMay();
   const links = [
-    {
+    may('requests.approve') && {
       to: 'Approvals',
       icon: 'check-decagram-outline',
       title: t('home.approvals'),
@@ -40,10 +41,24 @@ function ToReview({ home }) {
       title: t('missed.title'),
       count: home.attendance?.missedCount,
     },
-  ];
+    home.toReimburse > 0 && {
+      to: 'Reimbursements',
+      icon: 'cash-refund',
+      title: t('home.toReimburse'),
+      count: badgeText(home.toReimburse),
+    },
+    home.overdueInvoices > 0 && {
+      to: 'Invoices',
+      params: { status: 'overdue' },
+      icon: 'file-alert-outline',
+      title: t('home.overdueInvoices'),
+      count: badgeText(home.overdueInvoices),
+    },
+  ].filter(Boolean);
+  if (links.length === 0) return null;
   return (
     <Card rows>
-      {links.filter(Boolean).map((link) => (
+      {links.map((link) => (
         <LinkRow key={link.to} {...link} lines={[!link.count && t('home.nothingWaiting')]} />
       ))}
     </Card>
@@ -53,7 +68,6 @@ function ToReview({ home }) {
 export function HomeScreen({ navigation }) {
   const t = useT();
   const me = useMe();
-  const may = useMay();
   const { home, sheet } = useOwnSheet();
   const { isWide, isDesk } = useLayout();
   useReminderTaps(navigation);
@@ -92,7 +106,7 @@ export function HomeScreen({ navigation }) {
               <RefusedPunches entries={sheet?.entries} />
               {sheet && <ReminderOffer sheet={sheet} />}
               <RefusedItems />
-              {may('requests.approve') && <ToReview home={data} />}
+              <ToReview home={data} />
               {data.work && <WorkToday work={data.work} asOf={data.asOf} />}
               {data.meetings && <MeetingsToday meetings={data.meetings} />}
               {!isWide && week}

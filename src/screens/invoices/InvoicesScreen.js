@@ -14,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
+import { ExportButton } from './ExportButton.js';
 import { Owed } from './Owed.js';
 import { useStanding } from './useStanding.js';
 
@@ -41,12 +42,12 @@ function InvoiceCard({ invoice, standing: { status, words, tone }, onPress }) {
   );
 }
 
-export function InvoicesScreen({ navigation }) {
+export function InvoicesScreen({ navigation, route }) {
   const t = useT();
   const may = useMay();
   const standingOf = useStanding();
   const [q, setQ] = useState();
-  const [status, setStatus] = useState('');
+  const [status, setStatus] = useState(route.params?.status ?? '');
   const list = useList(invoicesApi.invoices, { q, status: status || undefined });
   const totals = useData(invoicesApi.invoiceTotals);
   const statuses = [{ value: '', label: t('invoices.all') }, ...optionsOf('invoice', t)];
@@ -60,6 +61,7 @@ export function InvoicesScreen({ navigation }) {
     <ListPage
       add={add}
       title={t('invoices.title')}
+      aside={!isBare && <ExportButton />}
       list={{ ...list, refetch: () => Promise.all([list.refetch(), totals.refetch()]) }}
       filtered={q || status}
       unfilter={status ? { label: t('invoices.showAll'), onPress: () => setStatus('') } : undefined}

@@ -5,6 +5,7 @@ export const screens = [
     name: 'Invoices',
     path: 'invoices',
     need: 'invoices.read',
+    params: { status: (status) => status === 'overdue' },
     menu: { group: 'finance', icon: 'file-document-outline', label: 'invoices.title' },
   },
   { name: 'NewInvoice', path: 'invoices/new', need: 'invoices.edit' },

@@ -57,6 +57,8 @@ export const NOTIFICATION_TYPES = {
   leave_holiday_removed: { ...ABOUT_LEAVE, tone: 'orange' },
   leave_adjusted: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
   leave_allowance: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
+  expense_reimbursed: { icon: 'cash-refund', tone: 'green', screen: 'Expense' },
+  expense_unpaid: { icon: 'cash-refund', tone: 'orange', screen: 'Expense' },
   expense_drafted: { icon: 'repeat', tone: 'blue', screen: 'Expense' },
   invoice_unmailed: { icon: 'email-alert-outline', tone: 'red', screen: 'Invoice' },
   payslip_published: { icon: 'cash-lock', tone: 'green', screen: 'Payslip' },

@@ -8,6 +8,6 @@ const NONE = { unreadCount: 0, recordIds: [], newest: [] };
 export const useUnread = () => useData(homeApi.home).data?.notifications ?? NONE;
 
 /** Whether the server stopped counting. */
-export const isPartial = (count) => count === LIMITS.unreadCounted;
+export const isPartial = (count) => count === LIMITS.badgeCount;
 
-export const badgeText = (count) => (count >= LIMITS.unreadCounted ? `${LIMITS.unreadCounted - 1}+` : count);
+export const badgeText = (count) => (count >= LIMITS.badgeCount ? `${LIMITS.badgeCount - 1}+` : count);

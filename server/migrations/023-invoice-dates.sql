@@ -1,0 +1,1 @@
+CREATE INDEX ON invoices ("workspaceId", "issueDate", id);
