@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
-import { Appearance, DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import { Appearance, DeviceEventEmitter, Dimensions, Linking, Modal, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { company, launch, sees, seesHeading, signIn, tap, type } from './support/phone.js';
 
@@ -47,6 +47,22 @@ test('a toast shows above the keyboard', async () => {
   await signIn(company.report);
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }));
   expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
+});
+
+test('turning a tablet brings the rail beside the screen, which keeps its field', async () => {
+  const upright = Dimensions.get('window');
+  const turn = (window) => act(() => Dimensions.set({ window, screen: window }));
+  await signIn(company.report);
+  launch(company.screens.Password);
+  await type('Current password', 'never kept as a draft');
+  try {
+    turn({ ...upright, width: 1180, height: 820 });
+    expect(screen.getByLabelText('Current password')).toHaveDisplayValue('never kept as a draft');
+    await tap('Tickets');
+    await seesHeading('Tickets');
+  } finally {
+    turn(upright);
+  }
 });
 
 if (Platform.OS === 'android') {
