@@ -60,7 +60,7 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
       onEndReached={list.loadMore}
       ListEmptyComponent={
         list.data ? (
-          <EmptyState {...(filtered ? noMatch : { ...empty, action: empty.action || checkAgain })} />
+          <EmptyState {...(filtered ? noMatch : { ...empty, action: empty?.action || checkAgain })} />
         ) : (
           <Awaiting query={list} />
         )
