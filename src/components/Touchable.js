@@ -5,9 +5,10 @@ const DOUBLE_TAP = { ms: 400, distance: 16 };
 // Kept for all of them, because by the second tap another button may have taken the first one's place.
 let last = {};
 
-function isSecondTap({ pageX: x, pageY: y }) {
+// It goes by when each tap was made, as a browser or a phone spells it: a busy device hears of the second one late.
+function isSecondTap({ pageX: x, pageY: y, timeStamp, timestamp }) {
   const before = last;
-  last = { x, y, time: performance.now() };
+  last = { x, y, time: timeStamp ?? timestamp };
   return (
     Boolean(x || y) &&
     last.time - before.time < DOUBLE_TAP.ms &&
