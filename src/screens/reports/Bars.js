@@ -47,8 +47,11 @@ export function Bars({ series, columns, chosen, onChoose }) {
         {values.map((value, place) => {
           const height = value > 0 ? Math.max(2, heightOf(value)) : 0;
           const x = middle + (place - series.length / 2) * bar;
-          const fill = tones[tone ?? series[place].tone].color;
-          return <Rect key={place} {...{ x, height, fill }} y={PLOT.bottom - height} width={bar} rx={2} />;
+          const { color, tint } = tones[tone ?? series[place].tone];
+          const paint = series[place].hollow ? { fill: tint, stroke: color } : { fill: color };
+          return (
+            <Rect key={place} {...{ x, height }} {...paint} y={PLOT.bottom - height} width={bar} rx={2} />
+          );
         })}
         {index % labelEvery === 0 && (
           <Text

@@ -12,11 +12,13 @@ import { useT } from '../../hooks/useT.js';
 import { Bars } from './Bars.js';
 import { ChartTable } from './ChartTable.js';
 
+const swatchOf = (hollow) => (hollow ? 'square-rounded-outline' : 'square-rounded');
+
 const Legend = ({ entries }) => (
   <View aria-hidden style={styles.legend}>
-    {entries.map(({ label, tone }) => (
+    {entries.map(({ label, tone, hollow }) => (
       <View key={label} style={styles.entry}>
-        <Icon name="square-rounded" tone={tone} size={14} />
+        <Icon name={swatchOf(hollow)} tone={tone} size={14} />
         <Text variant="bodySmall">{label}</Text>
       </View>
     ))}
@@ -34,10 +36,10 @@ function Readout({ series, columns, chosen, write, onChoose, onOpen }) {
         previous={{ label: t('reports.previousBar'), onPress: step(-1) }}
         next={{ label: t('reports.nextBar'), onPress: step(1) }}
       />
-      {series.map(({ label, tone, filters }, place) => (
+      {series.map(({ label, tone, hollow, filters }, place) => (
         <Detail
           key={label}
-          icon="square-rounded"
+          icon={swatchOf(hollow)}
           tone={chosen.tone ?? tone}
           label={label}
           value={write(chosen.values[place])}
@@ -51,7 +53,7 @@ function Readout({ series, columns, chosen, write, onChoose, onOpen }) {
 /**
  * A bar chart on a card, which `write` gives the words of a value.
  *
- * - `series`: each `{ label, tone, filters }`.
+ * - `series`: each `{ label, tone, filters }`. A `hollow` one differs from its neighbour by more than colour.
  * - `columns`: each `{ key, label, tick, filters }` with `values`, one for each series, and perhaps its own `tone`.
  * - `onOpen(filters)`: shows the records of a series in a column.
  */

@@ -40,7 +40,7 @@ function tasks({ items, total }, t, format) {
 function tickets(report, t, format) {
   const series = [
     { label: t('reports.tickets.opened'), tone: 'orange', filters: { event: 'opened' } },
-    { label: t('reports.tickets.closed'), tone: 'blue', filters: { event: 'closed' } },
+    { label: t('reports.tickets.closed'), tone: 'blue', hollow: true, filters: { event: 'closed' } },
   ];
   return {
     title: t('reports.tickets.title'),

@@ -17,6 +17,7 @@ export function EmojiPicker({ message, onPicked }) {
   const { tones } = useTheme();
   const { gave, toggle } = useReacting(message);
   const [showsAll, setShowsAll] = useState(false);
+  const given = { backgroundColor: tones.blue.tint, borderColor: tones.blue.color, borderWidth: 2 };
 
   function pick(emoji) {
     toggle(emoji);
@@ -30,7 +31,7 @@ export function EmojiPicker({ message, onPicked }) {
           key={emoji}
           aria-label={t(gave(emoji) ? 'chat.unreact' : 'chat.react', { emoji })}
           onPress={() => pick(emoji)}
-          style={[styles.cell, gave(emoji) && { backgroundColor: tones.blue.tint }]}
+          style={[styles.cell, gave(emoji) && given]}
         >
           <Text variant="headlineSmall" allowFontScaling={false}>
             {emoji}

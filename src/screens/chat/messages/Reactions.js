@@ -26,7 +26,7 @@ export function Reactions({ message, mayReact }) {
   const t = useT();
   const { colors, tones } = useTheme();
   const { gave, toggle } = useReacting(message);
-  const given = { backgroundColor: tones.blue.tint, borderColor: colors.primary };
+  const given = { backgroundColor: tones.blue.tint, borderColor: colors.primary, borderWidth: 2 };
   return (
     <View style={styles.reactions}>
       {message.reactions.map(({ emoji, memberIds: { length: count } }) => (
@@ -40,7 +40,7 @@ export function Reactions({ message, mayReact }) {
           style={styles.target}
         >
           <View style={[styles.pill, { borderColor: colors.outlineVariant }, gave(emoji) && given]}>
-            <Text>{`${emoji} ${count}`}</Text>
+            <Text bold={gave(emoji)}>{`${emoji} ${count}`}</Text>
           </View>
         </Touchable>
       ))}
@@ -50,6 +50,6 @@ export function Reactions({ message, mayReact }) {
 
 const styles = StyleSheet.create({
   reactions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, marginVertical: -SPACE.xs },
-  target: { minHeight: TOUCH, justifyContent: 'center' },
+  target: { minWidth: TOUCH, minHeight: TOUCH, justifyContent: 'center' },
   pill: { paddingHorizontal: SPACE.sm, paddingVertical: 3, borderWidth: 1, borderRadius: RADIUS.round },
 });
