@@ -18,6 +18,18 @@ export function Badge({ icon, tone, text }) {
   );
 }
 
+/** A count on the corner of an icon, whose control has it in its label. Like the icon, it keeps its size. */
+export function CornerCount({ text, style }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.corner, { backgroundColor: colors.error }, style]}>
+      <Text variant="labelSmall" bold centred allowFontScaling={false} style={{ color: colors.onError }}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** `of` names a table of constants/statuses.js. */
 export function StatusBadge({ of, status }) {
   const t = useT();
@@ -47,6 +59,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
+  },
+  corner: {
+    position: 'absolute',
+    top: 2,
+    minWidth: 18,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 1,
+    borderRadius: RADIUS.round,
+    pointerEvents: 'none',
   },
   text: { flexShrink: 1 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },

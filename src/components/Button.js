@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH } from '../constants/themes.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { Halves } from './Wrapping.js';
 
 /** A pill, `filled`, `outlined` or `plain`. Paper's cuts a long label short; this one wraps it. */
 export function Button({ label, icon, look = 'filled', tone = 'blue', busy, style, ...props }) {
@@ -28,10 +29,10 @@ export function Button({ label, icon, look = 'filled', tone = 'blue', busy, styl
 /** An outlined and a filled button of equal width. Either may be left out. */
 export function ButtonPair({ secondary, primary }) {
   return (
-    <View style={styles.pair}>
-      {secondary && <Button look="outlined" {...secondary} style={styles.half} />}
-      {primary && <Button {...primary} style={styles.half} />}
-    </View>
+    <Halves>
+      {secondary && <Button look="outlined" {...secondary} />}
+      {primary && <Button {...primary} />}
+    </Halves>
   );
 }
 
@@ -46,19 +47,18 @@ export function IconButton({ icon, label, tone, once, onPress }) {
 const styles = StyleSheet.create({
   pill: {
     minHeight: TOUCH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: 12,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.round,
+    borderRadius: TOUCH / 2,
     borderWidth: 1,
     borderColor: 'transparent',
   },
   label: { flexShrink: 1 },
-  pair: { flexDirection: 'row', gap: SPACE.sm },
-  half: { flex: 1 },
   icon: {
     width: TOUCH,
     height: TOUCH,

@@ -14,7 +14,13 @@ export function Card({ title, aside, rows, edge, style, children }) {
     <View style={[styles.card, rows && styles.rows, card, edged, style]}>
       {Boolean(title) && (
         <View style={[styles.head, rows && styles.headOfRows]}>
-          <Text role="heading" aria-level={2} variant="titleMedium" bold style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="titleMedium"
+            bold
+            style={[styles.title, aside && styles.beforeAside]}
+          >
             {title}
           </Text>
           {aside}
@@ -28,7 +34,15 @@ export function Card({ title, aside, rows, edge, style, children }) {
 const styles = StyleSheet.create({
   card: { padding: SPACE.md, gap: 12, borderRadius: RADIUS.md, boxShadow: SHADOW.low },
   rows: { gap: 0, paddingVertical: SPACE.xs },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   headOfRows: { paddingTop: 12, paddingBottom: SPACE.xs },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
+  // A count stays beside a long title, and anything wider goes beneath it.
+  beforeAside: { maxWidth: '82%' },
 });

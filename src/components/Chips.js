@@ -32,7 +32,7 @@ export function Chips({ label, options, value, onChange }) {
             style={chipLook(theme, chosen)}
           >
             {chosen && <Icon name="check" tone="blue" size={16} />}
-            <Text variant="labelLarge" tone={chosen ? 'blue' : undefined}>
+            <Text variant="labelLarge" tone={chosen ? 'blue' : undefined} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -44,10 +44,14 @@ export function Chips({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  label: { flexShrink: 1, marginVertical: SPACE.xs },
   chip: {
+    minWidth: TOUCH,
+    maxWidth: '100%',
     minHeight: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: 12,
     borderRadius: RADIUS.sm,

@@ -13,7 +13,7 @@ export function CodeBlock({ code }) {
   const lines = code.replace(/\n$/, '');
   return (
     <View style={[styles.block, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-      <ScrollView horizontal contentContainerStyle={styles.lines}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.lines}>
         <Text role="code" style={[styles.code, styles.unwrapped]}>
           {lines}
         </Text>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STATUSES } from '../constants/statuses.js';
 import { SPACE, TOUCH } from '../constants/themes.js';
 import { useAction } from '../hooks/useAction.js';
@@ -11,15 +11,19 @@ import { Text } from './Text.js';
 import { showToast } from './Toasts.js';
 import { Touchable } from './Touchable.js';
 
-/** One fact of a record: its label, and its value opposite. */
+/** One fact of a record: its label, and its value opposite or, for want of room, beneath. */
 export function Detail({ icon, tone, label, value, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.detail}>
       <Icon name={icon} tone={tone} size={20} />
-      <Text tone="grey">{label}</Text>
-      <Text variant="bodyLarge" tone={tone} style={styles.value}>
-        {value}
-      </Text>
+      <View style={styles.words}>
+        <Text tone="grey" style={styles.text}>
+          {label}
+        </Text>
+        <Text variant="bodyLarge" tone={tone} style={styles.text}>
+          {value}
+        </Text>
+      </View>
       {onPress && <Icon name="chevron-right" size={20} />}
     </Touchable>
   );
@@ -72,5 +76,13 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  value: { flex: 1, textAlign: 'right' },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,7 +52,7 @@ export function Dialog({ title, action, closeLabel, tall, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + SPACE.lg} style={styles.centre}>
         <View style={[styles.dialog, tall && styles.fill, { backgroundColor: colors.surfaceVariant }]}>
-          <Text role="heading" aria-level={2} variant="titleMedium" bold centred>
+          <Text role="heading" aria-level={2} variant="titleMedium" bold centred numberOfLines={4}>
             {title}
           </Text>
           {children}
@@ -75,10 +75,12 @@ export function ConfirmDialog({ message, confirmLabel, tone = 'red', onConfirm, 
   }, setFailure);
   return (
     <Dialog {...dialog} action={{ label: confirmLabel, tone, ...confirm }}>
-      <Text tone="grey" centred>
-        {message}
-      </Text>
-      {children}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.question}>
+        <Text tone="grey" centred>
+          {message}
+        </Text>
+        {children}
+      </ScrollView>
       {failure && <Notice tone="red" message={failure} />}
     </Dialog>
   );
@@ -86,6 +88,7 @@ export function ConfirmDialog({ message, confirmLabel, tone = 'red', onConfirm, 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  question: { gap: SPACE.md, padding: SPACE.xs },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     width: '100%',

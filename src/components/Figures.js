@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { Halves } from './Wrapping.js';
 
 const LONG = 11;
 
@@ -10,7 +11,7 @@ const LONG = 11;
 export function Figures({ figures }) {
   const { colors, tones } = useTheme();
   return (
-    <View style={styles.grid}>
+    <Halves>
       {figures.map(({ label, value, tone, chosen, onPress, onOpen }) => (
         <Touchable
           key={label}
@@ -30,15 +31,13 @@ export function Figures({ figures }) {
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Halves>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     alignItems: 'center',
     padding: SPACE.sm,
     borderRadius: RADIUS.md,

@@ -18,7 +18,12 @@ function FilterChip({ filter: { label, options }, value, onOpen, onClear }) {
   return (
     <View style={[chipLook(useTheme(), Boolean(chosen)), styles.chip]}>
       <Touchable aria-label={dotted(label, chosen)} onPress={onOpen} style={styles.opener}>
-        <Text variant="labelLarge" tone={chosen ? 'blue' : undefined} numberOfLines={1} style={styles.words}>
+        <Text
+          variant="labelLarge"
+          tone={chosen ? 'blue' : undefined}
+          numberOfLines={1}
+          style={value.length > 0 && styles.words}
+        >
           {chosen || label}
         </Text>
         {!chosen && <Icon name="menu-down" />}
@@ -42,7 +47,9 @@ function FilterDialog({ filter: { label, source, options, several }, value, onCh
   const choice = several ? { value, onChange } : { value: value[0], onChange: (chosen) => pick([chosen]) };
   return (
     <Dialog title={label} closeLabel={several && t('common.done')} onClose={onClose}>
-      <Chips label={label} options={options} {...choice} />
+      <ScrollView>
+        <Chips label={label} options={options} {...choice} />
+      </ScrollView>
     </Dialog>
   );
 }
@@ -92,6 +99,6 @@ const styles = StyleSheet.create({
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   chip: { gap: 0, paddingHorizontal: 0 },
   opener: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
-  words: { maxWidth: 160 },
+  words: { maxWidth: 220 },
   clear: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../constants/themes.js';
 import { Dialog } from './Dialog.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -11,7 +12,7 @@ export function MenuDialog({ title, choices, note, onClose, children }) {
   }
   return (
     <Dialog title={title} onClose={onClose}>
-      <ScrollView>
+      <ScrollView style={styles.toTheEdges} contentContainerStyle={styles.choices}>
         {children}
         {choices.filter(Boolean).map((choice) => (
           <Row
@@ -31,3 +32,8 @@ export function MenuDialog({ title, choices, note, onClose, children }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  toTheEdges: { marginHorizontal: -SPACE.md },
+  choices: { paddingHorizontal: SPACE.md },
+});

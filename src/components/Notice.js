@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/themes.js';
 import { Icon } from './Icon.js';
@@ -9,6 +10,9 @@ const ICONS = { blue: 'information-outline', orange: 'alert-outline', red: 'aler
 /** A tinted message, with any buttons beneath it. */
 export function Notice({ tone = 'blue', title, message, children }) {
   const { tones } = useTheme();
+  const alert = tone === 'red' && (title ?? message);
+  // A browser reads out an alert by its role. A phone has to be asked.
+  useEffect(() => void (alert && AccessibilityInfo.announceForAccessibility(alert)), [alert]);
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}

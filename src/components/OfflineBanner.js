@@ -8,22 +8,35 @@ import { dotted } from '../utils/text.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-export function OfflineBanner() {
-  const t = useT();
+function Banner({ icon, text }) {
   const { tones } = useTheme();
-  const offline = useSelector((state) => Boolean(state.session.me) && !state.status.online);
-  const count = useSelector(countWaiting);
-  if (!offline) return null;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: tones.grey.tint }]}>
-      <Icon name="cloud-off-outline" size={16} />
-      <Text variant="labelMedium" tone="grey">
-        {dotted(t('common.offline'), count > 0 && t('common.waiting', { count }))}
+      <Icon name={icon} size={16} />
+      <Text variant="labelMedium" tone="grey" style={styles.words}>
+        {text}
       </Text>
     </View>
   );
 }
 
+export function OfflineBanner() {
+  const t = useT();
+  const offline = useSelector((state) => Boolean(state.session.me) && !state.status.online);
+  const count = useSelector(countWaiting);
+  if (!offline) return null;
+  const text = dotted(t('common.offline'), count > 0 && t('common.waiting', { count }));
+  return <Banner icon="cloud-off-outline" text={text} />;
+}
+
+/** For a server that answers but fails, so that what was saved earlier doesn't pass for the present. */
+export function OutOfDateBanner({ query }) {
+  const t = useT();
+  if (!(query?.data && query.error?.status >= 500)) return null;
+  return <Banner icon="cloud-alert-outline" text={t('errors.outOfDate')} />;
+}
+
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: 6 },
+  words: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
 import { Awaiting } from './Awaiting.js';
 import { EmptyState } from './EmptyState.js';
+import { OutOfDateBanner } from './OfflineBanner.js';
 import { PageFrame, useScrolling } from './PageFrame.js';
 
 const FILLS_WITHIN_MS = 2000;
@@ -23,6 +24,7 @@ export function Page({ query, header, atEnd, children, ...frame }) {
   const scrolling = useScrolling({ query, ...frame });
   return (
     <PageFrame {...frame}>
+      <OutOfDateBanner query={query} />
       <ScrollView {...scrolling} {...toEnd}>
         <View style={styles.stack}>
           {header}
@@ -76,7 +78,14 @@ const Gap = () => <View style={styles.gap} />;
 /** A `PagedList` of cards that fills a page, and scrolls clear of its `add` button. Lists side by side are `tight`. */
 export function CardList({ add, tight, ...props }) {
   return (
-    <PagedList {...props} {...useScrolling({ query: props.list, add, tight })} ItemSeparatorComponent={Gap} />
+    <>
+      <OutOfDateBanner query={props.list} />
+      <PagedList
+        {...props}
+        {...useScrolling({ query: props.list, add, tight })}
+        ItemSeparatorComponent={Gap}
+      />
+    </>
   );
 }
 

@@ -86,6 +86,8 @@ export function PageFrame({ title, root, lead, aside, add, pinned, broad, alone,
             bold
             centred={!isWide}
             numberOfLines={2}
+            // Any larger, and a long word is wider than the room between the buttons.
+            maxFontSizeMultiplier={1.5}
             style={[styles.title, isWide && styles.wideTitle]}
           >
             {title}

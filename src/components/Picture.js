@@ -11,7 +11,7 @@ export function Picture({ url, children }) {
   if (!url || failed === attempt) return children;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={server + url}
       recyclingKey={url}
       // A copy on disk would outlast signing out.

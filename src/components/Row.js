@@ -3,6 +3,7 @@ import { SPACE, TOUCH } from '../constants/themes.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { Beside } from './Wrapping.js';
 
 /**
  * A title over muted `lines`, between an `icon` or `leading` and a `trailing`, by default a chevron.
@@ -23,6 +24,19 @@ export function Row({
   children,
   ...props
 }) {
+  const words = (
+    <>
+      <Text variant="bodyLarge" numberOfLines={titleLines}>
+        {title}
+      </Text>
+      {lines.filter(Boolean).map((line, index) => (
+        <Text key={index} tone="grey">
+          {line}
+        </Text>
+      ))}
+      {children}
+    </>
+  );
   const row = (
     <Touchable
       onPress={onPress}
@@ -30,18 +44,14 @@ export function Row({
       {...props}
     >
       {icon ? <Icon name={icon} tone={tone} /> : leading}
-      <View style={styles.words}>
-        <Text variant="bodyLarge" numberOfLines={titleLines}>
-          {title}
-        </Text>
-        {lines.filter(Boolean).map((line, index) => (
-          <Text key={index} tone="grey">
-            {line}
-          </Text>
-        ))}
-        {children}
-      </View>
-      {trailing ?? (onPress && !button && <Icon name="chevron-right" />)}
+      {trailing ? (
+        <Beside aside={trailing} style={styles.words}>
+          {words}
+        </Beside>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      {trailing === undefined && onPress && !button && <Icon name="chevron-right" />}
     </Touchable>
   );
   return button ? (

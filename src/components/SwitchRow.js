@@ -1,18 +1,22 @@
-import { Pressable } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Row } from './Row.js';
 
-/** A setting that is on or off. A thumb may land anywhere on the row; keyboards and screen readers get the switch. */
+/** A setting that is on or off. The whole row is the control, and the switch only shows its state. */
 export function SwitchRow({ icon, title, lines, value, onChange }) {
-  // In a browser a click on the switch also reaches the row, unless something that can be pressed is between.
   const trailing = (
-    <Pressable accessible={false} tabIndex={-1}>
-      <Switch aria-label={title} value={value} onValueChange={onChange} />
-    </Pressable>
+    <View inert aria-hidden style={styles.sign}>
+      <Switch value={value} />
+    </View>
   );
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
-      <Row {...{ icon, title, lines, trailing }} />
-    </Pressable>
+    <Row
+      {...{ icon, title, lines, trailing }}
+      role="switch"
+      aria-checked={Boolean(value)}
+      onPress={() => onChange(!value)}
+    />
   );
 }
+
+const styles = StyleSheet.create({ sign: { pointerEvents: 'none' } });

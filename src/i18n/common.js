@@ -11,7 +11,6 @@ export const common = {
       retry: 'Try again',
       clear: 'Clear',
       loading: 'Loading',
-      choose: 'Choose',
       chooseCount: 'Done (%{count})',
       everyone: 'Everyone',
       allMatches: 'All who match',
@@ -62,6 +61,7 @@ export const common = {
     errors: {
       unreachable: 'The server cannot be reached. Check your connection and try again.',
       device: 'This could not be saved on the device. Free some space and try again.',
+      outOfDate: 'Server problem. This may be out of date.',
       notLoaded: 'This could not be loaded',
       unavailable: 'Not available',
       notForRole: 'Your role does not include this screen.',
@@ -113,7 +113,6 @@ export const common = {
       retry: 'Réessayer',
       clear: 'Effacer',
       loading: 'Chargement',
-      choose: 'Choisir',
       chooseCount: 'Valider (%{count})',
       everyone: 'Tout le monde',
       allMatches: 'Tous les résultats',
@@ -164,6 +163,7 @@ export const common = {
     errors: {
       unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
       device: 'L’enregistrement sur l’appareil a échoué. Libérez de l’espace et réessayez.',
+      outOfDate: 'Problème de serveur. Ceci n’est peut-être plus à jour.',
       notLoaded: 'Chargement impossible',
       unavailable: 'Indisponible',
       notForRole: 'Votre rôle ne donne pas accès à cet écran.',

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { CornerCount } from '../components/Badge.js';
 import { Icon } from '../components/Icon.js';
+import { Text } from '../components/Text.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
@@ -57,10 +59,25 @@ export function useTabs() {
   }));
 }
 
+// The bar's own label and badge are cut off in large text. This is the most that a quarter of a phone holds.
+const TabLabel = ({ title, count, color }) => (
+  <>
+    <Text
+      variant="labelMedium"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.label, { color }]}
+    >
+      {title}
+    </Text>
+    {Boolean(count) && <CornerCount text={count} style={styles.count} />}
+  </>
+);
+
 export function Tabs() {
   const tabs = useTabs();
   const { isWide } = useLayout();
-  const { colors, fonts } = useTheme();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -71,8 +88,7 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: fonts.labelMedium,
-        tabBarBadgeStyle: { color: colors.onError },
+        tabBarLabelPosition: 'below-icon',
       }}
     >
       {tabs.map(({ name, component, iconFor, title, label, count }) => (
@@ -81,9 +97,9 @@ export function Tabs() {
           name={name}
           component={component}
           options={{
-            tabBarLabel: title,
+            title,
+            tabBarLabel: ({ color }) => <TabLabel {...{ title, count, color }} />,
             tabBarAccessibilityLabel: label,
-            tabBarBadge: count,
             tabBarIcon: ({ focused, color }) => <Icon name={iconFor(focused)} color={color} />,
           }}
         />
@@ -91,3 +107,5 @@ export function Tabs() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ label: { marginHorizontal: -4 }, count: { left: '54%' } });

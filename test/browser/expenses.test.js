@@ -88,7 +88,7 @@ test('a rejected expense is corrected with a PDF, which the approver reads witho
   await boss.tap('Type of request');
   await boss.choose('Leave');
   await boss.tap('Clear the filters');
-  await boss.tap('Show the receipt');
+  await boss.tap(/^Show the receipt/);
   await boss.page.frameLocator('iframe').getByText('Leaf 1').waitFor();
   await boss.tap('Close');
   await boss.tap('Approve');

@@ -73,3 +73,18 @@ test('a list whose end is reached while it is being fetched again still gets its
   answer();
   await scrollTo('Zed999');
 });
+
+test('a saved list says that it may be out of date while the server fails', async (t) => {
+  const app = await openAppAs(t, server, company.admin, { serviceWorkers: 'block' });
+  await app.open('members');
+  await until(() => app.page.evaluate(() => JSON.stringify(localStorage).includes('Zoltan Zidi')));
+  const json = { error: { code: 'internal', message: 'Something went wrong.' } };
+  app.expectRefusal(500);
+  await app.page.route(
+    (url) => url.pathname === '/members',
+    (route) => route.fulfill({ status: 500, json }),
+  );
+  await app.page.reload();
+  await app.sees('Server problem. This may be out of date.');
+  await app.sees('Anouk Abel');
+});

@@ -29,7 +29,7 @@ async function signInWithOneShift() {
 async function openSettings() {
   await signInWithOneShift();
   launch(company.screens.Settings);
-  return screen.findByLabelText(NAME);
+  return screen.findByRole('switch', { name: new RegExp(NAME) });
 }
 
 const holds = (count) => waitFor(() => expect(notifier.waiting.size).toBe(count));
@@ -108,7 +108,7 @@ test("Settings explains a denial, leads to the system's settings, and turns remi
   comeBack();
   await holds(1);
   await isGone(/does not allow notifications/);
-  fireEvent(toggle, 'valueChange', false);
+  fireEvent.press(toggle);
   await holds(0);
 });
 

@@ -29,7 +29,7 @@ export async function openChatAs(t, server, member, conversation, { permissions 
       await chat
         .message(text)
         .getByRole('button', { name: /^Options/ })
-        .click();
+        .click({ position: { x: 20, y: 4 } });
       await app.tap(choice);
     },
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
@@ -7,7 +7,7 @@ import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 
 /** A field under its label, which wraps, and over its error or hint. `onClear` adds a way to empty it. */
-export function Labelled({ label, hint, error, onClear, children }) {
+export function Labelled({ label, hint, error, onClear, beneath, children }) {
   const t = useT();
   return (
     <View style={styles.labelled}>
@@ -18,6 +18,7 @@ export function Labelled({ label, hint, error, onClear, children }) {
         <View style={styles.fill}>{children}</View>
         {onClear && <IconButton icon="close" label={t('common.clear')} onPress={onClear} />}
       </View>
+      {beneath}
       {Boolean(error || hint) && (
         <Text variant="bodySmall" role={error ? 'alert' : undefined} tone={error ? 'red' : 'grey'}>
           {error?.message ?? hint}
@@ -29,7 +30,6 @@ export function Labelled({ label, hint, error, onClear, children }) {
 
 /** The outlined box of a field whose value is picked, not typed. */
 export function PickedValue({ icon, text, error }) {
-  const t = useT();
   const { colors } = useTheme();
   return (
     <View
@@ -39,15 +39,25 @@ export function PickedValue({ icon, text, error }) {
       ]}
     >
       {icon && <Icon name={icon} size={20} />}
-      <Text variant="bodyLarge" tone={text ? undefined : 'grey'} style={styles.fill}>
-        {text || t('common.choose')}
+      <Text variant="bodyLarge" style={styles.fill}>
+        {text}
       </Text>
+      {!text && <Icon name="menu-down" />}
     </View>
   );
 }
 
-/** Two short fields side by side. */
+const LARGE_TEXT = 1.3;
+
+/** Two short fields side by side, unless the phone's text is large. */
 export function Pair({ children: [first, second] }) {
+  if (useWindowDimensions().fontScale > LARGE_TEXT)
+    return (
+      <>
+        {first}
+        {second}
+      </>
+    );
   return (
     <View style={styles.pair}>
       <View style={styles.fill}>{first}</View>

@@ -30,11 +30,18 @@ export function MomentField({ form, name, mode, label, hint, optional, shortcuts
     onPicked?.(picked);
   }
 
+  const chips = shortcuts && (
+    <View style={styles.shortcuts}>
+      <Chips label={t('common.shortcuts')} options={shortcuts} value={value} onChange={onChange} />
+    </View>
+  );
+
   return (
     <Labelled
       label={label}
       hint={hint}
       error={error}
+      beneath={chips}
       onClear={optional && value ? () => onChange('') : undefined}
     >
       <MomentInput {...{ mode, label, value, shown, onChange }} suggestion={suggestions[mode]}>
@@ -45,11 +52,6 @@ export function MomentField({ form, name, mode, label, hint, optional, shortcuts
           error={error}
         />
       </MomentInput>
-      {shortcuts && (
-        <View style={styles.shortcuts}>
-          <Chips label={t('common.shortcuts')} options={shortcuts} value={value} onChange={onChange} />
-        </View>
-      )}
     </Labelled>
   );
 }

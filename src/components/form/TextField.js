@@ -27,6 +27,8 @@ export function Input({ label, kind, ...props }) {
     <TextInput
       mode="outlined"
       aria-label={label}
+      // Paper stops at 1.5. This is the most that the box has room for.
+      maxFontSizeMultiplier={2}
       outlineStyle={styles.outline}
       style={[kind !== 'long' && styles.line, { backgroundColor: colors.surface }]}
       contentStyle={kind === 'long' ? styles.long : undefined}

@@ -19,6 +19,7 @@ function Change({ when, before, after }) {
   return (
     <View
       accessible
+      role="group"
       aria-label={t('requests.change', { when, before, after })}
       style={[styles.change, { backgroundColor: useTheme().colors.surface }]}
     >

@@ -94,7 +94,7 @@ export function BodyField({ form, onChanging }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
   text: { height: 280, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
   preview: { paddingTop: 12 },
 });

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { Beside } from '../../components/Wrapping.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow, useToday } from '../../hooks/useNow.js';
@@ -45,7 +46,7 @@ function Day({ day, onFill }) {
   return (
     <View>
       <Touchable onPress={fill} style={[styles.head, blank && styles.alone]}>
-        <View style={styles.words}>
+        <Beside aside={blank && <StatusBadge of="day" status={day.state} />}>
           <Text variant="titleSmall" bold>
             {format.longDay(day.date)}
           </Text>
@@ -65,8 +66,7 @@ function Day({ day, onFill }) {
               {t('attendance.fillIn')}
             </Text>
           )}
-        </View>
-        {blank && <StatusBadge of="day" status={day.state} />}
+        </Beside>
       </Touchable>
       {day.entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
@@ -116,13 +116,6 @@ export function DayList({ days, onFill }) {
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingTop: 12,
-    marginBottom: -SPACE.xs,
-  },
+  head: { paddingTop: 12, marginBottom: -SPACE.xs },
   alone: { paddingBottom: SPACE.md },
-  words: { flex: 1 },
 });

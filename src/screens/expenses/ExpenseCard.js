@@ -7,6 +7,7 @@ import { Facts } from '../../components/Facts.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { Beside } from '../../components/Wrapping.js';
 import { SPACE, TOUCH } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { dotted } from '../../utils/text.js';
@@ -28,6 +29,11 @@ export function ExpenseCard({ expense, named, tick }) {
   const { id, reason, memberName } = expense;
   const category = words.category(expense.category);
   const { icon } = CATEGORY_LOOKS.get(expense.category) ?? { icon: 'tag-outline' };
+  const amount = (
+    <Text variant="bodyLarge" bold>
+      {words.money(expense)}
+    </Text>
+  );
   return (
     <Card style={styles.card}>
       {tick}
@@ -38,20 +44,14 @@ export function ExpenseCard({ expense, named, tick }) {
           </View>
         )}
         <View style={styles.words}>
-          <View style={styles.line}>
-            <Text variant="bodyLarge" numberOfLines={2} style={styles.fill}>
+          <Beside aside={amount}>
+            <Text variant="bodyLarge" numberOfLines={2}>
               {reason || category}
             </Text>
-            <Text variant="bodyLarge" bold>
-              {words.money(expense)}
-            </Text>
-          </View>
-          <View style={styles.line}>
-            <Text tone="grey" style={styles.fill}>
-              {dotted(format.date(expense.date), reason && category)}
-            </Text>
-            {!tick && <StatusBadge of="expense" status={stageOf(expense)} />}
-          </View>
+          </Beside>
+          <Beside aside={!tick && <StatusBadge of="expense" status={stageOf(expense)} />}>
+            <Text tone="grey">{dotted(format.date(expense.date), reason && category)}</Text>
+          </Beside>
           <Facts facts={[named && { icon: 'account-outline', text: memberName }, ...words.facts(expense)]} />
         </View>
       </Touchable>
@@ -64,6 +64,4 @@ const styles = StyleSheet.create({
   opener: { flex: 1, flexDirection: 'row', paddingVertical: 10, paddingRight: 12 },
   icon: { width: TOUCH, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
-  fill: { flex: 1 },
 });

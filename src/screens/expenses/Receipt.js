@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
+import { dotted } from '../../utils/text.js';
 import { FileTile } from '../uploads/FileTile.js';
 import { Preview } from '../viewer/Preview.js';
 
@@ -59,15 +60,19 @@ export function Receipt({ receipt, height = 200 }) {
   const [open, setOpen] = useState(false);
   const [broken, setBroken] = useState(null);
   const { thumbnailUrl, name, size } = receipt;
-  const opener = { 'aria-label': t('expenses.showReceipt'), onPress: () => setOpen(true) };
+  const show = () => setOpen(true);
   const magnifier = <Icon name="magnify-plus-outline" />;
 
   return (
     <>
       {thumbnailUrl && thumbnailUrl !== broken ? (
-        <Touchable {...opener} style={[styles.photo, { height, backgroundColor: tones.grey.tint }]}>
+        <Touchable
+          aria-label={t('expenses.showReceipt')}
+          onPress={show}
+          style={[styles.photo, { height, backgroundColor: tones.grey.tint }]}
+        >
           <Image
-            alt=""
+            accessibilityLabel=""
             source={server + thumbnailUrl}
             contentFit="contain"
             cachePolicy="memory"
@@ -78,7 +83,8 @@ export function Receipt({ receipt, height = 200 }) {
         </Touchable>
       ) : (
         <Row
-          {...opener}
+          aria-label={dotted(t('expenses.showReceipt'), name, format.bytes(size))}
+          onPress={show}
           flush
           leading={<FileTile file={receipt} />}
           title={name}

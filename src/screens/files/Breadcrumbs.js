@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   steps: { alignItems: 'center' },
   step: {
     minWidth: TOUCH,
-    maxWidth: 200,
+    maxWidth: 170,
     minHeight: TOUCH,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,

@@ -52,7 +52,8 @@ export function ClockButton({ openEntry }) {
           variant="titleMedium"
           bold
           centred
-          maxFontSizeMultiplier={1.3}
+          // The most that the circle holds.
+          maxFontSizeMultiplier={1.5}
           style={[styles.label, { color: onFill }]}
         >
           {t(face.label)}

@@ -7,6 +7,7 @@ import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { Beside } from '../../components/Wrapping.js';
 import { optionsOf } from '../../constants/statuses.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
@@ -20,23 +21,24 @@ import { useStanding } from './useStanding.js';
 
 function InvoiceCard({ invoice, standing: { status, words, tone }, onPress }) {
   const format = useFormat();
+  const total = (
+    <Text variant="bodyLarge" bold style={status === 'void' && styles.struck}>
+      {format.money(invoice.total, invoice.currency)}
+    </Text>
+  );
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <View style={styles.line}>
-          <Text variant="bodyLarge" numberOfLines={2} style={styles.fill}>
+        <Beside aside={total}>
+          <Text variant="bodyLarge" numberOfLines={2}>
             {invoice.client}
           </Text>
-          <Text variant="bodyLarge" bold style={status === 'void' && styles.struck}>
-            {format.money(invoice.total, invoice.currency)}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text tone="grey" style={styles.fill}>
+        </Beside>
+        <Beside aside={<StatusBadge of="invoice" status={status} />}>
+          <Text tone="grey">
             {invoice.number} · <Text tone={tone}>{words}</Text>
           </Text>
-          <StatusBadge of="invoice" status={status} />
-        </View>
+        </Beside>
       </Card>
     </Touchable>
   );
@@ -106,7 +108,5 @@ const styles = StyleSheet.create({
   toTheEdges: { marginHorizontal: -SPACE.md },
   statuses: { paddingHorizontal: SPACE.md },
   card: { gap: SPACE.xs, paddingVertical: 12 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  fill: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

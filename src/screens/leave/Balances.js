@@ -60,7 +60,13 @@ function Balance({ balance, onAdjust }) {
       </View>
       <View style={styles.figures}>
         {figures.map(([name, days, tone]) => (
-          <View key={name} accessible aria-label={`${name} ${format.number(days)}`} style={styles.fill}>
+          <View
+            key={name}
+            accessible
+            role="group"
+            aria-label={`${name} ${format.number(days)}`}
+            style={styles.figure}
+          >
             <Text variant="titleMedium" tone={tone} bold centred>
               {format.number(days)}
             </Text>
@@ -143,7 +149,8 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.md },
   balance: { gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  figures: { flexDirection: 'row' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { flexGrow: 1, minWidth: '18%' },
   fill: { flex: 1 },
   bar: { height: SPACE.sm, flexDirection: 'row', borderRadius: RADIUS.round, overflow: 'hidden' },
 });

@@ -2,7 +2,6 @@ import { covers, isWeekday } from '@cadran/common/leave/days.js';
 import { isDate } from '@cadran/common/time.js';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Pair } from '../../components/form/Labelled.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { Icon } from '../../components/Icon.js';
 import { STATUSES } from '../../constants/statuses.js';
@@ -58,10 +57,10 @@ export function DatesField({ form, single, leave, holidays }) {
       {single ? (
         field('start', t('common.date'))
       ) : (
-        <Pair>
+        <>
           {field('start', t('leave.form.firstDay'))}
           {field('end', t('leave.form.lastDay'))}
-        </Pair>
+        </>
       )}
     </>
   );

@@ -19,7 +19,7 @@ import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { leaveApi } from '../../store/leaveApi.js';
 import { dotted } from '../../utils/text.js';
-import { Month } from './Month.js';
+import { Month, MonthCard } from './Month.js';
 import { useLeaveWords } from './useLeaveWords.js';
 
 /** Filled for those who are away, and hollow for those who have only asked. */
@@ -29,7 +29,7 @@ function Count({ count, hollow }) {
     ? { color: orange.color, borderColor: orange.color }
     : { color: blue.onFill, borderColor: blue.color, backgroundColor: blue.color };
   return (
-    <Text variant="labelSmall" bold centred allowFontScaling={false} style={[styles.count, look]}>
+    <Text variant="labelSmall" bold centred style={[styles.count, look]}>
       {count}
     </Text>
   );
@@ -127,7 +127,7 @@ export function LeaveCalendarScreen({ navigation, route }) {
         empty={{ icon: 'account-check-outline', title: t('leave.calendar.nobody'), action: add }}
         header={
           <>
-            <Card>
+            <MonthCard>
               <Month
                 shown={month.from}
                 onShow={(date) => navigation.setParams({ date })}
@@ -135,7 +135,7 @@ export function LeaveCalendarScreen({ navigation, route }) {
                 onPress={(date) => setTapped(date === day ? null : date)}
               />
               <Legend />
-            </Card>
+            </MonthCard>
             <Text role="heading" aria-level={2} variant="titleMedium" bold>
               {day ? dotted(format.longDay(day), holidayOn(day)) : t('leave.calendar.wholeMonth')}
             </Text>
@@ -159,7 +159,7 @@ export function LeaveCalendarScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   count: {
     minWidth: 16,
-    height: 16,
+    minHeight: 16,
     lineHeight: 14,
     paddingHorizontal: 2,
     borderWidth: 1,

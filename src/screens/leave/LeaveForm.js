@@ -2,7 +2,6 @@ import { HALVES } from '@cadran/common/leave/days.js';
 import { leaveCreate } from '@cadran/common/schemas/leave.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Card } from '../../components/Card.js';
 import { FootBar } from '../../components/FootBar.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
@@ -17,6 +16,7 @@ import { requestEndpoint } from '../../store/approvalsApi.js';
 import { leaveApi } from '../../store/leaveApi.js';
 import { Cost } from './Cost.js';
 import { DatesField } from './DatesField.js';
+import { MonthCard } from './Month.js';
 import { useLeaveWords } from './useLeaveWords.js';
 
 const WHOLE = 'whole';
@@ -67,7 +67,7 @@ function LeaveForm({ page, recording }) {
 
   const fields = () => (
     <Form form={form} label={t(recording ? 'leave.record' : 'requests.send')}>
-      <Card title={recording && member.name}>
+      <MonthCard title={recording && member.name}>
         <ChipsField
           form={form}
           name="type"
@@ -84,7 +84,7 @@ function LeaveForm({ page, recording }) {
           label={t('leave.form.reason')}
           hint={recording ? t('leave.form.recordHint') : undefined}
         />
-      </Card>
+      </MonthCard>
     </Form>
   );
 

@@ -1,15 +1,21 @@
 import { addDays, datesBetween, isDate, monthOf, weekOf } from '@cadran/common/time.js';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { PeriodBanner } from '../../components/WeekBanner.js';
-import { RADIUS, TOUCH } from '../../constants/themes.js';
+import { RADIUS, SPACE, TOUCH } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
+
+const WEEK_WIDTH = 7 * TOUCH;
+
+/** The card around a `Month`. On a small phone it takes the page's margins, so that a thumb can hit one day. */
+export const MonthCard = (props) => <Card style={styles.card} {...props} />;
 
 function Cell({ date, today, says, chosen, tinted, muted, mark, onPress }) {
   const format = useFormat();
@@ -29,7 +35,6 @@ function Cell({ date, today, says, chosen, tinted, muted, mark, onPress }) {
       <Text
         tone={muted ? 'grey' : chosen || tinted || today ? 'blue' : undefined}
         bold={!muted}
-        maxFontSizeMultiplier={1.5}
         style={today && styles.today}
       >
         {Number(date.slice(8))}
@@ -75,7 +80,8 @@ export function Month({ shown, onShow, describe, onPress }) {
             variant="labelSmall"
             tone="grey"
             centred
-            maxFontSizeMultiplier={1.3}
+            // Any larger, and it is wider than its day.
+            maxFontSizeMultiplier={1.7}
             style={styles.weekday}
           >
             {format.weekday(weekday)}
@@ -92,13 +98,14 @@ export function Month({ shown, onShow, describe, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', marginTop: 2 },
+  card: { width: '100%', minWidth: WEEK_WIDTH + SPACE.xs, alignSelf: 'center' },
+  week: { width: '100%', minWidth: WEEK_WIDTH, alignSelf: 'center', flexDirection: 'row', marginTop: 2 },
   weekday: { flex: 1, paddingVertical: 6 },
   cell: {
     flex: 1,
     minHeight: TOUCH,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: 2,
     borderRadius: RADIUS.sm,
     borderWidth: 1.5,
     borderColor: 'transparent',

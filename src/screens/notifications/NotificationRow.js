@@ -9,8 +9,11 @@ import { bannersDismissed, isPassing } from '../../store/banners.js';
 import { notificationsApi } from '../../store/notificationsApi.js';
 import { typeOf } from './notificationTypes.js';
 
+// Enough for Cadran's own sentences in large text. What a colleague wrote may be longer.
+const BODY_LINES = 6;
+
 /** A notification, in the inbox or a banner. A tap marks it as read and calls `open(screen, params)`. */
-export function NotificationRow({ notification, open, titleLines = 3, trailing, children }) {
+export function NotificationRow({ notification, open, titleLines, trailing, children }) {
   const dispatch = useDispatch();
   const { tones } = useTheme();
   const { id, recordId, seq, title, body, readAt } = notification;
@@ -32,7 +35,7 @@ export function NotificationRow({ notification, open, titleLines = 3, trailing, 
         <Text variant="bodyLarge" bold={!readAt} numberOfLines={titleLines} style={styles.title}>
           {title}
         </Text>
-        <Text tone="grey" numberOfLines={2}>
+        <Text tone="grey" numberOfLines={BODY_LINES}>
           {body}
         </Text>
         {children}

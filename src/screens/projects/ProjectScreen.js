@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice.js';
 import { ListPage } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { Text } from '../../components/Text.js';
+import { Beside } from '../../components/Wrapping.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -58,12 +59,11 @@ function Overview({ project, tasksSeen }) {
   return (
     <>
       <Card>
-        <View style={styles.line}>
-          <Text variant="titleLarge" bold style={styles.title}>
+        <Beside aside={<StatusBadge of="project" status={project.status} />}>
+          <Text variant="titleLarge" bold>
             {project.name}
           </Text>
-          <StatusBadge of="project" status={project.status} />
-        </View>
+        </Beside>
         {Boolean(project.description) && <Folded text={project.description} />}
         <Meters project={project} />
       </Card>
@@ -129,7 +129,6 @@ export function ProjectScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1 },
   name: { flexShrink: 1 },
   members: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
 });

@@ -11,6 +11,7 @@ export function AttachmentRow({ attachment, title = attachment.name, lines, trai
     <Row
       leading={<FileTile file={attachment} />}
       title={title}
+      titleLines={3}
       lines={lines ?? [format.bytes(attachment.size)]}
       button={trailing}
       onPress={() => navigate('Viewer', { id: attachment.id })}

@@ -1,5 +1,5 @@
 import { dateIn } from '@cadran/common/time.js';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -13,7 +13,7 @@ import { Body } from './Body.js';
 import { Quote } from './Quote.js';
 import { Tick, tickLabel } from './Tick.js';
 
-/** The time and the tick. It is also how keyboards and screen readers open the message's menu. */
+/** The time and the tick, and behind the whole bubble the button that keyboards and screen readers find. */
 function Footer({
   message: { authorName, createdAt, writtenAt, offline, editedAt, deletedAt },
   tick,
@@ -29,12 +29,15 @@ function Footer({
   );
   const label = t('chat.options', { about: dotted(authorName, time, tick && t(tickLabel(tick))) });
   return (
-    <Touchable aria-label={onPress && label} onPress={onPress} style={styles.footer}>
-      <Text variant="labelSmall" tone="grey">
-        {time}
-      </Text>
-      {tick && !deletedAt && <Tick state={tick} />}
-    </Touchable>
+    <>
+      {onPress && <Touchable aria-label={label} onPress={onPress} style={styles.behind} />}
+      <View style={styles.footer}>
+        <Text aria-hidden={Boolean(onPress)} variant="labelSmall" tone="grey">
+          {time}
+        </Text>
+        {tick && !deletedAt && <Tick state={tick} />}
+      </View>
+    </>
   );
 }
 
@@ -88,5 +91,15 @@ const styles = StyleSheet.create({
   ownCorner: { borderTopRightRadius: SPACE.xs },
   theirCorner: { borderTopLeftRadius: SPACE.xs },
   deleted: { fontStyle: 'italic' },
+  behind: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    zIndex: -1,
+    borderRadius: RADIUS.lg,
+    outlineOffset: -2,
+  },
   footer: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });
