@@ -101,8 +101,8 @@ function addressOf(pattern, values) {
  * What `createCompany` gives, with `screens`: each tab's and screen's address by its name, as in
  * `{ Home: '', Member: 'members/…' }`. None of them is empty for the `admin`.
  */
-export async function createShowcase(server) {
-  const company = await createCompany(server);
+export async function createShowcase(server, found = createCompany) {
+  const company = await found(server);
   const { admin, report } = company;
   await giveRecords(company, admin);
   const { missed, request } = await giveRecords(company, report);

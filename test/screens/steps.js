@@ -1,0 +1,37 @@
+/** The dialogs, menus and other views of a screen. Each is reached by the controls whose labels have these keys. */
+export const STEPS = {
+  Asset: [['assets.takeBack'], ['assets.retire']],
+  Chat: [['chat.start'], ['chat.start', 'chat.newMessage']],
+  Conversation: [
+    ['chat.attach'],
+    ['chat.options'],
+    ['chat.options', 'chat.readBy'],
+    ['chat.options', 'common.delete'],
+  ],
+  ConversationDetails: [['chat.rename'], ['chat.removeNamed']],
+  Expense: [['expenses.showReceipt']],
+  Expenses: [['exports.title']],
+  Folder: [
+    ['files.add'],
+    ['files.add', 'files.newFolder'],
+    ['files.actions'],
+    ['files.actions', 'files.move'],
+  ],
+  Holidays: [['holidays.add']],
+  LeaveCalendar: [['leave.record']],
+  Meeting: [['meetings.cancel']],
+  MemberLeave: [['leave.balances.adjust']],
+  MyRequests: [['requests.new']],
+  NewMember: [['common.save']],
+  NewExpense: [['expenses.currency']],
+  Permissions: [['permissions.modules.expenses.title']],
+  Reports: [
+    ['reports.changePeriod'],
+    ['reports.names.tickets', 'reports.showTable'],
+    ['reports.names.attendance', 'reports.payroll'],
+  ],
+  Request: [['approvals.reject'], ['approvals.withNote']],
+  Task: [['time.add'], ['comments.edit']],
+  Tasks: [['tasks.priority'], ['tasks.showBoard']],
+  WorkspaceSettings: [['workspaceSettings.timeZone']],
+};

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+import { translators } from '../../src/i18n/index.js';
+import { openApp } from '../support/browser.js';
+import { until } from '../support/until.js';
+import { enlargeText, stillness } from './inPage.js';
+import { STEPS } from './steps.js';
+
+/** Gives a function that waits until the page has all its answers, has drawn them, and has its text at this `scale`. */
+function settling(page, t, scale) {
+  const asked = new Set();
+  page.on('request', (request) => asked.add(request));
+  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => asked.delete(request));
+  page.on('load', () => asked.clear());
+  const skeleton = page.locator('[role=progressbar]:not([aria-valuenow]):visible');
+  // The server's jobs may put up a banner at any time. It goes by itself.
+  const banner = page.locator(`[role=alert] [aria-label="${t('notifications.dismiss')}"]`);
+  return () =>
+    until(async () => {
+      await page.evaluate(stillness);
+      if (asked.size > 0 || (await skeleton.or(banner).count()) > 0) return false;
+      return !scale || (await page.evaluate(enlargeText, scale)) === 0;
+    }, 'the page to settle');
+}
+
+/** The app in a `language`, with ways to `go` to an address and to `press` the button whose label has a key. */
+export async function openForTour(test, server, { language, scale, ...device }) {
+  const app = await openApp(test, server, { locale: language, serviceWorkers: 'block', ...device });
+  const { page } = app;
+  const t = translators[language];
+  const settle = settling(page, t, scale);
+  const front = page.locator('body, [role=dialog]').last();
+  page.setDefaultTimeout(15_000);
+  await page.addInitScript(`if (window === top) { ${axe.source} }`);
+  await app.open();
+
+  // As the browser's own Back does, which is much quicker than loading the page. An address that it hasn't seen starts afresh.
+  let visits = 0;
+  async function go(address) {
+    const heading = await page.locator('[role=heading]:visible').first().elementHandle();
+    await page.evaluate(
+      (path) => {
+        history.replaceState(null, '', path);
+        dispatchEvent(new PopStateEvent('popstate'));
+      },
+      `/app/${address}${address.includes('?') ? '&' : '?'}visit=${++visits}`,
+    );
+    await until(() => heading.evaluate((element) => !element.isConnected), `${address} to open`);
+    await page.locator('[role=heading]:visible').first().waitFor();
+    await settle();
+  }
+
+  async function press(key) {
+    const pieces = t(key).split(/\[missing [^\]]+\]/);
+    const pattern = pieces.map((piece) => piece.replace(/[^\p{L}\d]/gu, '.')).join('.+');
+    const name = new RegExp(`^${pattern}|${pattern}$`);
+    await front.getByRole('button', { name }).or(front.getByRole('radio', { name })).last().press('Enter');
+    await settle();
+  }
+
+  return { ...app, t, front, settle, go, press };
+}
+
+/** Signs in by way of the screens that come before Home, and calls `look(name)` on each. */
+export async function enter(app, { workspace, email, password }, look) {
+  const { t, press, fill } = app;
+  await press('auth.continue');
+  await look('Workspace');
+  await fill({ [t('auth.workspace')]: workspace });
+  await press('auth.continue');
+  await fill({ [t('auth.email')]: email });
+  await look('SignIn');
+  await press('auth.mailCode');
+  await app.field(t('auth.code')).waitFor();
+  await look('SignIn, auth.mailCode');
+  await press('common.back');
+  await fill({ [t('auth.password')]: password });
+  await press('auth.signIn');
+  await app.sees(t('common.thisWeek'));
+}
+
+/**
+ * Opens every screen of a showcase and its dialogs, and gives what `check(app, front)` finds there, as lines
+ * of a report. `front` is the dialog, or else the page.
+ */
+export async function tour(test, server, { admin, screens }, device, check) {
+  assert.deepEqual(
+    Object.keys(STEPS).filter((name) => !(name in screens)),
+    [],
+  );
+  await admin.api.patch('/me', { locale: device.language });
+  const app = await openForTour(test, server, device);
+  const places = new Map();
+  const note = (name) => (fault) => places.set(fault, new Set(places.get(fault)).add(name));
+
+  async function look(name) {
+    await app.settle();
+    if ((await check(app, app.front, name)).length === 0) return;
+    // Something may have been fading in.
+    await app.settle();
+    (await check(app, app.front, name)).forEach(note(name));
+  }
+
+  await enter(app, admin.credentials, look);
+  for (const [screen, address] of Object.entries(screens)) {
+    for (const [place, keys] of [[], ...(STEPS[screen] ?? [])].entries()) {
+      const name = [screen, ...keys].join(' > ');
+      try {
+        // After a first look, the screen is still as it opened.
+        if (place !== 1) await app.go(address);
+        for (const key of keys) await app.press(key);
+        await look(name);
+      } catch ({ message }) {
+        note(name)(`Did not open: ${message.split('\n')[0]}`);
+        await app.open();
+      }
+    }
+  }
+  return [...places].map(([fault, names]) => `${fault} (${[...names].join(', ')})`).sort();
+}
