@@ -1,19 +1,24 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH } from '../constants/themes.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { Halves } from './Wrapping.js';
 
-/** A pill, `filled`, `outlined` or `plain`. Paper's cuts a long label short; this one wraps it. */
+/**
+ * A pill, `filled`, `outlined` or `plain`. Paper's cuts a long label short; this one wraps it.
+ * Unless a `style` places it, it fills a phone's width, and takes only what it needs of a wider page.
+ */
 export function Button({ label, icon, look = 'filled', tone = 'blue', busy, style, ...props }) {
   const { colors, tones } = useTheme();
   const { color, onFill } = tones[tone];
   const ink = look === 'filled' ? onFill : color;
   const surface = { filled: { backgroundColor: color }, outlined: { borderColor: colors.outline } }[look];
+  const usual = useLayout().isWide && [styles.apart, surface && styles.roomy];
   return (
-    <Touchable disabled={busy} aria-busy={busy} style={[styles.pill, surface, style]} {...props}>
+    <Touchable disabled={busy} aria-busy={busy} style={[styles.pill, surface, style ?? usual]} {...props}>
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={ink} />
       ) : (
@@ -26,13 +31,16 @@ export function Button({ label, icon, look = 'filled', tone = 'blue', busy, styl
   );
 }
 
-/** An outlined and a filled button of equal width. Either may be left out. */
-export function ButtonPair({ secondary, primary }) {
+/** An outlined and a filled button of equal width. Either may be left out. A wide page centres them, or puts them `atEnd`. */
+export function ButtonPair({ secondary, primary, atEnd }) {
+  const { isWide } = useLayout();
   return (
-    <Halves>
-      {secondary && <Button look="outlined" {...secondary} />}
-      {primary && <Button {...primary} />}
-    </Halves>
+    <View style={isWide && [styles.bounded, atEnd ? styles.atEnd : styles.apart]}>
+      <Halves>
+        {secondary && <Button look="outlined" {...secondary} style={styles.half} />}
+        {primary && <Button {...primary} style={styles.half} />}
+      </Halves>
+    </View>
   );
 }
 
@@ -58,6 +66,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  apart: { alignSelf: 'center' },
+  atEnd: { alignSelf: 'flex-end' },
+  half: { alignSelf: 'stretch' },
+  roomy: { paddingHorizontal: SPACE.lg },
+  bounded: { width: '100%', maxWidth: 440 },
   label: { flexShrink: 1 },
   icon: {
     width: TOUCH,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SHADOW, SPACE } from '../constants/themes.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { Halves } from './Wrapping.js';
@@ -10,8 +11,9 @@ const LONG = 11;
 /** Tiles two by two, each `{ label, value, tone }`, with `{ onPress, chosen }` for a filter or `onOpen` for a link. */
 export function Figures({ figures }) {
   const { colors, tones } = useTheme();
+  const { isWide } = useLayout();
   return (
-    <Halves>
+    <Halves packed={isWide}>
       {figures.map(({ label, value, tone, chosen, onPress, onOpen }) => (
         <Touchable
           key={label}

@@ -11,7 +11,7 @@ export function Submit({ form, label, secondary }) {
   return (
     <>
       {form.failure && <Notice tone="red" message={form.failure} />}
-      <ButtonPair secondary={secondary} primary={{ label, busy: form.busy, onPress: form.save }} />
+      <ButtonPair atEnd secondary={secondary} primary={{ label, busy: form.busy, onPress: form.save }} />
     </>
   );
 }

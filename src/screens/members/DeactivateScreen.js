@@ -77,6 +77,7 @@ function HandOver({ member: { id, name, active }, holdings }) {
       {form.failure && <Notice tone="red" message={form.failure} />}
       {form.hasErrors && <Notice tone="red" message={t('common.fixAbove')} />}
       <ButtonPair
+        atEnd
         secondary={{ label: t('common.cancel'), onPress: () => goBack() }}
         primary={action && { ...action, busy: form.busy, onPress: form.save }}
       />

@@ -35,6 +35,7 @@ function Moves({ task }) {
         icon={icon}
         label={column}
         aria-label={label}
+        style={styles.move}
         onPress={() => move(task, status)}
       />
     );
@@ -134,5 +135,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
   },
   ownHead: { justifyContent: 'flex-start', columnGap: SPACE.sm, marginHorizontal: SPACE.sm },
+  move: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
   moves: { flexWrap: 'wrap', flexDirection: 'row', justifyContent: 'space-between', marginTop: -10 },
 });
