@@ -82,6 +82,7 @@ export function PageFrame({ title, root, lead, aside, add, pinned, broad, alone,
           {!(isWide && root) && <View style={styles.slot}>{start}</View>}
           <Text
             role="heading"
+            aria-level={1}
             tabIndex={-1}
             bold
             centred={!isWide}
