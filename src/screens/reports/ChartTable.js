@@ -12,19 +12,14 @@ export function ChartTable({ title, axis, series, columns, write, onOpen }) {
     <View role="table" aria-label={title}>
       <View role="row" style={row}>
         {[axis, ...series.map(({ label }) => label)].map((heading, index) => (
-          <Text
-            key={heading}
-            role="columnheader"
-            bold
-            style={index ? [styles.cell, styles.figure] : styles.name}
-          >
+          <Text key={heading} role="columnheader" bold style={[styles.cell, index > 0 && styles.figure]}>
             {heading}
           </Text>
         ))}
       </View>
       {columns.map((column) => (
         <View key={column.key} role="row" style={row}>
-          <Text role="rowheader" style={styles.name}>
+          <Text role="rowheader" style={styles.cell}>
             {column.label}
           </Text>
           {series.map(({ label, filters }, place) => (
@@ -53,7 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  name: { flex: 2 },
   cell: { flex: 1 },
   button: { minHeight: TOUCH, justifyContent: 'center' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },

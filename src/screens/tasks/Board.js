@@ -58,6 +58,7 @@ function ColumnHead({ status, count, chosen, onPress }) {
       onPress={onPress}
       style={[
         styles.head,
+        onPress ? styles.tab : styles.fill,
         !onPress && styles.ownHead,
         { borderColor: chosen ? colors.primary : colors.outlineVariant },
       ]}
@@ -123,8 +124,9 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: SPACE.sm },
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
+  // In large text, the longest name needs more than a third.
+  tab: { flexGrow: 1, flexShrink: 1 },
   head: {
-    flex: 1,
     minHeight: TOUCH,
     flexDirection: 'row',
     flexWrap: 'wrap',
