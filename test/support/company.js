@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { MODULES } from '@cadran/common/permissions.js';
 import { hash } from '@node-rs/argon2';
 import { foundWorkspace } from '../../server/features/members/founding.js';
-import { Member } from '../../server/features/members/models.js';
 import { apiClient } from './api.js';
 import { randomSecret } from './server.js';
 
@@ -10,6 +9,7 @@ const unique = () => randomBytes(4).toString('hex');
 
 // Tests sign in thousands of times, and a hash says how much work it takes to check.
 const LEAST_WORK = { memoryCost: 8, timeCost: 1 };
+const AS_IF_CHOSEN = 'UPDATE members SET "passwordHash" = $2, "mustChangePassword" = false WHERE id = $1';
 
 /**
  * A new workspace in Europe/Paris, unless `settings` say otherwise, with five people: `admin`, `manager`,
@@ -25,9 +25,7 @@ export async function createCompany(server, settings) {
   });
 
   async function signedIn({ id }, credentials) {
-    // As if they had already chosen a password of their own.
-    const own = { passwordHash: await hash(credentials.password, LEAST_WORK), mustChangePassword: false };
-    await Member.update(own, { where: { id } });
+    await server.sql(AS_IF_CHOSEN, [id, await hash(credentials.password, LEAST_WORK)]);
     const api = apiClient(server);
     return { ...(await api.signIn(credentials)), credentials, api };
   }
