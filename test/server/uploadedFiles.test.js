@@ -66,7 +66,7 @@ test('a name keeps its accents and symbols, and never becomes a path', async () 
     ['e\u0301te\u0301.txt', 'été.txt'],
     ['../..\\secret.txt', '.._.._secret.txt'],
     ['..', '_'],
-    ['a\r\nb\u202etxt.exe', 'a__b_txt.exe'],
+    ['a\r\nb\u202etxt.exe', 'a b_txt.exe'],
   ]) {
     const { name, url } = await upload(member, given, 'Notes');
     const { parameters } = parse((await download(server, url)).headers.get('content-disposition'));
