@@ -61,9 +61,10 @@ export async function totalExpenses(viewer, filters) {
 
 export async function countToReimburse(viewer) {
   if (!may(viewer, 'expenses.settle')) return 0;
+  // Without an order PostgreSQL reads the table from its start, and these are at its end.
   const [{ count }] = await rowsOf(sql`SELECT count(*)::int FROM (SELECT FROM expenses AS expense
     WHERE ${expenses.shows(viewer, 'expense')} AND ${matches({ status: ['approved'], reimbursed: false })}
-    LIMIT ${LIMITS.badgeCount}) AS owed`);
+    ORDER BY date DESC, id DESC LIMIT ${raw(LIMITS.badgeCount)}) AS owed`);
   return count;
 }
 

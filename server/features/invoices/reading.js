@@ -2,7 +2,7 @@ import { statusOn, totalsOf, UNPAID } from '@cadran/common/invoices.js';
 import { LIMITS } from '@cadran/common/limits.js';
 import { inCurrency } from '@cadran/common/money.js';
 import { literal, Op } from 'sequelize';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { may } from '../../core/access/policy.js';
 import { sequelize } from '../../core/database/connection.js';
 import { allOf, filtersOf, withWords } from '../../core/database/lists.js';
@@ -58,7 +58,7 @@ export async function countOverdue(viewer) {
   if (!may(viewer, 'invoices.read')) return 0;
   const [{ count }] = await rowsOf(sql`SELECT count(*)::int FROM (SELECT FROM invoices
     WHERE ${invoices.shows(viewer, 'invoices')} AND status = 'sent' AND "dueDate" < ${todayFor(viewer)}
-    LIMIT ${LIMITS.badgeCount}) AS overdue`);
+    ORDER BY "dueDate" LIMIT ${raw(LIMITS.badgeCount)}) AS overdue`);
   return count;
 }
 
