@@ -13,9 +13,10 @@ const NEWEST_AT_HOME = 3;
 export const UNREAD = sql`"readAt" IS NULL`;
 
 const DAY = { day: 'numeric', month: 'long', timeZone: 'UTC' };
-const [english, french] = ['en-GB', 'fr'].map((locale) => new Intl.DateTimeFormat(locale, DAY));
+const formats = {};
+const dayIn = (locale) => (day) => (formats[locale] ??= new Intl.DateTimeFormat(locale, DAY)).format(day);
 // French says "1er mars", and then "2 mars".
-const DAY_IN = { en: english.format, fr: (day) => french.format(day).replace(/^1\b/, '1er') };
+const DAY_IN = { en: dayIn('en-GB'), fr: (day) => dayIn('fr')(day).replace(/^1\b/, '1er') };
 
 const spelt = (params, locale) =>
   Object.fromEntries(
