@@ -9,6 +9,7 @@ export const AUDIT_KINDS = {
       'changed',
       'invited',
       'password_given',
+      'recovered',
       'deactivated',
       'handed_over',
       'reactivated',

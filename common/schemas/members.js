@@ -34,6 +34,7 @@ export const memberDeactivate = z.object({
 export const invitationsCreate = z.object({ memberIds: z.array(id).min(1).max(LIMITS.membersAtOnce) });
 export const firstPasswordsCreate = z.object({ memberIds: z.array(id).min(1).max(LIMITS.passwordsAtOnce) });
 export const profileUpdate = z.object({ locale: locale.optional() });
+export const addressChoice = z.object({ email });
 export const directoryList = listOf({ department: search });
 export const photoUpdate = z.object({ attachmentId: id });
 export const PHOTO = { types: ['image/'], bytes: 10 * MIB };

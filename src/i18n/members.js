@@ -7,7 +7,9 @@ export const members = {
       emptyMessage: 'People who have left show here, with their history.',
       seeActive: 'See active members',
       identity: 'Account',
-      emailHint: 'Changing it signs this member out, and removes a password that they chose.',
+      emailHint: 'A new address applies once this member accepts it, on their Home screen.',
+      proposed: 'This member has yet to accept the address %{email}.',
+      withdrawProposal: 'Withdraw it',
       position: 'Place in the company',
       name: 'Full name',
       role: 'Role',
@@ -67,6 +69,14 @@ export const members = {
       handOverRest: 'Hand over what they hold',
       handedOver: 'Handed over.',
     },
+    addressOffer: {
+      title: 'A new e-mail address for you',
+      message:
+        'An administrator proposes %{email}. Accept it only if it is yours: whoever reads its mail can sign in as you.',
+      accept: 'Accept',
+      decline: 'Decline',
+      chosen: 'You sign in as %{email}.',
+    },
   },
   fr: {
     members: {
@@ -76,7 +86,9 @@ export const members = {
       emptyMessage: 'Les personnes parties apparaissent ici, avec leur historique.',
       seeActive: 'Voir les membres actifs',
       identity: 'Compte',
-      emailHint: 'La modifier déconnecte ce membre et supprime le mot de passe qu’il a choisi.',
+      emailHint: 'Une nouvelle adresse s’applique dès que ce membre l’accepte, depuis son accueil.',
+      proposed: 'Ce membre n’a pas encore accepté l’adresse %{email}.',
+      withdrawProposal: 'La retirer',
       position: 'Poste et rattachement',
       name: 'Nom complet',
       role: 'Rôle',
@@ -138,6 +150,14 @@ export const members = {
       handOver: 'Transmettre',
       handOverRest: 'Transmettre ce que ce membre détient',
       handedOver: 'Transmission effectuée.',
+    },
+    addressOffer: {
+      title: 'Une nouvelle adresse e-mail pour vous',
+      message:
+        'Un administrateur vous propose %{email}. Ne l’acceptez que si elle est à vous : qui lit ses messages peut se connecter à votre place.',
+      accept: 'Accepter',
+      decline: 'Refuser',
+      chosen: 'Vous vous connectez avec %{email}.',
     },
   },
 };

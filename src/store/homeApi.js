@@ -18,5 +18,6 @@ export const homeApi = addEndpoints(
   ({ read, write }) => ({
     home: read('/home'),
     changePassword: write('put', '/me/password'),
+    chooseAddress: write('put', '/me/email'),
   }),
 );

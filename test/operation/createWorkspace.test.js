@@ -6,6 +6,7 @@ import { scratchDatabase } from '../support/database.js';
 import { startMailbox } from '../support/mailbox.js';
 import { runScript, spawnServer } from '../support/process.js';
 import { randomSecret } from '../support/server.js';
+import { until } from '../support/until.js';
 
 const database = await scratchDatabase();
 after(database.drop);
@@ -61,6 +62,33 @@ test('with a mail server the administrator needs no password, and signs in by co
   assertHas(await api.signIn({ workspace: 'Forge', email, code: await mailbox.nextCode(email) }), {
     role: 'admin',
   });
+});
+
+test('the operator gives a way back in to an only administrator, on a running server', async (t) => {
+  await create({ name: 'Tannery' });
+  const api = await shippedServer(t, settings);
+  await api.signIn({ workspace: 'Tannery', email, password });
+  const first = randomSecret();
+  const recover = (address) =>
+    runScript('server/commands/recoverMember.js', {
+      args: ['--workspace=tannery', `--email=${address}`, '--password-stdin'],
+      env: settings,
+      input: first,
+    });
+
+  assertHas(await recover('nobody@example.com'), {
+    code: 1,
+    stderr: 'No active member of this workspace has that e-mail address.\n',
+  });
+  assertHas(await recover(email), { code: 0 });
+  await until(() =>
+    api.get('/me').then(
+      () => false,
+      ({ status }) => status === 401,
+    ),
+  );
+  assertHas(await api.signIn({ workspace: 'Tannery', email, password: first }), { mustChangePassword: true });
+  assertHas((await api.get('/audit')).items[0], { action: 'member.recovered', memberName: 'Alice' });
 });
 
 test('a missing or wrong option is named, with the usage', async () => {

@@ -53,6 +53,7 @@ const EXAMPLES = {
   'POST /tasks': () => ({ parentId: undefined }),
   'PATCH /tasks/:id': () => ({ parentId: undefined, status: 'in_progress' }),
   'PUT /uploads/:id/chunk': () => ({ offset: 0 }),
+  'PUT /me/email': ({ email }) => ({ email }),
   'PUT /me/password': ({ credentials: { password } }) => ({ password, currentPassword: password }),
   'GET /preview-assets/:folder/:file': () => ({ folder: 'page', file: 'main.js' }),
   'GET /workspaces/check': ({ workspace }) => ({ name: workspace.name }),

@@ -11,6 +11,9 @@ const normalised = (password) => password.normalize('NFKC');
 
 export const hashPassword = (password) => hash(normalised(password));
 
+export const firstPassword = async (password) =>
+  password && { passwordHash: await hashPassword(password), mustChangePassword: true };
+
 /** The active member with this `{ id }` or `{ workspaceId, email }`, or null. A transaction locks them. */
 export const findAccount = (where, transaction) =>
   Member.findOne({ where: { ...where, ...ACTIVE }, transaction, lock: transaction?.LOCK.NO_KEY_UPDATE });

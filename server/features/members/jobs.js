@@ -1,7 +1,6 @@
 import { enqueueAll } from '../../core/jobs.js';
 import { runtime } from '../../core/runtime.js';
 import { findAccount } from './accounts.js';
-import { mailSignInChange } from './signInChanges.js';
 
 // They hold no secret: the code that is then mailed is the proof.
 const linksTo = (server, account) => ({
@@ -38,4 +37,4 @@ export async function invite(viewer, members, transaction) {
   await enqueueAll(sendInvitation.name, payloads, transaction);
 }
 
-export const jobs = [sendInvitation, mailSignInChange];
+export const jobs = [sendInvitation];

@@ -12,6 +12,8 @@ export const messages = {
     },
     errors: {
       email_taken: 'Another member already has this e-mail address.',
+      address_not_proposed: 'This address is no longer the one proposed to you.',
+      member_not_found: 'No active member of this workspace has that e-mail address.',
       last_admin: 'The workspace needs an active administrator. Name another one first.',
     },
     invalid: {
@@ -23,15 +25,6 @@ export const messages = {
         'This member has signed in already, and replaces a lost password with “E-mail me a code”.',
     },
     mail: {
-      signInChange: {
-        subject: 'Your sign-in to %{workspace} has been changed',
-        greeting: 'Hello %{name},',
-        password: '%{by} has set a new password for your account at %{workspace} on Cadran.',
-        email:
-          '%{by} has changed the e-mail address of your account at %{workspace} on Cadran to %{email}. You are signed out, and can sign in with a code mailed to that address.',
-        advice:
-          'This lets someone sign in as you, and read your payslips and messages. If you did not ask for it, tell your employer.',
-      },
       invitation: {
         subject: 'Join %{workspace} on Cadran',
         body: 'Hello %{name},\n\n%{inviter} has added you to %{workspace} on Cadran.',
@@ -59,6 +52,8 @@ export const messages = {
     },
     errors: {
       email_taken: 'Un autre membre utilise déjà cette adresse e-mail.',
+      address_not_proposed: 'Cette adresse n’est plus celle qui vous est proposée.',
+      member_not_found: 'Aucun membre actif de cet espace n’a cette adresse e-mail.',
       last_admin: 'L’espace doit garder un administrateur actif. Nommez-en d’abord un autre.',
     },
     invalid: {
@@ -70,15 +65,6 @@ export const messages = {
         'Ce membre s’est déjà connecté. Il remplace un mot de passe perdu avec « Recevoir un code par e-mail ».',
     },
     mail: {
-      signInChange: {
-        subject: 'Vos identifiants pour %{workspace} ont été modifiés',
-        greeting: 'Bonjour %{name},',
-        password: '%{by} a défini un nouveau mot de passe pour votre compte %{workspace} sur Cadran.',
-        email:
-          '%{by} a remplacé l’adresse e-mail de votre compte %{workspace} sur Cadran par %{email}. Vos sessions ont pris fin. Reconnectez-vous avec un code envoyé à cette adresse.',
-        advice:
-          'Cela permet de se connecter à votre place, et de lire vos bulletins de paie et vos messages. Si vous ne l’avez pas demandé, prévenez votre employeur.',
-      },
       invitation: {
         subject: 'Rejoignez %{workspace} sur Cadran',
         body: 'Bonjour %{name},\n\n%{inviter} vous invite à rejoindre %{workspace} sur Cadran.',

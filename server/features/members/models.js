@@ -17,6 +17,7 @@ export const Member = defineModel('members', {
   name: required(TEXT),
   sortName: required(TEXT),
   email: required(TEXT),
+  proposedEmail: optional(TEXT),
   role: required(TEXT),
   department: required(TEXT),
   managerId: optional(UUID),

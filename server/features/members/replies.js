@@ -8,6 +8,7 @@ export const profile = shape({
   userId: id.describe('The account that signs in. Each belongs to one workspace, so it is the same as `id`.'),
   name: string(),
   email: string(),
+  proposedEmail: string().nullable().describe('An address that the member has yet to accept.'),
   role: oneOf(ROLES),
   department: string(),
   managerId: id.nullable(),

@@ -1,4 +1,5 @@
 import {
+  addressChoice,
   firstPasswordsCreate,
   invitationsCreate,
   memberCreate,
@@ -53,11 +54,17 @@ export const routes = [
     handle: ({ viewer, params }) => members.getMember(viewer, params.id),
   }),
   route('PATCH /members/:id', {
-    summary: 'Change a member. A new first password ends their sign-ins',
+    summary:
+      'Change a member. A new first password ends their sign-ins. A new address may have to be accepted by them',
     need: 'members.edit',
     body: memberUpdate,
     reply: member,
     handle: ({ viewer, params, body }) => members.updateMember(viewer, params.id, body),
+  }),
+  route('PUT /me/email', {
+    summary: "Accept one's `proposedEmail` or, by giving one's present address, decline it",
+    body: addressChoice,
+    handle: ({ viewer, body }) => members.chooseAddress(viewer, body),
   }),
   route('GET /members/:id/holdings', {
     summary: 'How much a member holds of each thing that their leaving would affect',

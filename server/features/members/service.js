@@ -5,10 +5,10 @@ import { accessChanged } from '../../core/access/viewers.js';
 import { takeTurn, transact } from '../../core/database/connection.js';
 import { allOf, filtersOf, matching } from '../../core/database/lists.js';
 import { createOnce, pick, update } from '../../core/database/records.js';
-import { invalid } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 import { runtime } from '../../core/runtime.js';
 import { difference, isAChange, recordAudit } from '../audit/service.js';
-import { hashPassword, withSignInsEnded } from './accounts.js';
+import { findAccount, firstPassword, withSignInsEnded } from './accounts.js';
 import { departmentSpellings } from './departments.js';
 import { avatarOf, directory } from './directory.js';
 import { enrol, PROFILE } from './enrolling.js';
@@ -19,17 +19,17 @@ import { Member } from './models.js';
 import { hasColleague } from './newcomers.js';
 import { BY_NAME, namesIn } from './people.js';
 import { members } from './policy.js';
-import { tellOfSignInChange } from './signInChanges.js';
+import { noteSignInChange } from './signInChanges.js';
 
 export const profileOf = (member) => ({
-  ...pick(member, ['id', 'workspaceId', ...PROFILE, 'mustChangePassword']),
+  ...pick(member, ['id', 'workspaceId', ...PROFILE, 'proposedEmail', 'mustChangePassword']),
   userId: member.id,
   locale: member.locale ?? DEFAULT_LOCALE,
   hasPassword: Boolean(member.passwordHash),
 });
 
-// Whoever knows a member's password can sign in as them, so it is given only where no mailed code could serve.
-const takesFirstPassword = (member) => !member.hasSignedIn || !runtime.mailer;
+// Whoever sets a member's password or address can sign in as them. So nobody does once a mailed code can serve.
+const holdsOwnKeys = (member) => member.hasSignedIn && Boolean(runtime.mailer);
 
 async function present(viewer, rows) {
   const nameOf = await namesIn(viewer, rows, ['managerId']);
@@ -42,7 +42,7 @@ async function present(viewer, rows) {
     hasSignedIn: member.hasSignedIn,
     can: {
       invite: Boolean(runtime.mailer) && !member.hasSignedIn && !member.deactivatedAt,
-      setPassword: member.id !== viewer.id && takesFirstPassword(member),
+      setPassword: member.id !== viewer.id && !holdsOwnKeys(member),
       deactivate: !member.deactivatedAt && (member.id !== viewer.id || mayLeave),
       reactivate: Boolean(member.deactivatedAt),
     },
@@ -64,15 +64,12 @@ export async function listMembers(viewer, query) {
 
 export const getMember = async (viewer, id) => presentOne(viewer, await members.find(viewer, id));
 
-const firstPassword = async (password) =>
-  password && { passwordHash: await hashPassword(password), mustChangePassword: true };
-
 async function afterChange(viewer, action, { before, after }, transaction) {
-  const details = difference(before, after, PROFILE);
+  const details = difference(before, after, [...PROFILE, 'proposedEmail']);
   if (after.passwordHash && after.passwordHash !== before.passwordHash) details.passwordSet = true;
   if (action !== 'member.changed' || isAChange(details) || details.passwordSet)
     await recordAudit(viewer, { action, recordId: after.id, memberId: after.id, details }, transaction);
-  await tellOfSignInChange(viewer, { before, after }, transaction);
+  await noteSignInChange(viewer, { before, after }, transaction);
   const memberIds = [after.id, before.managerId, after.managerId].filter(Boolean);
   await accessChanged({ workspaceId: viewer.workspaceId, memberIds }, transaction);
   members.announce(after, transaction);
@@ -117,26 +114,36 @@ async function change(viewer, id, action, changesTo, follow) {
   return presentOne(viewer, member);
 }
 
-// The old address may have been someone else's, who could sign in with a mailed code and choose a password.
-const withOldAddressShutOut = (member) => ({
-  ...withSignInsEnded(member),
-  ...(!member.mustChangePassword && { passwordHash: null }),
-});
+async function addressChanges(viewer, member, email, transaction) {
+  const isOwn = member.id === viewer.id;
+  if (isOwn || email === member.email || !holdsOwnKeys(member)) return { email, proposedEmail: null };
+  const [taken] = await members.all(viewer, { where: { email }, attributes: ['id'], transaction });
+  if (taken) throw conflict('email_taken', 'email');
+  return { proposedEmail: email };
+}
 
-export async function updateMember(viewer, id, { password, ...profile }) {
+export async function updateMember(viewer, id, { password, email, ...profile }) {
   // One's own password is changed where the current one is asked for.
   if (password && id === viewer.id) throw invalid('password', 'invalid.ownPassword');
   const secret = await firstPassword(password);
-  const movesMail = ({ email }) => runtime.mailer && id !== viewer.id && (profile.email ?? email) !== email;
-  return change(viewer, id, 'member.changed', (member) => {
-    if (secret && !takesFirstPassword(member)) throw invalid('password', 'invalid.theirPassword');
+  return change(viewer, id, 'member.changed', async (member, transaction) => {
+    if (secret && holdsOwnKeys(member)) throw invalid('password', 'invalid.theirPassword');
     return {
       ...profile,
-      ...(movesMail(member) && withOldAddressShutOut(member)),
+      ...(email && (await addressChanges(viewer, member, email, transaction))),
       ...(secret && { ...secret, ...withSignInsEnded(member) }),
     };
   });
 }
+
+/** Takes the address that was proposed to the viewer or, given their present one, declines it. */
+export const chooseAddress = (viewer, { email }) =>
+  transact(async (transaction) => {
+    const before = await findAccount({ id: viewer.id }, transaction);
+    if (![before?.email, before?.proposedEmail].includes(email)) throw conflict('address_not_proposed');
+    const after = await update(Member, before, { email, proposedEmail: null }, transaction);
+    await afterChange(viewer, 'member.changed', { before, after }, transaction);
+  });
 
 /** For someone who is deactivated already, it only hands over what they still hold. */
 export const deactivateMember = (viewer, id, { heirId } = {}) =>

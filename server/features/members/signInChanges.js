@@ -1,31 +1,14 @@
-// Whoever sets a member's password or address can sign in as them. So the member is told, in ways that no route undoes.
+// With no mail, an administrator replaces a lost password, and could sign in with it. No route hides that they did.
 import { DAY, ms } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
 import { insert, newRecord, update } from '../../core/database/records.js';
-import { enqueue } from '../../core/jobs.js';
-import { runtime } from '../../core/runtime.js';
 import { Member, SignInChange } from './models.js';
 import { signInChange } from './replies.js';
 
 const SHOWN_FOR = 30 * DAY;
 const AT_HOME_FOR = 7 * DAY;
 
-export const mailSignInChange = {
-  name: 'mailSignInChange',
-  async run({ to, locale, changed, words }) {
-    const t = runtime.translators[locale];
-    const paragraphs = [
-      t('mail.signInChange.greeting', words),
-      changed !== 'email' && t('mail.signInChange.password', words),
-      changed !== 'password' && t('mail.signInChange.email', words),
-      t('mail.signInChange.advice'),
-    ];
-    const text = paragraphs.filter(Boolean).join('\n\n');
-    await runtime.mailer.send({ to, subject: t('mail.signInChange.subject', words), text });
-  },
-};
-
-export async function tellOfSignInChange(viewer, { before, after }, transaction) {
+export async function noteSignInChange(viewer, { before, after }, transaction) {
   const password = after.passwordHash && after.passwordHash !== before.passwordHash;
   const email = after.email !== before.email;
   if (!before.hasSignedIn || after.id === viewer.id || !(password || email)) return;
@@ -33,13 +16,6 @@ export async function tellOfSignInChange(viewer, { before, after }, transaction)
   const row = { ...newRecord(viewer), memberId: after.id, byName: viewer.name, changed };
   await insert(SignInChange, row, { transaction });
   await update(Member, after, { signInChangedAt: row.createdAt }, transaction);
-  if (!runtime.mailer) return;
-  const words = { name: before.name, by: viewer.name, email: after.email, workspace: viewer.workspace.name };
-  await enqueue(
-    mailSignInChange.name,
-    { to: before.email, locale: before.locale, changed, words },
-    transaction,
-  );
 }
 
 export const signInChangesOf = (viewer) =>

@@ -15,6 +15,7 @@ export const AUDIT_FIELDS = {
   name: text,
   title: text,
   email: text,
+  proposedEmail: text,
   role: (role, { t }) => t(`roles.${role}`),
   department: text,
   managerId: person,

@@ -17,6 +17,7 @@ import { Bell } from '../notifications/Bell.js';
 import { badgeText } from '../notifications/useUnread.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
+import { AddressOffer } from '../settings/AddressOffer.js';
 import { SignInChanges } from '../settings/SignInChanges.js';
 import { Appear } from './Appear.js';
 import { MeetingsToday } from './MeetingsToday.js';
@@ -102,6 +103,7 @@ export function HomeScreen({ navigation }) {
           <Later>
             <Appear>
               {data.signInChanges?.length > 0 && <SignInChanges changes={data.signInChanges} />}
+              {Boolean(me.proposedEmail) && <AddressOffer me={me} />}
               <SetupOffer />
               <RefusedPunches entries={sheet?.entries} />
               {sheet && <ReminderOffer sheet={sheet} />}

@@ -30,8 +30,9 @@ function EditForm({ member }) {
     editing: true,
     // Only what changed is sent, so two administrators who edit different fields both keep their change.
     async submit(input, { original }) {
-      await send(membersApi.changeMember, { ...changesIn(input, shape.toInput(original)), id: member.id });
-      goBack(t('members.saved'));
+      const changes = changesIn(input, shape.toInput(original));
+      const { proposedEmail: email } = await send(membersApi.changeMember, { ...changes, id: member.id });
+      goBack(changes.email && email ? t('members.proposed', { email }) : t('members.saved'));
     },
   });
 
@@ -62,6 +63,17 @@ function Reactivation({ member }) {
   );
 }
 
+function ProposedAddress({ member: { id, email, proposedEmail } }) {
+  const t = useT();
+  const send = useSend();
+  const withdraw = useAction(() => send(membersApi.changeMember, { id, email }));
+  return (
+    <Notice message={t('members.proposed', { email: proposedEmail })}>
+      <Button look="outlined" label={t('members.withdrawProposal')} {...withdraw} />
+    </Notice>
+  );
+}
+
 export function MemberScreen({ route }) {
   const t = useT();
   const may = useMay();
@@ -74,6 +86,7 @@ export function MemberScreen({ route }) {
         <>
           {member.can.reactivate && <Reactivation member={member} />}
           {member.active && !member.hasSignedIn && <NotSignedIn member={member} />}
+          {Boolean(member.proposedEmail) && <ProposedAddress member={member} />}
           <EditForm member={member} />
           <Card rows>
             <LinkRow to="MemberShifts" params={{ memberId: id }} icon="timetable" title={t('shifts.title')} />
