@@ -43,7 +43,7 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
     icon: 'magnify',
     title: t('common.noMatch'),
     message: t('common.noMatchHint'),
-    action: unfilter,
+    action: unfilter && { look: 'outlined', ...unfilter },
   };
   // What others fill, its reader can only look for again.
   const checkAgain = empty?.awaited && {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useList } from '../hooks/useData.js';
+import { useSearch } from '../hooks/useSearch.js';
 import { useT } from '../hooks/useT.js';
 import { dotted } from '../utils/text.js';
 import { Avatar } from './Avatar.js';
@@ -42,7 +43,7 @@ export function PickDialog({
   onClose,
 }) {
   const t = useT();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [chosen, setChosen] = useState(value);
   const isOffered = ({ id }) => !except.includes(id);
   const fetched = useList(endpoint, { ...filter, q });
@@ -86,11 +87,12 @@ export function PickDialog({
         several && { label: t('common.chooseCount', { count: chosen.length }), onPress: () => onPick(chosen) }
       }
     >
-      <SearchField label={t(kind.search)} onSearch={setQ} />
+      <SearchField label={t(kind.search)} {...searching} />
       <PagedList
         list={list}
         filtered={q}
-        empty={{ icon: kind.icon, title: t('common.nothingToChoose') }}
+        unfilter={unsearch}
+        empty={{ icon: kind.icon, title: t('common.nothingToChoose'), awaited: true }}
         renderItem={(record) => (record.id === pinned?.id ? null : rowOf(record))}
         ListHeaderComponent={pinned ? rowOf(pinned) : everyone || null}
       />

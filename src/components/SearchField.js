@@ -1,5 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/themes.js';
@@ -10,7 +10,7 @@ import { Icon } from './Icon.js';
 const PAUSE_MS = 200;
 
 /** Calls `onSearch` with the words, or with nothing, once typing pauses. */
-export function SearchField({ label, initial = '', autoFocus, onSearch }) {
+export function SearchField({ ref, label, initial = '', autoFocus, onSearch }) {
   const t = useT();
   const { colors, fonts } = useTheme();
   const input = useRef();
@@ -27,6 +27,8 @@ export function SearchField({ label, initial = '', autoFocus, onSearch }) {
     setTyped('');
     input.current.focus();
   }
+
+  useImperativeHandle(ref, () => ({ clear }));
 
   const borderColor = focused ? colors.primary : colors.outline;
   return (

@@ -14,6 +14,7 @@ export const directory = {
       choosePhoto: 'Choose a photo',
       removePhoto: 'Remove the photo',
       department: 'Department',
+      allDepartments: 'Look in every department',
     },
   },
   fr: {
@@ -31,6 +32,7 @@ export const directory = {
       choosePhoto: 'Choisir une photo',
       removePhoto: 'Retirer la photo',
       department: 'Service',
+      allDepartments: 'Chercher dans tous les services',
     },
   },
 };

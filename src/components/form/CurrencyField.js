@@ -4,6 +4,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useMe } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useLanguage, useT } from '../../hooks/useT.js';
 import { capitalised, dotted } from '../../utils/text.js';
 import { Dialog } from '../Dialog.js';
@@ -34,17 +35,18 @@ const currenciesIn = lruMemoize((language, own) =>
 
 function CurrencyDialog({ title, value, onPick, onClose }) {
   const t = useT();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const words = folded(q ?? '').split(/\s+/);
   const items = currenciesIn(useLanguage(), useMe().workspace.currency).filter(({ id, name }) =>
     words.every((word) => folded(`${id} ${name}`).includes(word)),
   );
   return (
     <Dialog tall title={title} onClose={onClose}>
-      <SearchField label={t('common.searchCurrencies')} onSearch={setQ} />
+      <SearchField label={t('common.searchCurrencies')} {...searching} />
       <PagedList
         list={{ data: items, items }}
         filtered={q}
+        unfilter={unsearch}
         renderItem={({ id, name }) => (
           <Row
             title={id}

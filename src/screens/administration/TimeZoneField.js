@@ -11,6 +11,7 @@ import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { cityOf, dotted } from '../../utils/text.js';
 
@@ -19,7 +20,7 @@ const byCity = (a, b) => (cityOf(a) < cityOf(b) ? -1 : 1);
 function ZoneDialog({ title, value, onPick, onClose }) {
   const t = useT();
   const now = useNow();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [zones] = useState(() => [...new Set([value, ...zonesInUse().sort(byCity)])]);
   // Someone who doesn't know which city names their zone knows what time it is.
   const items = zones
@@ -27,10 +28,11 @@ function ZoneDialog({ title, value, onPick, onClose }) {
     .filter(({ id, time }) => holdsWords(`${id} ${time}`, q ?? ''));
   return (
     <Dialog tall title={title} onClose={onClose}>
-      <SearchField label={t('workspaceSettings.searchZones')} onSearch={setQ} />
+      <SearchField label={t('workspaceSettings.searchZones')} {...searching} />
       <PagedList
         list={{ data: items, items }}
         filtered={q}
+        unfilter={unsearch}
         renderItem={({ id, time }) => (
           <Row
             title={cityOf(id)}

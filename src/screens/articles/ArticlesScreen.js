@@ -10,6 +10,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { useArticles, useCategories } from './useArticles.js';
 
@@ -33,7 +34,7 @@ export function ArticlesScreen({ navigation: { navigate } }) {
   const t = useT();
   const may = useMay();
   const categories = useCategories();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [chosen, choose] = useState();
   const category = categories.find((name) => name === chosen);
   const add = may('articles.edit') && {
@@ -51,7 +52,7 @@ export function ArticlesScreen({ navigation: { navigate } }) {
       list={useArticles({ q, category })}
       add={add}
       filtered={q || category}
-      unfilter={category && { label: t('articles.searchAll'), onPress: () => choose() }}
+      unfilter={category ? { label: t('articles.searchAll'), onPress: () => choose() } : unsearch}
       renderItem={(article) => (
         <ArticleCard article={article} onPress={() => navigate('Article', { id: article.id })} />
       )}
@@ -64,7 +65,7 @@ export function ArticlesScreen({ navigation: { navigate } }) {
       }}
       header={
         <>
-          <SearchField label={t('articles.search')} onSearch={setQ} />
+          <SearchField label={t('articles.search')} {...searching} />
           {(categories.length > 1 || Boolean(category)) && (
             <ScrollView
               horizontal

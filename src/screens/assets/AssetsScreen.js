@@ -1,6 +1,5 @@
 import { dateIn } from '@cadran/common/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge.js';
 import { IconButton } from '../../components/Button.js';
@@ -16,6 +15,7 @@ import { useList } from '../../hooks/useData.js';
 import { useFilters } from '../../hooks/useFilters.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { assetsApi } from '../../store/assetsApi.js';
 import { directoryApi } from '../../store/directoryApi.js';
@@ -80,7 +80,7 @@ export function MyAssetsScreen({ navigation }) {
 export function AssetsScreen({ navigation, route }) {
   const t = useT();
   const may = useMay();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const people = { endpoint: directoryApi.directory, first: useMe() };
   const { query, unfilter, controls } = useFilters([
     { name: 'status', label: t('tasks.status'), options: optionsOf('asset', t), several: true },
@@ -93,7 +93,7 @@ export function AssetsScreen({ navigation, route }) {
 
   return (
     <ListPage
-      {...{ add, unfilter }}
+      add={add}
       aside={
         add && (
           <IconButton
@@ -107,6 +107,7 @@ export function AssetsScreen({ navigation, route }) {
       title={t(route.name === 'Assets' ? 'assets.title' : 'assets.team')}
       list={useList(assetsApi.assets, { ...query, q })}
       filtered={q || unfilter}
+      unfilter={unfilter || unsearch}
       renderItem={(asset) => <AssetCard asset={asset} />}
       empty={{
         icon: 'devices',
@@ -117,7 +118,7 @@ export function AssetsScreen({ navigation, route }) {
       }}
       header={
         <View>
-          <SearchField label={t('assets.search')} onSearch={setQ} />
+          <SearchField label={t('assets.search')} {...searching} />
           <Filters {...controls} />
         </View>
       }

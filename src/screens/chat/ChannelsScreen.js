@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -8,6 +7,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useList } from '../../hooks/useData.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { chatApi } from '../../store/chatApi.js';
 import { dotted } from '../../utils/text.js';
@@ -36,15 +36,16 @@ function Channel({ channel: { id, name, memberCount, joined }, navigate }) {
 export function ChannelsScreen({ navigation: { navigate } }) {
   const t = useT();
   const may = useMay();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const add = may('chat.edit') && { label: t('chat.newChannel'), onPress: () => navigate('NewChannel') };
   return (
     <ListPage
       title={t('chat.openChannels')}
       list={useList(chatApi.channels, { q }, { afresh: true })}
       filtered={q}
+      unfilter={unsearch}
       add={add}
-      header={<SearchField label={t('chat.channelName')} onSearch={setQ} />}
+      header={<SearchField label={t('chat.channelName')} {...searching} />}
       renderItem={(channel) => <Channel {...{ channel, navigate }} />}
       empty={{ icon: 'pound', title: t('chat.noChannels'), message: t('chat.noChannelsHint'), action: add }}
     />

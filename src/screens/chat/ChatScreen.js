@@ -8,6 +8,7 @@ import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { UNREACHABLE } from '../../services/http.js';
 import { byActivity } from '../../store/chat/summaries.js';
@@ -42,7 +43,7 @@ export function ChatScreen({ navigation: { navigate } }) {
   const t = useT();
   const may = useMay();
   const today = useToday();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [dialog, setDialog] = useState(null);
   const message = useMessageMember();
   const close = () => setDialog(null);
@@ -72,10 +73,11 @@ export function ChatScreen({ navigation: { navigate } }) {
         title={t('chat.title')}
         list={useConversations(q)}
         filtered={q}
+        unfilter={unsearch}
         add={add}
         header={
           <>
-            <SearchField label={t('chat.search')} onSearch={setQ} />
+            <SearchField label={t('chat.search')} {...searching} />
             <RefusedItems module="chat" />
           </>
         }

@@ -6,6 +6,7 @@ import { Filters } from '../../components/Filters.js';
 import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useData, useList } from '../../hooks/useData.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
 import { ColleagueRow } from './ColleagueRow.js';
@@ -25,7 +26,7 @@ function useColleagues(q, department) {
 
 export function DirectoryScreen() {
   const t = useT();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [view, setView] = useState({ department: [] });
   const [department] = view.department;
   const { departments = [] } = useData(directoryApi.departments).data ?? {};
@@ -40,15 +41,20 @@ export function DirectoryScreen() {
       title={t('directory.title')}
       list={useColleagues(q, department)}
       filtered={q || department}
+      unfilter={
+        department
+          ? { label: t('directory.allDepartments'), onPress: () => setView({ department: [] }) }
+          : unsearch
+      }
       renderItem={(colleague) => (
         <Card rows>
           <ColleagueRow colleague={colleague} />
         </Card>
       )}
-      empty={{ icon: 'account-group-outline', title: t('directory.empty') }}
+      empty={{ icon: 'account-group-outline', title: t('directory.empty'), awaited: true }}
       header={
         <>
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
           {filter.options.length > 0 && <Filters filters={[filter]} view={view} onChange={setView} />}
         </>
       }

@@ -12,6 +12,7 @@ import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { expensesApi } from '../../store/expensesApi.js';
 import { QueueLink } from '../approvals/QueueLink.js';
@@ -47,7 +48,7 @@ export function ExpensesScreen({ navigation }) {
   const me = useMe();
   const may = useMay();
   const today = useToday();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [exporting, setExporting] = useState(false);
   const { query: filtered, unfilter, ...filters } = useExpenseView();
   const query = { ...filtered, q };
@@ -61,9 +62,10 @@ export function ExpensesScreen({ navigation }) {
   return (
     <>
       <ListPage
-        {...{ list, add, unfilter }}
+        {...{ list, add }}
         title={t('expenses.title')}
         filtered={q || unfilter}
+        unfilter={unfilter || unsearch}
         renderItem={(expense) => <ExpenseCard expense={expense} named={expense.memberId !== me.id} />}
         aside={
           list.items.length > 0 && (
@@ -85,7 +87,7 @@ export function ExpensesScreen({ navigation }) {
           <>
             <QueueLink module="expenses" requestType="expense" />
             <View style={styles.controls}>
-              <SearchField label={t('expenses.search')} onSearch={setQ} />
+              <SearchField label={t('expenses.search')} {...searching} />
               <Filters {...filters} />
             </View>
             <UnsentExpenses />

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { filesApi, uploadInto } from '../../store/filesApi.js';
 import { useSeen } from '../notifications/useSeen.js';
@@ -25,7 +26,7 @@ export function FilesScreen({ navigation, route }) {
   const t = useT();
   const may = useMay();
   const id = route.params?.id;
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [adding, setAdding] = useState(null);
   const { data: folder } = useData(filesApi.file, { id }, { skip: !id });
   const list = useList(filesApi.files, { parentId: id, q });
@@ -83,6 +84,7 @@ export function FilesScreen({ navigation, route }) {
         title={folder?.name ?? t('files.title')}
         aside={aside && <IconButton {...aside} />}
         filtered={q}
+        unfilter={unsearch}
         {...(isFilling && list.data && { ListEmptyComponent: null })}
         empty={{
           icon: 'folder-open-outline',
@@ -93,7 +95,7 @@ export function FilesScreen({ navigation, route }) {
         header={
           <>
             {folder && <Breadcrumbs folder={folder} onOpen={open} />}
-            <SearchField label={t(id ? 'files.searchHere' : 'files.search')} onSearch={setQ} />
+            <SearchField label={t(id ? 'files.searchHere' : 'files.search')} {...searching} />
             {folder && <FolderNotice folder={folder} />}
             <Uploads group={group} />
           </>

@@ -13,6 +13,7 @@ import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { invoicesApi } from '../../store/invoicesApi.js';
 import { ExportButton } from './ExportButton.js';
@@ -48,7 +49,7 @@ export function InvoicesScreen({ navigation, route }) {
   const t = useT();
   const may = useMay();
   const standingOf = useStanding();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [status, setStatus] = useState(route.params?.status ?? '');
   const list = useList(invoicesApi.invoices, { q, status: status || undefined });
   const totals = useData(invoicesApi.invoiceTotals);
@@ -66,7 +67,7 @@ export function InvoicesScreen({ navigation, route }) {
       aside={!isBare && <ExportButton />}
       list={{ ...list, refetch: () => Promise.all([list.refetch(), totals.refetch()]) }}
       filtered={q || status}
-      unfilter={status ? { label: t('invoices.showAll'), onPress: () => setStatus('') } : undefined}
+      unfilter={status ? { label: t('invoices.showAll'), onPress: () => setStatus('') } : unsearch}
       renderItem={(invoice) => (
         <InvoiceCard
           invoice={invoice}
@@ -85,7 +86,7 @@ export function InvoicesScreen({ navigation, route }) {
           <>
             {totals.data && <Owed totals={totals.data.items} status={status} onStatus={setStatus} />}
             <View style={styles.controls}>
-              <SearchField label={t('invoices.search')} onSearch={setQ} />
+              <SearchField label={t('invoices.search')} {...searching} />
               <ScrollView
                 horizontal
                 showsHorizontalScrollIndicator={false}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
@@ -7,6 +6,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
 import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { leaveApi } from '../../store/leaveApi.js';
 import { dotted } from '../../utils/text.js';
@@ -16,7 +16,7 @@ export function LeaveBalancesScreen({ navigation }) {
   const t = useT();
   const format = useFormat();
   const types = useLeaveWords().typeOptions();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
 
   const renderMember = ({ id, name, daysLeft }) => (
     <Card rows>
@@ -37,10 +37,11 @@ export function LeaveBalancesScreen({ navigation }) {
       title={t('leave.balances.title')}
       list={useList(leaveApi.leaveMembers, { q })}
       filtered
+      unfilter={unsearch}
       renderItem={renderMember}
       header={
         <>
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
           <Text tone="grey">{t('leave.balances.explanation')}</Text>
         </>
       }

@@ -15,6 +15,7 @@ import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { meetingsApi } from '../../store/meetingsApi.js';
 import { answerOf, tallyOf } from './answers.js';
@@ -60,7 +61,7 @@ export function MeetingsScreen({ navigation }) {
   const today = useToday();
   const { timeZone } = useMe().workspace;
   const [when, setWhen] = useState('upcoming');
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const list = useList(meetingsApi.meetings, { when, q });
   const add = may('meetings.edit') && {
     label: t('meetings.new'),
@@ -87,6 +88,7 @@ export function MeetingsScreen({ navigation }) {
       {...{ add, list, renderItem }}
       title={t('meetings.title')}
       filtered={q}
+      unfilter={unsearch}
       empty={{
         icon: 'calendar-account-outline',
         title: t(`meetings.emptyTitle.${when}`),
@@ -95,7 +97,7 @@ export function MeetingsScreen({ navigation }) {
       }}
       header={
         <View style={styles.controls}>
-          <SearchField label={t('meetings.search')} onSearch={setQ} />
+          <SearchField label={t('meetings.search')} {...searching} />
           <Chips
             label={t('meetings.title')}
             options={MEETING_TIMES.map((value) => ({ value, label: t(`meetings.times.${value}`) }))}

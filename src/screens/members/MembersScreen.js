@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { Text } from '../../components/Text.js';
 import { useList } from '../../hooks/useData.js';
 import { useMe } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { AWAITED, membersApi } from '../../store/membersApi.js';
 import { dotted } from '../../utils/text.js';
@@ -19,7 +20,7 @@ const MEMBER_VIEWS = { active: { active: true }, awaited: AWAITED, deactivated: 
 export function MembersScreen({ navigation, route }) {
   const t = useT();
   const { sendsMail } = useMe().workspace;
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [view, setView] = useState(route.params?.show === 'awaited' ? 'awaited' : 'active');
   const list = useList(membersApi.members, { q, ...MEMBER_VIEWS[view] });
   const options = Object.keys(MEMBER_VIEWS).map((value) => ({ value, label: t(`members.views.${value}`) }));
@@ -49,6 +50,7 @@ export function MembersScreen({ navigation, route }) {
       title={t('members.title')}
       list={list}
       filtered={q}
+      unfilter={unsearch}
       aside={
         <IconButton
           icon="file-upload-outline"
@@ -67,7 +69,7 @@ export function MembersScreen({ navigation, route }) {
       }}
       header={
         <>
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
           <Chips label={t('members.title')} options={options} value={view} onChange={setView} />
           {!q && list.items.some(awaited ? isAwaited : isLockedOut) && <WaysIn />}
         </>

@@ -11,6 +11,7 @@ import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
 import { showToast } from '../../components/Toasts.js';
 import { useList, useSend } from '../../hooks/useData.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { payslipsApi } from '../../store/payslipsApi.js';
 import { dotted } from '../../utils/text.js';
@@ -61,7 +62,7 @@ function Publication({ payslip, onReplace }) {
 export function PublishedPayslipsScreen({ navigation }) {
   const t = useT();
   const period = usePeriod();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [shown, setShown] = useState('published');
   const publishFor = (memberId) =>
     navigation.navigate('NewPayslip', { period, ...(memberId && { memberId }) });
@@ -116,10 +117,11 @@ export function PublishedPayslipsScreen({ navigation }) {
       }
       title={t('payslips.published')}
       filtered={q}
+      unfilter={unsearch}
       header={
         <>
           <PeriodPicker value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
           <Chips
             label={t('payslips.title')}
             options={[

@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useList } from '../../hooks/useData.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { workApi } from '../../store/workApi.js';
 import { UNFINISHED } from '../tasks/choices.js';
@@ -16,7 +17,7 @@ import { Meters } from './Meters.js';
 export function ProjectsScreen({ navigation }) {
   const t = useT();
   const may = useMay();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [status, setStatus] = useState(UNFINISHED);
   const add = may('projects.edit') && {
     label: t('projects.new'),
@@ -59,12 +60,13 @@ export function ProjectsScreen({ navigation }) {
       title={t('projects.title')}
       list={useList(workApi.projects, { q, status })}
       filtered={q}
+      unfilter={unsearch}
       add={add}
       renderItem={renderProject}
       empty={{ icon: 'briefcase-outline', ...empty }}
       header={
         <>
-          <SearchField label={t('projects.search')} onSearch={setQ} />
+          <SearchField label={t('projects.search')} {...searching} />
           <Chips label={t('tasks.status')} options={options} value={status} onChange={setStatus} />
         </>
       }

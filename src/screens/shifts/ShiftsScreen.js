@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
@@ -6,6 +5,7 @@ import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useList } from '../../hooks/useData.js';
 import { useToday } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { shiftsApi } from '../../store/shiftsApi.js';
 import { dotted } from '../../utils/text.js';
@@ -15,7 +15,7 @@ export function ShiftsScreen({ navigation }) {
   const t = useT();
   const today = useToday();
   const wordsFor = useShiftWords();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
 
   function lineFor(shift) {
     const { pattern, period } = wordsFor(shift);
@@ -38,8 +38,9 @@ export function ShiftsScreen({ navigation }) {
       title={t('shifts.title')}
       list={useList(shiftsApi.roster, { q })}
       filtered
+      unfilter={unsearch}
       add={{ label: t('shifts.set'), onPress: () => navigation.navigate('SetShift') }}
-      header={<SearchField label={t('common.searchPeople')} onSearch={setQ} />}
+      header={<SearchField label={t('common.searchPeople')} {...searching} />}
       renderItem={renderMember}
     />
   );

@@ -1,4 +1,5 @@
 import { TASK_STATUSES } from '@cadran/common/work/tasks.js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -75,6 +76,7 @@ function ColumnHead({ status, count, chosen, onPress }) {
 export function Board({ board, add, status, onStatus }) {
   const t = useT();
   const today = useToday();
+  const { navigate } = useNavigation();
   const { Pager } = usePlatform();
   const { columns } = board;
   const [first] = useState(columns.find(({ count }) => count > 0)?.status);
@@ -84,6 +86,12 @@ export function Board({ board, add, status, onStatus }) {
   );
   const paged = !useLayout().isWide;
 
+  const addTo = (column) => ({
+    look: 'outlined',
+    label: t('tasks.addHere'),
+    onPress: () => navigate('NewTask', { status: column.status }),
+  });
+
   const lists = columns.map((column) => (
     <View key={column.status} style={styles.fill}>
       <CardList
@@ -92,7 +100,12 @@ export function Board({ board, add, status, onStatus }) {
         tight={!paged}
         ListHeaderComponent={<RefusedItems module="tasks" spaced />}
         renderItem={(task) => <TaskCard task={task} today={today} Foot={Moves} />}
-        empty={{ icon: 'tray-remove', title: t('tasks.emptyColumn') }}
+        empty={{
+          icon: 'tray-remove',
+          title: t('tasks.emptyColumn'),
+          action: add && addTo(column),
+          awaited: true,
+        }}
       />
     </View>
   ));

@@ -38,15 +38,16 @@ export function NewTaskScreen({ route }) {
   const t = useT();
   const dispatch = useDispatch();
   const goBack = useGoBack();
-  const task = useBlankTask(route.params?.projectId);
+  const { projectId, status = 'todo' } = route.params ?? {};
+  const task = useBlankTask(projectId);
   const form = useForm({
-    draft: `task in ${route.params?.projectId ?? 'no project'}`,
+    draft: `task in ${projectId ?? 'no project'}`,
     schema: taskCreate,
     defaults: valuesOf(task),
     toInput,
     async submit(input, { id, values }) {
       const names = { assigneeName: values.assigneeId[0].name, projectName: values.projectId[0]?.name };
-      await dispatch(addTask(id, input, names));
+      await dispatch(addTask(id, { ...input, status }, names));
       goBack(t('tasks.added'));
     },
   });

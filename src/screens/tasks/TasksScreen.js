@@ -10,6 +10,7 @@ import { RefusedItems } from '../../components/RefusedItems.js';
 import { SearchField } from '../../components/SearchField.js';
 import { BOARD_WIDTH, PAGE_WIDTH, SPACE } from '../../constants/themes.js';
 import { useMay } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { changeTaskView, NO_FILTERS, selectTaskView } from '../../store/taskView.js';
 import { queryOf } from '../../utils/filters.js';
@@ -28,7 +29,7 @@ export function TasksScreen({ navigation }) {
   const may = useMay();
   const dispatch = useDispatch();
   const view = useSelector(selectTaskView);
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [column, setColumn] = useState();
   const board = useBoard(useMemo(() => ({ ...queryOf(view), q }), [view, q]));
   const sections = useSections(board);
@@ -52,7 +53,7 @@ export function TasksScreen({ navigation }) {
     >
       <View style={[styles.controls, isBoard && styles.broad]}>
         <View style={styles.spaced}>
-          <SearchField label={t('tasks.search')} onSearch={setQ} />
+          <SearchField label={t('tasks.search')} {...searching} />
           {board.data?.partial && <Notice message={t('tasks.savedOnly')} />}
         </View>
         <Filters filters={useTaskFilters()} view={view} onChange={change} />
@@ -62,8 +63,9 @@ export function TasksScreen({ navigation }) {
       ) : (
         <CardList
           {...sections}
-          {...{ add, unfilter }}
+          add={add}
           filtered={q || unfilter}
+          unfilter={unfilter || unsearch}
           ListHeaderComponent={<RefusedItems module="tasks" spaced />}
           empty={{
             icon: 'checkbox-marked-circle-outline',

@@ -10,6 +10,7 @@ import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
 import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
 import { useLeaveWords } from '../leave/useLeaveWords.js';
@@ -21,7 +22,7 @@ export function TeamTodayScreen({ navigation }) {
   const format = useFormat();
   const words = useLeaveWords();
   const offline = useSelector((state) => !state.status.online);
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const [group, setGroup] = useState();
   const list = useList(attendanceApi.presence, { q, group });
   // The tiles stay in place while a filter loads.
@@ -61,6 +62,7 @@ export function TeamTodayScreen({ navigation }) {
       title={t('team.todayTitle')}
       list={list}
       filtered
+      unfilter={unsearch}
       renderItem={renderMember}
       header={
         <>
@@ -68,7 +70,7 @@ export function TeamTodayScreen({ navigation }) {
             <Notice tone="orange" message={t('team.asOf', { moment: format.moment(list.data.asOf) })} />
           )}
           <Figures figures={figures} />
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
         </>
       }
     />

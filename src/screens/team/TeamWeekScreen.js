@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
 import { Marks } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
@@ -11,6 +10,7 @@ import { WeekStrip } from '../../components/WeekStrip.js';
 import { useList } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { useWeek } from '../../hooks/useWeek.js';
 import { attendanceApi } from '../../store/attendanceApi.js';
@@ -22,7 +22,7 @@ export function TeamWeekScreen({ navigation }) {
   const format = useFormat();
   const today = useToday();
   const week = useWeek();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
 
   function renderMember({ id, name, department, days, totalHours }) {
     const open = () => navigation.navigate('Attendance', { memberId: id, date: week.from });
@@ -58,11 +58,12 @@ export function TeamWeekScreen({ navigation }) {
       title={t('team.weekTitle')}
       list={useList(attendanceApi.teamWeeks, { date: week.from, q, limit: CARDS_A_PAGE })}
       filtered
+      unfilter={unsearch}
       renderItem={renderMember}
       header={
         <>
           <WeekBanner week={week} />
-          <SearchField label={t('common.searchPeople')} onSearch={setQ} />
+          <SearchField label={t('common.searchPeople')} {...searching} />
         </>
       }
     />

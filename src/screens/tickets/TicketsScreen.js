@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Filters } from '../../components/Filters.js';
 import { ListPage } from '../../components/Page.js';
@@ -9,6 +8,7 @@ import { SPACE } from '../../constants/themes.js';
 import { useList } from '../../hooks/useData.js';
 import { useFilters } from '../../hooks/useFilters.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
+import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { directoryApi } from '../../store/directoryApi.js';
 import { ticketsApi } from '../../store/ticketsApi.js';
@@ -18,7 +18,7 @@ import { TicketCard } from './TicketCard.js';
 export function TicketsScreen({ navigation }) {
   const t = useT();
   const may = useMay();
-  const [q, setQ] = useState();
+  const { q, unsearch, searching } = useSearch();
   const people = { endpoint: directoryApi.directory, first: useMe() };
   const { query, unfilter, controls } = useFilters([
     { name: 'status', label: t('tasks.status'), options: optionsOf('ticket', t), several: true },
@@ -33,10 +33,11 @@ export function TicketsScreen({ navigation }) {
 
   return (
     <ListPage
-      {...{ add, unfilter }}
+      add={add}
       title={t('tickets.title')}
       list={useList(ticketsApi.tickets, { ...query, q })}
       filtered={q || unfilter}
+      unfilter={unfilter || unsearch}
       renderItem={(ticket) => <TicketCard ticket={ticket} />}
       empty={{
         icon: 'lifebuoy',
@@ -47,7 +48,7 @@ export function TicketsScreen({ navigation }) {
       header={
         <>
           <View style={styles.controls}>
-            <SearchField label={t('tickets.search')} onSearch={setQ} />
+            <SearchField label={t('tickets.search')} {...searching} />
             <Filters {...controls} />
           </View>
           <RefusedItems module="tickets" />
