@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS, SHADOW, SPACE, TOUCH } from '../constants/themes.js';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const ABOVE_ADD_BUTTON = 140;
+const ABOVE_FOOT_BAR = 76;
 
 let offer = null;
 let waiting = null;
@@ -46,11 +48,12 @@ export function showToast(message, type = 'success', action) {
 
 function Snackbar({ type, text1, isVisible, props: { action } }) {
   const { colors } = useTheme();
+  const { isWide } = useLayout();
   return (
     <View
       role="status"
       aria-hidden={!isVisible}
-      style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
+      style={[styles.bar, isWide && styles.bounded, { backgroundColor: colors.inverseSurface }]}
     >
       <Icon
         name={type === 'error' ? 'alert-circle-outline' : 'check'}
@@ -76,8 +79,9 @@ const LOOKS = { success: render, error: render };
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
+  const usual = useLayout().isWide ? ABOVE_FOOT_BAR : ABOVE_ADD_BUTTON;
   // The library keeps clear of the keyboard only on iOS, and Android no longer shrinks the app for it.
-  const above = Math.max(ABOVE_ADD_BUTTON, useKeyboardHeight() + SPACE.md);
+  const above = Math.max(usual, useKeyboardHeight() + SPACE.md);
   return <Toast config={LOOKS} position="bottom" avoidKeyboard={false} bottomOffset={bottom + above} />;
 }
 
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     boxShadow: SHADOW.raised,
   },
+  bounded: { maxWidth: 560 },
   words: { flexShrink: 1, marginVertical: 12 },
   action: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: SPACE.md, marginRight: -SPACE.md },
 });

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { STATUSES } from '../../constants/statuses.js';
-import { SPACE, TOUCH } from '../../constants/themes.js';
+import { RADIUS, SPACE, TOUCH } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
 import { TaskFacts } from './TaskFacts.js';
 import { useMove } from './useTaps.js';
@@ -77,7 +77,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   inCard: { marginLeft: -10 },
   onCard: { paddingRight: SPACE.md },
-  check: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  check: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
   words: { flex: 1, paddingVertical: 10 },
   struck: { textDecorationLine: 'line-through' },
   card: { padding: 0, gap: 0 },
