@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
 import { StyleSheet, Text as Span } from 'react-native';
@@ -11,7 +11,7 @@ import { Text } from './Text.js';
 import { showToast } from './Toasts.js';
 
 const TO_A_MESSAGE = /\/app\/chat\/([\da-f-]{36})(?:\?seq=([1-9]\d{0,8}))?$/;
-const TO_AN_ARTICLE = /\/app\/articles\/([\da-f-]{36})$/;
+const TO_A_RECORD = /\/app(\/[\w/-]+\/[\da-f-]{36})$/;
 
 export const linkToMessage = (server, { conversationId, seq }) =>
   `${server}/app/chat/${conversationId}?seq=${seq}`;
@@ -32,15 +32,17 @@ export function useOpenLink() {
   const t = useT();
   const store = useStore();
   const { navigate } = useNavigation();
-  const { viewer } = usePlatform();
+  const linkTo = useLinkTo();
+  const { links, viewer } = usePlatform();
   return (address) => {
     const { session, chat } = store.getState();
     const [, id, seq] = TO_A_MESSAGE.exec(address) ?? [];
     // A colleague may know the server by another name.
     if (id && (chat.summaries[id] || address.startsWith(`${session.server}/`)))
       return navigate('Conversation', { id, seq });
-    const [, articleId] = TO_AN_ARTICLE.exec(address) ?? [];
-    if (articleId && address.startsWith(`${session.server}/`)) return navigate('Article', { id: articleId });
+    const [, path] = TO_A_RECORD.exec(address) ?? [];
+    if (path && address === `${session.server}/app${path}`)
+      return linkTo(links.path ? `/${links.path}${path}` : path);
     return viewer.openLink(address).catch(() => showToast(t('viewer.linkFailed'), 'error'));
   };
 }
