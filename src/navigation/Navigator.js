@@ -17,6 +17,7 @@ import { Banners } from '../screens/notifications/Banners.js';
 import { SCREENS } from './areas.js';
 import { ScreensContext } from './context.js';
 import { linkingFor } from './linking.js';
+import { NOT_FOUND } from './NotFound.js';
 import { onDemand, useLoadAhead } from './onDemand.js';
 import { OnlyInFront } from './OnlyInFront.js';
 import { climbing } from './parents.js';
@@ -69,9 +70,11 @@ const layout = (props) => <Frame {...props} />;
 // Another record opens a screen of its own, and doesn't take over the drafts of the one that is showing.
 const recordIn = ({ params }) => params?.id;
 
-const memberScreens = [{ name: 'Tabs', component: Tabs }, ...SCREENS].map(({ name, component, load }) => (
-  <Stack.Screen key={name} name={name} component={component ?? onDemand(name, load)} getId={recordIn} />
-));
+const memberScreens = [{ name: 'Tabs', component: Tabs }, ...SCREENS, NOT_FOUND].map(
+  ({ name, component, load }) => (
+    <Stack.Screen key={name} name={name} component={component ?? onDemand(name, load)} getId={recordIn} />
+  ),
+);
 
 const navigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,

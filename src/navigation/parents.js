@@ -1,10 +1,11 @@
 import { StackActions } from '@react-navigation/native';
 import { SCREENS } from './areas.js';
+import { NOT_FOUND } from './NotFound.js';
 import { TABS } from './Tabs.js';
 
-const ALL = [...TABS, ...SCREENS];
+const ALL = [...TABS, ...SCREENS, NOT_FOUND];
 
-const named = (name) => ALL.find((screen) => screen.name === name);
+export const named = (name) => ALL.find((screen) => screen.name === name);
 
 export const isTab = (name) => TABS.includes(named(name));
 

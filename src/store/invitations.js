@@ -2,6 +2,8 @@ import { passwordSignIn } from '@cadran/common/schemas/auth.js';
 import { originOf } from '../services/address.js';
 import { codeRequestChanged } from './session.js';
 
+export const INVITATION_LINK = /^(?:[^?]*\/)?join\/?\?([^#]*)/;
+
 /**
  * Offers to sign in as an invitation's link says, or gives the key of why not. Any other link is left alone.
  * The device keeps its own server and workspace until a code has worked, so no password can go to the link's.
@@ -9,7 +11,7 @@ import { codeRequestChanged } from './session.js';
 export const openInvitation =
   (url) =>
   (dispatch, getState, { platform }) => {
-    const [, query] = url?.match(/^[^?]*\/join\/?\?([^#]*)/) ?? [];
+    const [, query] = url?.match(INVITATION_LINK) ?? [];
     if (!query) return null;
     const given = Object.fromEntries(new URLSearchParams(query));
     const { address, changeable, accepts } = platform.server;

@@ -13,15 +13,20 @@ function setHeaders(res, file) {
   res.set('Service-Worker-Allowed', '/app');
 }
 
+// Whatever a person opens, however mistyped, is for the app to answer.
+const isForPage = (req) => !req.path.includes('.') || req.get('Sec-Fetch-Dest') === 'document';
+
 /** Serves the browser build under /app/, if there is one. A screen's address gives the app's page. */
 export function browserApp() {
   const router = Router();
   if (!existsSync(path.join(FOLDER, 'index.html'))) return router;
   return router
     .get('/', (req, res) => res.redirect('/app/'))
+    .get(/^\/app\/./, (req, res, next) =>
+      isForPage(req) ? res.sendFile('index.html', { root: FOLDER }) : next(),
+    )
     .use(
       '/app',
       serveCompressed(FOLDER, { enableBrotli: true, orderPreference: ['br'], serveStatic: { setHeaders } }),
-    )
-    .get(/^\/app\/[^.]*$/, (req, res) => res.sendFile('index.html', { root: FOLDER }));
+    );
 }
