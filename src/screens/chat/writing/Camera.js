@@ -10,7 +10,9 @@ import { Notice } from '../../../components/Notice.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { RADIUS, SPACE, THEMES } from '../../../constants/themes.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useT } from '../../../hooks/useT.js';
+import { usePlatform } from '../../../platform/context.js';
 import { Denied } from './Denied.js';
 import { useMadeFile } from './useMadeFile.js';
 
@@ -29,6 +31,8 @@ export function Camera({ onSend, onClose }) {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
   const madeFile = useMadeFile();
+  const { isWide } = useLayout();
+  const isWebcam = usePlatform().atDesk && isWide;
   const camera = useRef();
   const [stage, setStage] = useState('asking');
   const [isFront, setIsFront] = useState(false);
@@ -67,7 +71,7 @@ export function Camera({ onSend, onClose }) {
     <Modal aria-label={t('uploads.fromCamera')} onRequestClose={close}>
       <ThemeProvider theme={THEMES.dark}>
         <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
-          <View style={styles.fill}>
+          <View style={isWebcam ? styles.whole : styles.fill}>
             <CameraView
               ref={camera}
               facing={isFront ? 'front' : 'back'}
@@ -121,10 +125,15 @@ export function Camera({ onSend, onClose }) {
 const { background, onBackground, outline } = THEMES.dark.colors;
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: background },
+  page: { flex: 1, justifyContent: 'center', backgroundColor: background },
   fill: { flex: 1 },
+  // Filling a wide window would crop the viewfinder, and the photo would hold more than was seen.
+  whole: { height: '70%', maxWidth: '100%', aspectRatio: 4 / 3, alignSelf: 'center' },
   photo: { position: 'absolute', inset: 0, backgroundColor: background },
   controls: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
     height: 112,
     flexDirection: 'row',
     alignItems: 'center',
