@@ -43,7 +43,7 @@ export function Chips({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   label: { flexShrink: 1, marginVertical: SPACE.xs },
   chip: {
     minWidth: TOUCH,

@@ -8,6 +8,7 @@ import { chipLook, Chips } from './Chips.js';
 import { Dialog } from './Dialog.js';
 import { Icon } from './Icon.js';
 import { PickDialog } from './PickDialog.js';
+import { Strip } from './Strip.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -64,14 +65,7 @@ export function Filters({ filters, view, onChange }) {
 
   return (
     <>
-      <ScrollView
-        key={inUse.length}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.toTheEdges}
-        contentContainerStyle={styles.row}
-      >
+      <Strip restart={inUse.length} style={styles.row}>
         {[...new Set([...inUse, ...filters])].map((filter) => (
           <FilterChip
             key={filter.name}
@@ -81,7 +75,7 @@ export function Filters({ filters, view, onChange }) {
             onClear={() => onChange({ [filter.name]: [] })}
           />
         ))}
-      </ScrollView>
+      </Strip>
       {open && (
         <FilterDialog
           filter={open}
@@ -95,8 +89,7 @@ export function Filters({ filters, view, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  toTheEdges: { marginHorizontal: -SPACE.md },
-  row: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  row: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   chip: { gap: 0, paddingHorizontal: 0 },
   opener: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
   words: { maxWidth: 220 },

@@ -1,13 +1,12 @@
 import { dateIn } from '@cadran/common/time.js';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { Facts } from '../../components/Facts.js';
 import { FoundRow } from '../../components/Found.js';
 import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
-import { SPACE } from '../../constants/themes.js';
+import { Strip } from '../../components/Strip.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useSearch } from '../../hooks/useSearch.js';
@@ -67,27 +66,17 @@ export function ArticlesScreen({ navigation: { navigate } }) {
         <>
           <SearchField label={t('articles.search')} {...searching} />
           {(categories.length > 1 || Boolean(category)) && (
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              style={styles.toTheEdges}
-              contentContainerStyle={styles.categories}
-            >
+            <Strip>
               <Chips
                 label={t('articles.category')}
                 options={options}
                 value={category ?? ''}
                 onChange={choose}
               />
-            </ScrollView>
+            </Strip>
           )}
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toTheEdges: { marginHorizontal: -SPACE.md },
-  categories: { paddingHorizontal: SPACE.md },
-});

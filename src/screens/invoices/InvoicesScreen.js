@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
+import { Strip } from '../../components/Strip.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { Beside } from '../../components/Wrapping.js';
@@ -87,15 +88,9 @@ export function InvoicesScreen({ navigation, route }) {
             {totals.data && <Owed totals={totals.data.items} status={status} onStatus={setStatus} />}
             <View style={styles.controls}>
               <SearchField label={t('invoices.search')} {...searching} />
-              <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.toTheEdges}
-                contentContainerStyle={styles.statuses}
-              >
+              <Strip>
                 <Chips label={t('tasks.status')} options={statuses} value={status} onChange={setStatus} />
-              </ScrollView>
+              </Strip>
             </View>
           </>
         )
@@ -106,8 +101,6 @@ export function InvoicesScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.sm },
-  toTheEdges: { marginHorizontal: -SPACE.md },
-  statuses: { paddingHorizontal: SPACE.md },
   card: { gap: SPACE.xs, paddingVertical: 12 },
   struck: { textDecorationLine: 'line-through' },
 });
