@@ -27,6 +27,7 @@ import { createContext, use } from 'react';
  *   `(from, to, { mime, signal })` and give the new size; `alone(id, work)`, which keeps other tabs waiting;
  *   and for sending chunks, either an axios `adapter` or `slice`, which is a `read` that loads nothing.
  * - `uploads.pick(source, oneOf)` offers a single file, whose type starts with one of these.
+ * - `uploads.onDropped(listener, { orPasted })`, only in a browser: tells of `{ files, hadFolders }`. Gives the undo.
  * - `uploads.pick('table')` offers a single spreadsheet, whose `content` has `arrayBuffer()`.
  * - `viewer.saveText(text, { name, mime })`: a `save` of what the app already holds.
  * - `viewer.kept`: copies for reading offline, with `add(address, attachment)`, `ids()`, `remove(id)`, and

@@ -1,5 +1,6 @@
 import { fitted, JPEG_QUALITY } from '@cadran/common/uploads.js';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { onDropped, pickedOf } from './drops.js';
 
 const INPUTS = {
   files: { multiple: '' },
@@ -22,15 +23,7 @@ function pick(source, oneOf) {
   for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
   document.body.append(input);
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () =>
-      resolve(
-        [...input.files].map((file) => ({
-          name: file.name,
-          mime: file.type,
-          size: file.size,
-          content: file,
-        })),
-      );
+    input.onchange = input.oncancel = () => resolve([...input.files].map(pickedOf));
     input.click();
   }).finally(() => input.remove());
 }
@@ -91,6 +84,7 @@ export const uploads = {
   // At a desk, asking for the camera would only open the file dialog again.
   sources: atDesk ? ['files', 'photos'] : ['files', 'photos', 'camera'],
   pick,
+  onDropped,
   fileAt,
   openFiles,
 };

@@ -1,4 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useStore } from 'react-redux';
@@ -38,7 +39,7 @@ export function AttachmentsField({ form, name, group, label, accepts }) {
     return files.slice(0, LIMITS.attachments - held.length);
   }
 
-  const uploader = useUploader({ group, accepts, admit });
+  const uploader = useUploader({ group, accepts, admit, takesDrops: useIsFocused() });
   const tooMany = overflowed ? { message: t('invalid.tooManyFiles', { limit: LIMITS.attachments }) } : null;
   return (
     <Labelled label={label} error={fieldState.error ?? tooMany}>

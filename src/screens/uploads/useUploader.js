@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../components/Toasts.js';
@@ -24,9 +24,11 @@ export const useUploads = (group) =>
  * - `record`: `{ url, module, data }` of a record to create for each file, as surely as an outbox item.
  * - `accepts`: narrows the types and the size, as in common/uploads.js.
  * - `single`: the picker offers one file, of those types.
+ * - `takesDrops`: files that are dropped on the page count as chosen. So do pasted ones, unless each becomes a
+ *   `record` with no chance to look at it.
  * - `admit(files)`: hears of the chosen files and their ids at once, and gives those to upload.
  */
-export function useUploader({ group, record, accepts, single, admit = (files) => files }) {
+export function useUploader({ group, record, accepts, single, takesDrops, admit = (files) => files }) {
   const t = useT();
   const dispatch = useDispatch();
   const device = usePlatform().uploads;
@@ -54,6 +56,16 @@ export function useUploader({ group, record, accepts, single, admit = (files) =>
       else file.discard?.();
     }
   }
+
+  const takeDropped = useEffectEvent(({ files, hadFolders }) => {
+    if (hadFolders) showToast(t('uploads.noFolders'), 'error');
+    upload(files);
+  });
+  const orPasted = !record;
+  useEffect(
+    () => (takesDrops ? device.onDropped?.(takeDropped, { orPasted }) : undefined),
+    [device, takesDrops, orPasted],
+  );
 
   return {
     pick: (source) =>

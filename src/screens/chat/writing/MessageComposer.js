@@ -33,12 +33,13 @@ export function MessageComposer(props) {
   const { conversationId, editing, replyTo } = props;
   const { writing, failure, group, change, type, admit, send, sendFile, keepFile, cancel } =
     useWriting(props);
-  const uploader = useUploader({ group, admit });
+  const isInFront = useIsFocused();
+  const uploader = useUploader({ group, admit, takesDrops: isInFront && !editing });
   const mentions = useMentions(conversationId, writing);
   const field = useRef();
   const [tool, setTool] = useState(null);
   const [selection, setSelection] = useState({ start: writing.text.length, end: writing.text.length });
-  if (!useIsFocused() && tool) setTool(null);
+  if (!isInFront && tool) setTool(null);
   const closeTool = () => setTool(null);
 
   const aboutId = (editing ?? replyTo)?.id;
