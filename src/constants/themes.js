@@ -7,6 +7,7 @@ export const MOTION = { quick: 100, calm: 250 };
 export const TOUCH = 44;
 export const PAGE_WIDTH = 800;
 export const BOARD_WIDTH = 1200;
+export const PANE_WIDTH = 300;
 
 export const SHADOW = {
   low: '0 1px 3px rgba(0, 0, 0, 0.18)',

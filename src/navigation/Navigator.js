@@ -20,6 +20,7 @@ import { linkingFor } from './linking.js';
 import { NOT_FOUND } from './NotFound.js';
 import { onDemand, useLoadAhead } from './onDemand.js';
 import { OnlyInFront } from './OnlyInFront.js';
+import { Pane } from './Pane.js';
 import { climbing } from './parents.js';
 import { Rail } from './Rail.js';
 import { Tabs } from './Tabs.js';
@@ -47,7 +48,7 @@ function Guarded({ need, children }) {
 
 /** The screens keep their place in the tree whatever the width, so a resize or a rotation loses nothing. */
 function Frame({ state, navigation, children }) {
-  const { isWide } = useLayout();
+  const { isWide, isDesk } = useLayout();
   const me = useSelector(({ session }) => session.me);
   const isInside = Boolean(me) && state.routes[0].name === 'Tabs';
   return (
@@ -55,6 +56,7 @@ function Frame({ state, navigation, children }) {
       {isInside && isWide && (
         <MeContext value={me}>
           <Rail state={state} navigation={navigation} />
+          {isDesk && <Pane state={state} navigation={navigation} />}
         </MeContext>
       )}
       <View style={styles.screens}>

@@ -9,7 +9,7 @@ import { Text } from '../components/Text.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { useMay } from '../hooks/useMe.js';
 import { useT } from '../hooks/useT.js';
-import { load as loadChat } from '../screens/chat/navigation.js';
+import { load as loadChat, pane as chatPane } from '../screens/chat/navigation.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { badgeText } from '../screens/notifications/useUnread.js';
@@ -28,7 +28,15 @@ export const TABS = [
     label: 'tasks.title',
     need: 'tasks.read',
   },
-  { name: 'Chat', path: 'chat', load: loadChat, icon: 'chat', label: 'chat.title', need: 'chat.read' },
+  {
+    name: 'Chat',
+    path: 'chat',
+    load: loadChat,
+    pane: chatPane,
+    icon: 'chat',
+    label: 'chat.title',
+    need: 'chat.read',
+  },
   { name: 'More', path: 'more', component: MoreScreen, icon: 'view-grid', label: 'more.title' },
 ].map((tab) => ({ ...tab, component: tab.component ?? onDemand(tab.name, tab.load) }));
 

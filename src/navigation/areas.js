@@ -32,6 +32,7 @@ import * as viewer from '../screens/viewer/navigation.js';
  * - `need`: the permission without which it is neither listed nor shown.
  * - `params`: a test for each parameter of its address that it computes with. A bad value is left out.
  * - `parents`: where Back leads after it was opened by its address, if not to its menu or to the address above.
+ * - `pane`: the `name` and `label` of the list beside it at a desk, which `load` gives as `<name>Pane`.
  * - `menu`: its `group`, `icon` and `label` in More, and a `count(home)` to show beside it. The group
  *   `administration` is listed on the Administration screen instead.
  */

@@ -1,6 +1,6 @@
 // An area's screens are a script of their own, so that Home doesn't wait for them.
 import { reloadAppAsync } from 'expo';
-import { createElement, useCallback, useEffect, useState } from 'react';
+import { createElement, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Page } from '../components/Page.js';
@@ -11,8 +11,21 @@ const FIRST_AFTER_MS = 1500;
 const BETWEEN_MS = 100;
 
 const areas = new Map();
+const listeners = new Set();
 
-const loadArea = async (load) => areas.set(load, await load()).get(load);
+async function loadArea(load) {
+  areas.set(load, await load());
+  for (const listener of listeners) listener();
+  return areas.get(load);
+}
+
+function onLoaded(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** An area's components, once one of its screens has loaded them. */
+export const useLoaded = (load) => useSyncExternalStore(onLoaded, () => areas.get(load));
 
 function NotLoaded({ onRetry }) {
   const t = useT();

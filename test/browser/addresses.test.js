@@ -52,6 +52,16 @@ test('in a browser', async (t) => {
     await app.sees('Hello, Fanny');
   });
 
+  await t.test('an address that leads nowhere says so, however it is mistyped', async () => {
+    for (const path of ['nowhere', 'tasks.', 'tasks/%E0%A4%A']) {
+      await app.open(path);
+      await app.sees('Nothing at this address');
+      await isAt(`/${path}`);
+    }
+    await app.tap('Go to Home');
+    await app.sees('Hello, Fanny');
+  });
+
   await t.test('a script that does not come leaves a way to try again', async () => {
     app.expectProblem(/net::ERR_FAILED|Loading module/);
     const html = await (await fetch(`${server.url}/app/`)).text();

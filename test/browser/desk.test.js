@@ -4,17 +4,28 @@ import { askForShift } from '../support/attendance.js';
 import { openAppAs } from '../support/browser.js';
 import { bodiesOf, direct, historyFor, say } from '../support/chat.js';
 import { createCompany } from '../support/company.js';
+import { namesIn } from '../support/drive.js';
 import { serverForFile } from '../support/server.js';
 import { until } from '../support/until.js';
 
 const DESK = { width: 1280, height: 800 };
 
 const server = await serverForFile();
-const { manager, report } = await createCompany(server);
+const { admin, manager, report } = await createCompany(server);
 const talk = await direct(report, manager);
 await say(report, talk, 'Is the kiln free?');
 await askForShift(report);
-await manager.api.post('/tasks', { title: 'Fire the kiln' });
+const task = await manager.api.post('/tasks', { title: 'Fire the kiln' });
+
+function hand([how, name]) {
+  const data = new DataTransfer();
+  data.items.add(new File(['Cone 6'], name, { type: 'text/plain' }));
+  dispatchEvent(
+    how === 'drop'
+      ? new DragEvent(how, { dataTransfer: data })
+      : new ClipboardEvent(how, { clipboardData: data }),
+  );
+}
 
 test('at a desk', async (t) => {
   const app = await openAppAs(t, server, manager, { viewport: DESK });
@@ -118,5 +129,47 @@ test('at a desk', async (t) => {
     await keyboard.press('Shift+Enter');
     await keyboard.type('Go on\n');
     await until(async () => bodiesOf(await historyFor(report, talk)).includes('Yes\nGo on'));
+  });
+
+  await t.test('the conversations stay beside the open one, and each keeps its draft', async () => {
+    await say(admin, await direct(admin, manager), `See ${new URL(page.url()).origin}/app/tasks/${task.id}`);
+    const inPane = (name) => page.getByRole('complementary').getByRole('button', { name });
+    await app.fill({ Message: 'At noon' });
+    await inPane(admin.name).click();
+    await heading(admin.name).waitFor();
+    await hasFocus(app.field('Message'));
+    await page.getByRole('link').click();
+    await heading('Task').waitFor();
+    await app.sees('Fire the kiln');
+    await app.tap('Back');
+    await inPane('Draft: At noon').click();
+    await heading(report.name).waitFor();
+    assert.equal(await app.field('Message').inputValue(), 'At noon');
+  });
+
+  await t.test(
+    'a file is pasted into a message or dropped into a folder, and never pasted into one',
+    async () => {
+      await page.evaluate(hand, ['paste', 'Pasted.txt']);
+      await app.sees('Pasted.txt');
+      await inRail('Files').click();
+      await app.sees('No files yet');
+      await page.evaluate(hand, ['paste', 'Private.txt']);
+      await page.evaluate(hand, ['drop', 'Dropped.txt']);
+      await app.button('Actions for “Dropped.txt”').waitFor();
+      assert.deepEqual(await namesIn(manager), ['Dropped.txt']);
+    },
+  );
+
+  await t.test('a search with no match is cleared, and an empty column takes a new task', async () => {
+    await inRail('Tasks').click();
+    await app.fill({ 'Search tasks': 'glaze' });
+    await app.tap('Clear the search');
+    await app.button('Add a task here').first().click();
+    await app.fill({ Title: 'Mix the glaze' });
+    await keyboard.press('Enter');
+    await until(
+      async () => (await manager.api.get('/tasks?status=in_progress')).items[0]?.title === 'Mix the glaze',
+    );
   });
 });

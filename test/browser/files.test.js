@@ -54,7 +54,7 @@ test('a file is renamed, moved, found again, put in the bin and restored', async
   await app.tap('Save');
   await act(app, 'Façade.txt', 'Move');
   for (const step of ['Sites', 'Lyon', 'Move here'])
-    await app.page.getByRole('dialog').getByRole('button', { name: step }).click();
+    await app.page.getByRole('dialog').getByRole('button', { name: step, exact: true }).click();
   await app.stopsSeeing('Façade.txt');
   await app.fill({ 'Search all files': 'facade' });
   await app.sees('In Lyon');
@@ -69,4 +69,34 @@ test('a file is renamed, moved, found again, put in the bin and restored', async
   await app.tap('Restore');
   await app.sees('Restored to Lyon');
   assert.deepEqual(await namesIn(report, lyon), ['Façade.txt']);
+});
+
+test('the folder tree opens from a button on a phone, and stays beside the folders at a desk', async (t) => {
+  const { report } = await createCompany(server);
+  const lyon = await addFolder(report, 'Lyon', await addFolder(report, 'Sites'));
+  await addFile(report, 'Rota.txt', await addFolder(report, 'March', await addFolder(report, 'Rotas')));
+  const app = await openAppAs(t, server, report);
+  const { page } = app;
+  const inTree = (name) =>
+    page.getByRole('dialog').or(page.getByRole('complementary')).getByRole('button', { name, exact: true });
+  const isChosen = (name) => inTree(name).and(page.locator('[aria-current]')).waitFor();
+
+  await app.open(`files/${lyon.id}`);
+  await app.tap('Folders');
+  await isChosen('Lyon');
+  await inTree('Folders in “Rotas”').click();
+  await inTree('March').click();
+  await app.sees('Rota.txt');
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await isChosen('March');
+  for (const name of ['Sites', 'Lyon']) await inTree(name).click();
+  await app.sees('This folder is empty');
+  assert.equal(await inTree('Folders in “Lyon”').count(), 0);
+  await addFolder(report, 'Roof', lyon);
+  await inTree('Roof').waitFor();
+  await inTree('March').click();
+  await app.sees('Rota.txt');
+  await page.goBack();
+  await isChosen('Lyon');
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { Appearance, DeviceEventEmitter, Dimensions, Linking, Modal, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { company, launch, sees, seesHeading, signIn, tap, type } from './support/phone.js';
+import { company, launch, sees, seesHeading, server, signIn, tap, type } from './support/phone.js';
 
 test('a first start is in the first of the phone’s languages that Cadran speaks', async () => {
   getLocales.mockReturnValueOnce(['br', 'fr', 'en'].map((languageCode) => ({ languageCode })));
@@ -16,6 +16,17 @@ test('a link opens its screen while the app is running', async () => {
   act(() => follow({ url: 'cadran://team/missed' }));
   await seesHeading('Missed clock-outs');
   await sees(company.report.name);
+});
+
+test('a link that leads nowhere says so, and one to a record in a text opens it', async () => {
+  const body = `${server.url}/app/${company.screens.Task}`;
+  const { id } = await company.admin.api.post('/articles', { title: 'Lobby', category: 'Sites', body });
+  await signIn(company.admin);
+  launch('tasks/%E0%A4%A');
+  await sees('Nothing at this address');
+  launch(`articles/${id}`);
+  fireEvent.press(await screen.findByRole('link'));
+  await sees('Hang the chandelier');
 });
 
 test('a link to a screen that the role lacks shows nothing of it', async () => {

@@ -12,6 +12,7 @@ export const STEPS = {
   Expense: [['expenses.showReceipt']],
   Expenses: [['exports.title']],
   Folder: [
+    ['files.folders'],
     ['files.add'],
     ['files.add', 'files.newFolder'],
     ['files.actions'],

@@ -139,3 +139,16 @@ test('the bin keeps an item for 30 days, and then its bytes go too', async () =>
     [],
   );
 });
+
+test('a list of folders says which hold others, leaving out files and the bin', async () => {
+  const member = await hire();
+  await addFolder(member, 'Lyon', await addFolder(member, 'Sites'));
+  await addFile(member, 'March.txt', await addFolder(member, 'Rotas'));
+  await binItem(member, await addFolder(member, '2019', await addFolder(member, 'Archives')));
+  const { items } = await member.api.get('/files', { kind: 'folder' });
+  assert.deepEqual(Object.fromEntries(items.map(({ name, hasFolders }) => [name, hasFolders])), {
+    Archives: false,
+    Rotas: false,
+    Sites: true,
+  });
+});

@@ -81,6 +81,15 @@ function atTheTop({ id, workspaceId }) {
   };
 }
 
+async function asBranches(viewer, folders) {
+  const where = { ...NOT_IN_BIN, kind: 'folder', parentId: folders.map(({ id }) => id) };
+  const forks = await files.all(viewer, { where, attributes: ['parentId'], group: ['parentId'] });
+  return folders.map((folder) => ({
+    ...folder,
+    hasFolders: forks.some(({ parentId }) => parentId === folder.id),
+  }));
+}
+
 /** What a folder holds. A search goes through all that is beneath it. */
 export async function listItems(viewer, query) {
   const { parentId, q } = query;
@@ -89,7 +98,8 @@ export async function listItems(viewer, query) {
   const within = folder ? { parentId } : atTheTop(viewer);
   const where = allOf(NOT_IN_BIN, q ? beneath : within, filtersOf(query, ['kind']), matching(q, ['name']));
   const page = await files.page(viewer, query, { where, order: ['sortName', 'ASC'] });
-  return { ...page, items: await present(viewer, page.items, q ? undefined : [folder].filter(Boolean)) };
+  const items = await present(viewer, page.items, q ? undefined : [folder].filter(Boolean));
+  return { ...page, items: query.kind === 'folder' ? await asBranches(viewer, items) : items };
 }
 
 export const WAS_BINNED = { deletedWithId: { [Op.eq]: col('id') } };

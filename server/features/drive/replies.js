@@ -21,6 +21,10 @@ export const item = shape({
   can: abilities('add', 'change', 'share', 'publish', 'unpublish', 'restore', 'erase'),
 });
 
+export const listedItem = item.extend({
+  hasFolders: boolean().optional().describe('With `kind=folder`: whether it holds other folders.'),
+});
+
 const folder = shape({ id, name: string() });
 
 export const itemInFull = item.extend({

@@ -4,7 +4,7 @@ import { pageOf } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
 import { binItem, eraseItem, restoreItem } from './bin.js';
 import { getItem, listBin, listItems } from './reading.js';
-import { item, itemInFull } from './replies.js';
+import { item, itemInFull, listedItem } from './replies.js';
 import { createItem, updateItem } from './service.js';
 import { publishFolder, shareFolder, unpublishFolder, withdrawShare } from './shares.js';
 
@@ -23,7 +23,7 @@ export const routes = [
       "What a folder holds, or one's own top level and what is shared with one. `q` searches all beneath",
     need: 'files.read',
     query: schemas.fileList,
-    reply: pageOf(item),
+    reply: pageOf(listedItem),
     handle: ({ viewer, query }) => listItems(viewer, query),
   }),
   route('GET /files/bin', {

@@ -2,12 +2,13 @@ import { glimpseOf } from '@cadran/common/chat/messages.js';
 import { addDays, dateIn } from '@cadran/common/time.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { SPACE } from '../../constants/themes.js';
+import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useOutbox } from '../../hooks/useOutbox.js';
@@ -23,12 +24,12 @@ export function ConversationAvatar({ conversation: { kind, name, open, avatarUrl
 }
 
 /** The line under a conversation's name: its `text`, and maybe a `tone` and the `tick` of one's own message. */
-function useLastLine(conversation) {
+function useLastLine(conversation, isOpen) {
   const t = useT();
   const me = useMe();
   const { id, kind, lastMessage, seenSeq } = conversation;
   const typing = useTyping(conversation);
-  const draft = useSelector((state) => state.drafts[draftKeyOf(id)]?.values);
+  const draft = useSelector((state) => (isOpen ? undefined : state.drafts[draftKeyOf(id)]?.values));
   const unsent = useOutbox((item) => item.kind === 'message' && item.about.conversationId === id);
   const item = unsent.find(({ state }) => state === 'failed') ?? unsent.at(-1);
 
@@ -45,18 +46,30 @@ function useLastLine(conversation) {
   return { text: kind === 'channel' ? t('chat.saidBy', { name: lastMessage.authorName, text }) : text };
 }
 
-export const ConversationRow = memo(function ConversationRow({ conversation, today, onOpen }) {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  today,
+  inPane,
+  chosen,
+  onOpen,
+}) {
   const t = useT();
   const me = useMe();
   const format = useFormat();
+  const { tones } = useTheme();
   const { id, name, activeAt, unreadCount, mentioned, muted } = conversation;
-  const { text, tone = 'grey', tick } = useLastLine(conversation);
+  const { text, tone = 'grey', tick } = useLastLine(conversation, chosen);
   const day = dateIn(activeAt, me.workspace.timeZone);
   const earlier = day === addDays(today, -1) ? t('chat.yesterday') : format.date(day);
 
   return (
-    <Touchable onPress={() => onOpen(id)} style={styles.row}>
-      <ConversationAvatar conversation={conversation} size={48} />
+    <Touchable
+      aria-current={chosen || undefined}
+      accessibilityState={{ selected: chosen }}
+      onPress={() => onOpen(id)}
+      style={[styles.row, inPane && styles.inPane, chosen && tones.blue.wash]}
+    >
+      <ConversationAvatar conversation={conversation} size={inPane ? 40 : 48} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="bodyLarge" bold={unreadCount > 0} numberOfLines={1} style={styles.words}>
@@ -90,6 +103,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation, tod
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6 },
+  inPane: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md },
   words: { flex: 1 },
   line: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -8,7 +8,7 @@ import { useT } from '../../hooks/useT.js';
 import { dotted } from '../../utils/text.js';
 import { AttachmentRow } from '../uploads/AttachmentRow.js';
 
-function sharingOf({ ownerName: name, sharedWith, seenByAll, readerCount: count }, t) {
+export function sharingOf({ ownerName: name, sharedWith = [], seenByAll, readerCount: count }, t) {
   if (seenByAll) return { icon: 'folder-home', line: t('files.wholeCompany') };
   if (count > 0) return { icon: 'folder-account', line: t('files.sharedWith', { count }) };
   return sharedWith.length > 0

@@ -1,23 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { Dialog } from '../../components/Dialog.js';
 import { MenuDialog } from '../../components/MenuDialog.js';
 import { ListPage } from '../../components/Page.js';
 import { SearchField } from '../../components/SearchField.js';
 import { SPACE } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useMay } from '../../hooks/useMe.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { useT } from '../../hooks/useT.js';
 import { filesApi, uploadInto } from '../../store/filesApi.js';
+import { isDenial } from '../../store/saved.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { Uploads } from '../uploads/Uploads.js';
 import { choicesOf, useUploader } from '../uploads/useUploader.js';
 import { Breadcrumbs } from './Breadcrumbs.js';
 import { FileRow } from './FileRow.js';
 import { FolderNotice } from './FolderNotice.js';
+import { FolderTree } from './FolderTree.js';
 import { NameDialog } from './NameDialog.js';
 import { useItemMenu } from './useItemMenu.js';
 
@@ -27,24 +32,30 @@ export function FilesScreen({ navigation, route }) {
   const may = useMay();
   const id = route.params?.id;
   const { q, unsearch, searching } = useSearch();
-  const [adding, setAdding] = useState(null);
-  const { data: folder } = useData(filesApi.file, { id }, { skip: !id });
-  const list = useList(filesApi.files, { parentId: id, q });
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+  const { isDesk } = useLayout();
+  const { data: folder, error } = useData(filesApi.file, { id }, { skip: !id });
+  const list = { ...useList(filesApi.files, { parentId: id, q }), ...(isDenial(error) && { error }) };
   const menu = useItemMenu();
   const { group, record } = uploadInto(id);
-  const uploader = useUploader({ group, record });
+  const mayAdd = id ? folder?.can.add : may('files.edit');
+  const uploader = useUploader({ group, record, takesDrops: useIsFocused() && mayAdd });
   const isFilling = useSelector(({ uploads }) => uploads.some((upload) => upload.group === group));
   useSeen(id);
 
-  const open = (folderId) =>
+  function open(folderId) {
+    close();
     navigation.navigate(folderId ? 'Folder' : 'Files', folderId && { id: folderId }, { pop: true });
-  const add = (id ? folder?.can.add : may('files.edit')) && {
+  }
+
+  const add = mayAdd && {
     label: t('files.add'),
-    onPress: () => setAdding('menu'),
+    onPress: () => setDialog('menu'),
   };
   const choices = [
-    ...Object.values(choicesOf(uploader, () => setAdding(null))),
-    { icon: 'folder-plus-outline', label: t('files.newFolder'), onPress: () => setAdding('folder') },
+    ...Object.values(choicesOf(uploader, close)),
+    { icon: 'folder-plus-outline', label: t('files.newFolder'), onPress: () => setDialog('folder') },
   ];
   const aside = id
     ? folder?.can.share && {
@@ -95,24 +106,40 @@ export function FilesScreen({ navigation, route }) {
         header={
           <>
             {folder && <Breadcrumbs folder={folder} onOpen={open} />}
-            <SearchField label={t(id ? 'files.searchHere' : 'files.search')} {...searching} />
+            <View style={styles.finding}>
+              <View style={styles.fill}>
+                <SearchField label={t(id ? 'files.searchHere' : 'files.search')} {...searching} />
+              </View>
+              {!isDesk && (
+                <IconButton
+                  icon="file-tree-outline"
+                  tone="blue"
+                  label={t('files.folders')}
+                  onPress={() => setDialog('tree')}
+                />
+              )}
+            </View>
             {folder && <FolderNotice folder={folder} />}
             <Uploads group={group} />
           </>
         }
       />
-      {adding === 'menu' && (
-        <MenuDialog
-          title={t('files.add')}
-          choices={choices}
-          note={t('files.compressed')}
-          onClose={() => setAdding(null)}
-        />
+      {dialog === 'menu' && (
+        <MenuDialog title={t('files.add')} choices={choices} note={t('files.compressed')} onClose={close} />
       )}
-      {adding === 'folder' && <NameDialog parentId={id} onClose={() => setAdding(null)} />}
+      {dialog === 'folder' && <NameDialog parentId={id} onClose={close} />}
+      {dialog === 'tree' && (
+        <Dialog tall title={t('files.folders')} onClose={close}>
+          <FolderTree id={id} onChoose={open} />
+        </Dialog>
+      )}
       {menu.dialog}
     </>
   );
 }
 
-const styles = StyleSheet.create({ withMenu: { paddingRight: SPACE.xs } });
+const styles = StyleSheet.create({
+  withMenu: { paddingRight: SPACE.xs },
+  finding: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  fill: { flex: 1 },
+});

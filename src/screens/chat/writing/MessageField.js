@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TOUCH } from '../../../constants/themes.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useT } from '../../../hooks/useT.js';
 import { usePlatform } from '../../../platform/context.js';
 
@@ -12,6 +13,7 @@ export function MessageField({ keys, style, ...props }) {
   const t = useT();
   const { colors, fonts } = useTheme();
   const { atDesk } = usePlatform();
+  const { isWide } = useLayout();
 
   function onKeyPress(event) {
     const { key, shiftKey, isComposing } = event.nativeEvent;
@@ -23,12 +25,18 @@ export function MessageField({ keys, style, ...props }) {
   return (
     <TextInput
       multiline
+      autoFocus={atDesk && isWide}
       rows={ROWS}
       aria-label={t('chat.message')}
       placeholder={t('chat.message')}
       placeholderTextColor={colors.onSurfaceVariant}
       onKeyPress={atDesk ? onKeyPress : undefined}
-      style={[fonts.bodyLarge, styles.field, { color: colors.onSurface, borderColor: colors.outline }, style]}
+      style={[
+        fonts.bodyLarge,
+        styles.field,
+        { color: colors.onSurface, borderColor: colors.outline, outlineColor: colors.primary },
+        style,
+      ]}
       {...props}
     />
   );
