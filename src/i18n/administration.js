@@ -49,7 +49,7 @@ export const administration = {
         'New expenses, invoices, payslips and projects will start in %{currency}. Nothing is converted: every amount already entered keeps its currency.',
       newZone:
         'A 09:00 shift will start at 09:00, %{city} time. Past entries keep their day and their hours, but their times will show in the new zone.',
-      saved: 'Workspace settings saved.',
+      saved: 'Workspace settings saved',
     },
     firstPasswords: {
       title: 'Give first passwords',
@@ -123,7 +123,7 @@ export const administration = {
         'Les dépenses, factures, bulletins et projets à venir seront en %{currency} par défaut. Rien n’est converti : chaque montant déjà saisi garde sa devise.',
       newZone:
         'Un horaire de 09:00 commencera à 09:00 dans le fuseau %{city}. Les pointages passés gardent leur jour et leur durée, mais leurs heures s’afficheront dans le nouveau fuseau.',
-      saved: 'Réglages de l’espace enregistrés.',
+      saved: 'Réglages de l’espace enregistrés',
     },
     firstPasswords: {
       title: 'Mots de passe provisoires',

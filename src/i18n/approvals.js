@@ -41,7 +41,7 @@ export const approvals = {
       cancelled: 'Cancelled',
       new: 'New request',
       send: 'Send request',
-      sent: 'Request sent.',
+      sent: 'Request sent',
       change: '%{when}: %{after} in place of %{before}',
       askedOn: 'Asked on %{moment}',
       decidedBy: {
@@ -49,9 +49,9 @@ export const approvals = {
         rejected: 'Rejected by %{name} on %{moment}',
       },
       done: {
-        approve: 'Request approved.',
-        reject: 'Request rejected.',
-        withdraw: 'Request withdrawn.',
+        approve: 'Request approved',
+        reject: 'Request rejected',
+        withdraw: 'Request withdrawn',
       },
       withdraw: 'Withdraw',
       withdrawTitle: 'Withdraw this request?',
@@ -102,7 +102,7 @@ export const approvals = {
       cancelled: 'Annulée',
       new: 'Nouvelle demande',
       send: 'Envoyer',
-      sent: 'Demande envoyée.',
+      sent: 'Demande envoyée',
       change: '%{when} : %{after} au lieu de %{before}',
       askedOn: 'Demandée le %{moment}',
       decidedBy: {
@@ -110,9 +110,9 @@ export const approvals = {
         rejected: 'Refusée par %{name} le %{moment}',
       },
       done: {
-        approve: 'Demande acceptée.',
-        reject: 'Demande refusée.',
-        withdraw: 'Demande retirée.',
+        approve: 'Demande acceptée',
+        reject: 'Demande refusée',
+        withdraw: 'Demande retirée',
       },
       withdraw: 'Retirer',
       withdrawTitle: 'Retirer cette demande ?',

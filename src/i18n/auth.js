@@ -19,7 +19,7 @@ export const auth = {
       code: '6-digit code',
       codeSent: 'If %{email} belongs to a member, a code is on its way. It lasts 10 minutes.',
       resend: 'Send a new code',
-      codeResent: 'A new code is on its way.',
+      codeResent: 'A new code is on its way',
       expired: 'Your sign-in has ended. Your drafts and unsent punches are kept for when you sign in again.',
       join: 'Join %{workspace}',
       joinHint: 'Go on only if this is your employer’s server.',
@@ -54,7 +54,7 @@ export const auth = {
       codeSent:
         'Si %{email} est l’adresse d’un membre, un code vient d’y être envoyé. Il est valable 10 minutes.',
       resend: 'Renvoyer un code',
-      codeResent: 'Un nouveau code est en route.',
+      codeResent: 'Un nouveau code est en route',
       expired:
         'Votre session a pris fin. Vos brouillons et vos pointages non envoyés sont conservés jusqu’à votre reconnexion.',
       join: 'Rejoindre %{workspace}',

@@ -48,7 +48,7 @@ export const leave = {
         overlaps: 'It overlaps other leave (%{dates}).',
         overBalance: 'That is more than the %{days} left.',
         recordHint: 'The leave is approved at once, and the member is told.',
-        recorded: 'Leave recorded.',
+        recorded: 'Leave recorded',
       },
       request: {
         balance: '%{days} left, %{after} once approved',
@@ -61,7 +61,7 @@ export const leave = {
         keep: 'Keep it',
         daysComeBack: 'Its days go back to the balance.',
         noDecision: 'Nobody will decide on it. It stays in the history.',
-        cancelled: 'Leave cancelled.',
+        cancelled: 'Leave cancelled',
         cancelledBy: 'Cancelled by %{name} on %{moment}',
       },
       calendar: {
@@ -123,7 +123,7 @@ export const leave = {
         overlaps: 'Il chevauche un autre congé (%{dates}).',
         overBalance: 'C’est plus que le solde, qui est de %{days}.',
         recordHint: 'Le congé est accepté d’office, et la personne en est informée.',
-        recorded: 'Congé enregistré.',
+        recorded: 'Congé enregistré',
       },
       request: {
         balance: 'Solde de %{days}, puis de %{after}',
@@ -136,7 +136,7 @@ export const leave = {
         keep: 'Conserver',
         daysComeBack: 'Ses jours seront rendus au solde.',
         noDecision: 'Elle ne sera pas traitée, et restera dans l’historique.',
-        cancelled: 'Congé annulé.',
+        cancelled: 'Congé annulé',
         cancelledBy: 'Annulée par %{name} le %{moment}',
       },
       calendar: {

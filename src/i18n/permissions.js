@@ -24,7 +24,7 @@ export const permissions = {
       restoreAll: 'Restore the starting permissions',
       restoreMessage: 'This applies at once to every member whose role is %{role}.',
       restore: 'Restore',
-      saved: 'Saved. It applies at once.',
+      saved: 'Saved, and applied at once',
       fixed:
         'Members, shifts, balances, workspace settings and the audit log are always the administrators’. Nobody decides on their own request while someone else can.',
       modules: {
@@ -137,7 +137,7 @@ export const permissions = {
       restoreAll: 'Rétablir les droits d’origine',
       restoreMessage: 'Cela s’applique aussitôt à tous les membres dont le rôle est %{role}.',
       restore: 'Rétablir',
-      saved: 'Enregistré, avec effet immédiat.',
+      saved: 'Enregistré, avec effet immédiat',
       fixed:
         'Les membres, les horaires, les soldes, les réglages de l’espace et le journal d’audit relèvent toujours des administrateurs. Personne ne valide sa propre demande si un autre peut le faire.',
       modules: {

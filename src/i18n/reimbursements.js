@@ -9,8 +9,8 @@ export const reimbursements = {
       markTitle: 'Has this been paid back?',
       confirm: 'Confirm',
       marked: {
-        one: '%{count} expense marked as reimbursed.',
-        other: '%{count} expenses marked as reimbursed.',
+        one: '%{count} expense marked as reimbursed',
+        other: '%{count} expenses marked as reimbursed',
       },
       clear: 'Clear the selection',
       notExported: {
@@ -41,7 +41,7 @@ export const reimbursements = {
       hint: 'Earlier expenses keep the category that they were given.',
       numbered: 'Category %{number}',
       add: 'Add a category',
-      saved: 'Categories saved.',
+      saved: 'Categories saved',
     },
   },
   fr: {
@@ -53,8 +53,8 @@ export const reimbursements = {
       markTitle: 'Le remboursement a-t-il été fait ?',
       confirm: 'Confirmer',
       marked: {
-        one: '%{count} dépense marquée comme remboursée.',
-        other: '%{count} dépenses marquées comme remboursées.',
+        one: '%{count} dépense marquée comme remboursée',
+        other: '%{count} dépenses marquées comme remboursées',
       },
       clear: 'Vider la sélection',
       notExported: {
@@ -85,7 +85,7 @@ export const reimbursements = {
       hint: 'Les dépenses existantes gardent leur catégorie.',
       numbered: 'Catégorie %{number}',
       add: 'Ajouter une catégorie',
-      saved: 'Catégories enregistrées.',
+      saved: 'Catégories enregistrées',
     },
   },
 };

@@ -17,8 +17,8 @@ export const shifts = {
       from: 'From %{date}',
       onlyOn: 'On %{date} only',
       saved: {
-        one: 'Shift set for %{count} member.',
-        other: 'Shift set for %{count} members.',
+        one: 'Shift set for %{count} member',
+        other: 'Shift set for %{count} members',
       },
       actions: {
         remove: 'Delete',
@@ -72,8 +72,8 @@ export const shifts = {
       from: 'À partir du %{date}',
       onlyOn: 'Le %{date} seulement',
       saved: {
-        one: 'Horaire défini pour %{count} membre.',
-        other: 'Horaire défini pour %{count} membres.',
+        one: 'Horaire défini pour %{count} membre',
+        other: 'Horaire défini pour %{count} membres',
       },
       actions: {
         remove: 'Supprimer',

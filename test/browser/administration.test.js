@@ -147,7 +147,7 @@ test('a member who is corrected after a lost reply is added once', async (t) => 
   await app.sees(/^The server cannot be reached/);
   await app.fill({ 'E-mail address': email });
   await app.tap('Save');
-  await app.sees('Inès Petit was added.');
+  await app.sees('Inès Petit was added');
   assert.equal((await admin.api.get('/members', { q: 'petit' })).items.length, 1);
   assertHas(await apiClient(server).signIn({ workspace: workspace.name, email, password }), { email });
 });
@@ -160,6 +160,6 @@ test('two administrators who change one permission at once both keep their chang
   await app.choose(/^Everyone’s/);
   await admin.api.put('/permissions/employee/tickets', { canEdit: false });
   await app.tap('Save');
-  await app.sees('Saved. It applies at once.');
+  await app.sees('Saved, and applied at once');
   assertHas((await report.api.get('/me')).permissions.tickets, { scope: 'all', canEdit: false });
 });

@@ -115,7 +115,7 @@ test('an expense claimed with no signal outlasts a restart, and is corrected if 
   await office.tap('Add a category');
   await office.fill({ 'Category 6': 'Tolls' });
   await office.tap('Save');
-  await office.sees('Categories saved.');
+  await office.sees('Categories saved');
   const { expenseCategories } = await admin.api.get('/workspace');
   assert.deepEqual(expenseCategories, ['travel', 'meals', 'lodging', 'supplies', 'software', 'Tolls']);
 
@@ -163,7 +163,7 @@ test('finance marks as reimbursed exactly what it exported, whatever is approved
   await app.choose('Hélène Roux · €99.00', 'checkbox');
   await app.tap('Mark reimbursed');
   await app.tap('Confirm');
-  await app.sees('2 expenses marked as reimbursed.');
+  await app.sees('2 expenses marked as reimbursed');
   assert.deepEqual(
     (await expensesOf(report, { reimbursed: false })).map(({ id }) => id),
     [late.id],
@@ -219,7 +219,7 @@ test('an expense is approved with a note, which its author reads', async (t) => 
   await approver.tap('Approve with a note');
   await approver.fill({ 'Note (optional)': 'Keep the receipt next time.' });
   await approver.tap('Approve');
-  await approver.sees('Request approved.');
+  await approver.sees('Request approved');
 
   const author = await openAppAs(t, server, report);
   await author.open(`expenses/${id}`);

@@ -26,7 +26,7 @@ test('the shipped server, with an empty database and no mail, takes a company to
   await admin.tap('Reports to (optional)');
   await admin.choose('Ada Dupré', 'checkbox');
   await admin.tap('Save');
-  await admin.sees('Noé Nouveau was added.');
+  await admin.sees('Noé Nouveau was added');
 
   await admin.tap('Back');
   await admin.tap('Shifts');
@@ -37,7 +37,7 @@ test('the shipped server, with an empty database and no mail, takes a company to
   await admin.fill({ 'Start time': '08:00', 'End time': '16:00' });
   for (const weekday of ['Sat', 'Sun']) await admin.choose(weekday, 'checkbox');
   await admin.tap('Save');
-  await admin.sees('Shift set for 2 members.');
+  await admin.sees('Shift set for 2 members');
 
   const employee = await openApp(t, server);
   await employee.open();

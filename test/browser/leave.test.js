@@ -112,7 +112,7 @@ test('a manager records sick leave, which shows on the member’s Home and in th
   await recorder.fill({ 'Last day': addDays(today, 6) });
   await recorder.sees('This takes 5 days');
   await recorder.tap('Record leave');
-  await recorder.sees('Leave recorded.');
+  await recorder.sees('Leave recorded');
 
   await member.sees('No need to clock in today');
   await member.open('attendance');
@@ -133,7 +133,7 @@ test('an administrator keeps holidays, changes an allowance and adjusts a balanc
   assert.deepEqual(await figuresOf(report), [25, 1]);
   await app.tap('Delete “Town fair”');
   await app.tap('Delete');
-  await app.sees('Public holiday deleted.');
+  await app.sees('Public holiday deleted');
 
   await app.open('leave/settings');
   await app.fill({ 'Annual leave': 'many', 'Most annual days carried over': '5' });
@@ -146,7 +146,7 @@ test('an administrator keeps holidays, changes an allowance and adjusts a balanc
   await app.tap('Save');
   await app.sees(/^On 1 Ju\w+ \d+ everyone would get a full new allowance/);
   await app.tap('Cut it short');
-  await app.sees('Leave settings saved.');
+  await app.sees('Leave settings saved');
 
   await app.open('leave/members');
   await app.text('Hélène Roux').click();

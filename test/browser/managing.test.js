@@ -30,7 +30,7 @@ test('acceptance 2: a manager closes one missed clock-out with an end time, and 
   await app.fill({ 'End time': '17:20' });
   await app.sees('That comes to 8.33 h.');
   await app.tap('Save');
-  await app.sees('Hours saved.');
+  await app.sees('Hours saved');
   await app.button('Set end time').nth(1).waitFor({ state: 'detached' });
 
   await app.tap('Mark absent');

@@ -45,7 +45,7 @@ test('from an empty database an administrator sets up 200 members, and one finds
   await admin.fill({ 'Start time': '08:00', 'End time': '16:00' });
   for (const weekday of ['Sat', 'Sun']) await admin.choose(weekday, 'checkbox');
   await admin.tap('Save');
-  await admin.sees('Shift set for 201 members.');
+  await admin.sees('Shift set for 201 members');
 
   await admin.tap('Permissions');
   await admin.tap(/^Projects/);

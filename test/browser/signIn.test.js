@@ -60,7 +60,7 @@ test('an invited member signs in with a mailed code, chooses a password and late
   await app.tap('Change password');
   await app.fill({ 'Current password': first, 'New password': second });
   await app.tap('Save');
-  await app.sees('Password saved.');
+  await app.sees('Password saved');
   assert.equal((await apiClient(server).signIn({ workspace, email, password: second })).email, email);
   await refused(apiClient(server).signIn({ workspace, email, password: first }), 401);
 });

@@ -48,7 +48,7 @@ test('from a cold start on a phone, with no scrolling', async (t) => {
 
   await t.test('two decide a request', async () => {
     assert.equal(
-      await tapsUntil('Request approved.', app.button(/^Pending approvals/), app.button('Approve')),
+      await tapsUntil('Request approved', app.button(/^Pending approvals/), app.button('Approve')),
       2,
     );
   });

@@ -43,6 +43,8 @@ const SELECTORS = {
   strings:
     ':not(Property[key.name="need"], CallExpression[callee.name=/^(may|allows|demand)$/]) > Literal[value=/^\\w+\\.\\w/]',
   calls: 'CallExpression[callee.name="t"]',
+  confirmations: `:matches(CallExpression[callee.name=/^(showToast|goBack)$/][arguments.length=1], JSXAttribute[name.name="done"])
+    CallExpression[callee.name="t"]`,
   constants: 'VariableDeclarator[id.name=/^[A-Z_]+$/]',
   errorCodes: `CallExpression[callee.name=/^(unauthenticated|forbidden|notFound|conflict)$/] > :nth-child(1),
     CallExpression[callee.name="limitOn"] > :nth-child(3),
@@ -244,6 +246,15 @@ for (const { name, own, catalogues, code, used } of sides) {
 test('each shared word is used by the app or by the server', () => {
   const used = sides.flatMap((side) => side.used);
   assert.deepEqual(without(keysOf([invalid]), used), []);
+});
+
+test('no toast that confirms an action has a full stop', () => {
+  const keys = keysUsedIn({ strings: [], calls: app.confirmations }, [], ENDINGS);
+  assert.deepEqual(without(['requests.done.approve', 'tasks.saved', 'holidays.removed'], keys), []);
+  const stopped = LOCALES.flatMap((locale) => textsOf(appCatalogues, locale)).filter(
+    ([key, text]) => keys.includes(key) && JSON.stringify(text).includes('.'),
+  );
+  assert.deepEqual(stopped, []);
 });
 
 test('every icon is in the icon font', () => {
