@@ -54,7 +54,7 @@ test('a decision is told to the member with its note, and goes to the audit log'
     action: 'shift_change.rejected',
     actorId: manager.id,
     memberId: report.id,
-    details: { reason: 'School run', note: 'Not in March' },
+    details: { date: null, start: '10:00', end: '18:00', reason: 'School run', note: 'Not in March' },
   });
 });
 

@@ -36,7 +36,10 @@ test('what has stayed unread is mailed once, and a day has one digest', async ()
 
   const [mail] = await mailedBy(march(1, '10:00'), manager);
   assert.equal(mail.subject, `${workspace.name}: 2 unread notifications`);
-  assert.match(mail.text, /• Hélène Roux asks for a shift change\n {2}Evening class/);
+  assert.match(
+    mail.text,
+    /• Hélène Roux asks for a shift change\n {2}Permanently, 10:00 – 18:00 · Evening class/,
+  );
   assert.ok(mail.text.includes('https://cadran.example.com/app/notifications'));
   assert.doesNotMatch(mail.text, /Already seen|Just now/);
   assert.equal((await mailedBy(march(1, '18:00'), manager)).length, 1);

@@ -16,6 +16,7 @@ setClock(march(1, '22:00'));
 const server = await serverForFile({ mail: false });
 
 const ASKS = 'Hélène Roux asks for a shift change';
+const HOURS = 'Permanently, 10:00 – 18:00';
 
 /** A request of the report's, and a way to send more about it as a job would. */
 async function subjectIn({ report, workspace }) {
@@ -35,7 +36,7 @@ test("a request goes to the member's manager alone, and the decision to the memb
     type: 'shift_change_requested',
     recordId: id,
     title: ASKS,
-    body: 'School run',
+    body: `${HOURS} · School run`,
     readAt: null,
   });
   assert.deepEqual([await toldTo(admin), await toldTo(report)], [[], []]);
@@ -43,6 +44,21 @@ test("a request goes to the member's manager alone, and the decision to the memb
   await admin.api.post(`/shift-changes/${id}/approve`);
   assert.deepEqual(await toldTo(report), ['Alice Aubert approved your shift change']);
   assert.deepEqual([await unreadOf(report), await unreadOf(manager)], [1, 0]);
+});
+
+test('a shift change and a correction give their date, in the language of the reader', async () => {
+  const { manager, report } = await createCompany(server);
+  const bodiesFor = async (member) => (await inboxOf(member)).items.map(({ body }) => body).sort();
+  await askForShift(report, { kind: 'one_day', date: '2027-04-01' });
+  await askForCorrection(report, { clockIn: march(1, '00:30'), clockOut: march(1, '06:00') });
+  await manager.api.patch('/me', { locale: 'fr' });
+  assert.deepEqual(await bodiesFor(manager), [
+    'Heures du 1er mars · Flat battery',
+    'Le 1er avril, 10:00 – 18:00 · School run',
+  ]);
+
+  await manager.api.post(`/shift-changes/${(await askForShift(report)).id}/approve`);
+  assert.deepEqual(await bodiesFor(report), ['From 2 March, 10:00 – 18:00 · School run']);
 });
 
 test('with no manager who may approve, a request goes to all who may', async () => {
@@ -124,7 +140,7 @@ test('a notification is rolled back with its change', async () => {
 test("a member's text stays text, and a long one is cut between characters", async () => {
   const { manager, report } = await createCompany(server);
   await askForShift(report, { reason: `%{actor} $& '${'🙂'.repeat(5000)}` });
-  assert.equal((await inboxOf(manager)).items[0].body, `%{actor} $& '${'🙂'.repeat(242)}…`);
+  assert.equal((await inboxOf(manager)).items[0].body, `${HOURS} · %{actor} $& '${'🙂'.repeat(242)}…`);
 });
 
 test('one, those of a record, or all are marked as read', async () => {
@@ -183,6 +199,6 @@ test('notifications are forgotten after 90 days', async () => {
   await runJob('forgetOldNotifications');
   assert.deepEqual(
     (await inboxOf(manager)).items.map(({ body }) => body),
-    ['89 days'],
+    [`${HOURS} · 89 days`],
   );
 });

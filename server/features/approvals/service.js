@@ -6,8 +6,10 @@ import { notify, retract, settle } from '../notifications/service.js';
 import { authorityOf } from './authority.js';
 import { presentRequest } from './reading.js';
 
-const tell = (viewer, to, { notifications, params }, record, transaction) =>
-  notify(viewer, { type: notifications[record.status], record, to, params: params(record) }, transaction);
+function tell(viewer, to, type, record, transaction) {
+  const params = { ...type.params(record, viewer.workspace), ...type.phrases?.(record) };
+  return notify(viewer, { type: type.notifications[record.status], record, to, params }, transaction);
+}
 
 /** Tells those who are to decide on the viewer's request that it waits. */
 export const tellApprovers = async (viewer, type, request, transaction) =>
@@ -48,7 +50,7 @@ export async function decide(viewer, type, id, { status, note, askedAt }) {
 
     const outcome = status === 'approved' && (await type.apply?.(authority, request, transaction));
     const verdict = { status, note: note || null, decidedById: viewer.id, decidedAt: new Date() };
-    const details = { ...type.params(request), note: verdict.note };
+    const details = { ...type.params({ ...request, ...outcome }, viewer.workspace), note: verdict.note };
     await authority.log(
       { action: `${type.name}.${status}`, recordId: id, memberId: request.memberId, details },
       transaction,

@@ -38,13 +38,14 @@ export const requestTypes = new Map();
  *   where it is optional.
  * - `prepare(viewer, input, transaction)`: checks a new request, and gives its own columns.
  * - `apply(authority, request, transaction)`: carries an approval out, and may give columns to change.
+ * - `params(request, workspace)`: what fills its notifications, and is logged with a decision.
  *
  * A type may also have:
  *
  * - `extend(viewer, rows, authority)`: in a fixed number of queries, gives `(row) => fields` to lay over a reply.
  *   Its `can` is laid over the common one, and `can` here names the flags that it adds.
  * - `policy`; `waiting`, its word for pending; further `statuses`; `askedAt`, the column of when it was sent.
- * - `params(request)`: what fills its notifications, and is logged with a decision.
+ * - `phrases(request)`: more to fill its notifications, each the `{ key }` of words in the reader's language.
  */
 export function defineRequestType({ fields, statuses = [], can = [], ...own }) {
   const { name, model, module, waiting = 'pending' } = own;
@@ -66,7 +67,6 @@ export function defineRequestType({ fields, statuses = [], can = [], ...own }) {
     approved: defineNotification({ name: `${name}_approved`, kind: 'decisions', policy }),
     rejected: defineNotification({ name: `${name}_rejected`, kind: 'decisions', policy }),
   };
-  const defaults = { askedAt: 'createdAt', params: ({ reason }) => ({ reason }) };
-  requestTypes.set(name, { ...defaults, ...own, waiting, policy, reply, notifications });
+  requestTypes.set(name, { askedAt: 'createdAt', ...own, waiting, policy, reply, notifications });
   return requestTypes.get(name);
 }

@@ -1,5 +1,5 @@
 import { statusAt } from '@cadran/common/attendance/entries.js';
-import { HOUR, ms } from '@cadran/common/time.js';
+import { dateIn, HOUR, ms } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
 import { allOf } from '../../core/database/lists.js';
 import { newRecord } from '../../core/database/records.js';
@@ -88,4 +88,8 @@ export const corrections = defineRequestType({
   },
   prepare,
   apply,
+  params: ({ clockIn, previousClockIn, reason }, { timeZone }) => ({
+    date: dateIn(clockIn ?? previousClockIn, timeZone),
+    reason,
+  }),
 });

@@ -1,3 +1,5 @@
+const CORRECTION = { en: 'Hours of %{date} · %{reason}', fr: 'Heures du %{date} · %{reason}' };
+
 export const messages = {
   en: {
     notifications: {
@@ -9,9 +11,9 @@ export const messages = {
         title: '%{name} did not clock out',
         body: 'The entry of %{date} is waiting for your review.',
       },
-      correction_requested: { title: '%{actor} asks for a correction', body: '%{reason}' },
-      correction_approved: { title: '%{actor} approved your correction', body: 'You wrote: %{reason}' },
-      correction_rejected: { title: '%{actor} rejected your correction', body: 'You wrote: %{reason}' },
+      correction_requested: { title: '%{actor} asks for a correction', body: CORRECTION.en },
+      correction_approved: { title: '%{actor} approved your correction', body: CORRECTION.en },
+      correction_rejected: { title: '%{actor} rejected your correction', body: CORRECTION.en },
     },
     errors: {
       already_clocked_in: 'You were already clocked in.',
@@ -33,9 +35,9 @@ export const messages = {
         title: '%{name} n’a pas pointé son départ',
         body: 'Le pointage du %{date} attend votre vérification.',
       },
-      correction_requested: { title: '%{actor} demande une correction', body: '%{reason}' },
-      correction_approved: { title: '%{actor} a accepté votre correction', body: 'Votre motif : %{reason}' },
-      correction_rejected: { title: '%{actor} a refusé votre correction', body: 'Votre motif : %{reason}' },
+      correction_requested: { title: '%{actor} demande une correction', body: CORRECTION.fr },
+      correction_approved: { title: '%{actor} a accepté votre correction', body: CORRECTION.fr },
+      correction_rejected: { title: '%{actor} a refusé votre correction', body: CORRECTION.fr },
     },
     errors: {
       already_clocked_in: 'Votre arrivée était déjà pointée.',

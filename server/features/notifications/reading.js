@@ -33,7 +33,8 @@ async function present(viewer, rows) {
     const period = params.period && writePeriod(params.period, viewer.locale);
     const amount = params.currency && writeMoney(params.amount, params.currency, viewer.locale);
     const words = { ...spelt(params, viewer.locale), period, amount, actor: nameOf(actorId) };
-    if (words.excerpt?.key) words.excerpt = t(words.excerpt.key);
+    // A value may itself be a phrase, which is stored as its `key`.
+    for (const name in params) if (params[name]?.key) words[name] = t(params[name].key, words);
     const [title, body] = [t(`notifications.${type}.title`, words), t(`notifications.${type}.body`, words)];
     return { id, type, recordId, seq: params.seq, title, body, createdAt, readAt };
   });

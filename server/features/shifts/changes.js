@@ -50,6 +50,11 @@ async function apply({ viewer }, change, transaction) {
   return { date };
 }
 
+function phrases({ kind, date }) {
+  if (kind === 'one_day') return { when: { key: 'shiftChange.on' } };
+  return { when: { key: date ? 'shiftChange.from' : 'shiftChange.forGood' } };
+}
+
 export const shiftChanges = defineRequestType({
   name: 'shift_change',
   model: ShiftChange,
@@ -65,4 +70,6 @@ export const shiftChanges = defineRequestType({
   },
   prepare,
   apply,
+  params: ({ date, newStart, newEnd, reason }) => ({ date, start: newStart, end: newEnd, reason }),
+  phrases,
 });

@@ -1,9 +1,12 @@
+const CHANGE = '%{when}, %{start} – %{end} · %{reason}';
+
 export const messages = {
   en: {
+    shiftChange: { on: 'On %{date}', from: 'From %{date}', forGood: 'Permanently' },
     notifications: {
-      shift_change_requested: { title: '%{actor} asks for a shift change', body: '%{reason}' },
-      shift_change_approved: { title: '%{actor} approved your shift change', body: 'You wrote: %{reason}' },
-      shift_change_rejected: { title: '%{actor} rejected your shift change', body: 'You wrote: %{reason}' },
+      shift_change_requested: { title: '%{actor} asks for a shift change', body: CHANGE },
+      shift_change_approved: { title: '%{actor} approved your shift change', body: CHANGE },
+      shift_change_rejected: { title: '%{actor} rejected your shift change', body: CHANGE },
     },
     errors: {
       shift_overlap: 'This member has another shift on some of those days.',
@@ -11,15 +14,16 @@ export const messages = {
     },
   },
   fr: {
+    shiftChange: { on: 'Le %{date}', from: 'À partir du %{date}', forGood: 'De façon permanente' },
     notifications: {
-      shift_change_requested: { title: '%{actor} demande un changement d’horaire', body: '%{reason}' },
+      shift_change_requested: { title: '%{actor} demande un changement d’horaire', body: CHANGE },
       shift_change_approved: {
         title: '%{actor} a accepté votre changement d’horaire',
-        body: 'Votre motif : %{reason}',
+        body: CHANGE,
       },
       shift_change_rejected: {
         title: '%{actor} a refusé votre changement d’horaire',
-        body: 'Votre motif : %{reason}',
+        body: CHANGE,
       },
     },
     errors: {
