@@ -6,6 +6,7 @@ import { openAppAs } from '../support/browser.js';
 import { createCompany } from '../support/company.js';
 import { zoneAtMidday } from '../support/midday.js';
 import { serverForFile } from '../support/server.js';
+import { until } from '../support/until.js';
 
 const server = await serverForFile();
 const timeZone = zoneAtMidday();
@@ -85,4 +86,27 @@ test('the request that moves up after a decision cannot be approved by the same 
   });
   await app.button('Approve').first().click();
   assert.deepEqual(await app.page.evaluate('asItMovedUp'), { disabled: true });
+});
+
+test('Enter submits from a date, a time and an invoice line, but never drops a half-typed date', async (t) => {
+  const member = await company.hire({ role: 'finance' });
+  const app = await openAppAs(t, server, member);
+  await app.open('attendance/correction');
+  await app.fill({ Date: addDays(today, -3), 'Start time': '09:00', Reason: 'Forgot' });
+  await app.field('End time').pressSequentially('1715\n');
+  await app.sees(/09:00 – 17:15/);
+
+  await app.open('tasks/new');
+  await app.fill({ Title: 'Count the stock' });
+  await app.field('Due date').pressSequentially('12\n');
+  await app.page.getByRole('alert').first().waitFor();
+  assert.deepEqual((await member.api.get('/tasks')).items, []);
+  await app.fill({ 'Due date': today });
+  await app.field('Due date').press('Enter');
+  await until(async () => (await member.api.get('/tasks')).items[0]?.dueDate === today);
+
+  await app.open('invoices/new');
+  await app.fill({ Client: 'Acme', Description: 'Lamps', Quantity: '2', 'Unit price': '50' });
+  await app.field('Unit price').press('Enter');
+  await until(async () => (await member.api.get('/invoices')).items[0]?.total === '100.00');
 });

@@ -9,6 +9,7 @@ import { usePlatform } from '../../platform/context.js';
 import { isTime } from '../../utils/typedTime.js';
 import { Chips } from '../Chips.js';
 import { Labelled, PickedValue } from './Labelled.js';
+import { useEnter } from './TextField.js';
 
 const MALFORMED = { date: 'invalid.typedDate', time: 'invalid.typedTime' };
 const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
@@ -20,6 +21,7 @@ export function MomentField({ form, name, mode, label, hint, optional, shortcuts
   const format = useFormat();
   const suggestions = { date: useToday(), time: format.time(useNow()) };
   const { field, fieldState } = useController({ control: form.control, name });
+  const enter = useEnter(form);
   const { value } = field;
   const malformed = value && !(mode === 'time' ? isTime : isDate)(value);
   const error = fieldState.error && malformed ? { message: t(MALFORMED[mode]) } : fieldState.error;
@@ -44,7 +46,11 @@ export function MomentField({ form, name, mode, label, hint, optional, shortcuts
       beneath={chips}
       onClear={optional && value ? () => onChange('') : undefined}
     >
-      <MomentInput {...{ mode, label, value, shown, onChange }} suggestion={suggestions[mode]}>
+      <MomentInput
+        {...{ mode, label, value, shown, onChange }}
+        suggestion={suggestions[mode]}
+        onEnter={enter?.onSubmitEditing}
+      >
         {/* Half a narrow row has no room for both the icon and the button that clears. */}
         <PickedValue
           icon={optional && value && mode === 'time' ? null : ICONS[mode]}

@@ -38,18 +38,21 @@ export function Input({ label, kind, ...props }) {
   );
 }
 
-/**
- * Enter saves on a form's `last` field, and at a desk on any of one line.
- * A `problem` is better words for an error, if there is one.
- */
+/** The props by which Enter saves: on a form's `last` field, and at a desk on any of one line. */
+export function useEnter(form, { kind, last } = {}) {
+  const { atDesk } = usePlatform();
+  if (!last && (!atDesk || kind === 'long')) return null;
+  return { enterKeyHint: 'go', blurOnSubmit: !atDesk, onSubmitEditing: () => form.busy || form.save() };
+}
+
+/** A `problem` is better words for an error, if there is one. */
 export function TextField({ form, name, label, hint, kind, last, problem, ...props }) {
   const t = useT();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control: form.control, name });
-  const { atDesk } = usePlatform();
-  const saves = last || (atDesk && kind !== 'long');
+  const enter = useEnter(form, { kind, last });
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
 
@@ -71,11 +74,7 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
         error={Boolean(error)}
         secureTextEntry={secret && !revealed}
         right={secret ? eye : undefined}
-        {...(saves && {
-          enterKeyHint: 'go',
-          blurOnSubmit: !atDesk,
-          onSubmitEditing: () => form.busy || form.save(),
-        })}
+        {...enter}
         {...props}
       />
     </Labelled>

@@ -8,10 +8,12 @@ const HALF_HOURS = Array.from({ length: 48 }, (_, index) =>
   readTime(`${index >> 1}:${index % 2 ? '30' : '00'}`),
 );
 
+// A half-typed date reads as empty, which an optional field would accept.
+const flagHalfTyped = (input, onChange) => input.validity.badInput && onChange('?');
+
 function DateInput({ value, onChange, onBlur, ...props }) {
-  // A half-typed date reads as empty, which an optional field would accept.
-  function leave(event) {
-    if (event.target.validity.badInput) onChange('?');
+  function leave({ target }) {
+    flagHalfTyped(target, onChange);
     onBlur();
   }
   return (
@@ -61,28 +63,39 @@ function TimeInput({ value, onChange, onFocus, onBlur, ...props }) {
 }
 
 // The browser writes dates in its own language, not the app's. So the input shows only while it is in use.
-export function MomentInput({ mode, label, value, onChange, children }) {
+export function MomentInput({ mode, label, value, onChange, onEnter, children }) {
   const { colors, fonts } = useTheme();
   const [editing, setEditing] = useState(false);
   const Input = mode === 'date' ? DateInput : TimeInput;
+
+  // A form lets the browser tell the Enter that submits from the one that picks in its list.
+  function submit(event) {
+    event.preventDefault();
+    flagHalfTyped(event.target[0], onChange);
+    onEnter?.();
+  }
+
   return (
     <View>
       <View aria-hidden>{children}</View>
-      <Input
-        aria-label={label}
-        value={value}
-        onChange={onChange}
-        onFocus={() => setEditing(true)}
-        onBlur={() => setEditing(false)}
-        style={{
-          ...inputStyle,
-          opacity: editing ? 1 : 0,
-          color: colors.onSurface,
-          background: colors.surface,
-          border: `2px solid ${colors.primary}`,
-          fontFamily: fonts.bodyLarge.fontFamily,
-        }}
-      />
+      <form noValidate onSubmit={submit}>
+        <Input
+          aria-label={label}
+          value={value}
+          onChange={onChange}
+          onFocus={() => setEditing(true)}
+          onBlur={() => setEditing(false)}
+          style={{
+            ...inputStyle,
+            opacity: editing ? 1 : 0,
+            color: colors.onSurface,
+            background: colors.surface,
+            border: `2px solid ${colors.primary}`,
+            fontFamily: fonts.bodyLarge.fontFamily,
+          }}
+        />
+        <button hidden />
+      </form>
     </View>
   );
 }

@@ -2,24 +2,32 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { useAmountProblem } from '../../components/form/AmountField.js';
 import { Labelled, Pair } from '../../components/form/Labelled.js';
-import { Input } from '../../components/form/TextField.js';
+import { Input, useEnter } from '../../components/form/TextField.js';
 import { Text } from '../../components/Text.js';
 import { SPACE } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
 
-function NumberInput({ label, value, fault, ...props }) {
+function NumberInput({ form, label, value, fault, ...props }) {
   const t = useT();
   const problem = useAmountProblem(value);
+  const enter = useEnter(form);
   const message = fault && (problem || t(...fault));
   return (
     <Labelled label={label} hint={value.trim() && problem} error={message && { message }}>
-      <Input kind="amount" selectTextOnFocus {...{ label, value }} error={Boolean(message)} {...props} />
+      <Input
+        kind="amount"
+        selectTextOnFocus
+        {...{ label, value }}
+        error={Boolean(message)}
+        {...enter}
+        {...props}
+      />
     </Labelled>
   );
 }
 
 /** The one line that is being typed. `faults` are what the schema has against its fields. */
-export function LineEditor({ line, number, faults = {}, autoFocus, onChange, onRemove }) {
+export function LineEditor({ form, line, number, faults = {}, autoFocus, onChange, onRemove }) {
   const t = useT();
   const field = (name) => ({ value: line[name], onChangeText: (text) => onChange({ [name]: text }) });
   return (
@@ -48,8 +56,9 @@ export function LineEditor({ line, number, faults = {}, autoFocus, onChange, onR
         />
       </Labelled>
       <Pair>
-        <NumberInput label={t('invoices.qty')} fault={faults.qty} {...field('qty')} />
+        <NumberInput form={form} label={t('invoices.qty')} fault={faults.qty} {...field('qty')} />
         <NumberInput
+          form={form}
           label={t(line.discount ? 'invoices.takenOff' : 'invoices.unitPrice')}
           fault={faults.unitPrice}
           {...field('unitPrice')}

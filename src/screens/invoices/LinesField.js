@@ -67,6 +67,7 @@ export function LinesField({ form, currency, stored }) {
     open && at === index ? (
       <LineEditor
         key={at}
+        form={form}
         line={lines[at]}
         number={at + 1}
         faults={error && faultsOf(lines[at])}
