@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '../constants/themes.js';
 import { useT } from '../hooks/useT.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
+import { Text } from './Text.js';
 
 const PAUSE_MS = 200;
 
@@ -34,23 +35,27 @@ export function SearchField({ ref, label, initial = '', autoFocus, onSearch }) {
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
       <Icon name="magnify" />
-      <TextInput
-        ref={input}
-        role="searchbox"
-        value={typed}
-        onChangeText={setTyped}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        placeholder={label}
-        aria-label={label}
-        returnKeyType="search"
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        maxLength={LIMITS.name}
-        placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
-        style={[styles.input, { color: colors.onSurface, fontFamily: fonts.default.fontFamily }]}
-      />
+      <View style={styles.line}>
+        {/* A placeholder would be cut where this wraps. It keeps its place, so typing doesn't move the page. */}
+        <Text aria-hidden tone="grey" style={[styles.hint, Boolean(typed) && styles.unseen]}>
+          {label}
+        </Text>
+        <TextInput
+          ref={input}
+          role="searchbox"
+          value={typed}
+          onChangeText={setTyped}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          aria-label={label}
+          returnKeyType="search"
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          maxLength={LIMITS.name}
+          selectionColor={colors.primary}
+          style={[styles.input, { color: colors.onSurface, fontFamily: fonts.default.fontFamily }]}
+        />
+      </View>
       {Boolean(typed) && <IconButton icon="close" label={t('common.clear')} onPress={clear} />}
     </View>
   );
@@ -66,6 +71,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  line: { flex: 1, minHeight: 50, justifyContent: 'center' },
+  hint: { fontSize: 16, letterSpacing: 0 },
+  unseen: { opacity: 0 },
   // The frame shows the focus.
-  input: { flex: 1, minHeight: 50, minWidth: 0, fontSize: 16, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -144,7 +144,7 @@ export const tasks = {
       emptyColumn: 'Rien dans cette colonne',
       addHere: 'Ajouter une tâche ici',
       subtasks: 'Sous-tâches',
-      newSubtask: 'Nouvelle sous-tâche',
+      newSubtask: 'Sous-tâche',
       addSubtask: 'Ajouter la sous-tâche',
       refused: {
         move: 'Un changement de statut a été refusé',
