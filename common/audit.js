@@ -17,7 +17,11 @@ export const AUDIT_KINDS = {
     ...of('members', 'imported'),
   ],
   permissions: of('permission', 'changed'),
-  settings: [...of('workspace', 'changed'), ...of('holiday', 'added', 'changed', 'removed')],
+  settings: [
+    ...of('workspace', 'changed'),
+    ...of('holiday', 'added', 'changed', 'removed'),
+    ...of('holidays', 'imported'),
+  ],
   shifts: [
     ...of('shift', 'set', 'replaced', 'changed', 'deleted'),
     ...of('shift_change', 'approved', 'rejected'),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LOCALES } from '../i18n/translator.js';
 
-export const IMPORT_KINDS = ['members', 'assets', 'payslips'];
+export const IMPORT_KINDS = ['members', 'assets', 'payslips', 'holidays'];
 export const ROW_STATUSES = ['invalid', 'new', 'skipped'];
 export const IMPORT_TYPES = ['text/csv', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'];
 

@@ -26,6 +26,9 @@ export const auditActions = {
           changed: '%{actor} changed a public holiday',
           removed: '%{actor} removed a public holiday',
         },
+        holidays: {
+          imported: '%{actor} imported public holidays',
+        },
         shift: {
           set: '%{actor} gave %{member} a shift',
           replaced: '%{actor} replaced this shift of %{member}’s',
@@ -117,6 +120,9 @@ export const auditActions = {
           added: '%{actor} a ajouté un jour férié',
           changed: '%{actor} a modifié un jour férié',
           removed: '%{actor} a supprimé un jour férié',
+        },
+        holidays: {
+          imported: '%{actor} a importé des jours fériés',
         },
         shift: {
           set: '%{actor} a attribué un horaire à %{member}',

@@ -2,7 +2,12 @@ export const imports = {
   en: {
     imports: {
       oneByOne: 'No file? Add them one by one',
-      titles: { members: 'Import members', assets: 'Import assets', payslips: 'Import payslips' },
+      titles: {
+        members: 'Import members',
+        assets: 'Import assets',
+        payslips: 'Import payslips',
+        holidays: 'Import holidays',
+      },
       prepare: 'Prepare a CSV or Excel file',
       required: 'Required columns',
       optional: 'Optional columns',
@@ -11,17 +16,20 @@ export const imports = {
         members: 'Name, E-mail and Role: Employee, Manager, Finance or Administrator.',
         assets: 'Name.',
         payslips: 'E-mail, Gross pay, Deductions, Tax and Net pay.',
+        holidays: 'Name and Date, with its year. A file may hold several years.',
       },
       takes: {
         members:
           'Department, Manager (an e-mail address), and the days of annual, sick and unpaid leave to start with.',
         assets: 'Serial number, Assigned to (an e-mail address), Assigned on and Notes.',
         payslips: 'Month, which must be the one above.',
+        holidays: 'None. Any other, such as the weekday, is left out.',
       },
       skips: {
         members: 'A row is skipped if a member has its e-mail address.',
         assets: 'A row is skipped if an asset has its serial number or, with none, its name and holder.',
         payslips: 'A row is skipped if its member has a payslip for this month.',
+        holidays: 'A row is skipped if its date is already a public holiday.',
       },
       template: 'Download the template',
       download: 'Download',
@@ -45,11 +53,13 @@ export const imports = {
       invite: 'Send invitations now',
       inviteLater: 'You can invite them later, from Members.',
       noMail: 'This server sends no e-mail. Give each new member a first password, from Members.',
+      daysBack: 'Whoever has leave on one of these dates gets the day back.',
       confirm: { one: 'Import %{number} row', other: 'Import %{number} rows' },
       done: {
         members: { one: '%{number} member added', other: '%{number} members added' },
         assets: { one: '%{number} asset added', other: '%{number} assets added' },
         payslips: { one: '%{number} payslip published', other: '%{number} payslips published' },
+        holidays: { one: '%{number} public holiday added', other: '%{number} public holidays added' },
       },
       skipped: { one: '%{number} row was already there.', other: '%{number} rows were already there.' },
     },
@@ -61,6 +71,7 @@ export const imports = {
         members: 'Importer des membres',
         assets: 'Importer du matériel',
         payslips: 'Importer des bulletins',
+        holidays: 'Importer des jours fériés',
       },
       prepare: 'Préparez un fichier CSV ou Excel',
       required: 'Colonnes obligatoires',
@@ -70,18 +81,21 @@ export const imports = {
         members: 'Nom, E-mail et Rôle : Employé, Responsable, Finance ou Administrateur.',
         assets: 'Nom.',
         payslips: 'E-mail, Salaire brut, Retenues, Impôt et Net à payer.',
+        holidays: 'Nom et Date, avec son année. Un fichier peut couvrir plusieurs années.',
       },
       takes: {
         members:
           'Service, Responsable (une adresse e-mail) et les soldes de départ : Congés payés, Congé maladie, Congé sans solde.',
         assets: 'Numéro de série, Attribué à (une adresse e-mail), Attribué le et Remarques.',
         payslips: 'Mois, qui doit être celui choisi ci-dessus.',
+        holidays: 'Aucune. Toute autre, comme le jour de la semaine, est ignorée.',
       },
       skips: {
         members: 'Une ligne est ignorée si un membre a déjà cette adresse e-mail.',
         assets:
           'Une ligne est ignorée si un équipement a déjà ce numéro de série ou, à défaut, ce nom et ce détenteur.',
         payslips: 'Une ligne est ignorée si le membre a déjà un bulletin pour ce mois.',
+        holidays: 'Une ligne est ignorée si sa date est déjà un jour férié.',
       },
       template: 'Télécharger le modèle',
       download: 'Télécharger',
@@ -104,11 +118,13 @@ export const imports = {
       inviteLater: 'Vous pourrez les inviter plus tard, depuis Membres.',
       noMail:
         'Ce serveur n’envoie pas d’e-mail. Donnez un premier mot de passe à chaque nouveau membre, depuis Membres.',
+      daysBack: 'Ces jours sont rendus à ceux qui les avaient posés.',
       confirm: { one: 'Importer %{number} ligne', other: 'Importer %{number} lignes' },
       done: {
         members: { one: '%{number} membre ajouté', other: '%{number} membres ajoutés' },
         assets: { one: '%{number} équipement ajouté', other: '%{number} équipements ajoutés' },
         payslips: { one: '%{number} bulletin publié', other: '%{number} bulletins publiés' },
+        holidays: { one: '%{number} jour férié ajouté', other: '%{number} jours fériés ajoutés' },
       },
       skipped: { one: '%{number} ligne existait déjà.', other: '%{number} lignes existaient déjà.' },
     },

@@ -1,6 +1,8 @@
 import { MINUTE } from '@cadran/common/time.js';
 import { api } from './api.js';
 
+const CHANGED = { holidays: ['leave', 'attendance'] };
+
 /** Sends a file's bytes to the importer. Neither they nor the reply are stored: both may hold people's pay. */
 export const sendImport =
   (kind, bytes, params) =>
@@ -16,6 +18,6 @@ export const sendImport =
       adapter: files.adapter,
       timeout: 5 * MINUTE,
     });
-    if (!params.dryRun) dispatch(api.util.invalidateTags([kind]));
+    if (!params.dryRun) dispatch(api.util.invalidateTags(CHANGED[kind] ?? [kind]));
     return outcome;
   };

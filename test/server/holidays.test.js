@@ -5,6 +5,7 @@ import { assertHas } from '../support/assertions.js';
 import { march, work } from '../support/attendance.js';
 import { setClock } from '../support/clock.js';
 import { giveShift } from '../support/company.js';
+import { importAs, previewAs, problemsIn, valuesIn } from '../support/imports.js';
 import {
   addHoliday,
   approve,
@@ -116,4 +117,48 @@ test("whoever sees a member's attendance but not their leave is not told that th
   assert.deepEqual(sheet.leave, [{ start: '2027-03-01', end: '2027-03-01', half: null, type: null }]);
   for (const path of ['/attendance/team', '/attendance/presence'])
     assert.doesNotMatch(JSON.stringify(await manager.api.get(path)), /sick/);
+});
+
+test('a year is imported at once, and each of its days within leave is given back once', async () => {
+  const company = await onMarchFirst();
+  const { admin, manager, report } = company;
+  await addHoliday(company, '2027-05-06');
+  const may = await takeLeave(company, '2027-04-26', '2027-05-18');
+  const file = `Date;Jour;Jour férié
+1er mai 2027;samedi;Fête du Travail
+06/05/2027;jeudi;Ascension
+07/05/2027;vendredi;Pont
+17/05/2027;lundi;Lundi de Pentecôte`;
+  await refused(importAs(manager, 'holidays', file), 403);
+  const both = await Promise.all([importAs(admin, 'holidays', file), importAs(admin, 'holidays', file)]);
+
+  assert.deepEqual(both.map(({ created }) => created).sort(), [0, 3]);
+  assert.deepEqual(
+    (await report.api.get('/holidays')).items.map(({ date }) => date),
+    ['2027-05-01', '2027-05-06', '2027-05-07', '2027-05-17'],
+  );
+  assert.deepEqual([await daysOf(report, may), await figuresOf(report)], ['14.00', [25, 14]]);
+  await cancel(report, may);
+  assert.deepEqual(await figuresOf(report), [25, 0]);
+});
+
+test('an imported date is never guessed', async () => {
+  const { admin } = await onMarchFirst();
+  const file = 'Name,Date\nA,01/05/2027\nB,25 December\nC,\nD,2027-11-11\nE,11 Nov 2027\nF,25-26 Dec 2027';
+  assert.deepEqual(problemsIn(await previewAs(admin, 'holidays', file)), [
+    '2 date',
+    '3 date',
+    '4 date',
+    '6 row',
+    '7 date',
+  ]);
+});
+
+test('mar. before a whole date is a Tuesday, and before a span of days it is not', async () => {
+  const { admin } = await onMarchFirst();
+  const file = 'Nom;Date\nA;Mar 3-4 2029\nB;mar. 1er mai 2029\nC;mar 25/12/2029\nD;Mar 17 2029';
+  assert.deepEqual(
+    valuesIn(await previewAs(admin, 'holidays', file)).map(({ date }) => date),
+    ['Mar 3-4 2029', '2029-05-01', '2029-12-25', '2029-03-17'],
+  );
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '@cadran/common/limits.js';
+import { IMPORT_KINDS } from '@cadran/common/schemas/imports.js';
 import { refused } from '../support/api.js';
 import { times } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
@@ -148,7 +149,7 @@ test("each template is in the member's language, and is read back whole", async 
     await french.api.get('/payslips/import/template'),
     'E-mail;Salaire brut;Retenues;Impôt;Net à payer\r\n',
   );
-  for (const kind of ['members', 'assets', 'payslips']) {
+  for (const kind of IMPORT_KINDS) {
     for (const { api } of [admin, french]) {
       const preview = await previewAs(admin, kind, `${await api.get(`/${kind}/import/template`)}x`, {
         period: '2025-01',

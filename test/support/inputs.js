@@ -19,6 +19,7 @@ const EXAMPLES = {
   'POST /assets/import': ({ id, email }) => ({
     raw: `name,serial,holder\nOf ${id},${randomUUID()},${email}`,
   }),
+  'POST /holidays/import': ({ id }) => ({ raw: `name,date\nOf ${id},2098-12-25` }),
   'POST /members/import': ({ id }) => ({
     raw: `name,email,role\nOf ${id},${randomUUID()}@example.com,employee`,
   }),

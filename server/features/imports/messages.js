@@ -31,6 +31,7 @@ export const messages = {
         net: 'Net pay',
         period: 'Month',
         currency: 'Currency',
+        date: 'Date',
       },
       choices: { employee: 'Employee', manager: 'Manager', finance: 'Finance', admin: 'Administrator' },
       refusals: {
@@ -56,6 +57,7 @@ export const messages = {
         ambiguous: 'This could mean %{first} or %{second}. Write the one that you mean.',
         amount: 'Enter an amount in %{currency} of zero or more, such as 1250.50.',
         currency: 'This workspace’s payslips are in %{currency}.',
+        date: 'Enter one real date, with its year, such as 25 December 2027.',
         days: 'Enter from 0 to 999 days, with at most 2 decimals.',
         formula: 'This cell’s formula has an error or no saved result. Enter its value.',
         future: 'This day is still to come.',
@@ -106,6 +108,7 @@ export const messages = {
         net: 'Net à payer',
         period: 'Mois',
         currency: 'Devise',
+        date: 'Date',
       },
       choices: { employee: 'Employé', manager: 'Responsable', finance: 'Finance', admin: 'Administrateur' },
       refusals: {
@@ -133,6 +136,7 @@ export const messages = {
         ambiguous: 'Cela peut vouloir dire %{first} ou %{second}. Saisissez la valeur voulue.',
         amount: 'Saisissez un montant en %{currency}, positif ou nul, comme 1250,50.',
         currency: 'Les bulletins de cet espace sont en %{currency}.',
+        date: 'Saisissez une seule date réelle, avec son année, comme 25 décembre 2027.',
         days: 'Saisissez de 0 à 999 jours, à 2 décimales au plus.',
         formula:
           'La formule de cette cellule est en erreur ou sans résultat enregistré. Saisissez sa valeur.',

@@ -5,12 +5,13 @@ import { route } from '../../core/http/routes.js';
 import { runtime } from '../../core/runtime.js';
 import { bytesOf, headingOf } from './files.js';
 import { assets } from './kinds/assets.js';
+import { holidays } from './kinds/holidays.js';
 import { members } from './kinds/members.js';
 import { payslips } from './kinds/payslips.js';
 import { outcome } from './replies.js';
 import { importFile } from './service.js';
 
-export const KINDS = [members, assets, payslips];
+export const KINDS = [members, assets, payslips, holidays];
 
 const AT_ONCE = 3;
 const queues = new Map();
@@ -33,14 +34,14 @@ function sendTemplate(kind, { viewer, query: { locale = viewer.locale }, res }) 
 export const routes = KINDS.flatMap((kind) => [
   route(`GET /${kind.name}/import/template`, {
     summary: `A CSV file with the headings for importing ${kind.name}`,
-    need: `${kind.name}.edit`,
+    need: kind.need,
     query: templateQuery,
     gives: 'text/csv',
     handle: (request) => sendTemplate(kind, request),
   }),
   route(`POST /${kind.name}/import`, {
     summary: `Import ${kind.name} from a CSV or .xlsx file: every row that doesn't exist yet, or none`,
-    need: `${kind.name}.edit`,
+    need: kind.need,
     query: importQuery.extend(kind.options ?? {}),
     takes: IMPORT_TYPES,
     reply: outcome,

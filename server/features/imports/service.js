@@ -1,6 +1,6 @@
 // The one importer. A kind, in kinds/, has:
 //
-// - `name`: its module, and the start of its routes. `options` are further fields of its query.
+// - `name`: the start of its routes, which take the permission `need`. `options` are further fields of its query.
 // - `columns`, by key: each one's `type` (see read/values.js), whether it is `required`, `unless` one of some sets
 //   of others is there, what it is `also` headed, and whether it is `unlisted` in the template. One may `join` those
 //   that are `partOf` it.

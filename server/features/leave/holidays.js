@@ -3,7 +3,7 @@ import { costOf, daysIn, refundOf } from '@cadran/common/leave/days.js';
 import { Op } from 'sequelize';
 import { transact } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
-import { createOnce, insert, pick, update } from '../../core/database/records.js';
+import { createOnce, insert, insertAll, pick, update } from '../../core/database/records.js';
 import { rowsOf } from '../../core/database/statements.js';
 import { ApiError, notFound } from '../../core/errors.js';
 import { publish } from '../../core/events/publish.js';
@@ -11,6 +11,7 @@ import { difference, recordAudit } from '../audit/service.js';
 import { nameOfMember } from '../members/teams.js';
 import { notify } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
+import { holidaysOf } from './calendar.js';
 import { withLedger } from './ledger.js';
 import { Holiday, LeaveRequest } from './models.js';
 import { requests, STANDING, takeLeaveTurn } from './policy.js';
@@ -33,23 +34,31 @@ export function listHolidays({ workspaceId }, { from, to, q, ...paging }) {
   return findPage(Holiday, paging, { where, attributes: SHOWN, order: ['date', 'ASC'] });
 }
 
-/** Each request that a holiday falls in, with what that date costs it when it is worked. */
-async function leaveOn(holiday, kind, transaction) {
-  if (!holiday) return [];
-  const { workspaceId, date } = holiday;
-  const where = { workspaceId, status: STANDING, start: { [Op.lte]: date }, end: { [Op.gte]: date } };
-  return (await LeaveRequest.findAll({ where, transaction }))
-    .map((request) => ({ request, holiday, kind, cost: costOf({ ...request, start: date, end: date }, []) }))
-    .filter(({ cost }) => cost.length > 0);
+/** Each request and holiday that falls in it, with what that date costs the request when it is worked. */
+async function leaveOn({ workspaceId }, holidays, kind, transaction) {
+  if (holidays.length === 0) return [];
+  const byDate = new Map(holidays.map((holiday) => [holiday.date, holiday]));
+  const dates = [...byDate.keys()].sort();
+  const where = {
+    workspaceId,
+    status: STANDING,
+    start: { [Op.lte]: dates.at(-1) },
+    end: { [Op.gte]: dates[0] },
+  };
+  return (await LeaveRequest.findAll({ where, transaction })).flatMap((request) =>
+    costOf(request, [])
+      .filter(({ date }) => byDate.has(date))
+      .map((day) => ({ request, holiday: byDate.get(day.date), kind, cost: [day] })),
+  );
 }
 
 /** Leave always costs what the holidays now say, so a cancellation gives back exactly what is held. */
-async function recount(viewer, before, after, transaction) {
-  const refunds = await leaveOn(after, 'holiday_added', transaction);
+async function recount(viewer, { added = [], removed = [] }, transaction) {
+  const refunds = await leaveOn(viewer, added, 'holiday_added', transaction);
   // Refunds come first, so that a holiday can move within the leave of someone who has no day left.
   const steps = [
     ...refunds.map((step) => ({ ...step, cost: refundOf(step.cost) })),
-    ...(await leaveOn(before, 'holiday_removed', transaction)),
+    ...(await leaveOn(viewer, removed, 'holiday_removed', transaction)),
   ];
   if (steps.length === 0) return;
 
@@ -79,13 +88,18 @@ async function recount(viewer, before, after, transaction) {
   });
 }
 
-async function afterChange(viewer, action, { before, after }, transaction) {
-  const { id, workspaceId } = before ?? after;
-  if (before?.date !== after?.date) await recount(viewer, before, after, transaction);
-  const details = difference(before ?? {}, after ?? {}, ['date', 'name']);
-  await recordAudit(viewer, { action, recordId: id, details }, transaction);
+function announce({ id, workspaceId }, transaction) {
   for (const module of ['leave', 'attendance'])
     publish({ workspaceId, module, id, ownerIds: [workspaceId] }, transaction);
+}
+
+async function afterChange(viewer, action, { before, after }, transaction) {
+  const holiday = before ?? after;
+  if (before?.date !== after?.date)
+    await recount(viewer, { added: after && [after], removed: before && [before] }, transaction);
+  const details = difference(before ?? {}, after ?? {}, ['date', 'name']);
+  await recordAudit(viewer, { action, recordId: holiday.id, details }, transaction);
+  announce(holiday, transaction);
 }
 
 export async function addHoliday(viewer, { id, ...given }) {
@@ -96,6 +110,19 @@ export async function addHoliday(viewer, { id, ...given }) {
     return after;
   });
   return pick(holiday, SHOWN);
+}
+
+/** The dates that are holidays. They stay the same for as long as a `transaction` lasts. */
+export async function holidayDates({ workspaceId }, transaction) {
+  if (transaction) await takeLeaveTurn(workspaceId, transaction);
+  return new Set((await holidaysOf(workspaceId, {}, transaction)).map(({ date }) => date));
+}
+
+/** Adds many, in the transaction that read `holidayDates`. */
+export async function addHolidays(viewer, added, transaction) {
+  await insertAll(Holiday, added, { transaction });
+  await recount(viewer, { added }, transaction);
+  announce(added[0], transaction);
 }
 
 const withHoliday = ({ workspaceId }, id, work) =>

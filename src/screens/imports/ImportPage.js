@@ -17,10 +17,11 @@ import { RowCard, Summary } from './Preview.js';
 import { useImport } from './useImport.js';
 
 /**
- * Imports a `kind` of record, and ends on the screen of their `list`. Its children head the page. `lastStep` shows
- * once the file is right, and sets the `options` that go with it. `instead` is for those who have no file.
+ * Imports a `kind` of record, and ends on the screen of their `list`, whose params `placeIn(outcome)` gives.
+ * Its children head the page. `lastStep` shows once the file is right, and sets the `options` that go with it.
+ * `instead` is for those who have no file.
  */
-export function ImportPage({ kind, list, period, options, lastStep, instead, children }) {
+export function ImportPage({ kind, list, placeIn, period, options, lastStep, instead, children }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,7 +40,7 @@ export function ImportPage({ kind, list, period, options, lastStep, instead, chi
           icon="check-circle-outline"
           title={t(`imports.done.${kind}`, counted(done.created))}
           message={done.skipped > 0 && t('imports.skipped', counted(done.skipped))}
-          action={{ label: t('common.done'), onPress: () => navigation.popTo(list, period && { period }) }}
+          action={{ label: t('common.done'), onPress: () => navigation.popTo(list, placeIn?.(done)) }}
         />
       </Page>
     );
@@ -65,7 +66,13 @@ export function ImportPage({ kind, list, period, options, lastStep, instead, chi
             {children}
             {file && (
               <Card rows>
-                <Row icon="file-table-outline" tone="blue" title={file.name} titleLines={2} />
+                <Row
+                  icon="file-table-outline"
+                  tone="blue"
+                  title={file.name}
+                  titleLines={2}
+                  onPress={confirm.busy ? undefined : choose}
+                />
               </Card>
             )}
             {failure && (

@@ -37,8 +37,16 @@ export const ImportAssetsScreen = () => <ImportPage kind="assets" list="Assets" 
 export function ImportPayslipsScreen({ navigation }) {
   const period = usePeriod();
   return (
-    <ImportPage kind="payslips" list="PublishedPayslips" period={period}>
+    <ImportPage kind="payslips" list="PublishedPayslips" period={period} placeIn={() => ({ period })}>
       <PeriodPicker value={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
     </ImportPage>
   );
+}
+
+const atFirstDate = ({ rows: [first] }) => ({ date: first.values.date });
+
+export function ImportHolidaysScreen() {
+  const t = useT();
+  const lastStep = <Notice message={t('imports.daysBack')} />;
+  return <ImportPage kind="holidays" list="Holidays" placeIn={atFirstDate} lastStep={lastStep} />;
 }

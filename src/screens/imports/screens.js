@@ -1,1 +1,6 @@
-export { ImportAssetsScreen, ImportMembersScreen, ImportPayslipsScreen } from './kinds.js';
+export {
+  ImportAssetsScreen,
+  ImportHolidaysScreen,
+  ImportMembersScreen,
+  ImportPayslipsScreen,
+} from './kinds.js';

@@ -1,11 +1,13 @@
 import { holidayCreate } from '@cadran/common/schemas/leave.js';
 import { isDate } from '@cadran/common/time.js';
 import { useState } from 'react';
+import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { FormDialog } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { TextField } from '../../components/form/TextField.js';
+import { LinkRow } from '../../components/LinkRow.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { showToast } from '../../components/Toasts.js';
@@ -46,20 +48,22 @@ function HolidayDialog({ holiday: { id, date = '', name = '' }, onSaved, onClose
   );
 }
 
-export function HolidaysScreen() {
+export function HolidaysScreen({ navigation, route: { params } }) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
   const may = useMay();
   const keeps = may('workspace.edit');
-  const [year, setYear] = useState(yearOf(today));
+  const year = yearOf(params?.date ?? today);
+  const list = useList(leaveApi.holidays, { from: `${year}-01-01`, to: `${year}-12-31` });
   const [editing, setEditing] = useState(null);
   const add = keeps ? { label: t('holidays.add'), onPress: () => setEditing({}) } : undefined;
-  const move = (years) => () => isDate(`${year + years}-01-01`) && setYear(year + years);
+  const show = (date) => isDate(date) && navigation.setParams({ date });
+  const move = (years) => () => show(`${year + years}-01-01`);
 
   function onSaved({ date }) {
     showToast(t('holidays.saved'));
-    setYear(yearOf(date));
+    show(date);
     setEditing(null);
   }
 
@@ -92,8 +96,18 @@ export function HolidaysScreen() {
     <>
       <ListPage
         title={t('holidays.title')}
-        list={useList(leaveApi.holidays, { from: `${year}-01-01`, to: `${year}-12-31` })}
+        list={list}
         add={add}
+        aside={
+          keeps && (
+            <IconButton
+              icon="file-import-outline"
+              tone="blue"
+              label={t('imports.titles.holidays')}
+              onPress={() => navigation.navigate('ImportHolidays')}
+            />
+          )
+        }
         renderItem={renderHoliday}
         header={
           <PeriodBanner
@@ -109,6 +123,13 @@ export function HolidaysScreen() {
           action: add,
           awaited: true,
         }}
+        ListFooterComponent={
+          keeps && list.data && list.items.length === 0 ? (
+            <Card rows>
+              <LinkRow to="ImportHolidays" icon="file-import-outline" title={t('holidays.importYear')} />
+            </Card>
+          ) : null
+        }
       />
       {editing && <HolidayDialog holiday={editing} onSaved={onSaved} onClose={() => setEditing(null)} />}
     </>

@@ -41,6 +41,7 @@ function talliesOf(stored, likenesses) {
 
 export const assets = {
   name: 'assets',
+  need: 'assets.edit',
   columns: {
     name: {
       required: true,

@@ -35,6 +35,7 @@ function spellingsOf(people) {
 
 export const members = {
   name: 'members',
+  need: 'members.edit',
   options: { invite: z.stringbool().optional().describe('With false, nobody is sent an invitation yet.') },
   columns: {
     ...NAME_COLUMNS,

@@ -12,6 +12,7 @@ const figure = (also) => ({ required: true, type: 'amount', also });
 
 export const payslips = {
   name: 'payslips',
+  need: 'payslips.edit',
   options: { period: schemas.period.optional().describe("The month, if the file doesn't have that column.") },
   columns: {
     email: { required: true, type: 'email', also: EMAIL },

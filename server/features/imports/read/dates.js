@@ -17,6 +17,8 @@ const MONTHS = [
   'dec',
 ].map((start) => new RegExp(`^(${start})`));
 const WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi)\b/;
+// Mar is a French Tuesday only before a whole date. Otherwise it is March.
+const TUESDAY = /^mar(?=\.? \d+(er)?( [a-z]+\.? |\/\d+\/)\d+$)/;
 const TIME = /[t ]\d\d?[:h]\d\d.*/;
 const LONGEST = 60;
 
@@ -24,6 +26,7 @@ const partsOf = (text) =>
   folded(text.slice(0, LONGEST))
     .replace(TIME, '')
     .replace(WEEKDAY, '')
+    .replace(TUESDAY, '')
     .replace(/(?<=\d)(st|nd|rd|th|er)\b/, '')
     .replace(/^(20\d\d)(\d\d)(\d\d)?$/, '$1 $2 $3')
     .match(/\d+|[a-z]+/g) ?? [];

@@ -126,7 +126,8 @@ export async function findTable(sources, columns, withoutUnit) {
   if (endsInTotal) rows.pop();
   if (rows.length > LIMITS.importRows) throw new Unreadable('tooManyRows');
   if (rows.length === 0) throw new Unreadable('empty');
-  if (!isOfPeople) for (const row of headingsAmong(rows)) row.mayBeHeading = true;
+  const isNameEnough = columns.filter(({ required }) => required).length === 1;
+  if (isNameEnough) for (const row of headingsAmong(rows)) row.mayBeHeading = true;
 
   const ignored = header.cells.filter((cell, place) => isFilled(cell) && !places.includes(place));
   return {

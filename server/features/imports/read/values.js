@@ -57,7 +57,7 @@ const meaningsFor = (withoutUnit) => ({
 const UNREAD = {
   amount: 'imports.problems.amount',
   days: 'imports.problems.days',
-  date: 'invalid.date',
+  date: 'imports.problems.date',
   month: 'invalid.period',
 };
 
