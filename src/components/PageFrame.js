@@ -51,8 +51,9 @@ export function useScrolling({ query, add, tight }) {
  * What every screen sits in. A `root` screen has its `lead` in place of a way back; `add` is the round button's `{ label, onPress }`.
  * On a wide screen that button is in the header, with its label. A `pinned` screen has a field at its foot, which
  * stays above the keyboard. A `broad` one is as wide as the board, and one that is `alone` has no rail.
+ * A `subject` names the browser's tab and bookmark in place of the title.
  */
-export function PageFrame({ title, root, lead, aside, add, pinned, broad, alone, children }) {
+export function PageFrame({ title, subject, root, lead, aside, add, pinned, broad, alone, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -63,7 +64,7 @@ export function PageFrame({ title, root, lead, aside, add, pinned, broad, alone,
   const page = useRef();
   const { namePage, focus } = usePlatform();
   useFocusEffect(useCallback(() => focus?.enter(page.current), [focus]));
-  const name = dotted(...new Set([title, t('common.appName')]));
+  const name = dotted(...new Set([subject ?? title, t('common.appName')]));
   useFocusEffect(useCallback(() => namePage?.(name), [namePage, name]));
 
   const start = root ? (

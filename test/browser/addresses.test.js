@@ -52,6 +52,14 @@ test('in a browser', async (t) => {
     await app.sees('Hello, Fanny');
   });
 
+  await t.test('a search outlasts a reload', async () => {
+    await app.open('search');
+    await app.fill({ 'Search everything': 'oudin' });
+    await isAt('/search?q=oudin');
+    await page.reload();
+    await app.sees('Omar Oudin');
+  });
+
   await t.test('an address that leads nowhere says so, however it is mistyped', async () => {
     for (const path of ['nowhere', 'tasks.', 'tasks/%E0%A4%A']) {
       await app.open(path);

@@ -29,7 +29,7 @@ export function ArticleScreen({ navigation, route }) {
   );
 
   return (
-    <Page title={t('articles.article')} query={query} aside={aside}>
+    <Page title={t('articles.article')} subject={query.data?.title} query={query} aside={aside}>
       {({ title, category, body, updatedAt, updatedByName, can }) => (
         <>
           <View style={styles.head}>

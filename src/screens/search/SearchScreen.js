@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
@@ -41,12 +41,14 @@ const grouped = (hits) =>
     hits: hits.filter(({ kind }) => kind === id),
   }));
 
-export function SearchScreen({ route }) {
+export function SearchScreen({ route, navigation }) {
   const t = useT();
   const ask = useAskAssistant();
   const initial = route.params?.q;
   const [{ q, kind }, setView] = useState({ q: initial });
   const onSearch = useCallback((words) => setView((view) => ({ q: words, kind: words && view.kind })), []);
+  // In the address, the words outlast a reload.
+  useEffect(() => void (q !== initial && navigation.setParams({ q })), [navigation, q, initial]);
   const found = useList(
     searchApi.search,
     { q, kind, limit: kind ? OF_ONE_KIND : OF_EACH_KIND },
