@@ -1,4 +1,5 @@
 import { LIMITS } from '@cadran/common/limits.js';
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
@@ -17,6 +18,7 @@ export function TicketFiles({ ticket: { id, attachments, can } }) {
   const uploader = useUploader({
     group,
     record: { url: `${ticketUrl(id)}/attachments`, module: 'tickets' },
+    takesDrops: useIsFocused() && can.edit,
     admit(files) {
       const room = Math.max(0, LIMITS.attachments - attachments.length - uploads.length);
       if (files.length > room) showToast(t('invalid.tooManyFiles', { limit: LIMITS.attachments }), 'error');
