@@ -20,6 +20,7 @@ export function MenuDialog({ title, choices, note, onClose, children }) {
             icon={choice.icon}
             tone={choice.tone ?? 'blue'}
             title={choice.label}
+            trailing={false}
             onPress={() => take(choice)}
           />
         ))}

@@ -19,7 +19,10 @@ function isSecondTap({ pageX: x, pageY: y, timeStamp, timestamp }) {
 }
 
 // What has no shape of its own has no padding either, so its wash reaches beyond it.
-const hoverOn = (style) => [styles.hovered, !StyleSheet.flatten(style)?.borderRadius && styles.reaching];
+const hoverOn = (style) => [
+  styles.hovered,
+  StyleSheet.flatten(style)?.borderRadius === undefined && styles.reaching,
+];
 
 /** Something that can be tapped and shows it. Without `onPress` it is a plain view. With `once`, a double tap is one. */
 export function Touchable({ onPress, once, style, ...props }) {

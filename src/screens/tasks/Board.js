@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACE.xs,
     borderBottomWidth: 2,
+    borderRadius: 0,
   },
   ownHead: { justifyContent: 'flex-start', columnGap: SPACE.sm, marginHorizontal: SPACE.sm },
   move: { paddingHorizontal: SPACE.sm, gap: SPACE.xs },
