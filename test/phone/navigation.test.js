@@ -44,6 +44,14 @@ test('a list in a dialog picks a person for the form beneath', async () => {
   expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
 });
 
+test('the folder tree leads back to the top of Files', async () => {
+  await signIn(company.admin);
+  launch(company.screens.Folder);
+  await tap('Folders');
+  await tap('All files');
+  await seesHeading('Files');
+});
+
 test('the keyboard and the system’s dialogs take the theme that the member chose', async () => {
   const told = jest.spyOn(Appearance, 'setColorScheme');
   await signIn(company.report);
@@ -71,6 +79,8 @@ test('turning a tablet brings the rail beside the screen, which keeps its field'
     expect(screen.getByLabelText('Current password')).toHaveDisplayValue('never kept as a draft');
     await tap('Tickets');
     await seesHeading('Tickets');
+    await tap('Files');
+    await sees('All files');
   } finally {
     turn(upright);
   }

@@ -20,7 +20,7 @@ export function ConversationsPane({ id, open }) {
         <SearchField label={t('chat.searchBriefly')} {...searching} />
       </View>
       <PagedList
-        list={useConversations(q)}
+        list={useConversations(q, id)}
         filtered={q}
         unfilter={unsearch}
         // The screen beside it says that there are none, or why they haven't come.

@@ -6,9 +6,10 @@ import { catchUpOnChat } from '../../store/chat/taps.js';
 import { draftKeyOf } from './writing/writing.js';
 
 // A colleague who opened a conversation and wrote nothing has not started one.
-const started = ({ chat, drafts, outbox }) =>
+const started = ({ chat, drafts, outbox }, openId) =>
   Object.values(chat.summaries).filter(
     ({ id, kind, lastSeq }) =>
+      id === openId ||
       kind === 'channel' ||
       lastSeq > 0 ||
       drafts[draftKeyOf(id)] ||
@@ -16,9 +17,9 @@ const started = ({ chat, drafts, outbox }) =>
   );
 
 /** The member's conversations as a list, the latest first. */
-export function useConversations(q) {
+export function useConversations(q, openId) {
   const dispatch = useDispatch();
-  const summaries = useSelector(started, shallowEqual);
+  const summaries = useSelector((state) => started(state, openId), shallowEqual);
   return {
     items: byActivity(summaries).filter(({ name }) => !q || holdsWords(name, q)),
     data: useSelector((state) => state.chat.listed),
