@@ -1,7 +1,8 @@
+import DataLoader from 'dataloader';
 import pg from 'pg';
 import { ConnectionError, DatabaseError, Model, Sequelize } from 'sequelize';
 import { StartError } from '../errors.js';
-import { Link } from './link.js';
+import { PipelinedLink } from './link.js';
 
 const definitions = [];
 
@@ -34,7 +35,7 @@ export async function openDatabase(url) {
     define: { timestamps: false },
     hooks: { afterConnect },
     pool: { max: 10, acquire: 10_000, idle: 60_000 },
-    dialectModule: { ...pg, Client: Link },
+    dialectModule: { ...pg, Client: PipelinedLink },
     dialectOptions: { application_name: 'cadran' },
   });
   for (const { model, tableName, attributes } of definitions) {
@@ -79,22 +80,43 @@ function giveBack(connection) {
 
 export const quoted = (columns) => columns.map((column) => `"${column}"`).join(', ');
 
+/** Gives the rows, or else the error. */
+const ask = (connection, { text, values, planAnew }) =>
+  connection.query({ name: planAnew ? undefined : nameOn(connection, text), text }, values).then(
+    ({ rows }) => rows,
+    (error) => new DatabaseError(error),
+  );
+
+async function askAll(statements) {
+  const connection = await sequelize.connectionManager.getConnection();
+  try {
+    return await Promise.all(statements.map((each) => ask(connection, each)));
+  } finally {
+    giveBack(connection);
+  }
+}
+
+// A trip costs more than a short read, so those that start together, as Home's do, share one.
+// A write could wait for a lock, and would hold up the others.
+const reads = new DataLoader(askAll, { cache: false, maxBatchSize: 16 });
+
+async function outcomeOf(statement, transaction) {
+  // When one of several steps that run together fails, the others go on. The connection may be another's by then.
+  if (transaction?.finished) return new Error('The transaction has ended.');
+  if (transaction) return ask(transaction.connection, statement);
+  if (!statement.planAnew && statement.text.startsWith('SELECT')) return reads.load(statement);
+  return (await askAll([statement]))[0];
+}
+
 /**
  * Runs a statement that PostgreSQL plans once for each connection, and gives its rows. Sequelize has no way
  * to do this, and building and planning a short query costs more than running it. `text` holds no values.
  * `planAnew` is for one whose best plan depends on its values, such as a search.
  */
 export async function runPrepared(text, values, transaction, { planAnew } = {}) {
-  const { connectionManager } = sequelize;
-  const connection = transaction?.connection ?? (await connectionManager.getConnection());
-  try {
-    return (await connection.query({ name: planAnew ? undefined : nameOn(connection, text), text, values }))
-      .rows;
-  } catch (error) {
-    throw new DatabaseError(error);
-  } finally {
-    if (!transaction) giveBack(connection);
-  }
+  const outcome = await outcomeOf({ text, values, planAnew }, transaction);
+  if (outcome instanceof Error) throw outcome;
+  return outcome;
 }
 
 /** Makes transactions that name the same key take turns. */

@@ -97,3 +97,17 @@ export class Link extends pg.Client {
     return dropIdleLinks();
   }
 }
+
+/** One that sends the statements that start together in one write, and PostgreSQL runs them in that order. */
+export class PipelinedLink extends Link {
+  constructor(given) {
+    super({ ...given, pipeline: true });
+  }
+
+  query(...given) {
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return super.query(...given);
+  }
+}

@@ -84,8 +84,10 @@ export async function findRepeat(model, viewer, id, transaction) {
 /** Runs `create(newRecord, transaction)`, unless the request is a repeat: that gets the first one's record. */
 export const createOnce = (model, viewer, id, create) =>
   transact(async (transaction) => {
-    if (id) await takeTurn(id, transaction);
-    return (await findRepeat(model, viewer, id, transaction)) ?? create(newRecord(viewer, id), transaction);
+    const [, repeat] = id
+      ? await Promise.all([takeTurn(id, transaction), findRepeat(model, viewer, id, transaction)])
+      : [];
+    return repeat ?? create(newRecord(viewer, id), transaction);
   });
 
 export function pick(record, fields) {

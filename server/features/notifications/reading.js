@@ -53,7 +53,7 @@ export const findNotification = async (viewer, condition) =>
  */
 export async function summarise(viewer, condition, listed) {
   const rows = await rowsOf(
-    sql`SELECT *, array_agg("recordId") OVER () AS counted
+    sql`SELECT *, json_agg("recordId") OVER () AS counted
       FROM (${newest(viewer, condition, LIMITS.badgeCount)}) AS shown
       ORDER BY "createdAt" DESC, id DESC LIMIT ${listed}`,
   );
