@@ -17,7 +17,7 @@ import { jsonBody, rawBody } from './bodies.js';
  * - `takes`: the media types of a body that isn't JSON. `body` is then `{ pieces, length? }`, and is still unread.
  * - `gives`: the media type of an answer that isn't JSON, which `handle` itself sends through `res`.
  *   With a `reply` too, `handle` either sends that or gives the reply.
- * - `handle({ viewer, params, query, body, req, res })`: gives the answer.
+ * - `handle({ viewer, params, query, body, req, res })`: gives the answer, or a buffer of its JSON.
  */
 export function route(name, declaration) {
   const [method, path] = name.split(' ');
@@ -59,6 +59,7 @@ export const handlerOf = (declared) => async (req, res) => {
   const reply = await declared.handle({ viewer, params, query, body, req, res });
   if (declared.gives && !(declared.reply && reply)) return;
   res.status(declared.status);
-  if (declared.reply) res.json(reply);
+  if (Buffer.isBuffer(reply)) res.type('json').send(reply);
+  else if (declared.reply) res.json(reply);
   else res.end();
 };

@@ -51,14 +51,15 @@ export async function decide(viewer, type, id, { status, note, askedAt }) {
     const outcome = status === 'approved' && (await type.apply?.(authority, request, transaction));
     const verdict = { status, note: note || null, decidedById: viewer.id, decidedAt: new Date() };
     const details = { ...type.params({ ...request, ...outcome }, viewer.workspace), note: verdict.note };
-    await authority.log(
-      { action: `${type.name}.${status}`, recordId: id, memberId: request.memberId, details },
-      transaction,
-    );
+    const event = { action: `${type.name}.${status}`, recordId: id, memberId: request.memberId, details };
     type.policy.announce(request, transaction);
-    await settle([type.notifications[type.waiting]], request, transaction);
-    await tell(viewer, [request.memberId], type, { ...request, ...outcome, ...verdict }, transaction);
-    return update(type.model, request, { ...outcome, ...verdict }, transaction);
+    const [stored] = await Promise.all([
+      update(type.model, request, { ...outcome, ...verdict }, transaction),
+      authority.log(event, transaction),
+      settle([type.notifications[type.waiting]], request, transaction),
+      tell(viewer, [request.memberId], type, { ...request, ...outcome, ...verdict }, transaction),
+    ]);
+    return stored;
   });
   return presentRequest(viewer, type, decided);
 }

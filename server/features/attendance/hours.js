@@ -85,16 +85,18 @@ export async function setHours(authority, entry, asked, transaction) {
     ? await insert(Entry, { ...entry, ...changes }, { transaction })
     : await update(Entry, entry, changes, transaction);
   if (stored.clockOut) await absorbMissed(authority, stored, transaction);
-  if (stored.status !== 'missed') await settleMissed(stored, transaction);
 
   const details = {
     ...difference(entry, stored, AUDITED),
     reason: stored.reason,
   };
-  await authority.log(
-    { action: isNew ? 'entry.added' : 'entry.reviewed', recordId: id, memberId, details },
-    transaction,
-  );
+  await Promise.all([
+    stored.status !== 'missed' && settleMissed(stored, transaction),
+    authority.log(
+      { action: isNew ? 'entry.added' : 'entry.reviewed', recordId: id, memberId, details },
+      transaction,
+    ),
+  ]);
   entries.announce(stored, transaction);
   return stored;
 }

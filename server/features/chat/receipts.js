@@ -67,7 +67,7 @@ export async function listReaders(viewer, messageId, { cursor, limit }) {
 }
 
 export async function mute(viewer, conversationId, { muted }) {
-  const room = await findRoom(viewer, conversationId);
+  const room = await findRoom(viewer, conversationId, null, sql`id, "workspaceId"`);
   await Receipt.update({ muted }, { where: { memberId: viewer.id, conversationId } });
   conversations.announce({ ...room, memberIds: [viewer.id] });
   return getConversation(viewer, conversationId);

@@ -1,15 +1,17 @@
+import sql from 'sql-template-tag';
 import { batched } from '../../core/database/batches.js';
 import { indexBy } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 import { ACTIVE, demandColleagues } from './people.js';
 
 /** Whether `id` is the member, or someone who reports to them at any remove. */
 export async function isAtOrBelow(id, member, transaction) {
-  let above = id;
-  while (above && above !== member.id)
-    above = (await Member.findByPk(above, { attributes: ['managerId'], transaction })).managerId;
-  return Boolean(above);
+  const chain = sql`WITH RECURSIVE above (id) AS (
+      SELECT ${id}::uuid UNION SELECT (SELECT "managerId" FROM members WHERE members.id = above.id) FROM above
+    ) SELECT FROM above WHERE id = ${member.id}`;
+  return (await rowsOf(chain, transaction)).length > 0;
 }
 
 /** The id of the nearest active member above this one, or null. */

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { definePolicy, reaches } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
-import { rowsOf, unseen } from '../../core/database/statements.js';
+import { isAmong, rowsOf, unseen } from '../../core/database/statements.js';
 import { invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 
@@ -75,10 +75,11 @@ export async function namesIn(viewer, records, columns, transaction) {
 
 /** Refuses, on `field`, an id that isn't an active member of the viewer's workspace. */
 export async function demandColleagues(viewer, ids, field, transaction) {
-  const found = await Member.count({
-    where: { workspaceId: viewer.workspaceId, id: ids, ...ACTIVE },
+  const [{ found }] = await rowsOf(
+    sql`SELECT count(*)::int AS found FROM members
+      WHERE "workspaceId" = ${viewer.workspaceId} AND ${isAmong(sql`id`, ids)} AND "deactivatedAt" IS NULL`,
     transaction,
-  });
+  );
   if (found < new Set(ids).size) throw invalid(field, 'invalid.member');
 }
 

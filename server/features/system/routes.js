@@ -21,7 +21,7 @@ export const systemRoutes = (allRoutes) => [
     async handle() {
       // Few servers are ever asked, so the generator stays out of the others' memory.
       const { describeRoutes } = await import('../../core/http/openapi.js');
-      return (document ??= describeRoutes(allRoutes()));
+      return (document ??= Buffer.from(JSON.stringify(describeRoutes(allRoutes()))));
     },
   }),
 ];
