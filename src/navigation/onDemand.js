@@ -1,4 +1,6 @@
 // An area's screens are a script of their own, so that Home doesn't wait for them.
+import { check } from '@cadran/common/i18n/fieldErrors.js';
+import { text } from '@cadran/common/schemas/fields.js';
 import { reloadAppAsync } from 'expo';
 import { createElement, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -55,10 +57,13 @@ export const onDemand = (name, load) =>
     );
   };
 
+// A module starts when it is first used, and zod takes as long as a whole tap should.
+const startSchemas = () => check(text, '');
+
 /** Loads every area soon after the start, one at a time, so that a tap finds its screen ready. */
 export function useLoadAhead(screens) {
   useEffect(() => {
-    const waiting = [...new Set(screens.map(({ load }) => load))];
+    const waiting = [...new Set(screens.map(({ load }) => load)), startSchemas];
     let timer = setTimeout(async function loadNext() {
       await loadArea(waiting.shift()).catch(() => null);
       if (waiting.length > 0) timer = setTimeout(loadNext, BETWEEN_MS);
