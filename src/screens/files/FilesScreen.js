@@ -102,6 +102,7 @@ export function FilesScreen({ navigation, route }) {
           title: t(id ? 'files.emptyFolder' : 'files.emptyTitle'),
           message: t(add ? 'files.emptyToAdd' : 'files.emptyToWait'),
           action: add,
+          awaited: true,
         }}
         header={
           <>

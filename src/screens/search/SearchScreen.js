@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
@@ -44,6 +44,8 @@ const grouped = (hits) =>
 export function SearchScreen({ route, navigation }) {
   const t = useT();
   const ask = useAskAssistant();
+  const field = useRef();
+  const unsearch = { look: 'outlined', label: t('common.clearSearch'), onPress: () => field.current.clear() };
   const initial = route.params?.q;
   const [{ q, kind }, setView] = useState({ q: initial });
   const onSearch = useCallback((words) => setView((view) => ({ q: words, kind: words && view.kind })), []);
@@ -68,7 +70,13 @@ export function SearchScreen({ route, navigation }) {
 
   const header = (
     <>
-      <SearchField autoFocus initial={initial} label={t('search.everything')} onSearch={onSearch} />
+      <SearchField
+        ref={field}
+        autoFocus
+        initial={initial}
+        label={t('search.everything')}
+        onSearch={onSearch}
+      />
       {kind && (
         <Row
           flush
@@ -99,7 +107,7 @@ export function SearchScreen({ route, navigation }) {
       list={{ ...found, ...(q ? { items } : NOTHING_ASKED) }}
       empty={
         q
-          ? { icon: 'magnify', title: t('common.noMatch'), message: t('search.noMatch') }
+          ? { icon: 'magnify', title: t('common.noMatch'), message: t('search.noMatch'), action: unsearch }
           : { icon: 'text-search', title: t('search.emptyTitle'), message: t('search.emptyMessage') }
       }
     />
