@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { HALVES, LEAVE_TYPES } from '../leave/days.js';
 import { LIMITS } from '../limits.js';
 import { daysBetween } from '../time.js';
-import { date, id, listOf, name, on, requiredText, text } from './fields.js';
+import { date, id, inOrder, listOf, name, on, requiredText, text } from './fields.js';
 
 const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
 export const ALLOWANCE_STARTS = ['now', 'renewal'];
@@ -38,9 +38,6 @@ export const leaveCreate = leaveOf(
 );
 export const leaveRecord = leaveOf(id);
 export const leaveCancel = z.object({ note: text.nullish() });
-
-const inOrder = (schema) =>
-  schema.refine(({ from, to }) => !(from > to), on('to', 'invalid.lastBeforeFirst'));
 
 export const leaveList = listOf({ memberId: id, status: z.enum(LEAVE_STATUSES), type });
 export const absenceList = inOrder(listOf({ from: date.describe('Today, if left out.'), to: date }));

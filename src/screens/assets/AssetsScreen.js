@@ -2,10 +2,10 @@ import { dateIn } from '@cadran/common/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { StatusBadge } from '../../components/Badge.js';
-import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Facts } from '../../components/Facts.js';
 import { Filters } from '../../components/Filters.js';
+import { ImportButton } from '../../components/ImportButton.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
@@ -94,16 +94,7 @@ export function AssetsScreen({ navigation, route }) {
   return (
     <ListPage
       add={add}
-      aside={
-        add && (
-          <IconButton
-            icon="file-import-outline"
-            tone="blue"
-            label={t('imports.titles.assets')}
-            onPress={() => navigation.navigate('ImportAssets')}
-          />
-        )
-      }
+      aside={add && <ImportButton kind="assets" to="ImportAssets" />}
       title={t(route.name === 'Assets' ? 'assets.title' : 'assets.team')}
       list={useList(assetsApi.assets, { ...query, q })}
       filtered={q || unfilter}

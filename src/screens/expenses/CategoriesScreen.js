@@ -6,7 +6,7 @@ import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Form } from '../../components/form/Form.js';
 import { Labelled } from '../../components/form/Labelled.js';
-import { Input } from '../../components/form/TextField.js';
+import { Input, useEnter } from '../../components/form/TextField.js';
 import { Page } from '../../components/Page.js';
 import { SPACE } from '../../constants/themes.js';
 import { useSend } from '../../hooks/useData.js';
@@ -22,6 +22,7 @@ function NamesField({ form, name }) {
     field: { value: names, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name });
+  const enter = useEnter(form);
   return (
     <Labelled label={t('expenseCategories.label')} hint={t('expenseCategories.hint')} error={error}>
       <View style={styles.lines}>
@@ -30,6 +31,7 @@ function NamesField({ form, name }) {
             <View style={styles.fill}>
               <Input
                 label={t('expenseCategories.numbered', { number: index + 1 })}
+                {...enter}
                 value={text}
                 autoFocus={!text}
                 maxLength={LIMITS.name}

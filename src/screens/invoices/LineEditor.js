@@ -39,7 +39,7 @@ export function LineEditor({ form, line, number, faults = {}, autoFocus, onChang
           </Text>
           <IconButton
             once
-            icon="trash-can-outline"
+            icon="delete-outline"
             tone="red"
             label={t('invoices.removeLine', { number })}
             onPress={onRemove}

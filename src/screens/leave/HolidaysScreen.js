@@ -1,12 +1,12 @@
 import { holidayCreate } from '@cadran/common/schemas/leave.js';
 import { isDate } from '@cadran/common/time.js';
 import { useState } from 'react';
-import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { FormDialog } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { TextField } from '../../components/form/TextField.js';
+import { ImportButton } from '../../components/ImportButton.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
@@ -80,7 +80,7 @@ export function HolidaysScreen({ navigation, route: { params } }) {
             <DeleteButton
               stays
               id={holiday.id}
-              icon="trash-can-outline"
+              icon="delete-outline"
               endpoint={leaveApi.removeHoliday}
               label={t('holidays.remove', { name: holiday.name })}
               message={t('holidays.removeMessage')}
@@ -98,16 +98,7 @@ export function HolidaysScreen({ navigation, route: { params } }) {
         title={t('holidays.title')}
         list={list}
         add={add}
-        aside={
-          keeps && (
-            <IconButton
-              icon="file-import-outline"
-              tone="blue"
-              label={t('imports.titles.holidays')}
-              onPress={() => navigation.navigate('ImportHolidays')}
-            />
-          )
-        }
+        aside={keeps && <ImportButton kind="holidays" to="ImportHolidays" />}
         renderItem={renderHoliday}
         header={
           <PeriodBanner

@@ -32,7 +32,7 @@ function EditForm({ member }) {
     async submit(input, { original }) {
       const changes = changesIn(input, shape.toInput(original));
       const { proposedEmail: email } = await send(membersApi.changeMember, { ...changes, id: member.id });
-      goBack(changes.email && email ? t('members.proposed', { email }) : t('members.saved'));
+      goBack(changes.email && email ? t('members.proposalSaved') : t('members.saved'));
     },
   });
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
-import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
+import { ImportButton } from '../../components/ImportButton.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { SearchField } from '../../components/SearchField.js';
@@ -51,14 +51,7 @@ export function MembersScreen({ navigation, route }) {
       list={list}
       filtered={q}
       unfilter={unsearch}
-      aside={
-        <IconButton
-          icon="file-upload-outline"
-          tone="blue"
-          label={t('members.import')}
-          onPress={() => navigation.navigate('ImportMembers')}
-        />
-      }
+      aside={<ImportButton kind="members" to="ImportMembers" />}
       add={{ label: t('members.add'), onPress: () => navigation.navigate('NewMember') }}
       renderItem={renderMember}
       empty={{

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Avatar } from '../../components/Avatar.js';
-import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { Icon } from '../../components/Icon.js';
+import { ImportButton } from '../../components/ImportButton.js';
 import { MenuDialog } from '../../components/MenuDialog.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
@@ -28,7 +28,7 @@ function Publication({ payslip, onReplace }) {
   const choices = [
     { icon: 'file-replace-outline', label: t('payslips.replace'), onPress: onReplace },
     {
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       tone: 'red',
       label: t('payslips.withdraw'),
       onPress: () => setOpen('withdraw'),
@@ -107,14 +107,7 @@ export function PublishedPayslipsScreen({ navigation }) {
     <ListPage
       {...views[shown]}
       add={add}
-      aside={
-        <IconButton
-          icon="file-import-outline"
-          tone="blue"
-          label={t('imports.titles.payslips')}
-          onPress={() => navigation.navigate('ImportPayslips', { period })}
-        />
-      }
+      aside={<ImportButton kind="payslips" to="ImportPayslips" params={{ period }} />}
       title={t('payslips.published')}
       filtered={q}
       unfilter={unsearch}
