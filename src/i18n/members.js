@@ -75,7 +75,7 @@ export const members = {
         'An administrator proposes %{email}. Accept it only if it is yours: whoever reads its mail can sign in as you.',
       accept: 'Accept',
       decline: 'Decline',
-      chosen: 'You sign in as %{email}.',
+      chosen: 'You sign in as %{email}',
     },
   },
   fr: {
@@ -157,7 +157,7 @@ export const members = {
         'Un administrateur vous propose %{email}. Ne l’acceptez que si elle est à vous : qui lit ses messages peut se connecter à votre place.',
       accept: 'Accepter',
       decline: 'Refuser',
-      chosen: 'Vous vous connectez avec %{email}.',
+      chosen: 'Vous vous connectez avec %{email}',
     },
   },
 };
