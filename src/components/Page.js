@@ -45,8 +45,8 @@ export function PagedList({ list, renderItem, empty, filtered, unfilter, ...prop
     message: t('common.noMatchHint'),
     action: unfilter && { look: 'outlined', ...unfilter },
   };
-  // What others fill, its reader can only look for again.
-  const checkAgain = empty?.awaited && {
+  // What others fill, its reader can only look for again. Nobody fills a `settled` list.
+  const checkAgain = !empty?.settled && {
     look: 'outlined',
     label: t('common.checkAgain'),
     onPress: list.refetch,

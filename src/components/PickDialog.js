@@ -92,7 +92,7 @@ export function PickDialog({
         list={list}
         filtered={q}
         unfilter={unsearch}
-        empty={{ icon: kind.icon, title: t('common.nothingToChoose'), awaited: true }}
+        empty={{ icon: kind.icon, title: t('common.nothingToChoose') }}
         renderItem={(record) => (record.id === pinned?.id ? null : rowOf(record))}
         ListHeaderComponent={pinned ? rowOf(pinned) : everyone || null}
       />

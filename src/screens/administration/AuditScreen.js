@@ -86,7 +86,6 @@ export function AuditScreen() {
         icon: 'history',
         title: t('audit.emptyTitle'),
         message: t('audit.emptyMessage'),
-        awaited: true,
       }}
     />
   );

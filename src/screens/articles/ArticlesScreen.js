@@ -60,7 +60,6 @@ export function ArticlesScreen({ navigation: { navigate } }) {
         title: t('articles.emptyTitle'),
         message: t(add ? 'articles.emptyForWriter' : 'articles.emptyMessage'),
         action: add,
-        awaited: true,
       }}
       header={
         <>

@@ -64,7 +64,6 @@ export function MyAssetsScreen({ navigation }) {
           label: t('assets.askFor'),
           onPress: () => navigation.navigate('NewTicket'),
         },
-        awaited: true,
       }}
       header={
         may('assets.oversee') ? (
@@ -105,7 +104,6 @@ export function AssetsScreen({ navigation, route }) {
         title: t('assets.emptyTitle'),
         message: t('assets.emptyMessage'),
         action: add,
-        awaited: true,
       }}
       header={
         <View>

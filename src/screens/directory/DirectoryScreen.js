@@ -51,7 +51,7 @@ export function DirectoryScreen() {
           <ColleagueRow colleague={colleague} />
         </Card>
       )}
-      empty={{ icon: 'account-group-outline', title: t('directory.empty'), awaited: true }}
+      empty={{ icon: 'account-group-outline', title: t('directory.empty') }}
       header={
         <>
           <SearchField label={t('common.searchPeople')} {...searching} />

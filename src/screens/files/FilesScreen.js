@@ -102,7 +102,6 @@ export function FilesScreen({ navigation, route }) {
           title: t(id ? 'files.emptyFolder' : 'files.emptyTitle'),
           message: t(add ? 'files.emptyToAdd' : 'files.emptyToWait'),
           action: add,
-          awaited: true,
         }}
         header={
           <>

@@ -112,7 +112,6 @@ export function HolidaysScreen({ navigation, route: { params } }) {
           title: t('holidays.emptyTitle', { year }),
           message: t('holidays.emptyMessage'),
           action: add,
-          awaited: true,
         }}
         ListFooterComponent={
           keeps && list.data && list.items.length === 0 ? (

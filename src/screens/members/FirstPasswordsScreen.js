@@ -79,7 +79,7 @@ function Given({ give, left, replies }) {
     <ListPage
       title={t('firstPasswords.title')}
       list={{ data: items, items, refetch: async () => null }}
-      empty={{ icon: 'key-outline', title: t('firstPasswords.nobody') }}
+      empty={{ icon: 'key-outline', title: t('firstPasswords.nobody'), settled: true }}
       header={
         <>
           <Meter

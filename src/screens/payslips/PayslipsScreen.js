@@ -41,7 +41,6 @@ export function PayslipsScreen({ navigation }) {
         icon: 'cash-lock',
         title: t('payslips.emptyTitle'),
         message: t('payslips.emptyMessage'),
-        awaited: true,
       }}
     />
   );

@@ -38,7 +38,6 @@ export function ProjectsScreen({ navigation }) {
           title: t('projects.emptyTitle'),
           message: t(add ? 'projects.emptyToAdd' : 'projects.emptyToJoin'),
           action: add,
-          awaited: true,
         };
 
   const renderProject = (project) => (

@@ -108,7 +108,12 @@ export function SearchScreen({ route, navigation }) {
       empty={
         q
           ? { icon: 'magnify', title: t('common.noMatch'), message: t('search.noMatch'), action: unsearch }
-          : { icon: 'text-search', title: t('search.emptyTitle'), message: t('search.emptyMessage') }
+          : {
+              icon: 'text-search',
+              title: t('search.emptyTitle'),
+              message: t('search.emptyMessage'),
+              settled: true,
+            }
       }
     />
   );

@@ -104,7 +104,6 @@ export function Board({ board, add, status, onStatus }) {
           icon: 'tray-remove',
           title: t('tasks.emptyColumn'),
           action: add && addTo(column),
-          awaited: true,
         }}
       />
     </View>

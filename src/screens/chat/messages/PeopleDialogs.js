@@ -14,7 +14,7 @@ function PeopleDialog({ id, endpoint, title, empty, onClose }) {
       <PagedList
         list={useList(endpoint, { id }, { afresh: true })}
         keyExtractor={({ memberId, emoji }) => `${memberId} ${emoji}`}
-        empty={{ ...empty, awaited: true }}
+        empty={empty}
         renderItem={({ memberName, emoji }) => (
           <Row
             leading={<Avatar name={memberName} />}
