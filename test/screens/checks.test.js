@@ -18,6 +18,7 @@ const FAULTS = {
   "doesn't fit its box": '<p style="height: 8px; background: white">Remboursements</p>',
   'ends in an ellipsis': `<p style="${ELLIPSIS}">Remboursements</p>`,
   'is split': `<p style="${NARROW}; overflow-wrap: break-word">Remboursements</p>`,
+  'is cut': '<input placeholder="Remboursements" style="width: 44px">',
   overlaps: '<div>Oui</div><div style="margin-top: -1em">Non</div>',
   'wider than the screen': '<p style="width: 200vw">Oui</p>',
   "axe's color-contrast": '<p style="color: #aaa">Oui</p>',

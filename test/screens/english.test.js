@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { serverForFile } from '../support/server.js';
-import { createShowcase } from '../support/showcase.js';
-import { everyCheck, typedOn } from './checks.js';
+import { everyCheck } from './checks.js';
+import { setStage } from './stage.js';
 import { tour } from './tour.js';
 
-const server = await serverForFile();
-const showcase = await createShowcase(server);
-const typed = await typedOn(server);
+const stage = await setStage();
 
 test('every screen is whole and accessible in English, in the light theme', async (t) => {
   const device = { language: 'en', colorScheme: 'light' };
-  const faults = await tour(t, server, showcase, device, everyCheck('en', typed));
+  const faults = await tour(t, stage, device, everyCheck('en', stage.typed));
   assert.ok(faults.length === 0, faults.join('\n'));
 });

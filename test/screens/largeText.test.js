@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { serverForFile } from '../support/server.js';
-import { createShowcase } from '../support/showcase.js';
-import { layoutFaults, typedOn } from './checks.js';
+import { layoutFaults } from './checks.js';
+import { setStage } from './stage.js';
 import { tour } from './tour.js';
 
-const server = await serverForFile();
-const showcase = await createShowcase(server);
-const typed = await typedOn(server);
+const stage = await setStage();
 
 test('every screen is whole with its text at 200%, in French', async (t) => {
   const device = { language: 'fr', scale: 2 };
-  const faults = await tour(t, server, showcase, device, (app, front) => layoutFaults(front, typed));
+  const faults = await tour(t, stage, device, (app, front) => layoutFaults(front, stage.typed));
   assert.ok(faults.length === 0, faults.join('\n'));
 });

@@ -1,3 +1,12 @@
+/** The file that is chosen for an import: members, of whom one is ready and one has much to fix. */
+export const CHOSEN_FILE = {
+  name: 'Staff.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(`Nom,Courriel,Rôle,Responsable,CP,Matricule
+Noé Nouveau,noe@example.com,Employé,,12.5,1
+Léa Lenoir,lea,Chef,nobody@example.com,beaucoup,2`),
+};
+
 /** The dialogs, menus and other views of a screen. Each is reached by the controls whose labels have these keys. */
 export const STEPS = {
   Asset: [['assets.takeBack'], ['assets.retire']],
@@ -19,6 +28,7 @@ export const STEPS = {
     ['files.actions', 'files.move'],
   ],
   Holidays: [['holidays.add']],
+  ImportMembers: [['imports.choose']],
   LeaveCalendar: [['leave.record']],
   Meeting: [['meetings.cancel']],
   MemberLeave: [['leave.balances.adjust']],

@@ -78,6 +78,15 @@ export function textFaults(root, typed) {
     }
   });
 
+  const ruler = new OffscreenCanvas(0, 0).getContext('2d');
+  for (const input of [...root.querySelectorAll('input:placeholder-shown')].filter(isShown)) {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    ruler.font = `${fontSize} ${fontFamily}`;
+    if (ruler.measureText(input.placeholder).width > room + SLACK && !typed.includes(input.placeholder))
+      faults.push(`The placeholder ${quoted(input.placeholder)} is cut`);
+  }
+
   for (const page of new Set(texts.map(({ scroller }) => scroller ?? document.documentElement))) {
     if (page.scrollWidth > page.clientWidth + SLACK) faults.push('The page is wider than the screen');
     if (page.clientHeight < Math.min(page.scrollHeight, 120)) faults.push('What scrolls has no room');

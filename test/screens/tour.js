@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { translators } from '../../src/i18n/index.js';
 import { openApp } from '../support/browser.js';
+import { moveClock } from '../support/clock.js';
 import { until } from '../support/until.js';
 import { enlargeText, stillness } from './inPage.js';
-import { STEPS } from './steps.js';
+import { CHOSEN_FILE, STEPS } from './steps.js';
 
 /** Gives a function that waits until the page has all its answers, has drawn them, and has its text at this `scale`. */
 function settling(page, t, scale) {
@@ -24,7 +25,7 @@ function settling(page, t, scale) {
 }
 
 /** The app in a `language`, with ways to `go` to an address and to `press` the button whose label has a key. */
-export async function openForTour(test, server, { language, scale, ...device }) {
+async function openForTour(test, { server, lead }, { language, scale, ...device }) {
   const app = await openApp(test, server, { locale: language, serviceWorkers: 'block', ...device });
   const { page } = app;
   const t = translators[language];
@@ -32,12 +33,14 @@ export async function openForTour(test, server, { language, scale, ...device }) 
   const front = page.locator('body, [role=dialog]').last();
   page.setDefaultTimeout(15_000);
   await page.addInitScript(`if (window === top) { ${axe.source} }`);
+  await page.addInitScript(moveClock, lead);
   await app.open();
 
   // As the browser's own Back does, which is much quicker than loading the page. An address that it hasn't seen starts afresh.
   let visits = 0;
   async function go(address) {
-    const heading = await page.locator('[role=heading]:visible').first().elementHandle();
+    // The first may be that of a side pane, which stays.
+    const heading = await page.locator('[role=heading]:visible').last().elementHandle();
     await page.evaluate(
       (path) => {
         history.replaceState(null, '', path);
@@ -54,7 +57,12 @@ export async function openForTour(test, server, { language, scale, ...device }) 
     const pieces = t(key).split(/\[missing [^\]]+\]/);
     const pattern = pieces.map((piece) => piece.replace(/[^\p{L}\d]/gu, '.')).join('.+');
     const name = new RegExp(`^${pattern}|${pattern}$`);
+    const choosing = key === 'imports.choose' && page.waitForEvent('filechooser');
     await front.getByRole('button', { name }).or(front.getByRole('radio', { name })).last().press('Enter');
+    if (choosing) {
+      await (await choosing).setFiles(CHOSEN_FILE);
+      await app.sees(t('imports.fixFirst'));
+    }
     await settle();
   }
 
@@ -62,7 +70,7 @@ export async function openForTour(test, server, { language, scale, ...device }) 
 }
 
 /** Signs in by way of the screens that come before Home, and calls `look(name)` on each. */
-export async function enter(app, { workspace, email, password }, look) {
+async function enter(app, { workspace, email, password }, look) {
   const { t, press, fill } = app;
   await press('auth.continue');
   await look('Workspace');
@@ -79,31 +87,52 @@ export async function enter(app, { workspace, email, password }, look) {
   await app.sees(t('common.thisWeek'));
 }
 
+/** The same for a newcomer, from their invitation to their choice of a password. */
+async function join(app, { server: { mailbox }, admin }, locale, look) {
+  const { t, press, fill } = app;
+  const email = `ines.${locale}@example.com`;
+  await admin.api.post('/members', { name: 'Inès Petit', email, role: 'employee', locale });
+  await app.open((await mailbox.next(email)).text.match(/join\?\S+/)[0]);
+  await app.sees(email);
+  await look('Invitation');
+  await press('auth.mailCode');
+  await fill({ [t('auth.code')]: await mailbox.nextCode(email) });
+  await look('Invitation, auth.mailCode');
+  await press('auth.signIn');
+  await app.sees(t('password.notNow'));
+  await look('Welcome');
+  await app.page.close();
+}
+
 /**
  * Opens every screen of a showcase and its dialogs, and gives what `check(app, front)` finds there, as lines
  * of a report. `front` is the dialog, or else the page.
  */
-export async function tour(test, server, { admin, screens }, device, check) {
+export async function tour(test, stage, device, check) {
+  const { admin, screens, steps = STEPS } = stage;
   assert.deepEqual(
-    Object.keys(STEPS).filter((name) => !(name in screens)),
+    Object.keys(steps).filter((name) => !(name in screens)),
     [],
   );
   await admin.api.patch('/me', { locale: device.language });
-  const app = await openForTour(test, server, device);
   const places = new Map();
   const note = (name) => (fault) => places.set(fault, new Set(places.get(fault)).add(name));
 
-  async function look(name) {
+  const lookingAt = (app) => async (name) => {
     await app.settle();
     if ((await check(app, app.front, name)).length === 0) return;
     // Something may have been fading in.
     await app.settle();
     (await check(app, app.front, name)).forEach(note(name));
-  }
+  };
 
+  const newcomer = await openForTour(test, stage, device);
+  await join(newcomer, stage, device.language, lookingAt(newcomer));
+  const app = await openForTour(test, stage, device);
+  const look = lookingAt(app);
   await enter(app, admin.credentials, look);
   for (const [screen, address] of Object.entries(screens)) {
-    for (const [place, keys] of [[], ...(STEPS[screen] ?? [])].entries()) {
+    for (const [place, keys] of [[], ...(steps[screen] ?? [])].entries()) {
       const name = [screen, ...keys].join(' > ');
       try {
         // After a first look, the screen is still as it opened.

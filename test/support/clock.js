@@ -8,3 +8,14 @@ export function setClock(instant) {
   mock.timers.reset();
   mock.timers.enable({ apis: ['Date'], now: new Date(instant) });
 }
+
+/** Moves `Date` by some milliseconds, and leaves it running. It also serves in a page, so it uses nothing outside itself. */
+export function moveClock(lead) {
+  const Real = Date;
+  const now = () => Real.now() + lead;
+  globalThis.Date = new Proxy(Real, {
+    construct: (target, given, derived) =>
+      Reflect.construct(Real, given.length > 0 ? given : [now()], derived),
+    get: (target, key) => (key === 'now' ? now : Real[key]),
+  });
+}
