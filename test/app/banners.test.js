@@ -15,7 +15,8 @@ import { until } from '../support/until.js';
 
 const server = await serverForFile({ mail: false });
 
-const bannersOn = (device) => device.state().banners.queue.map(({ body }) => body);
+/** The reason that each gives. */
+const bannersOn = (device) => device.state().banners.queue.map(({ body }) => body.split(' · ').at(-1));
 const badgeShows = (device, count) =>
   until(() => device.home().notifications.unreadCount === count, `a badge of ${count}`);
 const devicesOf = ({ id }) => server.sql('SELECT platform FROM devices WHERE "memberId" = $1', [id]);

@@ -44,7 +44,7 @@ test('a banner leaves by itself and not for a reload to bring back, and the inbo
   assert.equal(await bannerOf(app, ASKS).count(), 0);
 
   await app.tap('3 unread notifications');
-  await app.text('Evening class').click();
+  await app.text('Permanently, 10:00 – 18:00 · Evening class').click();
   await app.button('Approve').waitFor();
   await until(async () => (await unreadOf(manager)) === 2);
   await app.tap('Back');

@@ -153,6 +153,7 @@ test("a member's text is stored, found and logged as it was typed", async () => 
   });
   assert.deepEqual(idsOf(await report.api.get('/requests', { q: text })), [id]);
   assert.deepEqual((await admin.api.get('/audit', { recordId: id })).items[0].details, {
+    ...{ date: null, start: '10:00', end: '18:00' },
     reason: text,
     note: text,
   });
