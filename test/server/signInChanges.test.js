@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { apiClient, refused } from '../support/api.js';
 import { assertHas } from '../support/assertions.js';
 import { createCompany } from '../support/company.js';
+import { blockedQuery, whileLocked } from '../support/database.js';
 import { jobsDone } from '../support/jobs.js';
 import { randomSecret, serverForFile } from '../support/server.js';
+import { until } from '../support/until.js';
 
 const server = await serverForFile();
 const { admin, report, workspace, hire } = await createCompany(server);
@@ -91,4 +93,32 @@ test('correcting an address before the first sign-in kills its code, and invites
   await admin.api.patch(`/members/${id}`, { email });
   await refused(api.signIn({ workspace: workspace.name, email, code }), 401);
   assertHas(await api.signIn({ workspace: workspace.name, email, code: await codeFor(email) }), { id });
+});
+
+test('a first sign-in that crosses a change of address or a first password lets only one of them through', async () => {
+  const waitingForARow =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'";
+  const crossings = {
+    'moved@example.com': async (id) =>
+      !(await admin.api.patch(`/members/${id}`, { email: 'elsewhere@example.com' })).proposedEmail,
+    'given@example.com': async (id) =>
+      (await admin.api.post('/members/first-passwords', { memberIds: [id] })).items.length > 0,
+  };
+  for (const [email, applies] of Object.entries(crossings)) {
+    const { id } = await admin.api.post('/members', { name: 'Paul', role: 'employee', email });
+    const [api, account] = [apiClient(server), { workspace: workspace.name, email }];
+    await server.mailbox.next(email);
+    await api.post('/auth/otp', account);
+    const body = { ...account, code: await server.mailbox.nextCode(email) };
+
+    const calls = await whileLocked(server, 'sign_in_codes', async () => {
+      const signingIn = api.request('POST', '/auth/otp', { body });
+      await blockedQuery(server);
+      const changing = applies(id);
+      await until(async () => (await server.sql(waitingForARow)).length > 0, 'the change to wait');
+      return [signingIn, changing];
+    });
+    const [{ status }, applied] = await Promise.all(calls);
+    assert.equal(status, applied ? 401 : 200, email);
+  }
 });

@@ -28,8 +28,8 @@ export async function signIn(caller, { workspace, email, password, code }) {
   const member = await throttled({ ...account, ip: caller.ip }, () =>
     code ? redeemCode(account, code) : findByPassword(account, password),
   );
-  if (!member) throw unauthenticated(code ? 'wrong_code' : 'wrong_password');
-  if (!member.hasSignedIn) await storeFirstSignIn(member, caller.locale);
+  const isIn = member && (member.hasSignedIn || (await storeFirstSignIn(member, caller.locale)));
+  if (!isIn) throw unauthenticated(code ? 'wrong_code' : 'wrong_password');
   return openSession(member, { byCode: Boolean(code) });
 }
 

@@ -1,7 +1,7 @@
 // A member as signing in needs them. There is no viewer yet, so no policy applies.
 import { hash, verify } from '@node-rs/argon2';
 import { batchedById } from '../../core/database/batches.js';
-import { update } from '../../core/database/records.js';
+import { update, updateAll } from '../../core/database/records.js';
 import { Member } from './models.js';
 import { ACTIVE } from './people.js';
 import { members } from './policy.js';
@@ -40,7 +40,10 @@ export const storeOwnPassword = (member, passwordHash, transaction) =>
 
 export const storeLocale = (member, locale, transaction) => update(Member, member, { locale }, transaction);
 
-export const storeFirstSignIn = async (member, deviceLocale) =>
-  members.announce(
-    await update(Member, member, { hasSignedIn: true, locale: member.locale ?? deviceLocale }),
-  );
+/** Gives false if their address or password has changed since it was checked, as an administrator may until now. */
+export async function storeFirstSignIn({ id, email, passwordHash, locale }, deviceLocale) {
+  const changes = { hasSignedIn: true, locale: locale ?? deviceLocale };
+  const [stored] = await updateAll(Member, { id, email, passwordHash }, changes);
+  if (stored) await members.announce(stored);
+  return Boolean(stored);
+}
