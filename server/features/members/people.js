@@ -63,7 +63,8 @@ export async function idsOfColleagues({ workspaceId }, q) {
 /** Gives a function from id to name, for the members that these columns of these records name. */
 export async function namesIn(viewer, records, columns, transaction) {
   const names = new Map([[viewer.id, viewer.name]]);
-  const ids = new Set(records.flatMap((record) => columns.map((column) => record[column])));
+  const ids = new Set();
+  for (const column of columns) for (const record of records) ids.add(record[column]);
   const unknown = [...ids].filter((id) => id && !names.has(id));
   if (unknown.length > 0) {
     const statement = sql`SELECT id, name FROM members
