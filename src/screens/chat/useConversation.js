@@ -10,7 +10,13 @@ export function useConversation(id) {
   const dispatch = useDispatch();
   const data = useSelector((state) => state.chat.summaries[id]);
   const { error, refetch } = useData(chatApi.conversation, { id }, { skip: Boolean(data) });
-  return { data, error, refetch: () => Promise.all([dispatch(catchUpOnChat()), refetch()]) };
+  // The server may give this one, yet fail at the list that the device takes it from.
+  const failure = useSelector((state) => !data && state.chat.failure);
+  return {
+    data,
+    error: error ?? failure,
+    refetch: () => Promise.all([dispatch(catchUpOnChat()), refetch()]),
+  };
 }
 
 /** A `useSend` for the writes that give a conversation. */

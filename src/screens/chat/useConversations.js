@@ -23,7 +23,7 @@ export function useConversations(q, openId) {
   return {
     items: byActivity(summaries).filter(({ name }) => !q || holdsWords(name, q)),
     data: useSelector((state) => state.chat.listed),
-    error: useSelector((state) => !state.status.online && UNREACHABLE),
+    error: useSelector((state) => (state.status.online ? state.chat.failure : UNREACHABLE)),
     refetch: async () => dispatch(catchUpOnChat()),
   };
 }

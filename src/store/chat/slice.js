@@ -5,6 +5,7 @@ import { readUpTo, withChange, withFetched } from './summaries.js';
 import { threadFrom, trimmed, withMessages } from './threads.js';
 
 // All by conversation. `reads` has how far the member has read where the server has yet to be told.
+// `failure` is the server's answer if it could not list them.
 const initialState = { listed: false, summaries: {}, threads: {}, reads: {}, typing: {} };
 
 // Going through a draft would wrap each of a long thread's messages.
@@ -34,7 +35,11 @@ export const chat = createSlice({
     conversationsListed(state, { payload }) {
       for (const fetched of payload) learn(state, fetched);
       state.listed = true;
+      delete state.failure;
     },
+
+    listFailed: (state, { payload }) => void (state.failure = payload),
+    listAsked: (state) => void delete state.failure,
 
     latestFetched(state, { payload: { id, ...page } }) {
       if (state.summaries[id]) state.threads[id] = threadFrom(page, plain(state.threads[id]));

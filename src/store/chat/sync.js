@@ -81,7 +81,10 @@ export function createSync({ dispatch, getState, request, sendRead }) {
       );
     if (listIsDue) {
       listIsDue = false;
-      await fetchList();
+      await fetchList().catch((error) => {
+        if (error.status) dispatch(actions.listFailed(error));
+        throw error;
+      });
     }
     const late = byActivity(state().summaries).filter(
       (summary) => isBehind(summary) || state().threads[summary.id]?.version < summary.heard,
@@ -123,6 +126,7 @@ export function createSync({ dispatch, getState, request, sendRead }) {
     /** Asks again about them all, without further delay. */
     catchUp() {
       listIsDue = true;
+      if (state().failure) dispatch(actions.listAsked());
       return timer && !closed ? void work() : poke();
     },
 
