@@ -24,16 +24,12 @@ const differsFrom = (entry) =>
   );
 
 /** Asks to change an `entry`, or without one to add the hours of a `date`. */
-function CorrectionForm({ entry, date }) {
+function CorrectionForm({ entry, date, shifts }) {
   const t = useT();
   const format = useFormat();
   const ask = useAsk('correction');
-  const {
-    id,
-    workspace: { timeZone },
-  } = useMe();
-  const { data: sheet } = useWeekSheet(id, useWeek());
-  const basis = { before: entry, shifts: sheet?.shifts };
+  const { timeZone } = useMe().workspace;
+  const basis = { before: entry, shifts };
 
   const form = useForm({
     draft: `correction ${entry?.id ?? date ?? ''}`,
@@ -80,13 +76,21 @@ export function CorrectionScreen({ route }) {
   const t = useT();
   const { entryId, date } = route.params ?? {};
   const query = useEntry(entryId);
+  // The shifts say on which side of midnight a time falls.
+  const sheet = useWeekSheet(useMe().id, useWeek());
   return entryId ? (
-    <Page title={t('correction.title')} query={query}>
-      {(entry) => (entry.waiting || entry.can.correct ? <CorrectionForm entry={entry} /> : <Locked />)}
+    <Page title={t('correction.title')} query={sheet.data ? query : sheet}>
+      {(entry) =>
+        entry.waiting || entry.can.correct ? (
+          <CorrectionForm entry={entry} shifts={sheet.data.shifts} />
+        ) : (
+          <Locked />
+        )
+      }
     </Page>
   ) : (
-    <Page title={t('correction.forgottenTitle')}>
-      <CorrectionForm date={date} />
+    <Page title={t('correction.forgottenTitle')} query={sheet}>
+      {({ shifts }) => <CorrectionForm date={date} shifts={shifts} />}
     </Page>
   );
 }

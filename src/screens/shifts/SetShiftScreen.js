@@ -16,12 +16,11 @@ import { shiftsApi } from '../../store/shiftsApi.js';
 import { GroupChips } from './GroupChips.js';
 import { ShiftTimes, WeekdaysField } from './ShiftFields.js';
 
-export function SetShiftScreen({ route }) {
+function ShiftForm({ member }) {
   const t = useT();
   const send = useSend();
   const goBack = useGoBack();
-  const id = route.params?.memberId;
-  const { data: member } = useData(membersApi.member, { id }, { skip: !id });
+  const id = member?.id;
 
   const form = useForm({
     draft: `shift ${id ?? ''}`,
@@ -53,41 +52,50 @@ export function SetShiftScreen({ route }) {
   ];
 
   return (
-    <Page title={t('shifts.set')}>
-      <Form form={form}>
-        <Card>
-          <PickField
-            several
-            form={form}
-            name="members"
-            label={t('members.title')}
-            endpoint={shiftsApi.roster}
-          />
-          {!id && <GroupChips form={form} name="members" />}
-        </Card>
-        <Card title={t('shifts.hours')}>
-          <ShiftTimes form={form} names={['start', 'end']} />
-          <WeekdaysField form={form} label={t('shifts.days')} />
-          <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
-        </Card>
-        <Card title={t('shifts.period')}>
-          <MomentField
-            form={form}
-            name="validFrom"
-            mode="date"
-            label={t('shifts.firstDay')}
-            hint={t('shifts.firstDayHint')}
-          />
-          <MomentField
-            optional
-            form={form}
-            name="validTo"
-            mode="date"
-            label={t('shifts.lastDay')}
-            hint={t('shifts.lastDayHint')}
-          />
-        </Card>
-      </Form>
+    <Form form={form}>
+      <Card>
+        <PickField
+          several
+          form={form}
+          name="members"
+          label={t('members.title')}
+          endpoint={shiftsApi.roster}
+        />
+        {!id && <GroupChips form={form} name="members" />}
+      </Card>
+      <Card title={t('shifts.hours')}>
+        <ShiftTimes form={form} names={['start', 'end']} />
+        <WeekdaysField form={form} label={t('shifts.days')} />
+        <ChipsField form={form} name="keepOtherDays" label={t('shifts.otherDays')} options={otherDays} />
+      </Card>
+      <Card title={t('shifts.period')}>
+        <MomentField
+          form={form}
+          name="validFrom"
+          mode="date"
+          label={t('shifts.firstDay')}
+          hint={t('shifts.firstDayHint')}
+        />
+        <MomentField
+          optional
+          form={form}
+          name="validTo"
+          mode="date"
+          label={t('shifts.lastDay')}
+          hint={t('shifts.lastDayHint')}
+        />
+      </Card>
+    </Form>
+  );
+}
+
+export function SetShiftScreen({ route }) {
+  const t = useT();
+  const id = route.params?.memberId;
+  const query = useData(membersApi.member, { id }, { skip: !id });
+  return (
+    <Page title={t('shifts.set')} query={id && query}>
+      {id ? (member) => <ShiftForm member={member} /> : <ShiftForm />}
     </Page>
   );
 }

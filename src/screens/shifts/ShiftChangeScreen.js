@@ -18,11 +18,10 @@ import { useAsk } from '../approvals/useAsk.js';
 import { useOwnSheet } from '../attendance/useSheet.js';
 import { ShiftTimes, WeekdaysField } from './ShiftFields.js';
 
-export function ShiftChangeScreen() {
+function ShiftChangeForm({ shifts }) {
   const t = useT();
   const format = useFormat();
   const { timeZone } = useMe().workspace;
-  const shifts = useOwnSheet().sheet?.shifts ?? [];
   const scheduled = (date) => isDate(date) && scheduleOn(shifts, date, timeZone);
   const tomorrow = addDays(useToday(), 1);
   const next = datesBetween(tomorrow, addDays(tomorrow, 6)).map(scheduled).find(Boolean);
@@ -53,30 +52,36 @@ export function ShiftChangeScreen() {
   const kinds = SHIFT_CHANGE_KINDS.map((value) => ({ value, label: t(`shiftChange.kinds.${value}`) }));
 
   return (
-    <Page title={t('shiftChange.title')}>
-      <Form form={form} label={t('requests.send')}>
-        <Card title={t('shiftChange.when')}>
-          <ChipsField form={form} name="kind" label={t('shiftChange.kind')} options={kinds} />
-          <MomentField
-            form={form}
-            name="date"
-            mode="date"
-            label={t(kind === 'one_day' ? 'common.date' : 'shifts.firstDay')}
-            hint={
-              current
-                ? t('shiftChange.current', { shift: format.shift(current) })
-                : t('shiftChange.noCurrent')
-            }
-          />
-        </Card>
-        <Card title={t('shiftChange.newShift')}>
-          <ShiftTimes form={form} names={['newStart', 'newEnd']} />
-          {kind === 'permanent' && (
-            <WeekdaysField form={form} label={t('shiftChange.days')} hint={t('shiftChange.daysHint')} />
-          )}
-          <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
-        </Card>
-      </Form>
+    <Form form={form} label={t('requests.send')}>
+      <Card title={t('shiftChange.when')}>
+        <ChipsField form={form} name="kind" label={t('shiftChange.kind')} options={kinds} />
+        <MomentField
+          form={form}
+          name="date"
+          mode="date"
+          label={t(kind === 'one_day' ? 'common.date' : 'shifts.firstDay')}
+          hint={
+            current ? t('shiftChange.current', { shift: format.shift(current) }) : t('shiftChange.noCurrent')
+          }
+        />
+      </Card>
+      <Card title={t('shiftChange.newShift')}>
+        <ShiftTimes form={form} names={['newStart', 'newEnd']} />
+        {kind === 'permanent' && (
+          <WeekdaysField form={form} label={t('shiftChange.days')} hint={t('shiftChange.daysHint')} />
+        )}
+        <TextField form={form} name="reason" kind="long" label={t('common.reason')} />
+      </Card>
+    </Form>
+  );
+}
+
+export function ShiftChangeScreen() {
+  const t = useT();
+  const { home, sheet } = useOwnSheet();
+  return (
+    <Page title={t('shiftChange.title')} query={home}>
+      {() => <ShiftChangeForm shifts={sheet?.shifts ?? []} />}
     </Page>
   );
 }
