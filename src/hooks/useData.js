@@ -63,6 +63,10 @@ export function useList(endpoint, arg = {}, { skip, afresh } = {}) {
   return { ...rest, data: data?.pages[0], items, hasMore: hasNextPage, loadMore, loadAll };
 }
 
+/** A list of what a record holds. The server may answer it with no rows when the `record` itself is gone. */
+export const heldBy = (record, list) =>
+  isDenial(record.error) ? { ...list, data: undefined, items: [], error: record.error } : list;
+
 /** Gives `send(endpoint, arg)`, which resolves to the saved record or throws the server's error. */
 export function useSend() {
   const dispatch = useDispatch();

@@ -35,6 +35,7 @@ export const projects = {
       tasksDone: 'Tasks done: %{done} of %{total}',
       budgetUse: 'Budget: %{spent} of %{budget}',
       overBudget: 'Over budget: %{spent} of %{budget}',
+      savedOnly: 'Only the tasks saved on this device are shown.',
       othersTasks: 'Progress counts all of the project’s tasks. Below are those that you may see.',
       noneYours: 'No task here is yours yet',
       noTasksHint: 'Each task that is completed moves the project forward.',
@@ -83,6 +84,7 @@ export const projects = {
       tasksDone: 'Tâches terminées : %{done} sur %{total}',
       budgetUse: 'Budget : %{spent} sur %{budget}',
       overBudget: 'Budget dépassé : %{spent} sur %{budget}',
+      savedOnly: 'Seules les tâches enregistrées sur cet appareil sont affichées.',
       othersTasks:
         'L’avancement compte toutes les tâches du projet. Voici celles auxquelles vous avez accès.',
       noneYours: 'Aucune tâche ne vous concerne ici',

@@ -65,6 +65,7 @@ export const tasks = {
       emptyColumn: 'Nothing in this column',
       addHere: 'Add a task here',
       subtasks: 'Subtasks',
+      subtasksNotLoaded: 'The subtasks could not be loaded.',
       newSubtask: 'New subtask',
       addSubtask: 'Add the subtask',
       refused: {
@@ -144,6 +145,7 @@ export const tasks = {
       emptyColumn: 'Rien dans cette colonne',
       addHere: 'Ajouter une tâche ici',
       subtasks: 'Sous-tâches',
+      subtasksNotLoaded: 'Les sous-tâches n’ont pas pu être chargées.',
       newSubtask: 'Sous-tâche',
       addSubtask: 'Ajouter la sous-tâche',
       refused: {

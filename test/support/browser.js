@@ -79,18 +79,24 @@ export async function openApp(t, server, options) {
     assert.deepEqual(unexpected(), []);
   });
 
+  function disconnect() {
+    expected.push(NO_NETWORK);
+    line.cut();
+  }
+
   return {
     ...handsOn(page, line.url),
     unexpected,
     expectProblem: (pattern) => expected.push(pattern),
     expectRefusal: (status) => expected.push(REFUSAL(status)),
     anotherTab: async () => handsOn(await context.newPage(), line.url),
+    disconnect,
     reconnect: line.mend,
 
+    /** Disconnects once the app can start without the network. */
     async cutOff() {
       await page.evaluate(async () => void (await navigator.serviceWorker.ready));
-      expected.push(NO_NETWORK);
-      line.cut();
+      disconnect();
     },
   };
 }

@@ -115,7 +115,7 @@ export function AssistantScreen() {
       done={t('assistant.cleared')}
     />
   );
-  const opening = thread.data || thread.error ? <Welcome onAsk={ask} /> : <Awaiting query={thread} />;
+  const opening = thread.data ? <Welcome onAsk={ask} /> : <Awaiting query={thread} />;
 
   return (
     <PageFrame title={t('assistant.title')} aside={aside} pinned>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Avatar } from '../../components/Avatar.js';
+import { MissingPart } from '../../components/Awaiting.js';
 import { Marks } from '../../components/Badge.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -88,9 +89,6 @@ export function Comments({ target, open }) {
     useOutbox(({ kind }) => kind === 'comment'),
     me,
   );
-  const absence = list.data
-    ? comments.length === 0 && t('comments.none')
-    : list.error && t('comments.notLoaded');
 
   const kind = target.module === 'tasks' ? 'task' : 'ticket';
   const summarise = ask && (
@@ -104,7 +102,8 @@ export function Comments({ target, open }) {
 
   return (
     <Card title={t('comments.title')} aside={summarise}>
-      {Boolean(absence) && <Text tone="grey">{absence}</Text>}
+      <MissingPart query={list} message={t('comments.notLoaded')} />
+      {list.data && comments.length === 0 && <Text tone="grey">{t('comments.none')}</Text>}
       {list.hasMore && <Button look="plain" label={t('comments.showEarlier')} onPress={list.loadMore} />}
       {comments.map((comment) => (
         <Comment key={comment.id} comment={comment} onEdit={() => setEditing(comment)} />

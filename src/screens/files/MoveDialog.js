@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MissingPart } from '../../components/Awaiting.js';
 import { Dialog } from '../../components/Dialog.js';
 import { Notice } from '../../components/Notice.js';
 import { showToast } from '../../components/Toasts.js';
@@ -7,6 +8,7 @@ import { useData, useSend } from '../../hooks/useData.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { filesApi } from '../../store/filesApi.js';
+import { isDenial } from '../../store/saved.js';
 import { audienceOf } from './FolderNotice.js';
 import { FolderTree } from './FolderTree.js';
 
@@ -17,9 +19,10 @@ export function MoveDialog({ item, onClose }) {
   const send = useSend();
   const [id, setId] = useState(item.parentId ?? undefined);
   const [failure, setFailure] = useState(null);
-  const { data: folder, error } = useData(filesApi.file, { id }, { skip: !id });
+  const query = useData(filesApi.file, { id }, { skip: !id });
+  const { data: folder, error } = query;
   // Nothing moves before its warnings could show.
-  const isUnknown = Boolean(id) && !folder && !error;
+  const isUnknown = Boolean(id) && !folder && !isDenial(error);
   const isReadOnly = folder?.can.add === false;
   const givesAway = item.ownerId === me.id && folder?.can.add && folder.ownerId !== me.id;
   const audience = folder?.can.add && id !== item.parentId && audienceOf(folder, t);
@@ -39,10 +42,14 @@ export function MoveDialog({ item, onClose }) {
     <Dialog
       tall
       title={t('files.moveTitle')}
-      action={!isReadOnly && { label: t('files.moveHere'), ...move, busy: move.busy || isUnknown }}
+      action={
+        !isReadOnly &&
+        !(isUnknown && error) && { label: t('files.moveHere'), ...move, busy: move.busy || isUnknown }
+      }
       onClose={onClose}
     >
       <FolderTree id={id} except={item.id} onChoose={open} />
+      <MissingPart query={query} message={t('files.folderNotLoaded')} />
       {isReadOnly && <Notice message={t('files.yoursToView', { name: folder.ownerName })} />}
       {givesAway && <Notice tone="orange" message={t('files.givesAway', { name: folder.ownerName })} />}
       {audience && <Notice tone="orange" message={audience} />}

@@ -1,9 +1,10 @@
+import { MissingPart } from '../../components/Awaiting.js';
 import { StatusBadge } from '../../components/Badge.js';
 import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
-import { useData, useList } from '../../hooks/useData.js';
+import { heldBy, useData, useList } from '../../hooks/useData.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { leaveApi } from '../../store/leaveApi.js';
@@ -18,10 +19,11 @@ export function LeaveScreen({ navigation, route }) {
   const me = useMe();
   const words = useLeaveWords();
   const { memberId } = route.params ?? {};
-  const { data: overview, error, refetch } = useData(leaveApi.leaveOverview, { memberId });
+  const query = useData(leaveApi.leaveOverview, { memberId });
+  const { data: overview, error, refetch } = query;
   const may = useMay();
   const skip = !may('leave.read');
-  const list = useList(leaveApi.leaveRequests, { memberId: memberId ?? me.id }, { skip });
+  const list = heldBy(query, useList(leaveApi.leaveRequests, { memberId: memberId ?? me.id }, { skip }));
 
   const ask = { label: t('leave.ask'), onPress: () => navigation.navigate('NewLeave') };
   const record = {
@@ -59,11 +61,13 @@ export function LeaveScreen({ navigation, route }) {
       }}
       add={add}
       header={
-        overview && (
+        overview ? (
           <>
             {!memberId && <QueueLink module="leave" requestType="leave" />}
             <Balances overview={overview} />
           </>
+        ) : (
+          list.data && <MissingPart query={query} message={t('leave.balancesNotLoaded')} />
         )
       }
       renderItem={renderRequest}

@@ -104,7 +104,11 @@ export function ReplacePayslipScreen({ route: { params } }) {
         payslip ? (
           <ReplaceForm key={payslip.id} payslip={payslip} />
         ) : (
-          <EmptyState icon="account-cash-outline" title={t('payslips.noneTitle')} />
+          <EmptyState
+            icon="eye-off-outline"
+            title={t('errors.unavailable')}
+            message={t('payslips.noneTitle')}
+          />
         )
       }
     </Page>

@@ -45,7 +45,7 @@ function Members({ members }) {
   );
 }
 
-function Overview({ project, tasksSeen }) {
+function Overview({ project, tasksSeen, isPartial }) {
   const t = useT();
   const format = useFormat();
   const figures = [
@@ -70,7 +70,9 @@ function Overview({ project, tasksSeen }) {
       <RefusedItems module="tasks" />
       <Figures figures={figures} />
       <Members members={project.members} />
-      {tasksSeen < project.taskCount && <Notice message={t('projects.othersTasks')} />}
+      {tasksSeen < project.taskCount && (
+        <Notice message={t(isPartial ? 'projects.savedOnly' : 'projects.othersTasks')} />
+      )}
     </>
   );
 }
@@ -86,6 +88,9 @@ export function ProjectScreen({ navigation, route }) {
   const { list, renderItem } = useSections(board, project);
 
   const tasksSeen = board.data && board.columns.reduce((sum, { count }) => sum + count, 0);
+  const isPartial = board.data?.partial;
+  // That the device has none of its tasks doesn't mean that there are none.
+  const isUnknown = isPartial && tasksSeen === 0 && project?.taskCount > 0;
   const refetch = () => Promise.all([query.refetch(), list.refetch()]);
   const edit = () => navigation.navigate('EditProject', { id });
   const add = project &&
@@ -97,9 +102,9 @@ export function ProjectScreen({ navigation, route }) {
   return (
     <ListPage
       title={t('tasks.project')}
-      list={project ? { ...list, refetch } : { ...query, items: [] }}
+      list={project ? { ...list, refetch, ...(isUnknown && { data: undefined }) } : { ...query, items: [] }}
       renderItem={renderItem}
-      header={project && <Overview project={project} tasksSeen={tasksSeen} />}
+      header={project && <Overview project={project} tasksSeen={tasksSeen} isPartial={isPartial} />}
       ListFooterComponent={
         project?.can.delete ? (
           <DeleteButton

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
 import { ListPage } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
-import { useData, useList, useSend } from '../../hooks/useData.js';
+import { heldBy, useData, useList, useSend } from '../../hooks/useData.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { membersApi } from '../../store/membersApi.js';
@@ -58,13 +58,16 @@ function ShiftCard({ shift }) {
 export function MemberShiftsScreen({ navigation, route }) {
   const t = useT();
   const { memberId } = route.params;
-  const { data: member } = useData(membersApi.member, { id: memberId });
-  const add = { label: t('shifts.set'), onPress: () => navigation.navigate('SetShift', { memberId }) };
+  const member = useData(membersApi.member, { id: memberId });
+  const add = member.data && {
+    label: t('shifts.set'),
+    onPress: () => navigation.navigate('SetShift', { memberId }),
+  };
 
   return (
     <ListPage
-      title={member?.name ?? t('shifts.title')}
-      list={useList(shiftsApi.shifts, { memberId })}
+      title={member.data?.name ?? t('shifts.title')}
+      list={heldBy(member, useList(shiftsApi.shifts, { memberId }))}
       add={add}
       renderItem={(shift) => <ShiftCard shift={shift} />}
       empty={{

@@ -2,6 +2,7 @@ import { taskCreate } from '@cadran/common/schemas/work.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { MissingPart } from '../../components/Awaiting.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Composer } from '../../components/form/Composer.js';
@@ -16,7 +17,8 @@ export function Subtasks({ task }) {
   const t = useT();
   const dispatch = useDispatch();
   const today = useToday();
-  const { columns } = useBoard(useMemo(() => ({ parentId: task.id }), [task.id]));
+  const board = useBoard(useMemo(() => ({ parentId: task.id }), [task.id]));
+  const { columns, data, error } = board;
   // In the order in which they were added, so that ticking one moves none.
   const subtasks = columns
     .flatMap(({ items }) => items)
@@ -25,12 +27,15 @@ export function Subtasks({ task }) {
   const left = columns.reduce((sum, { count }) => sum + count, -subtasks.length);
   const { assigneeId, assigneeName, projectId, title: parentTitle } = task;
   const inherited = { assigneeId, assigneeName, projectId, parentTitle };
-  if (subtasks.length === 0 && !task.can.edit) return null;
+  const isUnknown = Boolean(error) && (!data || data.partial);
+  if (subtasks.length === 0 && !task.can.edit && !isUnknown) return null;
 
   return (
     <Card
       title={t('tasks.subtasks')}
-      aside={subtasks.length > 0 && <Text tone="blue" bold>{`${done}/${subtasks.length}`}</Text>}
+      aside={
+        subtasks.length > 0 && !isUnknown && <Text tone="blue" bold>{`${done}/${subtasks.length}`}</Text>
+      }
     >
       {subtasks.length > 0 && (
         <View>
@@ -38,6 +43,9 @@ export function Subtasks({ task }) {
             <TaskRow key={subtask.id} task={subtask} today={today} within={task} />
           ))}
         </View>
+      )}
+      {isUnknown && (
+        <MissingPart query={{ ...board, data: undefined }} message={t('tasks.subtasksNotLoaded')} />
       )}
       {left > 0 && (
         <Button

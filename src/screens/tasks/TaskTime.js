@@ -1,6 +1,7 @@
 import { dateIn } from '@cadran/common/time.js';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { MissingPart } from '../../components/Awaiting.js';
 import { Button, ButtonPair } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Row.js';
@@ -75,6 +76,7 @@ export function TaskTime({ task }) {
           secondary={task.can.edit && { label: t('time.add'), onPress: () => setEditing({}) }}
         />
       )}
+      {task.minutes !== 0 && <MissingPart query={list} message={t('time.notLoaded')} />}
       {shown.length > 0 && (
         <View>
           {shown.map((entry) => (

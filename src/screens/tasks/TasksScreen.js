@@ -80,7 +80,13 @@ export function TasksScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  controls: {
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+  },
   broad: { maxWidth: BOARD_WIDTH },
   spaced: { gap: SPACE.sm },
 });
