@@ -2,6 +2,8 @@ import { catalogues } from '../../src/i18n/index.js';
 import { axeFaults, controlFaults, wordsIn } from './inPage.js';
 import { textFaults } from './textFaults.js';
 
+export const SKELETON = '[role=progressbar]:not([aria-valuenow]):visible';
+
 const RAW = /\[missing|undefined|NaN|\bnull\b|\d{4}-\d\d-\d\d|[0-9a-f]{8}-[0-9a-f]{4}|\b[a-z]+_[a-z]+\b/;
 const ENGLISH_DATE = /\b(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b|\b(Tue|Wed|Thu|Fri|Sat|Sun)\b/;
 const FAILURES = ['errors.unavailable', 'errors.notLoaded', 'errors.crashed'];
@@ -40,11 +42,13 @@ export async function typedOn({ sql }) {
     .filter(Boolean);
 }
 
-/** A screen that failed, shows a raw value, or isn't in the `language`. */
-export async function wordFaults({ t }, front, language) {
+/** A screen that failed, shows a raw value, or isn't in the `language`. The `expected` failure is no fault. */
+export async function wordFaults({ t }, front, language, expected) {
   const words = await front.evaluate(wordsIn);
   const isWrong = (line) =>
-    RAW.test(line) || FAILURES.some((key) => line === t(key)) || (language === 'fr' && isEnglish(line));
+    RAW.test(line) ||
+    FAILURES.some((key) => key !== expected && line === t(key)) ||
+    (language === 'fr' && isEnglish(line));
   if (language === 'en' && !words.some(isEnglish)) return ['Nothing is known for English'];
   return words.filter(isWrong).map((line) => `Shows "${line}"`);
 }

@@ -85,3 +85,22 @@ export async function axeFaults() {
       nodes.map(({ html }) => `axe's ${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 120)}`),
     );
 }
+
+/** What the page says beneath its title and has in its fields, without icons and with every time of day alike. */
+export function contentIn(root) {
+  const page = [...root.querySelectorAll('[role=main]')].findLast((each) =>
+    each.checkVisibility({ visibilityProperty: true }),
+  );
+  const title = page.querySelector('[role=heading]').innerText;
+  return [
+    ...page.innerText.split('\n'),
+    ...[...page.querySelectorAll('input, textarea')].map(({ value }) => value),
+  ]
+    .map((line) =>
+      line
+        .replace(/\p{Co}/gu, '')
+        .replace(/\d\d:\d\d/g, '00:00')
+        .trim(),
+    )
+    .filter((line) => line && line !== title);
+}

@@ -4,32 +4,39 @@ import { translators } from '../../src/i18n/index.js';
 import { openApp } from '../support/browser.js';
 import { moveClock } from '../support/clock.js';
 import { until } from '../support/until.js';
+import { SKELETON } from './checks.js';
 import { enlargeText, stillness } from './inPage.js';
+import { readsOf } from './reads.js';
 import { CHOSEN_FILE, STEPS } from './steps.js';
 
-/** Gives a function that waits until the page has all its answers, has drawn them, and has its text at this `scale`. */
-function settling(page, t, scale) {
+/**
+ * Gives a function that waits until the page has all its answers, has drawn them, and has its text at this `scale`.
+ * It waits neither for the `reads` that are held, nor for their skeletons.
+ */
+function settling(page, t, scale, reads) {
   const asked = new Set();
   page.on('request', (request) => asked.add(request));
   for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => asked.delete(request));
   page.on('load', () => asked.clear());
-  const skeleton = page.locator('[role=progressbar]:not([aria-valuenow]):visible');
+  const skeleton = page.locator(SKELETON);
   // The server's jobs may put up a banner at any time. It goes by itself.
   const banner = page.locator(`[role=alert] [aria-label="${t('notifications.dismiss')}"]`);
   return () =>
     until(async () => {
       await page.evaluate(stillness);
-      if (asked.size > 0 || (await skeleton.or(banner).count()) > 0) return false;
+      if ([...asked].some((request) => !reads.isHeld(request))) return false;
+      if ((await (reads.areHeld() ? banner : skeleton.or(banner)).count()) > 0) return false;
       return !scale || (await page.evaluate(enlargeText, scale)) === 0;
     }, 'the page to settle');
 }
 
 /** The app in a `language`, with ways to `go` to an address and to `press` the button whose label has a key. */
-async function openForTour(test, { server, lead }, { language, scale, ...device }) {
+export async function openForTour(test, { server, lead }, { language, scale, ...device }) {
   const app = await openApp(test, server, { locale: language, serviceWorkers: 'block', ...device });
   const { page } = app;
   const t = translators[language];
-  const settle = settling(page, t, scale);
+  const reads = readsOf(app, language);
+  const settle = settling(page, t, scale, reads);
   const front = page.locator('body, [role=dialog]').last();
   page.setDefaultTimeout(15_000);
   await page.addInitScript(`if (window === top) { ${axe.source} }`);
@@ -66,25 +73,28 @@ async function openForTour(test, { server, lead }, { language, scale, ...device 
     await settle();
   }
 
-  return { ...app, t, front, settle, go, press };
+  return { ...app, t, front, reads, settle, go, press };
 }
 
-/** Signs in by way of the screens that come before Home, and calls `look(name)` on each. */
-async function enter(app, { workspace, email, password }, look) {
+/** Signs in by way of the screens that come before Home, and calls any `look(name)` on each. */
+export async function enter(app, { workspace, email, password }, look) {
   const { t, press, fill } = app;
   await press('auth.continue');
-  await look('Workspace');
+  await look?.('Workspace');
   await fill({ [t('auth.workspace')]: workspace });
   await press('auth.continue');
   await fill({ [t('auth.email')]: email });
-  await look('SignIn');
-  await press('auth.mailCode');
-  await app.field(t('auth.code')).waitFor();
-  await look('SignIn, auth.mailCode');
-  await press('common.back');
+  await look?.('SignIn');
+  if (look) {
+    await press('auth.mailCode');
+    await app.field(t('auth.code')).waitFor();
+    await look('SignIn, auth.mailCode');
+    await press('common.back');
+  }
   await fill({ [t('auth.password')]: password });
   await press('auth.signIn');
-  await app.sees(t('common.thisWeek'));
+  await app.field(t('auth.password')).waitFor({ state: 'detached' });
+  await app.settle();
 }
 
 /** The same for a newcomer, from their invitation to their choice of a password. */
@@ -104,6 +114,30 @@ async function join(app, { server: { mailbox }, admin }, locale, look) {
   await app.page.close();
 }
 
+/** Gathers faults, each with the places that have it. `look` notes what `check(app, front, name)` finds. */
+export function startReport() {
+  const places = new Map();
+  const note = (name) => (fault) => places.set(fault, new Set(places.get(fault)).add(name));
+  const noteFailure = (name) => (error) => note(name)(`Did not open: ${error.message.split('\n')[0]}`);
+
+  async function look(app, name, check) {
+    await app.settle();
+    if ((await check(app, app.front, name)).length === 0) return;
+    // Something may have been fading in.
+    await app.settle();
+    (await check(app, app.front, name)).forEach(note(name));
+  }
+
+  /** Calls `visit(name, address)` for each screen. One that can't be visited is a fault, and the rest go on. */
+  async function visitAll(screens, visit) {
+    for (const [name, address] of Object.entries(screens))
+      await visit(name, address).catch(noteFailure(name));
+  }
+
+  const lines = () => [...places].map(([fault, names]) => `${fault} (${[...names].join(', ')})`).sort();
+  return { note, noteFailure, look, visitAll, lines };
+}
+
 /**
  * Opens every screen of a showcase and its dialogs, and gives what `check(app, front)` finds there, as lines
  * of a report. `front` is the dialog, or else the page.
@@ -115,16 +149,8 @@ export async function tour(test, stage, device, check) {
     [],
   );
   await admin.api.patch('/me', { locale: device.language });
-  const places = new Map();
-  const note = (name) => (fault) => places.set(fault, new Set(places.get(fault)).add(name));
-
-  const lookingAt = (app) => async (name) => {
-    await app.settle();
-    if ((await check(app, app.front, name)).length === 0) return;
-    // Something may have been fading in.
-    await app.settle();
-    (await check(app, app.front, name)).forEach(note(name));
-  };
+  const report = startReport();
+  const lookingAt = (app) => (name) => report.look(app, name, check);
 
   const newcomer = await openForTour(test, stage, device);
   await join(newcomer, stage, device.language, lookingAt(newcomer));
@@ -139,11 +165,11 @@ export async function tour(test, stage, device, check) {
         if (place !== 1) await app.go(address);
         for (const key of keys) await app.press(key);
         await look(name);
-      } catch ({ message }) {
-        note(name)(`Did not open: ${message.split('\n')[0]}`);
+      } catch (error) {
+        report.noteFailure(name)(error);
         await app.open();
       }
     }
   }
-  return [...places].map(([fault, names]) => `${fault} (${[...names].join(', ')})`).sort();
+  return report.lines();
 }

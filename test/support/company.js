@@ -12,11 +12,10 @@ const LEAST_WORK = { memoryCost: 8, timeCost: 1 };
 const AS_IF_CHOSEN = 'UPDATE members SET "passwordHash" = $2, "mustChangePassword" = false WHERE id = $1';
 
 /**
- * A new workspace in Europe/Paris, unless `settings` say otherwise, with five people: `admin`, `manager`,
- * their `report`, an `outsider` to that team, and `finance`. `hire(profile)` adds another.
+ * A new workspace in Europe/Paris, unless `settings` say otherwise, with only its `admin`. `hire(profile)` adds someone.
  * A person is what `GET /me` gives, with their `credentials` and a signed-in `api`.
  */
-export async function createCompany(server, settings) {
+export async function foundCompany(server, settings) {
   const name = settings?.name ?? `Atelier ${unique()}`;
   const credentialsFor = ({ role, email = `${role}.${unique()}@example.com` }) => ({
     workspace: name,
@@ -43,13 +42,19 @@ export async function createCompany(server, settings) {
     return signedIn(await admin.api.post('/members', { ...profile, ...credentials }), credentials);
   }
 
+  return { workspace: admin.workspace, admin, hire };
+}
+
+/** The same with four more people: a `manager`, their `report`, an `outsider` to that team, and `finance`. */
+export async function createCompany(server, settings) {
+  const { hire, ...founded } = await foundCompany(server, settings);
   const [manager, outsider, finance] = await Promise.all([
     hire({ name: 'Marc Morel', role: 'manager', department: 'Workshop' }),
     hire({ name: 'Omar Oudin', department: 'Sales' }),
     hire({ name: 'Fanny Faure', role: 'finance', department: 'Accounts' }),
   ]);
   const report = await hire({ name: 'Hélène Roux', department: 'Workshop', managerId: manager.id });
-  return { workspace: admin.workspace, admin, manager, report, outsider, finance, hire };
+  return { ...founded, manager, report, outsider, finance, hire };
 }
 
 /** Has the administrator give a member a shift: every day, and since long ago, unless `pattern` differs. */
