@@ -71,6 +71,14 @@ test('a database that a later version has migrated is left alone', async (t) => 
   assert.match(await complaintAbout({}), /later version/);
 });
 
+test('a database is not migrated under a server that is running', async (t) => {
+  const [{ name }] = await server.sql(
+    'DELETE FROM migrations WHERE name = (SELECT max(name) FROM migrations) RETURNING name',
+  );
+  t.after(() => server.sql('INSERT INTO migrations VALUES ($1)', [name]));
+  assert.match(await complaintAbout({}), /Stop every server first/);
+});
+
 test('two servers that start together on an empty database migrate it once', async (t) => {
   const database = await scratchDatabase();
   t.after(database.drop);

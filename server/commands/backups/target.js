@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { devNull } from 'node:os';
 import { StartError } from '../../core/errors.js';
+import { RUNNING_SERVERS } from '../../core/events/bus.js';
 import { startTool, toDatabase } from './tools.js';
 
 const JOBS = 'graphile_worker';
@@ -14,8 +15,6 @@ const TABLES = `SELECT oid::regclass::text AS name FROM pg_class
   WHERE relkind IN ('r', 'p') AND ${notBuiltIn('relnamespace')}`;
 const ROUTINES = `SELECT oid::regprocedure::text AS name FROM pg_proc
   WHERE pg_get_userbyid(proowner) = current_user AND ${notBuiltIn('pronamespace')}`;
-const SERVERS = `SELECT FROM pg_stat_activity
-  WHERE datname = current_database() AND application_name = 'cadran listener'`;
 
 /** Refuses a database that holds data or is in use. Gives the SQL that drops what a first start has made in it. */
 export async function demandEmpty(query) {
@@ -29,7 +28,7 @@ export async function demandEmpty(query) {
         'The database is not empty, and a restore overwrites nothing. Put a new one in DATABASE_URL.',
       );
   }
-  if ((await query(SERVERS)).length > 0)
+  if ((await query(RUNNING_SERVERS)).length > 0)
     throw new StartError('A Cadran server is running on this database. Stop it first.');
   if (!isCadran) return '';
   return `DROP SCHEMA IF EXISTS ${JOBS} CASCADE; DROP TABLE ${tables}; DROP ROUTINE ${await namesOf(ROUTINES)};`;

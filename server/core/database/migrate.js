@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { StartError } from '../errors.js';
+import { RUNNING_SERVERS } from '../events/bus.js';
 import { sequelize, takeTurn, transact } from './connection.js';
 
 const FOLDER = path.resolve(import.meta.dirname, '../../migrations');
@@ -25,7 +26,12 @@ export const migrate = () =>
     const known = await knownMigrations();
     if (applied.some((name) => !known.includes(name)))
       throw new StartError('A later version of Cadran has migrated this database. Run that version.');
-    for (const name of known.filter((each) => !applied.includes(each))) {
+    const pending = known.filter((each) => !applied.includes(each));
+    if (pending.length > 0 && (await run(RUNNING_SERVERS)).length > 0)
+      throw new StartError(
+        'This version must migrate the database, which an earlier one is still serving. Stop every server first.',
+      );
+    for (const name of pending) {
       // First, because it waits for a backup's dump, and must hold no other table meanwhile.
       await run('INSERT INTO migrations VALUES ($1)', [name]);
       await run(await readFile(path.join(FOLDER, name), 'utf8'));

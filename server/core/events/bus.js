@@ -12,6 +12,12 @@ const PATIENCE = 5 * SECOND;
 const SENDER = randomUUID();
 const GONE_AFTER_CHECKS = 3;
 const NOTIFY = 'SELECT pg_notify($1, $2)';
+// Later versions look for this name before they migrate.
+const LISTENER_NAME = 'cadran listener';
+
+/** Gives a row for each server that runs on this database. */
+export const RUNNING_SERVERS = `SELECT FROM pg_stat_activity
+  WHERE datname = current_database() AND application_name = '${LISTENER_NAME}'`;
 
 /**
  * Emits each message under its topic, with `{ ours }`. It emits `lost` when messages may have gone unheard, and `gap`
@@ -59,7 +65,7 @@ function hear({ payload }) {
 async function connect() {
   const client = new Link({
     connectionString: runtime.config.databaseUrl,
-    application_name: 'cadran listener',
+    application_name: LISTENER_NAME,
     query_timeout: PATIENCE,
   });
   client.on('error', (error) => lose(client, error));
