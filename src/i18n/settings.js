@@ -43,6 +43,8 @@ export const settings = {
       notNow: 'Not now',
       saved: 'Password saved',
       stillFirst: 'You still use the password that you were given.',
+      mayBeShared:
+        'This account was in use before a code confirmed your e-mail address. Set your password now, so that nobody else can stay signed in.',
     },
   },
   fr: {
@@ -90,6 +92,8 @@ export const settings = {
       notNow: 'Plus tard',
       saved: 'Mot de passe enregistré',
       stillFirst: 'Vous utilisez encore le mot de passe qui vous a été remis.',
+      mayBeShared:
+        'Ce compte a servi avant qu’un code ne confirme votre adresse e-mail. Définissez votre mot de passe maintenant, pour que personne d’autre ne reste connecté.',
     },
   },
 };

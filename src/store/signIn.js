@@ -34,7 +34,7 @@ export const signIn =
     await platform.credentials.write(me.id, credentialIn(reply));
     dispatch(serverHasLanguage(me.locale));
 
-    const offerPassword = forgotPassword || me.mustChangePassword || !me.hasPassword;
+    const offerPassword = forgotPassword || me.mustChangePassword || me.mayBeShared || !me.hasPassword;
     const { name, slug, sendsMail } = me.workspace;
     const arrival = signedIn({ server, workspace: { name, slug, sendsMail }, me, offerPassword });
     await dispatch(openAccount({ server, memberId: me.id, accessToken }, arrival));

@@ -133,3 +133,23 @@ test('two tabs share one sign-in, and a deactivation ends both at once', async (
   for (const each of [app, tab]) await each.sees(/^Your sign-in has ended/);
   assert.equal(await app.text('Clock out').count(), 0);
 });
+
+test('a code into an account that was in use before leads to a new password, now or from Home', async (t) => {
+  const member = await company.hire();
+  const app = await openApp(t, server);
+  await app.open();
+  await app.enterWorkspace(workspace);
+  await app.fill({ 'E-mail address': member.email });
+  await app.tap('E-mail me a code');
+  await app.fill({ '6-digit code': await server.mailbox.nextCode(member.email) });
+  await app.tap('Sign in');
+  await app.sees(/^This account was in use before/);
+  await app.tap('Not now');
+
+  await app.tap('Change password');
+  await app.fill({ 'New password': randomSecret() });
+  await app.tap('Save');
+  await app.sees('Password saved');
+  await app.button('Change password').waitFor({ state: 'hidden' });
+  await refused(member.api.get('/me'), 401);
+});

@@ -122,3 +122,61 @@ test('a first sign-in that crosses a change of address or a first password lets 
     assert.equal(status, applied ? 401 : 200, email);
   }
 });
+
+async function signedInByCode(email) {
+  const api = apiClient(server);
+  const account = { workspace: workspace.name, email };
+  await api.post('/auth/otp', account);
+  await api.signIn({ ...account, code: await server.mailbox.nextCode(email) });
+  return api;
+}
+
+async function addInvited(email) {
+  const { id } = await admin.api.post('/members', { name: 'Noé', role: 'employee', email });
+  await server.mailbox.next(email);
+  return id;
+}
+
+const WAYS_IN_FIRST = {
+  async 'a first password'(email) {
+    const password = randomSecret();
+    await admin.api.post('/members', { name: 'Noé', role: 'employee', email, password });
+    const api = apiClient(server);
+    await api.signIn({ workspace: workspace.name, email, password });
+    return api;
+  },
+  async 'another address'(email) {
+    const id = await addInvited(`other.${email}`);
+    const api = await signedInByCode(`other.${email}`);
+    await admin.api.patch(`/members/${id}`, { email });
+    await api.put('/me/email', { email });
+    return api;
+  },
+};
+
+for (const [way, comeIn] of Object.entries(WAYS_IN_FIRST)) {
+  test(`a member learns that someone came in first by ${way}, until their own password shuts that out`, async () => {
+    const email = `${way.replaceAll(' ', '.')}@example.com`;
+    const earlier = await comeIn(email);
+    const [theirs, newer] = [randomSecret(), randomSecret()];
+    await earlier.put('/me/password', { password: theirs });
+    assertHas(await (await signedInByCode(email)).get('/me'), { mayBeShared: true });
+
+    await earlier.put('/me/password', { password: newer, currentPassword: theirs });
+    const member = await signedInByCode(email);
+    assertHas(await member.get('/me'), { mayBeShared: true, needsCurrentPassword: false });
+
+    await member.put('/me/password', { password: randomSecret() });
+    await refused(earlier.get('/payslips'), 401);
+    await refused(apiClient(server).signIn({ workspace: workspace.name, email, password: newer }), 401);
+    assertHas(await member.get('/me'), { mayBeShared: false, needsCurrentPassword: true });
+    assertHas(await (await signedInByCode(email)).get('/me'), { mayBeShared: false });
+  });
+}
+
+test('nothing of the kind is said to a founder, or to a member who came in by their invitation', async () => {
+  await addInvited('noe@example.com');
+  await (await signedInByCode('noe@example.com')).put('/me/password', { password: randomSecret() });
+  for (const email of ['noe@example.com', admin.email])
+    assertHas(await (await signedInByCode(email)).get('/me'), { mayBeShared: false });
+});

@@ -1,4 +1,4 @@
-import { DATE, INTEGER, key, optional, required, UUID } from '../../core/database/columns.js';
+import { DATE, INTEGER, key, optional, required, TEXT, UUID } from '../../core/database/columns.js';
 import { defineModel } from '../../core/database/connection.js';
 
 // Neither table holds a secret: tokens and codes are computed from these rows and SECRET_KEY.
@@ -11,6 +11,8 @@ export const Session = defineModel('sessions', {
   // Counts the refresh tokens given out.
   generation: required(INTEGER),
   codeUsedAt: optional(DATE),
+  // Where the code that opened it was mailed.
+  codeEmail: optional(TEXT),
   usedAt: required(DATE),
 });
 

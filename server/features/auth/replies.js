@@ -6,6 +6,9 @@ import { rights, workspace } from '../workspace/replies.js';
 export const me = profile.extend({
   avatarUrl,
   needsCurrentPassword: boolean(),
+  mayBeShared: boolean().describe(
+    'The account was in use before a code proved its address. A new password ends that.',
+  ),
   workspace,
   permissions: z.record(string(), rights),
   accessVersion: string().describe('Changes whenever what the member may see does.'),

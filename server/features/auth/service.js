@@ -69,7 +69,8 @@ export async function changePassword(viewer, caller, { password, currentPassword
     const member = await findAccount({ id: viewer.id }, transaction);
     const session = await Session.findByPk(viewer.sessionId, { transaction });
     if (!member || session?.epoch !== member.signInEpoch) throw unauthenticated();
-    const { signInEpoch } = await storeOwnPassword(member, passwordHash, transaction);
+    const { codeEmail } = session;
+    const { signInEpoch } = await storeOwnPassword(member, { passwordHash, codeEmail }, transaction);
     await update(Session, session, { epoch: signInEpoch, codeUsedAt: null }, transaction);
     await ownAccessChanged(viewer, transaction);
   });

@@ -40,7 +40,7 @@ export async function openSession(member, { byCode = false } = {}) {
     memberId: member.id,
     epoch: member.signInEpoch,
     generation: 0,
-    codeUsedAt: byCode ? new Date() : null,
+    ...(byCode && { codeUsedAt: new Date(), codeEmail: member.email }),
     usedAt: new Date(),
   });
   return tokensFor(session);

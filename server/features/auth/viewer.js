@@ -22,11 +22,16 @@ export async function viewerOf(member, workspace) {
 // After a restart, or a change of permissions, a whole company's viewers are loaded at once.
 const sessionById = batchedById(Session);
 
+// An administrator can come in first, by a first password or an address of their own, and stay in.
+const mayBeShared = ({ email, provenEmail, mustChangePassword }, { codeEmail }) =>
+  codeEmail === email && provenEmail !== email && !mustChangePassword;
+
 export async function loadViewer({ sessionId, memberId }, workspace) {
   const session = await sessionById(sessionId);
   const member = session && (await accountById(memberId));
   if (!member || member.signInEpoch !== session.epoch) return null;
-  return { ...(await viewerOf(member, workspace)), sessionId, codeUsedAt: session.codeUsedAt };
+  const signIn = { sessionId, codeUsedAt: session.codeUsedAt, mayBeShared: mayBeShared(member, session) };
+  return { ...(await viewerOf(member, workspace)), ...signIn };
 }
 
 /** A code that was just mailed is proof enough, and a first password is no secret of the member's. */
@@ -37,6 +42,7 @@ export const presentMe = (viewer) => ({
   ...viewer.profile,
   avatarUrl: avatarOf(viewer, viewer),
   needsCurrentPassword: needsCurrentPassword(viewer),
+  mayBeShared: viewer.mayBeShared,
   workspace: presentWorkspace(viewer.workspace),
   permissions: viewer.permissions,
   accessVersion: viewer.accessVersion,

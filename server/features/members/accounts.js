@@ -30,19 +30,23 @@ export async function findByPassword(where, password) {
 
 export const withSignInsEnded = (member) => ({ signInEpoch: member.signInEpoch + 1 });
 
-export const storeOwnPassword = (member, passwordHash, transaction) =>
-  update(
-    Member,
-    member,
-    { passwordHash, mustChangePassword: false, ...withSignInsEnded(member) },
-    transaction,
-  );
+/** `codeEmail` is where a code was mailed for the one sign-in that outlives the change. */
+export function storeOwnPassword(member, { passwordHash, codeEmail }, transaction) {
+  const proof = codeEmail === member.email && { provenEmail: codeEmail };
+  const changes = { passwordHash, mustChangePassword: false, ...proof, ...withSignInsEnded(member) };
+  return update(Member, member, changes, transaction);
+}
 
 export const storeLocale = (member, locale, transaction) => update(Member, member, { locale }, transaction);
 
 /** Gives false if their address or password has changed since it was checked, as an administrator may until now. */
 export async function storeFirstSignIn({ id, email, passwordHash, locale }, deviceLocale) {
-  const changes = { hasSignedIn: true, locale: locale ?? deviceLocale };
+  // With no password, a code was the only way in.
+  const changes = {
+    hasSignedIn: true,
+    locale: locale ?? deviceLocale,
+    ...(!passwordHash && { provenEmail: email }),
+  };
   const [stored] = await updateAll(Member, { id, email, passwordHash }, changes);
   if (stored) await members.announce(stored);
   return Boolean(stored);

@@ -14,7 +14,7 @@ export async function foundWorkspace(settings, { name, email, password }) {
     const record = newRecord({ id, workspaceId: workspace.id }, id);
     const admin = await insert(
       Member,
-      { ...record, name, email, role: 'admin', passwordHash },
+      { ...record, name, email, provenEmail: email, role: 'admin', passwordHash },
       { transaction },
     );
     return { workspace, admin };

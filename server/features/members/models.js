@@ -18,6 +18,8 @@ export const Member = defineModel('members', {
   sortName: required(TEXT),
   email: required(TEXT),
   proposedEmail: optional(TEXT),
+  // Every password and sign-in that still holds goes back to a code that was mailed there.
+  provenEmail: optional(TEXT),
   role: required(TEXT),
   department: required(TEXT),
   managerId: optional(UUID),

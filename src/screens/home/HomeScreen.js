@@ -1,10 +1,9 @@
-import { Button, IconButton } from '../../components/Button.js';
+import { IconButton } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Columns } from '../../components/Columns.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Later } from '../../components/Later.js';
 import { LinkRow } from '../../components/LinkRow.js';
-import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { RefusedItems } from '../../components/RefusedItems.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -18,6 +17,7 @@ import { badgeText } from '../notifications/useUnread.js';
 import { ReminderOffer } from '../reminders/ReminderOffer.js';
 import { useReminderTaps } from '../reminders/useReminderTaps.js';
 import { AddressOffer } from '../settings/AddressOffer.js';
+import { PasswordReminder } from '../settings/PasswordReminder.js';
 import { SignInChanges } from '../settings/SignInChanges.js';
 import { Appear } from './Appear.js';
 import { MeetingsToday } from './MeetingsToday.js';
@@ -103,6 +103,7 @@ export function HomeScreen({ navigation }) {
           <Later>
             <Appear>
               {data.signInChanges?.length > 0 && <SignInChanges changes={data.signInChanges} />}
+              {me.mayBeShared && <PasswordReminder message={t('password.mayBeShared')} />}
               {Boolean(me.proposedEmail) && <AddressOffer me={me} />}
               <SetupOffer />
               <RefusedPunches entries={sheet?.entries} />
@@ -113,15 +114,7 @@ export function HomeScreen({ navigation }) {
               {data.meetings && <MeetingsToday meetings={data.meetings} />}
               {!isWide && week}
               <TimeOff sheet={sheet} />
-              {me.mustChangePassword && (
-                <Notice tone="orange" message={t('password.stillFirst')}>
-                  <Button
-                    tone="orange"
-                    label={t('password.change')}
-                    onPress={() => navigation.navigate('Password')}
-                  />
-                </Notice>
-              )}
+              {me.mustChangePassword && <PasswordReminder message={t('password.stillFirst')} />}
             </Appear>
           </Later>
         </Columns>

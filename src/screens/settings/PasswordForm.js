@@ -14,7 +14,7 @@ import { homeApi } from '../../store/homeApi.js';
 export function PasswordForm({ leaveLabel, onLeave }) {
   const t = useT();
   const send = useSend();
-  const { needsCurrentPassword } = useMe();
+  const { needsCurrentPassword, mayBeShared } = useMe();
   const form = useForm({
     schema: passwordChange,
     defaults: { currentPassword: '', password: '' },
@@ -29,6 +29,7 @@ export function PasswordForm({ leaveLabel, onLeave }) {
   return (
     <>
       <Card>
+        {mayBeShared && <Text>{t('password.mayBeShared')}</Text>}
         <Text tone="grey">{t('password.explanation')}</Text>
         {needsCurrentPassword && (
           <TextField form={form} name="currentPassword" kind="password" label={t('password.current')} />

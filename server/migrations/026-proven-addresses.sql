@@ -1,0 +1,2 @@
+ALTER TABLE members ADD "provenEmail" text;
+ALTER TABLE sessions ADD "codeEmail" text;
