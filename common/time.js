@@ -14,19 +14,23 @@ export const iso = (instant) => new Date(instant).toISOString();
 export const isDate = (text) =>
   /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
 
-// Writing a date out is slow, and a company's timesheets ask for the same few over and over.
-const written = new Map();
-
-function dateAt(time) {
-  const day = Math.floor(time / DAY);
-  if (written.size > 10_000) written.clear();
-  return written.get(day) ?? written.set(day, iso(time).slice(0, 10)).get(day);
+// Reading and writing dates is slow, and a company's timesheets ask for the same few over and over.
+function remembering(work) {
+  const known = new Map();
+  return (key) => {
+    if (known.size > 2000) known.clear();
+    return known.get(key) ?? known.set(key, work(key)).get(key);
+  };
 }
 
-export const addDays = (date, days) => dateAt(ms(date) + days * DAY);
+const written = remembering((day) => iso(day * DAY).slice(0, 10));
+const read = remembering(ms);
+const dateAt = (time) => written(Math.floor(time / DAY));
+
+export const addDays = (date, days) => dateAt(read(date) + days * DAY);
 export const daysBetween = (from, to) => (ms(to) - ms(from)) / DAY;
 export const minutesBetween = (start, end) => Math.round((ms(end) - ms(start)) / MINUTE);
-export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+export const weekdayOf = (date) => new Date(read(date)).getUTCDay() || 7;
 
 export const datesBetween = (from, to) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
@@ -50,7 +54,7 @@ export const timeIn = (instant, zone) => iso(wallClock(instant, zone)).slice(11,
 
 /** A time that a clock change skips moves forward with the clocks; one that it repeats means the first. */
 export function instantAt(date, time, zone) {
-  const wall = ms(`${date}T${time}:00Z`);
+  const wall = read(date) + read(`1970-01-01T${time}:00Z`);
   const offsets = [offsetAt(zone, wall - DAY), offsetAt(zone, wall + DAY)];
   const offset = offsets.find((candidate) => offsetAt(zone, wall - candidate) === candidate);
   return new Date(wall - (offset ?? offsets[0]));
