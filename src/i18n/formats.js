@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { capitalised } from '../utils/text.js';
+import { CITIES } from './cities.js';
 import { translators } from './index.js';
 
 const DATE_LOCALES = { en: enGB, fr };
@@ -67,6 +68,11 @@ export function formatsFor(language, { timeZone, firstWeekday, currency }) {
       end
         ? range(time(start), time(end), daysBetween(dateIn(start, timeZone), dateIn(end, timeZone)))
         : range(time(start), '…'),
+
+    city(zone) {
+      const name = zone.split('/').at(-1);
+      return CITIES[language][name] ?? name.replaceAll('_', ' ');
+    },
 
     minutes(total) {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];

@@ -3,8 +3,6 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const cityOf = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
-
 export function initialsOf(name) {
   const words = name.split(/\s+/);
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { zonesInUse } from '@cadran/common/zones.js';
+import { CITIES } from '../../src/i18n/cities.js';
 import { formatsFor } from '../../src/i18n/formats.js';
 import { translators } from '../../src/i18n/index.js';
 import { instantsOf, valuesOf } from '../../src/screens/attendance/hoursValues.js';
@@ -93,4 +95,13 @@ test('a time is read as people type it, and anything else is no time', () => {
   };
   for (const [text, time] of Object.entries(typed)) assert.equal(readTime(text), time);
   for (const text of ['', '24:01', '8:3', '860', '13pm', 'noon']) assert.equal(readTime(text), null);
+});
+
+test('a time zone goes by its city, as the language spells it', () => {
+  const zones = ['Europe/Brussels', 'America/Argentina/Buenos_Aires', 'UTC'];
+  const citiesIn = (language) => zones.map(formatsFor(language, { timeZone: 'UTC', firstWeekday: 1 }).city);
+  assert.deepEqual(citiesIn('en'), ['Brussels', 'Buenos Aires', 'UTC']);
+  assert.deepEqual(citiesIn('fr'), ['Bruxelles', 'Buenos Aires', 'UTC']);
+  const isUnused = (name) => !zonesInUse().some((zone) => zone.endsWith(`/${name}`));
+  assert.deepEqual(Object.values(CITIES).flatMap(Object.keys).filter(isUnused), []);
 });

@@ -18,7 +18,6 @@ import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { administrationApi } from '../../store/administrationApi.js';
 import { membersApi } from '../../store/membersApi.js';
-import { cityOf } from '../../utils/text.js';
 import { TimeZoneField } from './TimeZoneField.js';
 
 const toInput = ({ handler, ...values }) => ({ ...values, ticketHandlerId: handler[0]?.id ?? null });
@@ -78,7 +77,10 @@ function SettingsForm() {
           hint={t('workspaceSettings.timeZoneHint')}
         />
         {typed.timeZone !== timeZone && (
-          <Notice tone="orange" message={t('workspaceSettings.newZone', { city: cityOf(typed.timeZone) })} />
+          <Notice
+            tone="orange"
+            message={t('workspaceSettings.newZone', { city: format.city(typed.timeZone) })}
+          />
         )}
         <ChipsField
           form={form}

@@ -1,7 +1,6 @@
 import { AUDIT_ACTIONS } from '@cadran/common/audit.js';
 import { categoryName } from '@cadran/common/expenses/categories.js';
 import { STATUSES } from '../../constants/statuses.js';
-import { cityOf } from '../../utils/text.js';
 
 const text = (value) => value.replace(/\n+/g, ', ');
 const number = (value, { format }) => format.number(value);
@@ -27,7 +26,7 @@ export const AUDIT_FIELDS = {
   canApprove: yesOrNo,
   amount: (amount, { format, details }) => format.money(amount, details.currency),
   currency: text,
-  timeZone: cityOf,
+  timeZone: (zone, { format }) => format.city(zone),
   firstWeekday: (day, { format }) => format.weekday(day),
   ticketHandlerId: person,
   setupDismissed: yesOrNo,

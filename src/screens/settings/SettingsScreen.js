@@ -10,12 +10,12 @@ import { Page } from '../../components/Page.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useMe } from '../../hooks/useMe.js';
 import { useT } from '../../hooks/useT.js';
 import { countUnsent } from '../../store/outbox.js';
 import { THEME_CHOICES, themeChosen } from '../../store/preferences.js';
 import { signOut } from '../../store/signIn.js';
-import { cityOf } from '../../utils/text.js';
 import { TogglesCard } from '../notifications/TogglesCard.js';
 import { ReminderSettings } from '../reminders/ReminderSettings.js';
 import { LanguageChips } from './LanguageChips.js';
@@ -46,6 +46,7 @@ export function SettingsScreen({ navigation }) {
   const t = useT();
   const dispatch = useDispatch();
   const me = useMe();
+  const format = useFormat();
   const theme = useSelector((state) => state.preferences.theme);
 
   return (
@@ -72,7 +73,7 @@ export function SettingsScreen({ navigation }) {
         <Row
           icon="domain"
           title={me.workspace.name}
-          lines={[t('settings.timeZone', { zone: cityOf(me.workspace.timeZone) })]}
+          lines={[t('settings.timeZone', { zone: format.city(me.workspace.timeZone) })]}
         />
         <Row
           icon="lock-outline"
