@@ -1,4 +1,4 @@
-import './holding.js';
+import './holdings.js';
 
 export { messages } from './messages.js';
 export { routes } from './routes.js';
