@@ -199,3 +199,13 @@ test("a month's export has its issued invoices, whose columns add up, and Home c
   assertHas(await finance.api.get('/home'), { overdueInvoices: 1 });
   assertHas(await manager.api.get('/home'), { overdueInvoices: 0 });
 });
+
+test('the export lists a day’s invoices by number', async () => {
+  const { finance } = await createCompany(server);
+  const numbers = ['F-2', 'F-9', 'F-10', 'F-11', 'F-100'];
+  for (const number of numbers.toReversed()) await sentInvoice(finance, { number });
+  assert.deepEqual(
+    rowsIn(await finance.api.get('/invoices/export')).map((row) => row.Number),
+    numbers,
+  );
+});

@@ -34,9 +34,13 @@ const attributes = [
   ...Object.keys(INVOICE_COLUMNS).filter((key) => !WORKED_OUT.includes(key)),
 ];
 
+const byNumber = new Intl.Collator('en', { numeric: true }).compare;
+const inOrder = (a, b) => byNumber(a.issueDate, b.issueDate) || byNumber(a.number, b.number);
+
 async function* rowsOf(viewer, { from, to }, t) {
   const today = todayFor(viewer);
   const where = { status: { [Op.ne]: 'draft' }, issueDate: { [Op.between]: [from, to] } };
+  const rows = [];
   let cursor;
   do {
     const page = await invoices.page(
@@ -47,15 +51,17 @@ async function* rowsOf(viewer, { from, to }, t) {
     for (const invoice of page.items) {
       // A void one accounts for its number, and must add nothing to a column's sum.
       const zero = inCurrency(0, invoice.currency);
-      yield {
+      rows.push({
         ...invoice,
+        lines: undefined,
         ...(invoice.status === 'void' ? { subtotal: zero, tax: zero, total: zero } : totalsOf(invoice)),
         taxPercent: rateAsPercent(invoice.taxRate),
         status: t(`invoiceExport.statuses.${statusOn(invoice, today)}`),
-      };
+      });
     }
     cursor = page.nextCursor;
   } while (cursor);
+  yield* rows.sort(inOrder);
 }
 
 export function exportInvoices(res, viewer, { locale = viewer.locale, ...asked }) {
