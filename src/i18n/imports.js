@@ -28,7 +28,7 @@ export const imports = {
       skips: {
         members: 'A row is skipped if a member has its e-mail address.',
         assets: 'A row is skipped if an asset has its serial number or, with none, its name and holder.',
-        payslips: 'A row is skipped if its member has a payslip for this month.',
+        payslips: 'A row is skipped if its member has a payslip for this month, or has been deactivated.',
         holidays: 'A row is skipped if its date is already a public holiday.',
       },
       template: 'Download the template',
@@ -94,7 +94,8 @@ export const imports = {
         members: 'Une ligne est ignorée si un membre a déjà cette adresse e-mail.',
         assets:
           'Une ligne est ignorée si un équipement a déjà ce numéro de série ou, à défaut, ce nom et ce détenteur.',
-        payslips: 'Une ligne est ignorée si le membre a déjà un bulletin pour ce mois.',
+        payslips:
+          'Une ligne est ignorée si le membre a déjà un bulletin pour ce mois, ou s’il a été désactivé.',
         holidays: 'Une ligne est ignorée si sa date est déjà un jour férié.',
       },
       template: 'Télécharger le modèle',

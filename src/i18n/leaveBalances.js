@@ -11,6 +11,7 @@ export const leaveBalances = {
         carriesAll: 'On %{date} balances renew, and unused annual leave is carried over.',
         carriesSome: 'On %{date} balances renew, and up to %{days} of annual leave can be carried over.',
         carriesNone: 'On %{date} balances renew, and unused days are lost.',
+        atLeaving: 'This member has left, so these balances no longer renew.',
         lapsing: '%{days} of annual leave will be lost if not taken before %{date}.',
         adjust: 'Adjust',
         newTotal: 'Total days this leave year',
@@ -89,6 +90,7 @@ export const leaveBalances = {
         carriesSome:
           'Le %{date}, les soldes sont renouvelés et les congés payés non pris sont reportés, dans la limite de %{days}.',
         carriesNone: 'Le %{date}, les soldes sont renouvelés et les jours non pris sont perdus.',
+        atLeaving: 'Ce membre est parti : ces soldes ne sont plus renouvelés.',
         lapsing: 'Congés payés à prendre avant le %{date} pour ne pas les perdre : %{days}.',
         adjust: 'Ajuster',
         newTotal: 'Total de jours pour cette année',

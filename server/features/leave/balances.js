@@ -32,12 +32,12 @@ async function presentBalances(viewer, memberIds) {
       WHERE "memberId" = ANY(${memberIds}) AND status = 'pending' GROUP BY "memberId", type`),
   ]);
   const pendingOf = indexBy(pending, 'memberId');
-  return balances.map(({ workspaceId, renewedUpTo, daysGranted, ...balance }) => ({
+  return balances.map(({ workspaceId, renewedUpTo, daysGranted, leftAt, ...balance }) => ({
     ...balance,
     daysLeft: daysLeftIn(balance),
     daysPending: asDays(pendingOf(balance.memberId).find(({ type }) => type === balance.type)?.days ?? 0),
     daysCarried: asDays(balance.closedYears.map(carriedFrom).at(-1) ?? 0),
-    renewsOn: renewalOf({ renewedUpTo }, viewer.workspace),
+    renewsOn: leftAt ? null : renewalOf({ renewedUpTo }, viewer.workspace),
   }));
 }
 
@@ -71,7 +71,7 @@ export async function getOverview(viewer, { memberId }) {
   const can = {
     read,
     ask: own && may(viewer, 'leave.edit'),
-    record: !own && (await authorityOf(viewer, 'leave')).covers(member.id) && !member.deactivatedAt,
+    record: !own && (await authorityOf(viewer, 'leave')).covers(member.id),
     adjust: may(viewer, 'workspace.edit'),
   };
   return { member: presentPerson(member), balances, leave, holidays, can };

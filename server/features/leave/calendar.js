@@ -29,6 +29,9 @@ export const standingLeaveOf = (memberId, dates) => rowsOf(leaveWithin([memberId
 export const approvedLeaveOf = (memberIds, dates, transaction) =>
   rowsOf(leaveWithin(memberIds, dates, APPROVED), transaction);
 
+export const pendingLeaveOf = (memberIds, dates) =>
+  rowsOf(leaveWithin(memberIds, dates, sql`status = 'pending'`));
+
 /** The statements for these members' approved `leave` and the `holidays` over these dates. */
 export function timeOffWithin({ workspaceId }, memberIds, { from, to }) {
   // For a whole company, the workspace's index is the shorter way.

@@ -1,3 +1,4 @@
+import './holdings.js';
 import './settings.js';
 
 export { messages } from './messages.js';

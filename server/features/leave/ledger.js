@@ -9,6 +9,7 @@ import { transact } from '../../core/database/connection.js';
 import { indexBy, insertAll, pick } from '../../core/database/records.js';
 import { every, rowsOf } from '../../core/database/statements.js';
 import { publish } from '../../core/events/publish.js';
+import { leavingOf } from '../members/teams.js';
 import { loadWorkspace, todayFor } from '../workspace/service.js';
 import { approvedLeaveOf, holidaysOf } from './calendar.js';
 import { BalanceChange } from './models.js';
@@ -17,13 +18,19 @@ import { shareLeaveTurn } from './policy.js';
 export const renewalOf = ({ renewedUpTo }, workspace) =>
   renewalAfter(dateIn(renewedUpTo, workspace.timeZone), workspace);
 
+/** A leaver's balance stays as it stood on their last day. */
+const reachedBy = ({ leftAt }, { timeZone }) => dateIn(leftAt ?? Date.now(), timeZone);
+
 function dueAmong(balances, workspace) {
   const next = renewalAfter(todayFor({ workspace }), workspace);
   const yearStart = iso(instantAt(`${next.slice(0, 4) - 1}${next.slice(4)}`, '00:00', workspace.timeZone));
-  return balances.filter(({ renewedUpTo }) => renewedUpTo < yearStart);
+  const isDue = (balance) =>
+    balance.renewedUpTo < yearStart && renewalOf(balance, workspace) <= reachedBy(balance, workspace);
+  return balances.filter(isDue);
 }
 
-const balancesIn = (workspace, memberIds) => sql`SELECT * FROM leave_balances
+const balancesIn = (workspace, memberIds) => sql`
+  SELECT *, (${leavingOf(sql`"memberId"`)}) AS "leftAt" FROM leave_balances
   WHERE ${every(sql`"workspaceId" = ${workspace.id}`, memberIds && sql`"memberId" = ANY(${memberIds})`)}
   ORDER BY "memberId", type`;
 
@@ -73,13 +80,13 @@ async function renew(ledger, workspace, transaction) {
   const memberIds = [...new Set(due.map(({ memberId }) => memberId))];
   const leaveOf = indexBy(await approvedLeaveOf(memberIds, { from }, transaction), 'memberId');
   const holidays = await holidaysOf(workspace.id, { from }, transaction);
-  const today = todayFor({ workspace });
 
   for (let balance of due) {
     const approved = leaveOf(balance.memberId)
       .filter(({ type }) => type === balance.type)
       .flatMap((leave) => costOf(leave, holidays));
-    for (let day = renewalOf(balance, workspace); day <= today; day = renewalAfter(day, workspace)) {
+    const reached = reachedBy(balance, workspace);
+    for (let day = renewalOf(balance, workspace); day <= reached; day = renewalAfter(day, workspace)) {
       // Noon in UTC is on or after that day in every zone, so a change of zone can't bring the renewal round again.
       balance = { ...renewed(balance, day, approved, workspace), renewedUpTo: iso(`${day}T12:00Z`) };
       ledger.enter(balance, { kind: 'renewed', at: instantAt(day, '00:00', workspace.timeZone) });

@@ -30,6 +30,7 @@ export const messages = {
       no_working_day: 'There is no working day in these dates. Weekends and public holidays take no leave.',
       leave_over_balance: 'This leave needs more days than are left in the balance.',
       leave_overlap: 'Some of these dates already have leave that is pending or approved.',
+      leave_after_leaving: 'This leave ends after the day on which this member left.',
       leave_begun: 'This leave has begun, so only an approver can cancel it.',
       already_cancelled: 'This leave has already been cancelled.',
       early_renewal:
@@ -37,6 +38,12 @@ export const messages = {
       holiday_exists: 'This date is already a public holiday.',
       holiday_in_use:
         '%{name} is on leave that day, and has no day left to cover it. Adjust their balance first.',
+    },
+    holdings: {
+      leave: {
+        title: 'Approved leave after their last day',
+        left: 'It is cancelled, and its days go back to their balance.',
+      },
     },
     invalid: { belowUsed: 'The total cannot be less than the days already used.' },
   },
@@ -67,6 +74,7 @@ export const messages = {
         'Ces dates ne comptent aucun jour ouvré. Les week-ends et les jours fériés ne se posent pas.',
       leave_over_balance: 'Ce congé demande plus de jours qu’il n’en reste sur le solde.',
       leave_overlap: 'Un congé en attente ou accepté couvre déjà certaines de ces dates.',
+      leave_after_leaving: 'Ce congé se termine après le départ de ce membre.',
       leave_begun: 'Ce congé a commencé : seule une personne qui valide les congés peut l’annuler.',
       already_cancelled: 'Ce congé a déjà été annulé.',
       early_renewal:
@@ -74,6 +82,12 @@ export const messages = {
       holiday_exists: 'Cette date est déjà un jour férié.',
       holiday_in_use:
         '%{name} est en congé ce jour-là, et son solde ne permet pas de le décompter. Ajustez d’abord ce solde.',
+    },
+    holdings: {
+      leave: {
+        title: 'Congés acceptés après son dernier jour',
+        left: 'Ils sont annulés, et leurs jours reviennent sur son solde.',
+      },
     },
     invalid: { belowUsed: 'Le total ne peut pas être inférieur aux jours déjà pris.' },
   },

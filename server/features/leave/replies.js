@@ -59,7 +59,7 @@ export const balance = shape({
   daysPending: decimal,
   daysLeft: decimal.describe('The total less the days used. Pending days are not taken off.'),
   daysCarried: decimal.describe('The part of the total that comes from the last leave year.'),
-  renewsOn: date,
+  renewsOn: date.nullable().describe('Null for a member who has left.'),
   closedYears: shape({ renewedOn: date, daysLeft: decimal, cap: decimal.nullable() }).array(),
 });
 

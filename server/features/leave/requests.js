@@ -1,9 +1,11 @@
 import { affords, charged } from '@cadran/common/leave/balances.js';
 import { costOf, daysIn, refundOf } from '@cadran/common/leave/days.js';
 import { LIMITS } from '@cadran/common/limits.js';
-import { daysBetween } from '@cadran/common/time.js';
+import { dateIn, daysBetween } from '@cadran/common/time.js';
+import sql from 'sql-template-tag';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, update } from '../../core/database/records.js';
+import { rowsOf } from '../../core/database/statements.js';
 import { ApiError, conflict, forbidden } from '../../core/errors.js';
 import { authorityOf } from '../approvals/authority.js';
 import { demandNear } from '../approvals/dates.js';
@@ -11,7 +13,8 @@ import { presentRequest } from '../approvals/reading.js';
 import { tellApprovers } from '../approvals/service.js';
 import { defineRequestType } from '../approvals/types.js';
 import { recordAudit } from '../audit/service.js';
-import { approversOf, demandColleagues } from '../members/people.js';
+import { approversOf } from '../members/people.js';
+import { leavingOf } from '../members/teams.js';
 import { notify, settle } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
 import { holidaysOf } from './calendar.js';
@@ -33,8 +36,18 @@ const costFor = async (request, transaction) =>
     await holidaysOf(request.workspaceId, { from: request.start, to: request.end }, transaction),
   );
 
+/** It locks the member, before their balances as a deactivation does, so that one comes first or finds the leave. */
+async function demandEmployed({ workspace }, { memberId, end }, transaction) {
+  const [{ deactivatedAt }] = await rowsOf(sql`${leavingOf(memberId)} FOR SHARE`, transaction);
+  if (deactivatedAt && end > dateIn(deactivatedAt, workspace.timeZone))
+    throw conflict('leave_after_leaving', 'end');
+}
+
 async function take({ viewer }, request, transaction) {
-  const cost = await costFor(request, transaction);
+  const [cost] = await Promise.all([
+    costFor(request, transaction),
+    demandEmployed(viewer, request, transaction),
+  ]);
   await withLedger(viewer.workspace, [request.memberId], transaction, (ledger) => {
     if (!affords(ledger.of(request), cost)) throw conflict('leave_over_balance');
     ledger.enter(charged(ledger.of(request), cost), {
@@ -91,7 +104,7 @@ export async function recordLeave(viewer, { id, memberId, ...input }) {
   await people.find(viewer, memberId);
   const stored = await createOnce(LeaveRequest, viewer, id, async (record, transaction) => {
     authority.demand(memberId);
-    await demandColleagues(viewer, [memberId], 'memberId', transaction);
+    await demandEmployed(viewer, { memberId, ...input }, transaction);
     const verdict = { status: 'approved', decidedById: viewer.id, decidedAt: record.createdAt };
     const request = await add(viewer, { ...record, ...verdict, memberId }, input, transaction);
     await take(authority, request, transaction);
@@ -121,19 +134,32 @@ function presentAs(memberId, viewer, request) {
   return presentRequest(viewer, leaveRequests, request);
 }
 
-async function giveBack(authority, request, note, transaction) {
-  const { viewer } = authority;
+/** Gives back the days of approved leave, and gives the event to log. */
+export async function refund(viewer, request, note, transaction) {
   const { id: recordId, memberId } = request;
-  const refund = refundOf(await costFor(request, transaction));
+  const days = refundOf(await costFor(request, transaction));
   await withLedger(viewer.workspace, [memberId], transaction, (ledger) =>
-    ledger.enter(charged(ledger.of(request), refund), {
+    ledger.enter(charged(ledger.of(request), days), {
       kind: 'returned',
       author: viewer,
       request,
       reason: note,
     }),
   );
-  const event = { action: 'leave.cancelled', recordId, memberId, details: { ...params(request), note } };
+  return { action: 'leave.cancelled', recordId, memberId, details: { ...params(request), note } };
+}
+
+export const cancelledBy = (viewer, note) => ({
+  status: 'cancelled',
+  cancelledById: viewer.id,
+  cancelledAt: new Date(),
+  cancelNote: note || null,
+});
+
+async function giveBack(authority, request, note, transaction) {
+  const { viewer } = authority;
+  const { memberId } = request;
+  const event = await refund(viewer, request, note, transaction);
   await (isOwnToCancel(viewer, request)
     ? recordAudit(viewer, event, transaction)
     : authority.log(event, transaction));
@@ -154,13 +180,7 @@ export async function cancelLeave(viewer, id, { note } = {}) {
     if (request.status === 'approved') await giveBack(authority, request, note, transaction);
     else await settle([leaveRequests.notifications.pending], request, transaction);
     requests.announce(request, transaction);
-    const ending = {
-      status: 'cancelled',
-      cancelledById: viewer.id,
-      cancelledAt: new Date(),
-      cancelNote: note || null,
-    };
-    return update(LeaveRequest, request, ending, transaction);
+    return update(LeaveRequest, request, cancelledBy(viewer, note), transaction);
   });
   return presentRequest(viewer, leaveRequests, stored);
 }

@@ -17,6 +17,7 @@ const moved = defineNotification({ name: 'leave_allowance', kind: 'decisions', p
 async function regrant(viewer, ledger, settings, transaction) {
   const changed = ledger
     .all()
+    .filter(({ leftAt }) => !leftAt)
     .map((balance) => regranted(balance, settings))
     .filter((balance) => balance.daysTotal !== ledger.of(balance).daysTotal);
   for (const balance of changed) ledger.enter(balance, { kind: 'allowance', author: viewer });

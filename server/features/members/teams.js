@@ -9,6 +9,9 @@ export const nameOfMember = (memberId) => sql`SELECT name FROM members WHERE id 
 export const isActiveMember = (memberId) =>
   sql`(SELECT "deactivatedAt" IS NULL FROM members WHERE id = ${memberId})`;
 
+/** A query for the `deactivatedAt` of the member whom an expression names. */
+export const leavingOf = (memberId) => sql`SELECT "deactivatedAt" FROM members WHERE id = ${memberId}`;
+
 /** A query for each `teamId` of the member whom an expression names: the one they are in, and any that they lead. */
 export const teamsOf = (memberId) =>
   sql`SELECT coalesce("managerId", "workspaceId") AS "teamId" FROM members WHERE id = ${memberId}

@@ -108,22 +108,24 @@ export function Balances({ overview: { member, balances, leave, holidays, can } 
   const { renewsOn, daysCarried } = annual;
   const remarks = [
     daysCarried > 0 && t('leave.balances.carried', { days: words.days(daysCarried) }),
-    t(
-      carryOverCap === null
-        ? 'leave.balances.carriesAll'
-        : carryOverCap > 0
-          ? 'leave.balances.carriesSome'
-          : 'leave.balances.carriesNone',
-      {
-        date: format.date(renewsOn),
-        days: words.days(carryOverCap ?? 0),
-      },
-    ),
+    !renewsOn && t('leave.balances.atLeaving'),
+    renewsOn &&
+      t(
+        carryOverCap === null
+          ? 'leave.balances.carriesAll'
+          : carryOverCap > 0
+            ? 'leave.balances.carriesSome'
+            : 'leave.balances.carriesNone',
+        {
+          date: format.date(renewsOn),
+          days: words.days(carryOverCap ?? 0),
+        },
+      ),
   ];
 
   return (
     <Card style={styles.card}>
-      <Lapsing balance={annual} leave={leave} holidays={holidays} />
+      {renewsOn && <Lapsing balance={annual} leave={leave} holidays={holidays} />}
       {balances.map((balance) => (
         <Balance
           key={balance.type}

@@ -21,7 +21,7 @@ export function Cost({ asked, balance, leave, holidays }) {
 
   function remarksOn(cost) {
     const free = holidays.filter(({ date }) => covers(asked, date) && isWeekday(date));
-    const nextYear = daysIn(cost.filter(({ date }) => date >= balance.renewsOn));
+    const nextYear = daysIn(cost.filter(({ date }) => balance.renewsOn && date >= balance.renewsOn));
     return [
       t('leave.form.leftAfter', { days: words.days(daysLeftIn(charged(balance, cost))) }),
       balance.daysPending > 0 && t('leave.form.alsoPending', { days: words.days(balance.daysPending) }),

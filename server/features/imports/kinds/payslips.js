@@ -36,8 +36,13 @@ export const payslips = {
     const otherMonth = ['imports.problems.otherMonth', { month: written(period) }];
 
     return {
-      identify: ({ email, period: month = period }) =>
-        month === period ? { key: email, exists: served.has(people.get(email)?.id) } : {},
+      identify({ email, period: month = period }) {
+        const member = people.get(email);
+        // A month's file has its leavers, who can no longer sign in to read theirs.
+        return month === period
+          ? { key: email, exists: Boolean(member?.deactivatedAt) || served.has(member?.id) }
+          : {};
+      },
       check({ email, period: month = period, currency: named = currency, ...figures }) {
         const member = people.get(email);
         const { data, fields = {} } = check(schemas.payslipReplacement, figures);
