@@ -56,6 +56,27 @@ export function afterClockOut(entry, punchedAt) {
     : { status: 'missed', suggestedClockOut: new Date(time) };
 }
 
+/**
+ * What changes in an entry when the hours that its member had asked for are approved afterwards, and give it this
+ * `place`. Null if they came for their former hours. `next` is their following entry, if any.
+ */
+export function rescheduled(entry, place, next, now) {
+  const offBy = ({ scheduledStart }) =>
+    scheduledStart ? Math.abs(ms(scheduledStart) - ms(entry.clockIn)) : Infinity;
+  if (!place.scheduledStart || offBy(place) > offBy(entry)) return null;
+  // Hours that end sooner must not make a miss of someone who is still at work.
+  const moved = { ...place, deadline: new Date(Math.max(ms(place.deadline), ms(entry.deadline))) };
+  if (isSettled(entry)) return moved;
+  const end = entry.suggestedClockOut;
+  const isFree = !next || ms(end ?? moved.deadline) <= ms(next.clockIn);
+  if (!isFree || ms(end ?? now) >= ms(moved.deadline)) return { ...moved, status: 'missed' };
+  return { ...moved, ...(end ? closedAt(entry, end) : STILL_OPEN), suggestedClockOut: null };
+}
+
+/** A correction that names no entry is about the one that it would widen. */
+export const isCorrectedBy = (entry, { memberId, entryId, previousClockIn }) =>
+  entryId ? entry.id === entryId : entry.memberId === memberId && entry.clockIn === previousClockIn;
+
 /** When a punch counts: by the server's clock if online, else by the device's, but never in the future. */
 export const punchTime = ({ offline, deviceTime }, arrivedAt) =>
   new Date(offline ? Math.min(ms(deviceTime), ms(arrivedAt)) : arrivedAt);

@@ -1,7 +1,7 @@
 import { costOf, daysIn, LEAVE_TYPES } from '../leave/days.js';
 import { ms } from '../time.js';
 import { beganBeforeJoining, daysOf } from './days.js';
-import { hoursBetween, placeEntry, statusAt, totalHours } from './entries.js';
+import { hoursBetween, isCorrectedBy, placeEntry, statusAt, totalHours } from './entries.js';
 import { stillToWork } from './timeOff.js';
 
 /** What was to be worked on a day. Where its shift is gone, as on a leaver's last, an entry still has it. */
@@ -33,8 +33,8 @@ function absencesIn(days, now) {
 /** For each pending correction of these dates, its entry, or itself if it would add one. */
 function contested({ corrections, entries, shifts }, { from, to }, zone) {
   return corrections.flatMap((correction) => {
-    const { entryId, previousClockIn, clockIn } = correction;
-    const entry = entries.find((each) => each.id === entryId || each.clockIn === previousClockIn);
+    const { clockIn } = correction;
+    const entry = entries.find((each) => isCorrectedBy(each, correction));
     const date = clockIn && placeEntry(clockIn, shifts, zone).date;
     return entry ?? (date && from <= date && date <= to ? correction : []);
   });

@@ -36,6 +36,8 @@ export const attendance = {
       suggestion: 'Clocked out after the deadline, on %{moment}',
       useSuggestion: 'Use this time',
       reviewedBy: 'Hours set by %{name}',
+      correctionWaits: 'They have asked for a correction of this entry.',
+      seeCorrection: 'See the request',
       missedExplanation: 'The clock-out was missed. This entry counts no hours until it has been reviewed.',
       skewExplanation: 'The device’s clock was more than 2 minutes off when it sent a punch.',
       add: 'Add an entry',
@@ -110,6 +112,8 @@ export const attendance = {
       suggestion: 'Départ pointé hors délai, le %{moment}',
       useSuggestion: 'Reprendre cette heure',
       reviewedBy: 'Heures fixées par %{name}',
+      correctionWaits: 'Une correction de ce pointage a été demandée.',
+      seeCorrection: 'Voir la demande',
       missedExplanation:
         'Le départ n’a pas été pointé à temps. Aucune heure n’est comptée avant vérification.',
       skewExplanation:

@@ -8,6 +8,7 @@ import { id, instant } from '../../core/http/replies.js';
 import { defineRequestType } from '../approvals/types.js';
 import { setHours, timesFor } from './hours.js';
 import { Correction } from './models.js';
+import { withPresentTimes } from './pendingCorrections.js';
 import { placeFor, takeHoursTurn } from './placing.js';
 import { entries, ofMembers, touching, withStatus } from './policy.js';
 
@@ -88,6 +89,7 @@ export const corrections = defineRequestType({
   },
   prepare,
   apply,
+  extend: withPresentTimes,
   params: ({ clockIn, previousClockIn, reason }, { timeZone }) => ({
     date: dateIn(clockIn ?? previousClockIn, timeZone),
     reason,

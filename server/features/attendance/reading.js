@@ -8,6 +8,7 @@ import { every, rowsOf } from '../../core/database/statements.js';
 import { authorityOf } from '../approvals/authority.js';
 import { chosenMembers } from '../members/departments.js';
 import { namesIn, peopleIn } from '../members/people.js';
+import { correctionsOf } from './pendingCorrections.js';
 import { datedWithin, entries, tallies, withStatus } from './policy.js';
 import * as replies from './replies.js';
 
@@ -18,20 +19,24 @@ const FIELDS = Object.keys(replies.entry.shape);
 export const attendanceAuthority = (viewer) => authorityOf(viewer, 'attendance');
 
 export async function presentEntries({ viewer, covers }, rows) {
-  const nameOf = await namesIn(viewer, rows, ['memberId', 'reviewedById']);
-  const asks = may(viewer, 'attendance.edit');
   const now = Date.now();
+  const isToReview = (entry) => covers(entry.memberId) && statusAt(entry, now) === 'missed';
+  const [nameOf, correctionOf] = await Promise.all([
+    namesIn(viewer, rows, ['memberId', 'reviewedById']),
+    correctionsOf(rows.filter(isToReview)),
+  ]);
+  const asks = may(viewer, 'attendance.edit');
   return rows.map((entry) => {
-    const status = statusAt(entry, now);
-    const setHours = covers(entry.memberId);
+    const review = isToReview(entry);
     return Object.assign(pick(entry, FIELDS), {
-      status,
+      status: statusAt(entry, now),
+      correctionId: review ? correctionOf(entry) : null,
       memberName: nameOf(entry.memberId),
       reviewedByName: nameOf(entry.reviewedById),
       offline: entry.clockInOffline || entry.clockOutOffline,
       can: {
-        setHours,
-        review: setHours && status === 'missed',
+        setHours: covers(entry.memberId),
+        review,
         correct: asks && entry.memberId === viewer.id,
       },
     });

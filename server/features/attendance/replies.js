@@ -46,6 +46,9 @@ export const entry = shape({
   reviewedByName: string().nullable(),
   reviewedAt: instant.nullable(),
   reason: string().nullable(),
+  correctionId: id
+    .nullable()
+    .describe('For whoever can review it: the correction that its member has asked for.'),
   can: abilities('review', 'setHours', 'correct'),
 });
 

@@ -16,7 +16,7 @@ export const REPORT_COLUMNS = {
     ...{ name: 'text', email: 'text', department: 'text', left: 'date' },
     ...{ scheduled: 'number', worked: 'number', absences: 'number' },
     ...{ leave: 'number', annual: 'number', sick: 'number', unpaid: 'number' },
-    ...{ unreviewed: 'number', open: 'number', toCome: 'number' },
+    ...{ undecided: 'number', unreviewed: 'number', open: 'number', toCome: 'number' },
   },
 };
 

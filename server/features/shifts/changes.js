@@ -28,6 +28,11 @@ async function prepare(viewer, change, transaction) {
   return { ...change, weekdays, previousStart: previous?.start, previousEnd: previous?.end };
 }
 
+const followers = [];
+
+/** Has `follow(viewer, { memberId, askedAt, from, to }, transaction)` run once an approved change has been laid. */
+export const onShiftChange = (follow) => followers.push(follow);
+
 async function apply({ viewer }, change, transaction) {
   const { memberId, weekdays } = change;
   const date = firstDayOf(change, todayFor(viewer));
@@ -47,6 +52,13 @@ async function apply({ viewer }, change, transaction) {
     };
     await layShifts(viewer, [{ ...newRecord(viewer), memberId }], pattern, transaction);
   }
+  const span = {
+    memberId,
+    askedAt: change.createdAt,
+    from: date,
+    to: change.kind === 'one_day' ? date : null,
+  };
+  for (const follow of followers) await follow(viewer, span, transaction);
   return { date };
 }
 

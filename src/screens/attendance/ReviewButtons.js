@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ButtonPair } from '../../components/Button.js';
+import { Button, ButtonPair } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/Dialog.js';
+import { Notice } from '../../components/Notice.js';
 import { showToast } from '../../components/Toasts.js';
 import { useSend } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -23,6 +24,17 @@ export function ReviewButtons({ entry }) {
 
   return (
     <>
+      {Boolean(entry.correctionId) && (
+        <Notice message={t('entry.correctionWaits')}>
+          <Button
+            look="outlined"
+            label={t('entry.seeCorrection')}
+            onPress={() =>
+              navigation.navigate('Request', { requestType: 'correction', id: entry.correctionId })
+            }
+          />
+        </Notice>
+      )}
       <ButtonPair
         secondary={
           entry.status !== 'absent' && {
