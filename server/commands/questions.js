@@ -8,6 +8,7 @@ import * as prompts from '@inquirer/prompts';
 import { openServices } from '../app.js';
 import { refusalFor } from '../core/database/failures.js';
 import { ApiError, StartError } from '../core/errors.js';
+import { flushEvents } from '../core/events/publish.js';
 import { catalogues } from '../features/index.js';
 
 const t = createTranslators(catalogues).en;
@@ -68,6 +69,7 @@ export async function report(config, work) {
     const refusal = error instanceof ApiError ? error : refusalFor(error);
     throw refusal ? new StartError(t(`errors.${refusal.code}`)) : error;
   } finally {
+    await flushEvents();
     await close();
   }
 }
