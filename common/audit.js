@@ -28,7 +28,7 @@ export const AUDIT_KINDS = {
   ],
   attendance: [...of('entry', 'added', 'reviewed', 'deleted'), ...of('correction', 'approved', 'rejected')],
   leave: of('leave', 'approved', 'rejected', 'recorded', 'cancelled', 'adjusted'),
-  expenses: of('expense', 'approved', 'rejected', 'reimbursed', 'reimbursement_undone'),
+  expenses: of('expense', 'approved', 'rejected', 'revoked', 'reimbursed', 'reimbursement_undone'),
   invoices: of('invoice', 'sent', 'paid', 'reopened', 'voided', 'deleted'),
   payslips: [...of('payslip', 'published', 'replaced', 'withdrawn'), ...of('payslips', 'imported')],
   assets: [

@@ -10,6 +10,8 @@ export function inCurrency(amount, currency) {
 
 export const isZero = (amount) => Big(amount).eq(0);
 
+export const negated = (amount) => (isZero(amount) ? amount : `-${amount}`.replace('--', ''));
+
 export const fitsCurrency = (amount, currency) => Big(amount).eq(inCurrency(amount, currency));
 
 /** `part` as a whole percentage of `whole`. Rounding alone never makes it 0 or 100. */

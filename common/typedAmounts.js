@@ -11,6 +11,12 @@ function readerFor(group, decimal) {
 /** One for a decimal point, and one for a decimal comma. */
 export const AMOUNT_READERS = [readerFor(',', '.'), readerFor('.', ',')];
 
+/** Lets a function that gives the amounts in a text take a minus sign before it too. */
+export const signed = (read) => (text) => {
+  const [, minus, rest] = /^(\s*[-−–](?=.*\d))?(.*)$/s.exec(text);
+  return read(rest).map((amount) => (minus && /^[\d.]*[1-9]/.test(amount) ? `-${amount}` : amount));
+};
+
 /** Each amount that a typed text can mean, in English or in French: `1 234,56` has one, and `1,234` two. */
 export function amountsIn(typed) {
   const text = typed.replace(/^\s*[€$£¥]|[€$£¥]\s*$/, '').trim();

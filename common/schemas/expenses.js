@@ -59,6 +59,7 @@ export const expenseSelection = z.object({
     .max(LIMITS.expensesAtOnce)
     .overwrite((ids) => [...new Set(ids)]),
 });
+export const reimbursement = expenseSelection.extend({ paidDate: date.optional() });
 export const filteredExport = expenseFilters.extend({ locale: excelLocale });
 export const selectedExport = expenseSelection.extend({ locale: excelLocale });
 

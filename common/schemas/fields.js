@@ -46,10 +46,13 @@ export const weekdays = z
   .max(7)
   .overwrite((days) => [...new Set(days)].sort());
 
-export const amount = z
-  .string('invalid.amount')
-  .regex(/^\d+(\.\d{1,6})?$/, { error: 'invalid.amount', abort: true })
-  .regex(/^\d{1,12}\b/, 'invalid.amountTooBig');
+const amountLike = (pattern) =>
+  z
+    .string('invalid.amount')
+    .regex(pattern, { error: 'invalid.amount', abort: true })
+    .regex(/^-?\d{1,12}\b/, 'invalid.amountTooBig');
+export const amount = amountLike(/^\d+(\.\d{1,6})?$/);
+export const signedAmount = amountLike(/^-?\d+(\.\d{1,6})?$/);
 export const currency = name.toUpperCase().refine((code) => CURRENCIES.includes(code), 'invalid.currency');
 
 /** A filter that takes one of these values, or several with commas between them. Gives an array. */

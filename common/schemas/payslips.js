@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { addsUp, PERIOD } from '../payslips.js';
-import { amount, id, listOf, on } from './fields.js';
+import { amount, id, listOf, on, signedAmount } from './fields.js';
 
 export const period = z.string().regex(PERIOD, 'invalid.period');
 
+const tax = signedAmount.describe('Negative for a refund.');
+
 // Always all four. Were one checked against those that are stored, the answer would give them away.
-const figures = { gross: amount, deductions: amount, tax: amount, net: amount };
+const figures = { gross: amount, deductions: amount, tax, net: amount };
 const contents = {
   ...figures,
   attachmentId: id.nullish(),

@@ -58,6 +58,7 @@ export const auditActions = {
         expense: {
           approved: '%{actor} approved %{member}’s expense',
           rejected: '%{actor} rejected %{member}’s expense',
+          revoked: '%{actor} took back the approval of %{member}’s expense',
           reimbursed: '%{actor} marked %{member}’s expense as reimbursed',
           reimbursement_undone: '%{actor} undid a reimbursement to %{member}',
         },
@@ -153,6 +154,7 @@ export const auditActions = {
         expense: {
           approved: '%{actor} a accepté une dépense déclarée par %{member}',
           rejected: '%{actor} a refusé une dépense déclarée par %{member}',
+          revoked: '%{actor} a annulé l’acceptation d’une dépense déclarée par %{member}',
           reimbursed: '%{actor} a marqué une dépense comme remboursée à %{member}',
           reimbursement_undone: '%{actor} a annulé un remboursement à %{member}',
         },

@@ -4,7 +4,7 @@ export const invoices = {
       title: 'Invoices',
       exportFile: 'invoices-%{period}.csv',
       exportMessage:
-        'The invoices issued in a month, with their tax, for your accountant. Drafts are left out.',
+        'The invoices issued or voided in a month, with their tax, for your accountant. Drafts are left out.',
       numbered: 'Invoice %{number}',
       new: 'New invoice',
       edit: 'Edit the draft',
@@ -77,6 +77,8 @@ export const invoices = {
       combine: 'Bring in the changes',
       notDraft: 'This invoice is no longer a draft',
       open: 'Open the invoice',
+      earlierMonth:
+        'It is dated %{issued}, in a month that may already be in the books. Dated today, it would be due on %{would}.',
       alreadyOverdue:
         'Its due date (%{was}) has passed, so it will be overdue at once. Dated today, it would be due on %{would}.',
       dateToday: 'Date it today',
@@ -135,7 +137,7 @@ export const invoices = {
       title: 'Factures',
       exportFile: 'factures-%{period}.csv',
       exportMessage:
-        'Les factures émises dans le mois, avec leur TVA, pour votre comptable. Les brouillons n’y figurent pas.',
+        'Les factures émises ou annulées dans le mois, avec leur TVA, pour votre comptable. Les brouillons n’y figurent pas.',
       numbered: 'Facture %{number}',
       new: 'Nouvelle facture',
       edit: 'Modifier le brouillon',
@@ -208,6 +210,8 @@ export const invoices = {
       combine: 'Les intégrer',
       notDraft: 'Cette facture n’est plus un brouillon',
       open: 'Ouvrir la facture',
+      earlierMonth:
+        'Elle est datée du %{issued}, un mois peut-être déjà comptabilisé. L’échéance passe au %{would} si vous la datez d’aujourd’hui.',
       alreadyOverdue:
         'Échue le %{was}, cette facture sera aussitôt en retard. L’échéance passe au %{would} si vous la datez d’aujourd’hui.',
       dateToday: 'Dater d’aujourd’hui',

@@ -8,7 +8,8 @@ export const projects = {
       edit: 'Edit project',
       saved: 'Project saved',
       delete: 'Delete project',
-      deleteMessage: 'It has no tasks. This cannot be undone.',
+      deleteMessage:
+        'It has no tasks. Any pending expense that names it will have no project. This cannot be undone.',
       deleted: 'Project deleted',
       search: 'Search projects',
       current: 'Current',
@@ -34,6 +35,7 @@ export const projects = {
       timeLogged: 'Time logged',
       tasksDone: 'Tasks done: %{done} of %{total}',
       budgetUse: 'Budget: %{spent} of %{budget}',
+      otherCurrencies: 'Also spent in other currencies, and not counted: %{amounts}',
       overBudget: 'Over budget: %{spent} of %{budget}',
       savedOnly: 'Only the tasks saved on this device are shown.',
       othersTasks: 'Progress counts all of the project’s tasks. Below are those that you may see.',
@@ -57,7 +59,8 @@ export const projects = {
       edit: 'Modifier le projet',
       saved: 'Projet enregistré',
       delete: 'Supprimer le projet',
-      deleteMessage: 'Il ne contient aucune tâche. Cette action est définitive.',
+      deleteMessage:
+        'Il ne contient aucune tâche. Les dépenses en attente qui le citent n’auront plus de projet. Cette action est définitive.',
       deleted: 'Projet supprimé',
       search: 'Rechercher un projet',
       current: 'En cours',
@@ -83,6 +86,7 @@ export const projects = {
       timeLogged: 'Temps passé',
       tasksDone: 'Tâches terminées : %{done} sur %{total}',
       budgetUse: 'Budget : %{spent} sur %{budget}',
+      otherCurrencies: 'Dépensé aussi dans d’autres devises, et non compté : %{amounts}',
       overBudget: 'Budget dépassé : %{spent} sur %{budget}',
       savedOnly: 'Seules les tâches enregistrées sur cet appareil sont affichées.',
       othersTasks:

@@ -6,21 +6,32 @@ const expense = (id) => `/expenses/${id}`;
 export const expensesApi = addEndpoints(['expenses'], ({ read, list, write }) => ({
   expenses: list('/expenses'),
   expenseTotals: read('/expenses/totals'),
+  claimants: list('/expenses/members'),
   expense: read(expense),
   changeExpense: write('patch', expense),
   deleteExpense: write('delete', expense),
   submitExpense: write('post', (id) => `${expense(id)}/submit`),
   withdrawExpense: write('post', (id) => `${expense(id)}/withdraw`),
+  revokeExpense: write('post', (id) => `${expense(id)}/revoke`),
   reimburseExpenses: write('post', '/expenses/reimburse'),
   undoReimbursement: write('delete', (id) => `${expense(id)}/reimbursement`),
 }));
 
-// A read, but with more ids than an address can hold.
-export const { alreadyReimbursed } = api.injectEndpoints({
+const termsOf = ({ id, amount, currency }) => `${id} ${amount} ${currency}`;
+
+// A read, but with more ids than an address can hold. It gives the ids of the `items` that can't be paid as they were ticked.
+export const { unpayable } = api.injectEndpoints({
   overrideExisting: true,
   endpoints: (build) => ({
-    alreadyReimbursed: build.query({
-      query: (data) => ({ method: 'post', url: '/expenses/already-reimbursed', data, unsaved: true }),
+    unpayable: build.query({
+      query({ items }) {
+        const data = { expenseIds: items.map(({ id }) => id) };
+        return { method: 'post', url: '/expenses/payable', data, unsaved: true };
+      },
+      transformResponse(reply, meta, { items }) {
+        const payable = new Set(reply.items.map(termsOf));
+        return items.filter((item) => !payable.has(termsOf(item))).map(({ id }) => id);
+      },
       providesTags: ['expenses'],
       keepUnusedDataFor: 0,
     }),

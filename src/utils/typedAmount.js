@@ -1,10 +1,12 @@
-import { amountsIn } from '@cadran/common/typedAmounts.js';
+import { amountsIn, signed } from '@cadran/common/typedAmounts.js';
 
 const DECIMAL_MARKS = { en: '.', fr: ',' };
 
+export const amountsTyped = (typed, isSigned) => (isSigned ? signed(amountsIn) : amountsIn)(typed);
+
 /** What a form sends for a typed amount. A text with no single meaning becomes one that no schema takes. */
-export function readAmount(typed) {
-  const amounts = amountsIn(typed);
+export function readAmount(typed, { isSigned } = {}) {
+  const amounts = amountsTyped(typed, isSigned);
   return typed.trim() ? (amounts.length === 1 ? amounts[0] : '?') : null;
 }
 

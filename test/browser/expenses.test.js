@@ -179,7 +179,7 @@ test('a ticked expense that a colleague reimburses is named, and holds up the ba
   await app.choose('Select all', 'checkbox');
   await app.sees('2 expenses · €52.50');
   await reimburse(admin, taxi);
-  await app.sees('1 of these has already been reimbursed');
+  await app.sees('1 of these has since been reimbursed or rejected');
   await app.page.reload();
   await app.sees(/^Hélène Roux · €40.00 · 5 Jan/);
   assert.equal(await app.button('Export as CSV').count(), 0);
@@ -187,6 +187,28 @@ test('a ticked expense that a colleague reimburses is named, and holds up the ba
   await app.sees('1 expense · €12.50');
   await app.tap('Clear the selection');
   await app.stopsSeeing('Mark reimbursed');
+});
+
+test('an approval is taken back with a note, and a batch that holds the former amount stops', async (t) => {
+  const { finance, manager, report } = await createCompany(server);
+  const taxi = await approvedExpense(report, manager, { amount: '4500' });
+  const app = await openAppAs(t, server, finance);
+  await app.open('expenses/reimbursements');
+  await app.choose('Select all', 'checkbox');
+  await app.sees('Mark reimbursed');
+  await app.open(`expenses/${taxi.id}`);
+  await app.tap('Take back the approval');
+  await app.fill({ 'Note (optional)': 'A comma is missing' });
+  await app.tap('Confirm');
+  await app.sees('Approval taken back');
+
+  await report.api.patch(`/expenses/${taxi.id}`, { amount: '45', submit: true });
+  await manager.api.post(`/expenses/${taxi.id}/approve`);
+  await app.open('expenses/reimbursements');
+  await app.sees(/^Hélène Roux · €4,500.00/);
+  await app.tap('Untick it');
+  await app.choose('Select all', 'checkbox');
+  await app.sees('1 expense · €45.00');
 });
 
 test('a recurrence from the past asks before it catches up, and correcting one of its drafts does not stop it', async (t) => {

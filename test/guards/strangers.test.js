@@ -57,8 +57,8 @@ test("a write needs a right to edit or approve, unless it is to one's own accoun
     'POST /channels/:id/join',
     'POST /channels/:id/leave',
     'POST /conversations/:id/read',
-    'POST /expenses/already-reimbursed',
     'POST /expenses/export',
+    'POST /expenses/payable',
     'PUT /conversations/:id/mute',
     'PUT /meetings/:id/response',
   ]);

@@ -45,6 +45,7 @@ test("a project's spent is what was entered plus its approved expenses in its cu
     spent: '100.60',
     spentEntered: '40.00',
     spentOnExpenses: '60.60',
+    otherCurrencies: [{ currency: 'USD', amount: '30.00' }],
     budgetUse: 50,
   });
 
@@ -76,8 +77,8 @@ test('finance marks approved expenses as reimbursed, all or none, and can take a
   assert.deepEqual(await reimburse(finance, first, first), { count: 1 });
   await refused(reimburse(finance, first, second), 409, 'already_reimbursed');
   assert.deepEqual([await isPaid(first), await isPaid(second)], [true, false]);
-  const paid = await finance.api.post('/expenses/already-reimbursed', { expenseIds: [first.id, second.id] });
-  assert.deepEqual(idsOf(paid), [first.id]);
+  const owed = await finance.api.post('/expenses/payable', { expenseIds: [first.id, second.id] });
+  assert.deepEqual(idsOf(owed), [second.id]);
 
   await finance.api.delete(`/expenses/${first.id}/reimbursement`);
   assert.equal(await isPaid(first), false);

@@ -194,7 +194,12 @@ test("a month's export has its issued invoices, whose columns add up, and Home c
     'Total TTC': '9,50',
     Statut: 'En retard',
   });
-  assertHas(cancelled, { Numéro: 'INV-0002', 'Total TTC': '0,00', Statut: 'Annulée' });
+  assertHas(cancelled, {
+    Numéro: 'INV-0002',
+    'Total TTC': '100,00',
+    Statut: 'Annulée',
+    'Date d’annulation': '2027-03-01',
+  });
   assert.deepEqual(others, []);
   assertHas(await finance.api.get('/home'), { overdueInvoices: 1 });
   assertHas(await manager.api.get('/home'), { overdueInvoices: 0 });

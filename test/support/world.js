@@ -22,6 +22,7 @@ const COMES_AFTER = {
   'POST /expenses/:id/reject': 'POST /expenses/:id/submit',
   'POST /expenses/:id/withdraw': 'POST /expenses/:id/submit',
   'GET /expenses/:id': 'POST /expenses/:id/submit',
+  'POST /expenses/:id/revoke': 'POST /expenses/:id/approve',
   'DELETE /expenses/:id/reimbursement': 'POST /expenses/:id/approve',
   'POST /invoices/:id/pay': 'POST /invoices/:id/send',
   'POST /invoices/:id/reopen': 'POST /invoices/:id/pay',

@@ -50,7 +50,7 @@ function sendExpenses(res, viewer, expenses, locale = viewer.locale) {
         stage: t(`expenseExport.stages.${stageOf(expense)}`),
         receipt: t(expense.receiptId ? 'expenseExport.yes' : 'expenseExport.no'),
         decidedOn: dayOf(expense.decidedAt),
-        reimbursedOn: dayOf(expense.reimbursedAt),
+        reimbursedOn: expense.paidDate,
       };
     }
   }

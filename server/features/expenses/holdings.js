@@ -11,3 +11,9 @@ defineHolding({
       transaction,
     }),
 });
+
+defineHolding({
+  name: 'owedExpenses',
+  count: ({ id: memberId }, transaction) =>
+    Expense.count({ where: { memberId, status: 'approved', reimbursedAt: null }, transaction }),
+});

@@ -4,6 +4,10 @@ const inFrench = (title) => ({ title, body: '%{amount} le %{date}' });
 export const messages = {
   en: {
     holdings: {
+      owedExpenses: {
+        title: 'Approved expenses that are still owed to them',
+        left: 'They stay in Reimbursements.',
+      },
       recurringExpenses: {
         title: 'Recurring expenses',
         left: 'No draft is made while this member is deactivated.',
@@ -12,6 +16,8 @@ export const messages = {
     errors: {
       expense_approved: 'This expense has been approved, and can no longer change.',
       expense_submitted: 'This expense is waiting for approval. Withdraw it to change it.',
+      not_revocable:
+        'Only an approved expense that has not been reimbursed can have its approval taken back.',
       others_expense: 'Only its author can change an expense.',
       not_approved: 'Only approved expenses can be marked as reimbursed. Nothing was marked.',
       already_reimbursed: 'Some of these have already been reimbursed. Nothing was marked.',
@@ -33,6 +39,7 @@ export const messages = {
         },
         body: { one: '%{amount} on %{date}', other: 'The latest is %{amount} on %{date}' },
       },
+      expense_revoked: inEnglish('%{actor} took back the approval of your expense'),
       expense_unpaid: inEnglish('%{actor} marked your expense as not yet reimbursed'),
       expense_drafted: {
         title: {
@@ -73,6 +80,10 @@ export const messages = {
   },
   fr: {
     holdings: {
+      owedExpenses: {
+        title: 'Dépenses acceptées qui lui sont encore dues',
+        left: 'Elles restent dans Remboursements.',
+      },
       recurringExpenses: {
         title: 'Dépenses récurrentes',
         left: 'Aucun brouillon n’est créé tant que ce membre est désactivé.',
@@ -81,6 +92,7 @@ export const messages = {
     errors: {
       expense_approved: 'Cette dépense a été acceptée et ne peut plus changer.',
       expense_submitted: 'Cette dépense attend une validation. Retirez-la pour la modifier.',
+      not_revocable: 'On ne peut revenir que sur une dépense acceptée qui n’a pas été remboursée.',
       others_expense: 'Seul son auteur peut modifier une dépense.',
       not_approved:
         'Seules les dépenses acceptées peuvent être marquées comme remboursées. Rien n’a été marqué.',
@@ -104,6 +116,7 @@ export const messages = {
         },
         body: { one: '%{amount} le %{date}', other: 'La plus récente : %{amount} le %{date}' },
       },
+      expense_revoked: inFrench('%{actor} a annulé l’acceptation de votre dépense'),
       expense_unpaid: inFrench('%{actor} a marqué votre dépense comme non remboursée'),
       expense_drafted: {
         title: {

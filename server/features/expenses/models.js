@@ -19,6 +19,7 @@ export const Expense = defineModel('expenses', {
   originId: optional(UUID),
   submittedAt: optional(DATE),
   reimbursedAt: optional(DATE),
+  paidDate: optional(DATEONLY),
   // The last rejection after which it was sent again.
   rejectedById: optional(UUID),
   rejectedAt: optional(DATE),

@@ -8,6 +8,7 @@ import { pageFrom, readCursor } from '../../core/database/lists.js';
 import { columnsOf } from '../../core/database/records.js';
 import { every, holdsWords, rowsOf } from '../../core/database/statements.js';
 import { presentRequests } from '../approvals/reading.js';
+import { peopleIn, presentPerson } from '../members/people.js';
 import { Expense } from './models.js';
 import { expenses } from './policy.js';
 import { listedExpenses } from './requests.js';
@@ -48,6 +49,13 @@ export async function listExpenses(viewer, { cursor, limit, ...query }) {
   );
   const page = pageFrom(rows, limit, 'date');
   return { ...page, items: await presentRequests(viewer, listedExpenses, page.items) };
+}
+
+const claimants = peopleIn('expenses');
+
+export async function listClaimants(viewer, query) {
+  const page = await claimants.page(viewer, query, { since: new Date(0) });
+  return { ...page, items: page.items.map(presentPerson) };
 }
 
 export async function totalExpenses(viewer, filters) {

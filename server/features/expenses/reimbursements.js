@@ -1,14 +1,18 @@
+import { LIMITS } from '@cadran/common/limits.js';
+import { inCurrency } from '@cadran/common/money.js';
 import { transact } from '../../core/database/connection.js';
 import { indexBy, update, updateAll } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { authorityOf } from '../approvals/authority.js';
-import { presentRequest, presentRequests } from '../approvals/reading.js';
+import { demandNear } from '../approvals/dates.js';
+import { presentRequest } from '../approvals/reading.js';
 import { recordAudit } from '../audit/service.js';
 import { notify, notifyEach } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
+import { todayFor } from '../workspace/service.js';
 import { Expense } from './models.js';
 import { expenses } from './policy.js';
-import { expenseRequests, listedExpenses } from './requests.js';
+import { expenseRequests } from './requests.js';
 
 const [reimbursed, undone] = ['expense_reimbursed', 'expense_unpaid'].map((name) =>
   defineNotification({ name, kind: 'decisions', policy: expenses }),
@@ -26,16 +30,18 @@ export async function selected(viewer, ids, transaction) {
   return rows;
 }
 
-export async function reimbursedAmong(viewer, { expenseIds }) {
-  const paid = (await selected(viewer, expenseIds)).filter(({ reimbursedAt }) => reimbursedAt);
-  return { items: await presentRequests(viewer, listedExpenses, paid) };
+/** Those of a selection that can still be paid, as they now stand. An approval may have been taken back. */
+export async function payableAmong(viewer, { expenseIds }) {
+  const where = { id: expenseIds, status: 'approved', reimbursedAt: null };
+  const rows = await expenses.all(viewer, { attributes: ['id', 'amount', 'currency'], where });
+  return { items: rows.map((row) => ({ ...row, amount: inCurrency(row.amount, row.currency) })) };
 }
 
 const eventOf = (action, row) => ({
   action,
   recordId: row.id,
   memberId: row.memberId,
-  details: expenseRequests.params(row),
+  details: { ...expenseRequests.params(row), paidDate: row.paidDate },
 });
 
 function noticesOf(rows) {
@@ -52,13 +58,15 @@ function noticesOf(rows) {
 }
 
 /** All or none, so that whoever is about to pay hears that a colleague already has. */
-export const reimburse = (viewer, { expenseIds }) =>
+export const reimburse = (viewer, { expenseIds, paidDate = todayFor(viewer) }) =>
   transact(async (transaction) => {
+    if (paidDate > todayFor(viewer)) throw invalid('paidDate', 'invalid.paidLater');
+    demandNear(viewer, { paidDate }, 'paidDate', LIMITS.expenseYears);
     const rows = await selected(viewer, expenseIds, transaction);
     if (rows.some(({ status }) => status !== 'approved')) throw conflict('not_approved');
     if (rows.some(({ reimbursedAt }) => reimbursedAt)) throw conflict('already_reimbursed');
-    await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date() }, transaction);
-    const events = rows.map((row) => eventOf('expense.reimbursed', row));
+    await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date(), paidDate }, transaction);
+    const events = rows.map((row) => eventOf('expense.reimbursed', { ...row, paidDate }));
     await recordAudit(viewer, events, transaction);
     await notifyEach(viewer, noticesOf(rows), transaction);
     for (const row of rows) expenses.announce(row, transaction);
@@ -76,7 +84,7 @@ export async function undoReimbursement(viewer, id) {
     const params = expenseRequests.params(before);
     await notify(viewer, { type: undone, record: before, to: [before.memberId], params }, transaction);
     expenses.announce(before, transaction);
-    return update(Expense, before, { reimbursedAt: null }, transaction);
+    return update(Expense, before, { reimbursedAt: null, paidDate: null }, transaction);
   });
   return presentRequest(viewer, expenseRequests, expense);
 }

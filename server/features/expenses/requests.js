@@ -20,6 +20,7 @@ function abilitiesOver({ viewer, covers }, expense) {
   return {
     edit: own && isOpenToChange(expense),
     stop: own && expense.recurrence !== 'none',
+    revoke: expense.status === 'approved' && !expense.reimbursedAt && covers(expense.memberId),
     reimburse:
       expense.status === 'approved' &&
       may(viewer, 'expenses.settle') &&
@@ -69,7 +70,7 @@ export const expenseRequests = defineRequestType({
   waiting: 'submitted',
   statuses: ['draft'],
   askedAt: 'submittedAt',
-  can: ['edit', 'stop', 'reimburse'],
+  can: ['edit', 'stop', 'revoke', 'reimburse'],
   fields: {
     amount,
     currency: string(),
@@ -84,7 +85,8 @@ export const expenseRequests = defineRequestType({
     lastDraftDate: date.nullable(),
     originId: id.nullable().describe('The recurring expense that made this one. For its author alone.'),
     askedAt: instant.nullable(),
-    reimbursedAt: instant.nullable(),
+    reimbursedAt: instant.nullable().describe('When it was marked as reimbursed.'),
+    paidDate: date.nullable().describe('The day on which it was paid back.'),
     rejectedAt: instant.nullable().describe('Of the last rejection after which it was sent again.'),
     rejectedByName: string().nullable(),
     rejectionNote: string().nullable(),

@@ -1,12 +1,16 @@
 import * as schemas from '@cadran/common/schemas/expenses.js';
+import { listOf } from '@cadran/common/schemas/fields.js';
+import { decision } from '@cadran/common/schemas/requests.js';
 import { amount, count, oneOf, pageOf, shape, string } from '../../core/http/replies.js';
 import { route } from '../../core/http/routes.js';
 import { getRequest } from '../approvals/reading.js';
 import { decisionRoutes } from '../approvals/routes.js';
+import { person } from '../members/replies.js';
 import { exportFiltered, exportSelected } from './exports.js';
-import { listExpenses, totalExpenses } from './reading.js';
-import { reimburse, reimbursedAmong, undoReimbursement } from './reimbursements.js';
+import { listClaimants, listExpenses, totalExpenses } from './reading.js';
+import { payableAmong, reimburse, undoReimbursement } from './reimbursements.js';
 import { expenseRequests, listedExpenses } from './requests.js';
+import { revokeApproval } from './revoking.js';
 import { createExpense, deleteExpense, submitExpense, updateExpense, withdrawExpense } from './service.js';
 
 const { reply } = expenseRequests;
@@ -31,6 +35,13 @@ export const routes = [
     query: schemas.expenseFilters,
     reply: shape({ items: total.array() }),
     handle: ({ viewer, query }) => totalExpenses(viewer, query),
+  }),
+  route('GET /expenses/members', {
+    summary: 'The members whose expenses the caller sees, those who have left too',
+    need: 'expenses.read',
+    query: listOf(),
+    reply: pageOf(person),
+    handle: ({ viewer, query }) => listClaimants(viewer, query),
   }),
   route('GET /expenses/export', {
     summary: 'Expenses as CSV: the approved ones, unless `status` says otherwise',
@@ -85,19 +96,26 @@ export const routes = [
     handle: ({ viewer, params }) => withdrawExpense(viewer, params.id),
   }),
   ...decisionRoutes(expenseRequests, { path: '/expenses', noun: 'submitted expense' }),
+  route('POST /expenses/:id/revoke', {
+    summary: 'Take back the approval of an expense that has not been reimbursed, which rejects it',
+    need: 'expenses.approve',
+    body: decision,
+    reply,
+    handle: ({ viewer, params, body }) => revokeApproval(viewer, params.id, body),
+  }),
   route('POST /expenses/reimburse', {
     summary: 'Mark approved expenses as reimbursed: all of them, or none',
     need: 'expenses.settle',
-    body: schemas.expenseSelection,
+    body: schemas.reimbursement,
     reply: shape({ count }),
     handle: ({ viewer, body }) => reimburse(viewer, body),
   }),
-  route('POST /expenses/already-reimbursed', {
-    summary: 'Those of these expenses that are marked as reimbursed. It changes nothing',
+  route('POST /expenses/payable', {
+    summary: 'Those of these expenses that are approved and not yet reimbursed. It changes nothing',
     need: 'expenses.read',
     body: schemas.expenseSelection,
-    reply: shape({ items: listedExpenses.reply.array() }),
-    handle: ({ viewer, body }) => reimbursedAmong(viewer, body),
+    reply: shape({ items: reply.pick({ id: true, amount: true, currency: true }).array() }),
+    handle: ({ viewer, body }) => payableAmong(viewer, body),
   }),
   route('DELETE /expenses/:id/reimbursement', {
     summary: 'Take back the mark of an expense that was not in fact reimbursed',

@@ -48,10 +48,10 @@ export async function bytesOf(viewer, { pieces, length }) {
 const namesOf = (wordsIn, others) =>
   [...Object.values(runtime.translators).map(wordsIn), ...others.split(',')].map(plain);
 
-function describeColumn([key, { type = 'text', required, unless, also, choices = {} }], ownT) {
+function describeColumn([key, { type = 'text', isSigned, required, unless, also, choices = {} }], ownT) {
   const choiceIn = (value) => (t) => t(`imports.choices.${value}`);
   return {
-    ...{ key, type, required, unless },
+    ...{ key, type, isSigned, required, unless },
     heading: headingOf(key, ownT),
     names: namesOf((t) => headingOf(key, t), `${key}, ${also}`),
     offered: Object.keys(choices)

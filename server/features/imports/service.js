@@ -1,7 +1,7 @@
 // The one importer. A kind, in kinds/, has:
 //
 // - `name`: the start of its routes, which take the permission `need`. `options` are further fields of its query.
-// - `columns`, by key: each one's `type` (see read/values.js), whether it is `required`, `unless` one of some sets
+// - `columns`, by key: each one's `type` (see read/values.js), whether it `isSigned`, whether it is `required`, `unless` one of some sets
 //   of others is there, what it is `also` headed, and whether it is `unlisted` in the template. One may `join` those
 //   that are `partOf` it.
 // - `prepare(viewer, { rows, months }, query, transaction)`, which looks up what the rows refer to, and gives:

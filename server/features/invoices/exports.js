@@ -1,5 +1,5 @@
 import { rateAsPercent, statusOn, totalsOf } from '@cadran/common/invoices.js';
-import { inCurrency } from '@cadran/common/money.js';
+import { inCurrency, negated } from '@cadran/common/money.js';
 import { monthOf } from '@cadran/common/time.js';
 import { Op } from 'sequelize';
 import { sendCsv } from '../../core/csv.js';
@@ -24,6 +24,7 @@ export const INVOICE_COLUMNS = {
   status: 'text',
   dueDate: 'date',
   paidDate: 'date',
+  voidDate: 'date',
 };
 
 const WORKED_OUT = ['subtotal', 'taxPercent', 'tax'];
@@ -35,11 +36,30 @@ const attributes = [
 ];
 
 const byNumber = new Intl.Collator('en', { numeric: true }).compare;
-const inOrder = (a, b) => byNumber(a.issueDate, b.issueDate) || byNumber(a.number, b.number);
+const inOrder = (a, b) => byNumber(a.countsOn, b.countsOn) || byNumber(a.number, b.number);
 
-async function* rowsOf(viewer, { from, to }, t) {
+/**
+ * An invoice counts on the day of its issue, and against on the day of its voiding. So the files of successive
+ * months add up, and none changes once its month is over.
+ */
+function rowOf({ lines, ...invoice }, { from, to }) {
+  const { status, issueDate, voidDate, currency } = invoice;
+  const isIssued = issueDate >= from;
+  const isVoided = status === 'void' && !(voidDate > to);
+  const counted = (amount) => (!isVoided ? amount : isIssued ? inCurrency(0, currency) : negated(amount));
+  const totals = totalsOf({ ...invoice, lines });
+  return {
+    ...invoice,
+    ...Object.fromEntries(['subtotal', 'tax', 'total'].map((figure) => [figure, counted(totals[figure])])),
+    taxPercent: rateAsPercent(invoice.taxRate),
+    countsOn: isIssued ? issueDate : voidDate,
+  };
+}
+
+async function* rowsOf(viewer, dates, t) {
   const today = todayFor(viewer);
-  const where = { status: { [Op.ne]: 'draft' }, issueDate: { [Op.between]: [from, to] } };
+  const within = { [Op.between]: [dates.from, dates.to] };
+  const where = { status: { [Op.ne]: 'draft' }, [Op.or]: { issueDate: within, voidDate: within } };
   const rows = [];
   let cursor;
   do {
@@ -48,17 +68,11 @@ async function* rowsOf(viewer, { from, to }, t) {
       { cursor, limit: ROWS_AT_ONCE },
       { attributes, where, order: ['issueDate', 'ASC'] },
     );
-    for (const invoice of page.items) {
-      // A void one accounts for its number, and must add nothing to a column's sum.
-      const zero = inCurrency(0, invoice.currency);
+    for (const invoice of page.items)
       rows.push({
-        ...invoice,
-        lines: undefined,
-        ...(invoice.status === 'void' ? { subtotal: zero, tax: zero, total: zero } : totalsOf(invoice)),
-        taxPercent: rateAsPercent(invoice.taxRate),
+        ...rowOf(invoice, dates),
         status: t(`invoiceExport.statuses.${statusOn(invoice, today)}`),
       });
-    }
     cursor = page.nextCursor;
   } while (cursor);
   yield* rows.sort(inOrder);

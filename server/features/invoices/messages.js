@@ -17,6 +17,7 @@ export const messages = {
         status: 'Status',
         dueDate: 'Due on',
         paidDate: 'Paid on',
+        voidDate: 'Voided on',
       },
     },
     errors: {
@@ -95,6 +96,7 @@ export const messages = {
         status: 'Statut',
         dueDate: 'Échéance',
         paidDate: 'Date du règlement',
+        voidDate: 'Date d’annulation',
       },
     },
     errors: {

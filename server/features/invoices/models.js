@@ -34,6 +34,7 @@ export const Invoice = defineModel('invoices', {
   status: required(TEXT),
   seller: optional(JSONB),
   paidDate: optional(DATEONLY),
+  voidDate: optional(DATEONLY),
   revision: required(INTEGER),
   pdfs: required(JSONB),
   words: required(TSVECTOR),

@@ -26,6 +26,7 @@ export const invoice = shape({
   issueDate: date,
   dueDate: date,
   paidDate: date.nullable(),
+  voidDate: date.nullable().describe('Null too for one that was voided as a draft.'),
   locale: oneOf(LOCALES),
   status: oneOf(INVOICE_STATUSES),
   createdAt: instant,

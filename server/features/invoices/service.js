@@ -68,8 +68,10 @@ async function lockFor(viewer, id, action, transaction) {
   return invoice;
 }
 
-const audit = (viewer, action, { id, number }, transaction) =>
-  recordAudit(viewer, { action: `invoice.${action}`, recordId: id, details: { number } }, transaction);
+function audit(viewer, action, { id, number, total, currency, paidDate }, transaction) {
+  const details = { number, amount: total, currency, paidDate };
+  return recordAudit(viewer, { action: `invoice.${action}`, recordId: id, details }, transaction);
+}
 
 const AUDITED_AS = { send: 'sent', mail: 'sent', pay: 'paid', reopen: 'reopened', void: 'voided' };
 
@@ -79,7 +81,12 @@ async function change(viewer, id, action, changesTo) {
     const before = await lockFor(viewer, id, action, transaction);
     const changes = await changesTo(before, transaction);
     if (!changes.status) return update(Invoice, before, changes, transaction);
-    await audit(viewer, AUDITED_AS[action], before, transaction);
+    await audit(
+      viewer,
+      AUDITED_AS[action],
+      { ...before, paidDate: changes.paidDate ?? before.paidDate },
+      transaction,
+    );
     return update(Invoice, before, { ...changes, seller: sellerOf(before, viewer.workspace) }, transaction);
   });
   return presentInFull(viewer, invoice);
@@ -127,7 +134,11 @@ export const payInvoice = (viewer, id, { paidDate = todayFor(viewer) } = {}) =>
 export const reopenInvoice = (viewer, id) =>
   change(viewer, id, 'reopen', () => ({ status: 'sent', paidDate: null }));
 
-export const voidInvoice = (viewer, id) => change(viewer, id, 'void', () => ({ status: 'void' }));
+export const voidInvoice = (viewer, id) =>
+  change(viewer, id, 'void', ({ status, issueDate }) => ({
+    status: 'void',
+    voidDate: status === 'draft' ? null : [todayFor(viewer), issueDate].sort()[1],
+  }));
 
 export const deleteInvoice = (viewer, id) =>
   transact(async (transaction) => {

@@ -19,7 +19,9 @@ const hasExpenses = ({ expenseTotals }) => Object.keys(expenseTotals).length > 0
 function spendingOf({ spent, expenseTotals }, currency) {
   const parts = [spent, expenseTotals[currency] ?? 0].map((amount) => inCurrency(amount, currency));
   const [sum] = byCurrency(parts.map((amount) => ({ currency, amount })));
-  return { spent: sum.amount, spentEntered: parts[0], spentOnExpenses: parts[1] };
+  const totals = Object.entries(expenseTotals).map(([code, amount]) => ({ currency: code, amount }));
+  const otherCurrencies = byCurrency(totals.filter((total) => total.currency !== currency));
+  return { spent: sum.amount, spentEntered: parts[0], spentOnExpenses: parts[1], otherCurrencies };
 }
 
 async function present(viewer, rows) {

@@ -66,6 +66,9 @@ export const project = shape({
   spent: amount.describe('`spentEntered`, plus its approved expenses in its currency.'),
   spentEntered: amount.describe('What was last written as `spent`.'),
   spentOnExpenses: amount,
+  otherCurrencies: shape({ currency: string(), amount })
+    .array()
+    .describe('Its approved expenses that `spent` leaves out.'),
   budgetUse: count.nullable().describe('A percentage, which can pass 100. Null with no budget.'),
   progress: count.describe('The percentage of all its tasks that are done, whichever the caller sees.'),
   taskCount: count,

@@ -4,12 +4,13 @@ import { rowsOf } from '../../core/database/statements.js';
 import { beforeSettingsChange } from '../workspace/service.js';
 import { projects } from './policy.js';
 
-/** Adds an approved expense to its project, if it has one. Each currency is summed apart. */
+/** Adds an approved expense to its project, if it has one, or takes it off again. Each currency is summed apart. */
 export async function chargeProject({ projectId, amount, currency }, transaction) {
   if (!projectId) return;
   const sum = sql`coalesce(("expenseTotals" ->> ${currency})::numeric, 0) + ${amount}`;
   const [project] = await rowsOf(
-    sql`UPDATE projects SET "expenseTotals" = "expenseTotals" || jsonb_build_object(${currency}::text, (${sum})::text)
+    sql`UPDATE projects SET "expenseTotals" =
+        jsonb_strip_nulls("expenseTotals" || jsonb_build_object(${currency}::text, nullif(${sum}, 0)::text))
       WHERE id = ${projectId} RETURNING id, "workspaceId", "createdById", "memberIds"`,
     transaction,
   );

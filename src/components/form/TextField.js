@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { RADIUS, TOUCH } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
@@ -13,6 +13,14 @@ const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   long: { multiline: true, numberOfLines: 3 },
   amount: { ...VERBATIM, inputMode: 'decimal' },
+  // The decimal pad has no minus sign.
+  signedAmount: {
+    ...VERBATIM,
+    ...Platform.select({
+      ios: { keyboardType: 'numbers-and-punctuation' },
+      android: { keyboardType: 'numeric' },
+    }),
+  },
   email: { ...VERBATIM, inputMode: 'email' },
   address: { ...VERBATIM, inputMode: 'url' },
   code: { ...VERBATIM, inputMode: 'numeric', autoComplete: 'one-time-code' },

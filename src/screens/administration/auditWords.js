@@ -49,6 +49,7 @@ export const AUDIT_FIELDS = {
   start: (start, { format, details }) => format.shift(details),
   validFrom: date,
   validTo: date,
+  paidDate: date,
   status: (status, { t }) => t(STATUSES.entry[status].label),
   clockIn: moment,
   clockOut: moment,

@@ -16,6 +16,7 @@ import { dotted } from '../../utils/text.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { Confirmed, NextStep } from './ExpenseActions.js';
 import { Claim } from './requestType.js';
+import { Revocation } from './Revocation.js';
 import { UnsentExpense, useUnsent } from './UnsentExpenses.js';
 
 /** Its own recurrence, or the one that made it, so that either can be stopped from here. */
@@ -48,25 +49,25 @@ function Recurrence({ expense }) {
 }
 
 function History({ expense }) {
-  const { id, status, askedAt, decidedAt, decidedByName, note, reimbursedAt, can } = expense;
+  const { id, status, askedAt, decidedAt, decidedByName, note, paidDate, can } = expense;
   const t = useT();
   const format = useFormat();
   const steps = [
     ['rejected', expense.rejectedAt, expense.rejectedByName, expense.rejectionNote],
     ['submitted', askedAt],
     [status, decidedAt, decidedByName, status === 'approved' && note],
-    ['reimbursed', reimbursedAt],
+    ['reimbursed', paidDate],
   ].filter(([, at]) => at);
   return (
     <Card title={t('expenses.history')}>
       {steps.map(([stage, at, by, said]) => {
         const { label, ...look } = STATUSES.expense[stage];
         const title = t(stage === 'submitted' ? 'expenses.sent' : label);
-        return (
-          <Row key={stage + at} flush {...look} title={title} lines={[dotted(format.moment(at), by), said]} />
-        );
+        const when = stage === 'reimbursed' ? format.date(at) : format.moment(at);
+        return <Row key={stage + at} flush {...look} title={title} lines={[dotted(when, by), said]} />;
       })}
-      {can.reimburse && Boolean(reimbursedAt) && (
+      {can.revoke && <Revocation expense={expense} />}
+      {can.reimburse && Boolean(paidDate) && (
         <Confirmed
           label={t('reimbursements.undo')}
           message={t('reimbursements.undoMessage')}

@@ -1,24 +1,22 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, ButtonPair, IconButton } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/Dialog.js';
 import { ExportDialog } from '../../components/ExportDialog.js';
 import { FootBar } from '../../components/FootBar.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
-import { showToast } from '../../components/Toasts.js';
-import { useSend } from '../../hooks/useData.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
-import { alreadyReimbursed, expensesApi } from '../../store/expensesApi.js';
+import { unpayable } from '../../store/expensesApi.js';
 import { dotted } from '../../utils/text.js';
+import { MarkDialog } from './MarkDialog.js';
 import { useExpenseWords } from './useExpenseWords.js';
 
 /** What the batch comes to, and the two steps of paying it. */
-function Steps({ batch: { items, expenseIds, clear, noteExport } }) {
+function Steps({ batch }) {
+  const { items, expenseIds, clear, noteExport } = batch;
   const t = useT();
-  const send = useSend();
   const today = useToday();
   const [step, setStep] = useState(null);
   const summary = dotted(
@@ -30,12 +28,6 @@ function Steps({ batch: { items, expenseIds, clear, noteExport } }) {
   const warning = tickedSince > 0 && tickedSince < items.length && (
     <Notice tone="orange" message={t('reimbursements.notExported', { count: tickedSince })} />
   );
-
-  async function mark() {
-    const { count } = await send(expensesApi.reimburseExpenses, { expenseIds });
-    showToast(t('reimbursements.marked', { count }));
-    clear();
-  }
 
   return (
     <>
@@ -59,33 +51,23 @@ function Steps({ batch: { items, expenseIds, clear, noteExport } }) {
         />
       )}
       {step === 'mark' && (
-        <ConfirmDialog
-          {...dialog}
-          title={t('reimbursements.markTitle')}
-          tone="blue"
-          confirmLabel={t('reimbursements.confirm')}
-          onConfirm={mark}
-        >
+        <MarkDialog {...dialog} batch={batch}>
           {warning}
-        </ConfirmDialog>
+        </MarkDialog>
       )}
     </>
   );
 }
 
-function AlreadyPaid({ paid, onRemove }) {
+function Overtaken({ expenses, onRemove }) {
   const t = useT();
   const format = useFormat();
   const { money } = useExpenseWords();
-  const count = paid.length;
+  const count = expenses.length;
   return (
-    <Notice
-      tone="red"
-      title={t('reimbursements.alreadyPaid', { count })}
-      message={t('reimbursements.payOnce')}
-    >
+    <Notice tone="red" title={t('reimbursements.overtaken', { count })} message={t('reimbursements.payOnce')}>
       <ScrollView style={styles.names}>
-        {paid.map((expense) => (
+        {expenses.map((expense) => (
           <Text key={expense.id}>
             {dotted(expense.memberName, money(expense), format.date(expense.date))}
           </Text>
@@ -96,14 +78,14 @@ function AlreadyPaid({ paid, onRemove }) {
   );
 }
 
-/** A batch goes no further while it holds an expense that someone has marked in the meantime. */
+/** A batch goes no further while it holds an expense that has been marked, or changed, in the meantime. */
 export function PaymentBar({ batch }) {
-  const paid =
-    alreadyReimbursed.useQuery({ expenseIds: batch.expenseIds }).data?.items.filter(batch.has) ?? [];
+  const { data: ids = [] } = unpayable.useQuery({ items: batch.items });
+  const overtaken = batch.items.filter(({ id }) => ids.includes(id));
   return (
     <FootBar>
-      {paid.length > 0 ? (
-        <AlreadyPaid paid={paid} onRemove={() => batch.remove(paid)} />
+      {overtaken.length > 0 ? (
+        <Overtaken expenses={overtaken} onRemove={() => batch.remove(overtaken)} />
       ) : (
         <Steps batch={batch} />
       )}

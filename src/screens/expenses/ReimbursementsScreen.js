@@ -10,7 +10,6 @@ import { Touchable } from '../../components/Touchable.js';
 import { TOUCH } from '../../constants/themes.js';
 import { useData, useList } from '../../hooks/useData.js';
 import { useT } from '../../hooks/useT.js';
-import { directoryApi } from '../../store/directoryApi.js';
 import { expensesApi } from '../../store/expensesApi.js';
 import { queryOf } from '../../utils/filters.js';
 import { dotted } from '../../utils/text.js';
@@ -51,7 +50,7 @@ export function ReimbursementsScreen({ navigation }) {
     </Touchable>
   );
   const filters = [
-    { name: 'memberId', label: t('expenses.member'), source: { endpoint: directoryApi.directory } },
+    { name: 'memberId', label: t('expenses.member'), source: { endpoint: expensesApi.claimants } },
   ];
 
   return (

@@ -42,11 +42,13 @@ export function Claim({ request: expense }) {
   );
 }
 
-function Opening({ request: { id }, own }) {
+function Opening({ request: { id, can }, own }) {
   const t = useT();
   const { navigate } = useNavigation();
   return (
-    own && <Button look="outlined" label={t('expenses.open')} onPress={() => navigate('Expense', { id })} />
+    (own || can.revoke) && (
+      <Button look="outlined" label={t('expenses.open')} onPress={() => navigate('Expense', { id })} />
+    )
   );
 }
 

@@ -26,7 +26,7 @@ export function useBatch() {
     add(expenses) {
       const added = expenses
         .filter((each) => !has(each))
-        .map(({ id, amount, currency }) => ({ id, amount, currency }));
+        .map(({ id, amount, currency, memberName, date }) => ({ id, amount, currency, memberName, date }));
       keep([...items, ...added].slice(0, LIMITS.expensesAtOnce));
     },
 

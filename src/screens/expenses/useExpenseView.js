@@ -4,7 +4,7 @@ import { optionsOf } from '../../constants/statuses.js';
 import { useMay, useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
-import { directoryApi } from '../../store/directoryApi.js';
+import { expensesApi } from '../../store/expensesApi.js';
 import { queryOf } from '../../utils/filters.js';
 import { PROJECTS } from '../tasks/choices.js';
 import { useExpenseWords } from './useExpenseWords.js';
@@ -47,7 +47,7 @@ export function useExpenseView() {
     oversees && {
       name: 'memberId',
       label: t('expenses.member'),
-      source: { endpoint: directoryApi.directory, first: me },
+      source: { endpoint: expensesApi.claimants, first: me },
     },
     { name: 'stage', label: t('tasks.status'), options: optionsOf('expense', t) },
     { name: 'period', label: t('expenses.period'), options: periods },

@@ -58,6 +58,7 @@ export const NOTIFICATION_TYPES = {
   leave_adjusted: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
   leave_allowance: { icon: 'scale-balance', tone: 'blue', screen: 'LeaveHistory' },
   expense_reimbursed: { icon: 'cash-refund', tone: 'green', screen: 'Expense' },
+  expense_revoked: { icon: 'undo-variant', tone: 'red', screen: 'Expense' },
   expense_unpaid: { icon: 'cash-refund', tone: 'orange', screen: 'Expense' },
   expense_drafted: { icon: 'repeat', tone: 'blue', screen: 'Expense' },
   invoice_unmailed: { icon: 'email-alert-outline', tone: 'red', screen: 'Invoice' },

@@ -16,7 +16,9 @@ const GROUP = 'payslips';
 export const BLANK_CONTENTS = { gross: '', deductions: '', tax: '', net: '', attachmentId: null };
 
 export const readFigures = (values) =>
-  Object.fromEntries(PAY_FIGURES.map((figure) => [figure, readAmount(values[figure])]));
+  Object.fromEntries(
+    PAY_FIGURES.map((figure) => [figure, readAmount(values[figure], { isSigned: figure === 'tax' })]),
+  );
 
 function FileField({ form }) {
   const t = useT();
@@ -64,7 +66,7 @@ export function PayslipFields({ form, currency }) {
         <AmountField form={form} name="deductions" label={t('payslips.deductions')} />
       </Pair>
       <Pair>
-        <AmountField form={form} name="tax" label={t('payslips.tax')} />
+        <AmountField form={form} name="tax" isSigned label={t('payslips.tax')} />
         <AmountField form={form} name="net" label={t('payslips.net')} />
       </Pair>
       <ExpectedNet form={form} currency={currency} />

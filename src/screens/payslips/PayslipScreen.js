@@ -1,4 +1,4 @@
-import { isZero, percentage } from '@cadran/common/money.js';
+import { negated, percentage } from '@cadran/common/money.js';
 import { yearUpTo } from '@cadran/common/payslips.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -21,14 +21,12 @@ import { AFRESH, viewerApi } from '../../store/viewerApi.js';
 import { useSeen } from '../notifications/useSeen.js';
 import { usePayslipWords } from './usePayslipWords.js';
 
-const taken = (amount) => (isZero(amount) ? amount : `-${amount}`);
-
 function Breakdown({ of: { gross, deductions, tax, net }, currency }) {
   const t = useT();
   const parts = [
     { label: t('payslips.gross'), amount: gross },
-    { label: t('payslips.deductions'), amount: taken(deductions) },
-    { label: t('payslips.tax'), amount: taken(tax) },
+    { label: t('payslips.deductions'), amount: negated(deductions) },
+    { label: t('payslips.tax'), amount: negated(tax) },
   ];
   return <Sums parts={parts} total={{ label: t('payslips.net'), amount: net }} currency={currency} />;
 }

@@ -1,9 +1,12 @@
 import { Meter } from '../../components/Meter.js';
+import { Text } from '../../components/Text.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useT } from '../../hooks/useT.js';
+import { dotted } from '../../utils/text.js';
 
 /** A project's progress, and its budget use if it has a budget. */
-export function Meters({ project: { progress, taskCount, tasksDone, budget, spent, budgetUse, currency } }) {
+export function Meters({ project }) {
+  const { progress, taskCount, tasksDone, budget, spent, budgetUse, currency, otherCurrencies } = project;
   const t = useT();
   const format = useFormat();
   return (
@@ -26,6 +29,13 @@ export function Meters({ project: { progress, taskCount, tasksDone, budget, spen
           percent={budgetUse}
           tone={budgetUse > 100 ? 'red' : 'grey'}
         />
+      )}
+      {otherCurrencies.length > 0 && (
+        <Text variant="bodySmall" tone="grey">
+          {t('projects.otherCurrencies', {
+            amounts: dotted(...otherCurrencies.map((other) => format.money(other.amount, other.currency))),
+          })}
+        </Text>
       )}
     </>
   );

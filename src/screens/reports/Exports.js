@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { ExportDialog } from '../../components/ExportDialog.js';
+import { useMay } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { PeriodPicker } from '../payslips/PeriodPicker.js';
@@ -26,12 +27,13 @@ function PayrollDialog({ query: { to, memberId, department }, onClose }) {
 
 export function Exports({ name, query }) {
   const t = useT();
+  const may = useMay();
   const [open, setOpen] = useState(null);
   const onClose = () => setOpen(null);
   return (
     <>
       <Button look="outlined" icon="download" label={t('exports.title')} onPress={() => setOpen('chart')} />
-      {name === 'attendance' && (
+      {name === 'attendance' && may('reports.oversee') && may('attendance.oversee') && (
         <Button
           look="outlined"
           icon="account-cash-outline"

@@ -18,7 +18,10 @@ export const payslips = {
     email: { required: true, type: 'email', also: EMAIL },
     gross: figure('gross salary, total gross, brut, total brut'),
     deductions: figure('total deductions, cotisations, cotisations salariales, charges salariales'),
-    tax: figure('taxes, income tax, PAYE tax, impôts, impôt sur le revenu, prélèvement à la source, PAS'),
+    tax: {
+      ...figure('taxes, income tax, PAYE tax, impôts, impôt sur le revenu, prélèvement à la source, PAS'),
+      isSigned: true,
+    },
     net: figure('net salary, salaire net, net payé'),
     period: { unlisted: true, type: 'month', also: 'pay period, période, période de paie' },
     currency: { unlisted: true, type: 'currency', also: 'monnaie' },

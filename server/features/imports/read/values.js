@@ -1,6 +1,6 @@
 // From cells as people write them to values as the API takes them.
 import { hasPileOfMarks } from '@cadran/common/text.js';
-import { AMOUNT_READERS } from '@cadran/common/typedAmounts.js';
+import { AMOUNT_READERS, signed } from '@cadran/common/typedAmounts.js';
 import { plain } from '../words.js';
 import { datesIn, monthsIn } from './dates.js';
 import { unitsOf } from './units.js';
@@ -47,8 +47,11 @@ function numbersIn(shown, number) {
 
 /** For each type that two conventions write, what a cell means under each of them. */
 const meaningsFor = (withoutUnit) => ({
-  // The Accounting format writes zero as a dash.
-  amount: ({ text, number }) => numbersIn(withoutUnit.amount(text).replace(DASH, '0'), number),
+  amount({ text, number }, { isSigned }) {
+    // The Accounting format writes zero as a dash.
+    const read = (shown) => numbersIn(withoutUnit.amount(shown).replace(DASH, '0'), number);
+    return isSigned ? signed(read)(text) : read(text);
+  },
   days: ({ text, number }) => numbersIn(withoutUnit.days(text), number),
   date: ({ text }) => datesIn(text),
   month: ({ text }) => monthsIn(text),
@@ -89,7 +92,7 @@ export function valuesOf(rows, columns, currency) {
     if (textOf[type])
       return textOf[type](cell.text, column) ?? fail(['invalid.oneOf', { values: column.offered }]);
 
-    const meanings = meaningsOf[type](cell);
+    const meanings = meaningsOf[type](cell, column);
     const [first, second] = meanings.filter(Boolean);
     if (!first) return fail([UNREAD[type], { currency }]);
     if (!second) proven[type].add(meanings.indexOf(first));
