@@ -110,3 +110,15 @@ test('Enter submits from a date, a time and an invoice line, but never drops a h
   await app.field('Unit price').press('Enter');
   await until(async () => (await member.api.get('/invoices')).items[0]?.total === '100.00');
 });
+
+test('a form shows what a colleague wrote meanwhile in a field that is being changed, and keeps what was typed', async (t) => {
+  const { manager, report } = await createCompany(server);
+  const { id } = await report.api.post('/tasks', { title: 'Paint', description: 'Two coats' });
+  const app = await openAppAs(t, server, report);
+  await app.open(`tasks/${id}/edit`);
+  await app.fill({ Description: 'Three coats' });
+  await manager.api.patch(`/tasks/${id}`, { description: 'Two coats, in blue' });
+  await app.sees(/^Someone has changed this meanwhile/);
+  await app.sees('Two coats, in blue');
+  assert.equal(await app.field('Description').inputValue(), 'Three coats');
+});

@@ -5,6 +5,8 @@ import { TextInput, useTheme } from 'react-native-paper';
 import { RADIUS, TOUCH } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
+import { Folded } from '../Folded.js';
+import { Notice } from '../Notice.js';
 import { Labelled } from './Labelled.js';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -62,6 +64,7 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
   } = useController({ control: form.control, name });
   const enter = useEnter(form, { kind, last });
   const [revealed, setRevealed] = useState(false);
+  const theirs = form.overtaken?.[name];
   const secret = kind === 'password' || kind === 'newPassword';
 
   const eye = (
@@ -85,6 +88,11 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
         {...enter}
         {...props}
       />
+      {typeof theirs === 'string' && theirs !== value.trim() && (
+        <Notice tone="orange" message={t(theirs ? 'common.overtaken' : 'common.overtakenEmpty')}>
+          {Boolean(theirs) && <Folded text={theirs} />}
+        </Notice>
+      )}
     </Labelled>
   );
 }
