@@ -209,3 +209,14 @@ test('deleting a task hides the answers that cite it, and a new subject does not
   await admin.api.delete(`/articles/${article.id}`);
   assert.deepEqual(await answers(), [null, 'Dear Sir']);
 });
+
+test('an answer goes with a comment that it drew on', async () => {
+  const { manager, report } = await createCompany(server);
+  const task = await report.api.post('/tasks', { title: 'Review' });
+  const comment = await manager.api.post(`/tasks/${task.id}/comments`, { body: 'His salary is 51,000' });
+  model.script({ plan: { topics: [], searches: [] }, answer: { answer: 'He earns 51,000.' } });
+  const { id } = await report.api.post('/assistant', { prompt: 'Summarise', taskId: task.id });
+  assertHas(await report.api.get(`/assistant/${id}`), { answer: 'He earns 51,000.' });
+  await manager.api.delete(`/tasks/comments/${comment.id}`);
+  assertHas(await report.api.get(`/assistant/${id}`), { answer: null });
+});

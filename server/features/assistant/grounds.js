@@ -4,6 +4,7 @@ import { reaches } from '../../core/access/policy.js';
 import { seenArticles } from '../articles/searching.js';
 import { seenAssets } from '../assets/reading.js';
 import { seenConversations, seenMessages } from '../chat/searching.js';
+import { standingComments } from '../comments/service.js';
 import { seenFiles } from '../drive/searching.js';
 import { seenExpenses } from '../expenses/reading.js';
 import { seenMeetings } from '../meetings/reading.js';
@@ -15,6 +16,7 @@ import { deletedTasks, seenProjects, seenTasks } from '../work/searching.js';
 const RECORDS = {
   article: seenArticles,
   asset: seenAssets,
+  comment: standingComments,
   conversation: seenConversations,
   expense: seenExpenses,
   file: seenFiles,

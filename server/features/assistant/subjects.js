@@ -40,7 +40,7 @@ export const remarksIn = ({ workspace }, { items }, longest) =>
     .map(({ id, seq, createdAt, authorName, body, mentionNames = {}, fileKind }, index) => {
       const said = clipped(spelt(body, mentionNames), longest) || `(${fileKind})`;
       const text = `${dateIn(createdAt, workspace.timeZone)} ${authorName}: ${said}`;
-      return { ...fact(null, text, seq && `message ${id}`), place: -index };
+      return { ...fact(null, text, `${seq ? 'message' : 'comment'} ${id}`), place: -index };
     });
 
 /** The `source` that a question names, its `facts`, and whether it `goesOn` before those. Null if it names none. */

@@ -98,3 +98,9 @@ export const deleteComment = (viewer, type, id) =>
 
 export const deleteCommentsOn = (targetType, targetId, transaction) =>
   Comment.destroy({ where: { targetType, targetId }, transaction });
+
+/** Those of these ids that have not been deleted. Whether their target is seen is for the caller to ask. */
+export async function standingComments({ workspaceId }, ids) {
+  const found = await Comment.findAll({ attributes: ['id'], where: { id: ids, workspaceId } });
+  return found.map(({ id }) => id);
+}
