@@ -119,3 +119,18 @@ test('a reply tells the author of its original, once', async () => {
     'Marc Morel replied to you in Workshop',
   ]);
 });
+
+test('deleting a direct message leaves the notification of an earlier one, until that is read', async () => {
+  const { manager, report } = await createCompany(server);
+  const { id } = await manager.api.post('/conversations', { kind: 'direct', memberIds: [report.id] });
+  const say = (body) => manager.api.post(`/conversations/${id}/messages`, { body });
+  const takeBack = async (body) => manager.api.delete(`/messages/${(await say(body)).id}`);
+  const told = async () => (await report.api.get('/notifications')).items.map(({ body }) => body);
+  const { seq } = await say('Important');
+  await takeBack('Oops');
+  assert.deepEqual(await told(), ['Important']);
+
+  await report.api.post(`/conversations/${id}/read`, { seq });
+  await takeBack('Oops again');
+  assert.deepEqual(await told(), []);
+});

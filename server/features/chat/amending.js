@@ -6,13 +6,14 @@ import { transact } from '../../core/database/connection.js';
 import { update } from '../../core/database/records.js';
 import { ApiError, conflict, forbidden, invalid } from '../../core/errors.js';
 import { detach } from '../attachments/service.js';
+import { namesIn } from '../members/people.js';
 import { retract, reword } from '../notifications/service.js';
 import { deliver } from './delivery.js';
 import { demandMentionable, mentionsOf } from './mentions.js';
 import { Conversation, Message } from './models.js';
 import { notifyOf, wordsOf } from './notices.js';
 import { conversations, findRoom, holder } from './policy.js';
-import { completed, findMessage } from './presenting.js';
+import { completed, findMessage, messagesWhere, named } from './presenting.js';
 
 const EMPTIED = { body: '', mentions: [], replyToId: null, fileKind: null, reactions: [] };
 
@@ -66,12 +67,27 @@ export const editMessage = (viewer, id, input) =>
     return changes;
   });
 
+/** A direct conversation has one notification, of its last message. With that deleted, one before may be unread. */
+async function recallEarlier(viewer, room, deleted, transaction) {
+  const [unread] = await messagesWhere(
+    sql`"conversationId" = ${room.id} AND "createdById" = ${viewer.id} AND id <> ${deleted.id} AND "deletedAt" IS NULL
+      AND seq > (SELECT seq FROM read_receipts WHERE "conversationId" = ${room.id} AND "memberId" <> ${viewer.id})`,
+    sql`ORDER BY seq DESC LIMIT 1`,
+    transaction,
+  );
+  if (!unread || unread.seq > deleted.seq) return;
+  const people = unread.mentions.map((id) => ({ id }));
+  const message = named(unread, await namesIn(viewer, people, ['id'], transaction));
+  await notifyOf(viewer, room, { ...message, editedAt: null }, transaction);
+}
+
 export const deleteMessage = (viewer, id) =>
   amend(viewer, id, changed, async (row, room, transaction) => {
     demandAuthor(viewer, row);
     if (row.deletedAt) return null;
     if (row.fileKind) await detach(holder, [id], transaction);
     await retract(conversations, [room.id], transaction, id);
+    if (room.kind === 'direct') await recallEarlier(viewer, room, row, transaction);
     return { ...EMPTIED, deletedAt: new Date() };
   });
 
