@@ -47,7 +47,11 @@ export function PickDialog({
   const [chosen, setChosen] = useState(value);
   const isOffered = ({ id }) => !except.includes(id);
   const fetched = useList(endpoint, { ...filter, q });
-  const list = { ...fetched, items: fetched.items.filter(isOffered) };
+  const isListed = (record) => fetched.items.some(({ id }) => id === record.id);
+  // Someone who was chosen and has since left is in no list, and must still be there to untick.
+  const unlisted =
+    several && !q && fetched.data && !fetched.hasMore ? value.filter((each) => !isListed(each)) : [];
+  const list = { ...fetched, items: [...fetched.items, ...unlisted].filter(isOffered) };
   const pinned = q ? undefined : first;
 
   const isChosen = (record) => chosen.some(({ id }) => id === record.id);

@@ -10,17 +10,22 @@ const UNDO_WINDOW = 5 * SECOND;
 // All tasks share a lane, because a tap on one can stop the timer on another.
 const LANE = 'work';
 
-const tap = (kind, id, { id: taskId, title, status }, { path = '', ...request }) =>
+const tap = (kind, id, { id: taskId, title, status, projectId }, { path = '', ...request }) =>
   queue({
     ...{ id, kind, lane: LANE, module: 'tasks', method: 'post', url: taskUrl(taskId) + path },
     dropsResult: true,
-    about: { id: taskId, title, status },
+    about: { id: taskId, title, status, projectId },
     ...request,
   });
 
 /** `shown` is how the task is listed until the server has it, beyond what its `input` says. */
 export const addTask = (id, input, shown) =>
-  tap('add', id, { id, title: input.title }, { url: '/tasks', data: { ...input, id }, shown });
+  tap(
+    'add',
+    id,
+    { id, title: input.title, projectId: input.projectId },
+    { url: '/tasks', data: { ...input, id }, shown },
+  );
 
 export const moveTask = (id, task, status) =>
   tap('move', id, task, { method: 'patch', data: { status }, holdFor: status === 'done' ? UNDO_WINDOW : 0 });

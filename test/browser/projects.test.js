@@ -23,6 +23,20 @@ async function say(app, words) {
   await app.tap('Send the comment');
 }
 
+test('a member who has left can be unticked from a project', async (t) => {
+  const { admin, manager, report } = await createCompany(server);
+  const { id } = await manager.api.post('/projects', { name: 'Lobby', memberIds: [manager.id, report.id] });
+  await admin.api.post(`/members/${report.id}/deactivate`);
+  const app = await openAppAs(t, server, manager);
+  await app.open(`projects/${id}/edit`);
+  await app.choose(/^Members/, 'button');
+  await app.choose(/Hélène Roux/, 'checkbox');
+  await app.tap('Done (1)');
+  await app.tap('Save');
+  await app.sees('Project saved');
+  assertHas(await manager.api.get(`/projects/${id}`), { memberIds: [manager.id] });
+});
+
 test('a manager runs a project to 100% with a colleague, each seeing the other without a refresh', async (t) => {
   const { manager, report, marc, helene } = await twoBrowsers(t);
   await marc.choose('More', 'tab');

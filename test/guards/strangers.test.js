@@ -52,13 +52,14 @@ test('only these routes are open to all', () => {
 test("a write needs a right to edit or approve, unless it is to one's own account", () => {
   const unguarded = ({ method, path, need = '' }) =>
     method !== 'get' && !/^\/(auth|me)(\/|$)/.test(path) && !/\.(edit|approve|settle)$/.test(need);
-  // These change only what the caller follows or attends, and how far they have read. Those of expenses only read.
+  // These change only what the caller follows, attends or times, and how far they have read. Those of expenses only read.
   assert.deepEqual(namesOf(unguarded), [
     'POST /channels/:id/join',
     'POST /channels/:id/leave',
     'POST /conversations/:id/read',
     'POST /expenses/export',
     'POST /expenses/payable',
+    'POST /tasks/:id/timer/stop',
     'PUT /conversations/:id/mute',
     'PUT /meetings/:id/response',
   ]);

@@ -39,6 +39,7 @@ test("nobody erases a colleague's time with a task, or takes a task out of a pro
   const task = await addTask(report, 'Wiring');
   await editTask(admin, task, { assigneeId: outsider.id, projectId: (await addProject(admin, [])).id });
   await logTime(outsider, task, { minutes: 300 });
+  await editTask(admin, task, { assigneeId: report.id });
   await refused(deleteTask(report, task), 403, 'others_time');
   await refused(editTask(report, task, { projectId: null }), 422, 'projectId');
   assertHas(await readTask(admin, task), { minutes: 300, projectName: 'Hotel lobby' });

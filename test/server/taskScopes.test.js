@@ -80,7 +80,8 @@ test('without the right to edit one reads a task, and changes nothing on it', as
     [detail.can, time[0].can, comments.items[0].can],
     [{ edit: false, delete: false }, { edit: false }, { edit: false }],
   );
-  for (const write of WRITES) await refused(write(report, task), 403);
+  // A timer that was running can still be stopped.
+  for (const write of WRITES.filter((each) => each !== stopTimer)) await refused(write(report, task), 403);
   for (const path of [`/tasks/comments/${said.id}`, `/time-entries/${entry.id}`])
     await refused(report.api.delete(path), 403);
 });

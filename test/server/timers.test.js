@@ -94,24 +94,25 @@ test("completing a task stops one's timer on it, at the tap", async () => {
   assert.equal(await timerOf(report), null);
 });
 
-test('a timer on a task that is handed to someone else can be stopped, and no longer names it', async () => {
-  const { manager, report, wiring } = await twoTasksAtNine();
-  await startTimer(report, wiring);
-  await editTask(manager, wiring, { assigneeId: manager.id });
-  assertHas(await timerOf(report), { taskId: wiring.id, taskTitle: null });
+test('a timer on a task that has left one’s scope can be stopped, and no longer names it', async () => {
+  const { admin, manager, report } = await twoTasksAtNine();
+  const task = await report.api.post('/tasks', { title: 'Sanding' });
+  await startTimer(manager, task);
+  await admin.api.patch(`/members/${report.id}`, { managerId: null });
+  assertHas(await timerOf(manager), { taskId: task.id, taskTitle: null });
   setClock(at('09:20'));
-  await stopTimer(report, wiring);
-  assert.equal((await readTask(manager, wiring)).minutes, 20);
-  await refused(startTimer(report, wiring), 404);
+  await stopTimer(manager, task);
+  assert.equal((await readTask(report, task)).minutes, 20);
+  await refused(startTimer(manager, task), 404);
 });
 
 test('time whose reply was lost is not refused when it is sent again after the task has been handed on', async () => {
   const { manager, report, wiring } = await twoTasksAtNine();
   const [timer, entry] = [{ id: randomUUID() }, { id: randomUUID(), minutes: 10 }];
   const send = () => Promise.all([startTimer(report, wiring, timer), logTime(report, wiring, entry)]);
-  const replies = await send();
+  const [started, logged] = await send();
   await editTask(manager, wiring, { assigneeId: manager.id });
-  assert.deepEqual(await send(), replies);
+  assert.deepEqual(await send(), [{ ...started, end: started.start, minutes: 0 }, logged]);
 });
 
 test('a timer goes with its deleted task', async () => {

@@ -5,7 +5,7 @@ import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { createOnce, insert, insertAll, update } from '../../core/database/records.js';
 import { conflict, forbidden, invalid, notFound } from '../../core/errors.js';
 import { listFaces } from '../members/directory.js';
-import { demandListed } from '../members/people.js';
+import { demandListed, demandReaders } from '../members/people.js';
 import { Conversation, Receipt } from './models.js';
 import { conversations, findRoom, manages } from './policy.js';
 import { getConversation } from './summaries.js';
@@ -44,6 +44,7 @@ export async function createConversation(viewer, { id, kind, name, open, memberI
     const existing = kind === 'direct' && (await findDirect(memberIds, transaction));
     if (existing) return existing;
     await demandListed(viewer, without(memberIds, [viewer.id]), 'memberIds', transaction);
+    if (kind === 'direct') await demandReaders(viewer, memberIds, 'chat', 'memberIds', transaction);
     const described = kind === 'direct' ? { open: false } : { name, open };
     const row = { ...record, ...described, kind, memberIds, activeAt: record.createdAt };
     return follow({ memberIds: [] }, await insert(Conversation, row, { transaction }), transaction);
@@ -71,10 +72,12 @@ export async function updateChannel(viewer, id, { addMemberIds = [], removeMembe
   return getConversation(viewer, id);
 }
 
+export const takeOut = (member, room, transaction) =>
+  change(room, { memberIds: without(room.memberIds, [member.id]) }, transaction);
+
 export const leaveChannel = (viewer, id) =>
   transact(async (transaction) => {
-    const room = await findChannel(viewer, id, transaction);
-    await change(room, { memberIds: without(room.memberIds, [viewer.id]) }, transaction);
+    await takeOut(viewer, await findChannel(viewer, id, transaction), transaction);
   });
 
 export async function joinChannel(viewer, id) {

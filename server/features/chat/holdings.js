@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { updateAll } from '../../core/database/records.js';
 import { defineHolding } from '../members/holdings.js';
+import { takeOut } from './conversations.js';
 import { Conversation } from './models.js';
 import { conversations } from './policy.js';
 
@@ -22,5 +23,23 @@ defineHolding({
       transaction,
     ))
       conversations.announce(channel, transaction);
+  },
+});
+
+const joinedBy = ({ id }) => ({ kind: 'channel', memberIds: { [Op.contains]: [id] } });
+
+// Its members couldn't see that a leaver was still there, to read it all on returning.
+defineHolding({
+  name: 'channelSeats',
+  count: (leaver, transaction) => Conversation.count({ where: joinedBy(leaver), transaction }),
+  async end(viewer, leaver, transaction) {
+    const lock = transaction.LOCK.NO_KEY_UPDATE;
+    for (const room of await Conversation.findAll({
+      where: joinedBy(leaver),
+      order: ['id'],
+      transaction,
+      lock,
+    }))
+      await takeOut(leaver, room, transaction);
   },
 });

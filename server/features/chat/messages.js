@@ -4,6 +4,7 @@ export const messages = {
   en: {
     holdings: {
       channels: { title: 'Channels that they run', left: 'All the members of each can then run it.' },
+      channelSeats: { title: 'Channels that they are in', left: 'They leave them, and their messages stay.' },
     },
     errors: {
       author_only: 'Only its author can change a message.',
@@ -33,6 +34,7 @@ export const messages = {
   fr: {
     holdings: {
       channels: { title: 'Canaux gérés', left: 'Tous les membres de chaque canal pourront le gérer.' },
+      channelSeats: { title: 'Canaux rejoints', left: 'Ce membre les quitte, et ses messages y restent.' },
     },
     errors: {
       author_only: 'Seule la personne qui a écrit un message peut le modifier.',

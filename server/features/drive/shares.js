@@ -1,5 +1,5 @@
 import { update } from '../../core/database/records.js';
-import { demandListed } from '../members/people.js';
+import { demandListed, demandReaders } from '../members/people.js';
 import { notify } from '../notifications/service.js';
 import { defineNotification } from '../notifications/types.js';
 import { FileItem } from './models.js';
@@ -19,6 +19,7 @@ export const shareFolder = (viewer, id, memberId, { canEdit }) =>
   changeItem(viewer, id, 'share', async (before, transaction) => {
     if (memberId === viewer.id) return before;
     await demandListed(viewer, [memberId], 'memberId', transaction);
+    await demandReaders(viewer, [memberId], 'files', 'memberId', transaction);
     const folder = await grant(before, memberId, { view: true, edit: canEdit }, transaction);
     const to = before.readerIds.includes(memberId) ? [] : [memberId];
     await notify(viewer, { type: shared, record: folder, to, params: { name: folder.name } }, transaction);

@@ -12,7 +12,6 @@ export const messages = {
     },
     invalid: {
       meetingOver: 'This time has already passed.',
-      invitee: '%{name} would never see it: their role has no access to meetings.',
     },
     notifications: {
       meeting_invited: { title: '%{actor} invited you to “%{title}”', body: '%{date} at %{time}' },
@@ -36,7 +35,6 @@ export const messages = {
     },
     invalid: {
       meetingOver: 'Cet horaire est déjà passé.',
-      invitee: '%{name} ne la verrait pas : son rôle ne donne pas accès aux réunions.',
     },
     notifications: {
       meeting_invited: { title: '%{actor} vous invite à « %{title} »', body: 'Le %{date} à %{time}' },

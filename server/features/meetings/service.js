@@ -1,10 +1,9 @@
 import { meetingUpdate } from '@cadran/common/schemas/meetings.js';
 import { HOUR, iso, ms } from '@cadran/common/time.js';
-import { may } from '../../core/access/policy.js';
 import { transact } from '../../core/database/connection.js';
 import { createOnce, insert, pick, update } from '../../core/database/records.js';
-import { ApiError, conflict, forbidden, invalid, validate } from '../../core/errors.js';
-import { accessOf, demandListed, namesIn } from '../members/people.js';
+import { conflict, forbidden, invalid, validate } from '../../core/errors.js';
+import { demandListed, demandReaders } from '../members/people.js';
 import { Meeting } from './models.js';
 import { settleCalls, tell, tellOfAnswer } from './news.js';
 import { inviteesOf, isOver, meetings } from './policy.js';
@@ -29,12 +28,7 @@ function demandOrganiser(viewer, meeting) {
 
 async function demandInvitable(viewer, ids, transaction) {
   await demandListed(viewer, ids, 'inviteeIds', transaction);
-  const barred = (await accessOf(viewer.workspace, ids, transaction)).find(
-    (member) => !may(member, 'meetings.read'),
-  );
-  if (!barred) return;
-  const name = (await namesIn(viewer, [barred], ['id'], transaction))(barred.id);
-  throw new ApiError(422, 'invalid', { fields: { inviteeIds: ['invalid.invitee', { name }] } });
+  await demandReaders(viewer, ids, 'meetings', 'inviteeIds', transaction);
 }
 
 export async function createMeeting(viewer, { id, inviteeIds = [], ...input }) {

@@ -17,6 +17,7 @@ export const messages = {
       last_admin: 'The workspace needs an active administrator. Name another one first.',
     },
     invalid: {
+      noAccess: '%{name} would never see it: their role has no access to this part of the app.',
       member: 'Choose an active member of this workspace.',
       heir: 'This colleague’s role does not allow taking over “%{title}”. Choose someone else.',
       managerCycle: 'Nobody can report to themselves, directly or through others.',
@@ -57,6 +58,7 @@ export const messages = {
       last_admin: 'L’espace doit garder un administrateur actif. Nommez-en d’abord un autre.',
     },
     invalid: {
+      noAccess: '%{name} ne le verrait pas : son rôle ne donne pas accès à cette partie de l’application.',
       member: 'Choisissez un membre actif de cet espace.',
       heir: 'Le rôle de ce collègue ne permet pas de reprendre « %{title} ». Choisissez quelqu’un d’autre.',
       managerCycle: 'Personne ne peut être son propre responsable, même indirectement.',

@@ -6,7 +6,7 @@ import { definePolicy, reaches } from '../../core/access/policy.js';
 import { runPrepared } from '../../core/database/connection.js';
 import { allOf, findPage, matching } from '../../core/database/lists.js';
 import { isAmong, rowsOf, unseen } from '../../core/database/statements.js';
-import { invalid } from '../../core/errors.js';
+import { ApiError, invalid } from '../../core/errors.js';
 import { Member } from './models.js';
 
 export const ACTIVE = { deactivatedAt: null };
@@ -104,6 +104,17 @@ const ACCESS = `SELECT id, "workspaceId", role,
 export async function accessOf(workspace, ids, transaction) {
   const members = await runPrepared(ACCESS, [workspace.id, ids], transaction);
   return members.map((member) => ({ ...member, permissions: workspace.roles[member.role] }));
+}
+
+/** Refuses, on `field`, to send something of `module` to a colleague whose role would never show it to them. */
+export async function demandReaders(viewer, ids, module, field, transaction) {
+  const { workspace } = viewer;
+  const reads = (permissions) => allows(permissions, `${module}.read`);
+  if (ROLES.every((role) => reads(workspace.roles[role]))) return;
+  const barred = (await accessOf(workspace, ids, transaction)).find(({ permissions }) => !reads(permissions));
+  if (!barred) return;
+  const name = (await namesIn(viewer, [barred], ['id'], transaction))(barred.id);
+  throw new ApiError(422, 'invalid', { fields: { [field]: ['invalid.noAccess', { name }] } });
 }
 
 const APPROVERS = `SELECT id FROM members WHERE "workspaceId" = $1 AND id <> $2 AND "deactivatedAt" IS NULL

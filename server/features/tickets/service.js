@@ -73,8 +73,14 @@ export async function updateTicket(viewer, id, input) {
     const steps = Object.keys(CHECKS).filter((field) => input[field] && input[field] !== before[field]);
     for (const field of steps) await CHECKS[field](viewer, before, input[field], transaction);
 
+    // Its assignee may have left, or changed role, since it was closed.
+    const isTakenUp = steps.join() === 'status' && input.status !== 'closed';
+    const isStranded = isTakenUp && !(await canHandle(viewer, before.assigneeId, transaction));
+    const assigneeId = isStranded ? await handlerFor(viewer, transaction) : input.assigneeId;
+    if (isStranded) steps.push('assigneeId');
+
     const closedAt = input.status && (input.status === 'closed' ? (before.closedAt ?? new Date()) : null);
-    const after = await update(Ticket, before, { ...input, closedAt }, transaction);
+    const after = await update(Ticket, before, { ...input, assigneeId, closedAt }, transaction);
     if (DESCRIBED.some((field) => after[field] !== before[field]))
       await recordStep(viewer, after, {}, transaction);
     for (const field of steps) await recordStep(viewer, after, pick(after, [field]), transaction);

@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
-import { reach, reaches } from '../../core/access/policy.js';
+import { reach, reaches, sees } from '../../core/access/policy.js';
 import { invalid } from '../../core/errors.js';
-import { demandColleagues, listColleagues } from '../members/people.js';
-import { projects } from './policy.js';
+import { accessOf, demandColleagues, demandReaders, listColleagues } from '../members/people.js';
+import { projects, tasks } from './policy.js';
 
 /** With the scope `team`, tasks also go to the members of one's own projects. */
 async function projectMatesOf(viewer, transaction) {
@@ -18,6 +18,13 @@ export async function demandAssignable(viewer, memberId, transaction) {
     reaches(viewer, 'tasks', memberId) || (await projectMatesOf(viewer, transaction)).includes(memberId);
   if (!isInReach) throw invalid('assigneeId', 'invalid.assignee');
   await demandColleagues(viewer, [memberId], 'assigneeId', transaction);
+  await demandReaders(viewer, [memberId], 'tasks', 'assigneeId', transaction);
+}
+
+/** Whether a member is active, and has this task in their scope. */
+export async function stillSees({ workspace }, memberId, task, transaction) {
+  const about = { workspaceId: workspace.id, module: 'tasks', ownerIds: tasks.ownersOf(task) };
+  return (await accessOf(workspace, [memberId], transaction)).some((member) => sees(member, about));
 }
 
 export async function listAssignees(viewer, query) {

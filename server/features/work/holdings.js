@@ -7,7 +7,14 @@ import { projects, tasks } from './policy.js';
 import { stopTimerOf } from './timer.js';
 
 const openTasksOf = ({ id }) => ({ assigneeId: id, status: OPEN_STATUSES });
+const givenBy = ({ id }) => ({ createdById: id, assigneeId: { [Op.ne]: id }, status: OPEN_STATUSES });
 const projectsRunBy = ({ id }) => ({ createdById: id, status: { [Op.ne]: 'done' } });
+
+/** Puts the heir in a `column` of some tasks, in place of the leaver whom `where` names there. */
+async function passOn(where, column, heir, transaction) {
+  for (const task of await updateAll(Task, where, { [column]: heir.id }, transaction))
+    tasks.announce(task, transaction, { ...task, [column]: where[column] });
+}
 
 defineHolding({
   name: 'timer',
@@ -15,13 +22,21 @@ defineHolding({
   end: (viewer, leaver, transaction) => stopTimerOf(leaver.id, transaction),
 });
 
+// Whoever gave a task sees it, and hears of it, whichever team its assignee is in.
+defineHolding({
+  name: 'givenTasks',
+  need: 'tasks.edit',
+  count: (leaver, transaction) => Task.count({ where: givenBy(leaver), transaction }),
+  handOver: (viewer, leaver, heir, transaction) => passOn(givenBy(leaver), 'createdById', heir, transaction),
+});
+
 defineHolding({
   name: 'tasks',
   need: 'tasks.edit',
   count: (leaver, transaction) => Task.count({ where: openTasksOf(leaver), transaction }),
   async handOver(viewer, leaver, heir, transaction) {
-    for (const task of await updateAll(Task, openTasksOf(leaver), { assigneeId: heir.id }, transaction))
-      tasks.announce(task, transaction, { ...task, assigneeId: leaver.id });
+    await passOn({ ...openTasksOf(leaver), createdById: leaver.id }, 'createdById', heir, transaction);
+    await passOn(openTasksOf(leaver), 'assigneeId', heir, transaction);
   },
 });
 

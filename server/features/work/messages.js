@@ -5,12 +5,15 @@ export const messages = {
     holdings: {
       timer: { title: 'Running timer', left: 'It is stopped now.' },
       tasks: { title: 'Open tasks', left: 'They stay assigned to this member.' },
+      givenTasks: { title: 'Open tasks that they gave to others', left: 'They stay with their assignees.' },
       projects: { title: 'Projects that they run', left: 'They go on with their other members.' },
     },
     errors: {
       given_task: 'This task was given to you. Ask whoever gave it to delete it.',
+      taken_over: 'A colleague now has this task. Ask a manager to delete it.',
       completed_since: 'This task has been completed since then.',
-      others_time: 'Colleagues have logged time on this task. Ask a manager to delete it.',
+      others_time:
+        'Colleagues have logged time on this task. Ask their manager, or an administrator, to delete it.',
       no_timer: 'You have no timer on this task.',
       project_has_expenses: 'This project has approved expenses. Mark it as done instead.',
       project_has_tasks: 'This project has tasks. Mark it as done instead, or move its tasks first.',
@@ -40,13 +43,18 @@ export const messages = {
     holdings: {
       timer: { title: 'Chronomètre en cours', left: 'Il est arrêté maintenant.' },
       tasks: { title: 'Tâches ouvertes', left: 'Elles restent attribuées à ce membre.' },
+      givenTasks: {
+        title: 'Tâches ouvertes confiées à d’autres',
+        left: 'Elles restent à ceux qui les ont reçues.',
+      },
       projects: { title: 'Projets pilotés', left: 'Ils continuent avec leurs autres membres.' },
     },
     errors: {
       given_task: 'Cette tâche vous a été confiée. Demandez à son auteur de la supprimer.',
+      taken_over: 'Cette tâche a été confiée à un collègue. Demandez à un responsable de la supprimer.',
       completed_since: 'Cette tâche a été terminée entre-temps.',
       others_time:
-        'Des collègues ont saisi du temps sur cette tâche. Demandez à un responsable de la supprimer.',
+        'Des collègues ont saisi du temps sur cette tâche. Demandez à leur responsable, ou à un administrateur, de la supprimer.',
       no_timer: 'Vous n’avez pas de chrono sur cette tâche.',
       project_has_expenses: 'Ce projet a des dépenses acceptées. Marquez-le plutôt comme terminé.',
       project_has_tasks: 'Ce projet contient des tâches. Marquez-le comme terminé, ou déplacez-les d’abord.',

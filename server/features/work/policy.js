@@ -8,9 +8,9 @@ export const projects = definePolicy({
 });
 export const tasks = definePolicy({ model: Task, module: 'tasks', owners: ['assigneeId', 'createdById'] });
 
-/** Any task that one may edit, but for one's own work when it was given from outside one's scope. */
+/** One's own work unless it was given from outside one's scope, and a colleague's if one oversees tasks. */
 export const isDeletable = (viewer, task) =>
-  task.assigneeId !== viewer.id || reaches(viewer, 'tasks', task.createdById);
+  task.assigneeId === viewer.id ? reaches(viewer, 'tasks', task.createdById) : may(viewer, 'tasks.oversee');
 
 export const mayCorrect = (viewer, timeEntry) =>
   may(viewer, 'tasks.edit') && reaches(viewer, 'tasks', timeEntry.memberId);

@@ -6,7 +6,7 @@ import { conflict, forbidden, invalid } from '../../core/errors.js';
 import { deleteCommentsOn } from '../comments/service.js';
 import { retract } from '../notifications/service.js';
 import { todayFor } from '../workspace/service.js';
-import { demandAssignable } from './assignees.js';
+import { demandAssignable, stillSees } from './assignees.js';
 import { nextReminder } from './dueDates.js';
 import { Task } from './models.js';
 import { tellOfChange } from './news.js';
@@ -40,14 +40,21 @@ async function demandSound(viewer, before, changes, transaction) {
 /** Writes only the fields that differ, so that two people who edit different ones both keep their change. */
 export async function updateTask(viewer, id, { offline, deviceTime, sentAt, ...input }) {
   const time = tappedAt({ offline, deviceTime, sentAt });
-  await transact(async (transaction) => {
+  const reassigned = await transact(async (transaction) => {
     const before = await tasks.find(viewer, id, { transaction });
     const changes = Object.fromEntries(
       Object.entries(input).filter(([field, value]) => value !== before[field]),
     );
-    if (Object.keys(changes).length === 0) return;
+    if (Object.keys(changes).length === 0) return null;
     await demandSound(viewer, before, changes, transaction);
     if (offline && changes.status && before.completedAt > time) throw conflict('completed_since');
+    const isReopened = changes.status && before.status === 'done';
+    if (
+      isReopened &&
+      !changes.assigneeId &&
+      !(await stillSees(viewer, before.assigneeId, before, transaction))
+    )
+      changes.assigneeId = viewer.id;
 
     if (changes.status)
       Object.assign(changes, movedTo(before, changes.status, [time, before.createdAt].sort()[1]));
@@ -60,8 +67,11 @@ export async function updateTask(viewer, id, { offline, deviceTime, sentAt, ...i
     await tellOfChange(viewer, task, before, transaction);
     tasks.announce(task, transaction, before);
     if (changes.status || 'projectId' in changes) await announceProjects([before, task], transaction);
+    return changes.assigneeId && task;
   });
   if (input.status === 'done') await stopTimersOn(id, time);
+  // Whoever has lost the task could neither see their time on it, nor correct it.
+  else if (reassigned) await stopTimersOn(id, time, (memberId) => stillSees(viewer, memberId, reassigned));
   return savedTask(viewer, { id });
 }
 
@@ -69,7 +79,8 @@ export async function updateTask(viewer, id, { offline, deviceTime, sentAt, ...i
 export const deleteTask = (viewer, id) =>
   transact(async (transaction) => {
     const task = await tasks.find(viewer, id, { transaction });
-    if (!isDeletable(viewer, task)) throw forbidden('given_task');
+    if (!isDeletable(viewer, task))
+      throw forbidden(task.assigneeId === viewer.id ? 'given_task' : 'taken_over');
     // A stronger lock would deadlock with a timer that moves from one subtask to another.
     const lock = transaction.LOCK.NO_KEY_UPDATE;
     const seen = await tasks.all(viewer, { where: { parentId: id }, transaction, lock });

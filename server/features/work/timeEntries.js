@@ -23,7 +23,7 @@ async function present(viewer, rows) {
 
 export const presentTimeEntry = async (viewer, entry) => (await present(viewer, [entry]))[0];
 
-/** Its member hears too: their timer runs on when its task is handed to someone else. */
+/** Its member hears too: their timer may be on a task that they have lost. */
 export async function announceTime({ taskId, memberId }, transaction) {
   const attributes = ['id', 'workspaceId', 'createdById', 'assigneeId', 'projectId'];
   const task = await Task.findByPk(taskId, { attributes, transaction });

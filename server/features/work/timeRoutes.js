@@ -22,6 +22,7 @@ export const timeRoutes = [
   }),
   write('POST /tasks/:id/timer/stop', stopTimer, {
     summary: "Stop one's timer on a task. Safe to repeat",
+    need: 'tasks.read',
     body: schemas.timerStop,
   }),
   route('GET /tasks/:id/time-entries', {

@@ -64,12 +64,13 @@ export async function stopTimer(viewer, taskId, { timeEntryId, ...tap }) {
   throw timeEntryId ? notFound() : conflict('no_timer');
 }
 
-/** Completing a task stops the timers that were running on it then, whoever's they are. */
-export async function stopTimersOn(taskId, time) {
+/** Stops the timers that were running on a task at a time, but for those whose member `goesOn`. */
+export async function stopTimersOn(taskId, time, goesOn) {
   const running = await rowsOf(
     sql`SELECT id, "memberId" FROM time_entries WHERE "taskId" = ${taskId} AND "end" IS NULL`,
   );
   for (const { id, memberId } of running) {
+    if (await goesOn?.(memberId)) continue;
     await transact(async (transaction) => {
       await takeTimeTurn(memberId, transaction);
       const timer = await TimeEntry.findOne({ where: { id, end: null }, transaction });

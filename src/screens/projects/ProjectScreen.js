@@ -67,7 +67,7 @@ function Overview({ project, tasksSeen, isPartial }) {
         {Boolean(project.description) && <Folded text={project.description} />}
         <Meters project={project} />
       </Card>
-      <RefusedItems module="tasks" />
+      <RefusedItems module="tasks" recordId={project.id} />
       <Figures figures={figures} />
       <Members members={project.members} />
       {tasksSeen < project.taskCount && (

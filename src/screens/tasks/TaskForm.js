@@ -10,6 +10,7 @@ import { useMe } from '../../hooks/useMe.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useT } from '../../hooks/useT.js';
+import { isDenial } from '../../store/saved.js';
 import { addTask } from '../../store/taskTaps.js';
 import { NO_FILTERS, selectTaskView } from '../../store/taskView.js';
 import { workApi } from '../../store/workApi.js';
@@ -19,14 +20,17 @@ import { TaskFields, toInput, valuesOf } from './TaskFields.js';
 function useBlankTask(projectId) {
   const me = useMe();
   const today = useToday();
-  const { data: opened } = useData(workApi.project, { id: projectId }, { skip: !projectId });
   const view = useSelector((state) => (projectId ? NO_FILTERS : selectTaskView(state)));
-  const [[assignee = me], [project = opened], [priority], [due]] = [
+  const [[assignee = me], [filtered], [priority], [due]] = [
     view.assigneeId,
     view.projectId,
     view.priority,
     view.due,
   ];
+  const id = projectId ?? filtered?.id;
+  const { data, error } = useData(workApi.project, { id }, { skip: !id });
+  // The filters are kept on the device, and may outlive a project.
+  const project = isDenial(error) ? null : (filtered ?? data);
   return {
     ...{ priority, assigneeId: assignee.id, assigneeName: assignee.name },
     ...{ projectId: projectId ?? project?.id, projectName: project?.name },
