@@ -2,9 +2,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '@cadran/common/limits.js';
+import { draftInvoice } from '../support/billing.js';
 import { openAppAs } from '../support/browser.js';
 import { createCompany } from '../support/company.js';
 import { addFile, addFolder, share } from '../support/drive.js';
+import { addExpense } from '../support/expenses.js';
 import { serverForFile } from '../support/server.js';
 import { until } from '../support/until.js';
 
@@ -96,4 +98,14 @@ test("offline, a project whose tasks aren't on the device doesn't claim that the
   app.disconnect();
   await app.sees('Only the tasks saved on this device are shown.');
   await app.sees('This could not be loaded');
+});
+
+test('a list says that its totals could not be loaded', async (t) => {
+  const { admin } = await createCompany(server);
+  await Promise.all([addExpense(admin), draftInvoice(admin)]);
+  const app = await openFailing(t, admin, /totals|leave\/calendar/);
+  for (const address of ['expenses', 'invoices', 'leave/calendar']) {
+    await app.open(address);
+    await app.sees('The totals could not be loaded.');
+  }
 });

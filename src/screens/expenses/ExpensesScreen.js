@@ -1,6 +1,7 @@
 import { EXPENSE_STATUSES } from '@cadran/common/schemas/expenses.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MissingPart } from '../../components/Awaiting.js';
 import { IconButton } from '../../components/Button.js';
 import { ExportDialog } from '../../components/ExportDialog.js';
 import { Figures } from '../../components/Figures.js';
@@ -22,15 +23,15 @@ import { useExpenseView } from './useExpenseView.js';
 import { useExpenseWords } from './useExpenseWords.js';
 
 /** What the list comes to at each stage. A tile also narrows the list to its stage. */
-function Totals({ query: { status, reimbursed, ...query }, chosen, onChoose }) {
+function Totals({ query: { status, reimbursed, ...query }, chosen, isListed, onChoose }) {
   const t = useT();
   const { sums } = useExpenseWords();
   // All that was ever paid back is of interest only for a period, a project and the like.
   const isNarrow = Object.entries(query).some(([name, value]) => value && name !== 'memberId');
-  const totals =
-    useData(expensesApi.expenseTotals, isNarrow ? query : { ...query, reimbursed: false }).data?.items ?? [];
+  const asked = useData(expensesApi.expenseTotals, isNarrow ? query : { ...query, reimbursed: false });
+  if (!asked.data) return isListed && <MissingPart query={asked} message={t('common.totalsNotLoaded')} />;
   const figures = Object.entries(STATUSES.expense).flatMap(([stage, { tone }]) => {
-    const amounts = totals.filter((total) => total.stage === stage);
+    const amounts = asked.data.items.filter((total) => total.stage === stage);
     if (amounts.length === 0) return [];
     return {
       tone,
@@ -92,6 +93,7 @@ export function ExpensesScreen({ navigation }) {
             </View>
             <UnsentExpenses />
             <Totals
+              isListed={Boolean(list.data)}
               query={query}
               chosen={filters.view.stage[0]}
               onChoose={(stage) => filters.onChange({ stage })}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MissingPart } from '../../components/Awaiting.js';
 import { StatusBadge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Chips } from '../../components/Chips.js';
@@ -85,6 +86,7 @@ export function InvoicesScreen({ navigation, route }) {
       header={
         isBare ? null : (
           <>
+            {list.data && <MissingPart query={totals} message={t('common.totalsNotLoaded')} />}
             {totals.data && <Owed totals={totals.data.items} status={status} onStatus={setStatus} />}
             <View style={styles.controls}>
               <SearchField label={t('invoices.search')} {...searching} />

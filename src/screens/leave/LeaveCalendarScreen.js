@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar.js';
+import { MissingPart } from '../../components/Awaiting.js';
 import { StatusBadge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -135,6 +136,7 @@ export function LeaveCalendarScreen({ navigation, route }) {
                 onPress={(date) => setTapped(date === day ? null : date)}
               />
               <Legend />
+              {list.data && <MissingPart query={calendar} message={t('common.totalsNotLoaded')} />}
             </MonthCard>
             <Text role="heading" aria-level={2} variant="titleMedium" bold>
               {day ? dotted(format.longDay(day), holidayOn(day)) : t('leave.calendar.wholeMonth')}
