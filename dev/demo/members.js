@@ -25,7 +25,7 @@ export function members({ on, today, viewers }) {
   async function hire({ who, name, role, department, manager }) {
     const profile = { name, email: emailOf(who), role, department, managerId: viewers[manager].id };
     const { id } = await createMember(viewers[ADMIN], profile);
-    const member = await storeOwnPassword(await findAccount({ id }), passwordHash);
+    const member = await storeOwnPassword(await findAccount({ id }), { passwordHash });
     // The test logins are left to take their language from the device.
     if (!LOGINS.includes(who)) await storeFirstSignIn(member, 'en');
     await loadViewer(who, id);
