@@ -25,14 +25,24 @@ function minutesLate(start, arrival) {
   return minutes > LATE_AFTER_MINUTES ? minutes : 0;
 }
 
-function withEntries({ joinedAt }, entries, timeOff, zone, now) {
+function withEntries({ joinedAt }, { entries, shift, timeOff }, zone, now) {
   const has = (status) => entries.some((entry) => statusAt(entry, now) === status);
   const state = has('open') ? 'working' : has('missed') ? 'missed' : has('closed') ? 'worked' : 'absent';
   const first = entries.find((entry) => entry.scheduledStart && entry.status !== 'absent');
   const due =
     first && stillToWork({ startsAt: first.scheduledStart, endsAt: first.scheduledEnd }, timeOff, zone);
   const cameOnJoining = due && ms(due.startsAt) < ms(joinedAt) && ms(joinedAt) < ms(first.clockIn);
-  return { state, lateMinutes: due && !cameOnJoining ? minutesLate(due.startsAt, first.clockIn) : 0 };
+  if (!due || cameOnJoining) return { state, lateMinutes: 0 };
+  // A shift that is put right afterwards can excuse a late arrival, and never makes one.
+  const start = Math.max(ms(due.startsAt), ms(shift?.startsAt ?? 0));
+  return { state, lateMinutes: minutesLate(start, first.clockIn) };
+}
+
+/** A short spell outside the shift, as after the previous night's, doesn't stand for coming to it. */
+function areBeside(entries, { startsAt, endsAt }) {
+  const isOutside = ({ status, scheduledStart, clockIn, clockOut }) =>
+    status === 'closed' && !scheduledStart && (ms(clockOut) <= ms(startsAt) || ms(endsAt) <= ms(clockIn));
+  return entries.every(isOutside) && totalHours(entries) * HOUR < (ms(endsAt) - ms(startsAt)) / 2;
 }
 
 /** Nobody is late for, or absent from, such a shift. */
@@ -62,8 +72,11 @@ export function dayOf(sheet, date, zone, now) {
   const entries = sheet.entries
     .filter((entry) => entry.date === date)
     .sort((a, b) => ms(a.clockIn) - ms(b.clockIn));
-  const { state, lateMinutes } =
-    entries.length > 0 ? withEntries(sheet, entries, timeOff, zone, now) : withoutEntries(sheet, shift, now);
+  const hasCome =
+    entries.length > 0 && !(shift && !beganBeforeJoining(shift, sheet) && areBeside(entries, shift));
+  const { state, lateMinutes } = hasCome
+    ? withEntries(sheet, { entries, shift, timeOff }, zone, now)
+    : withoutEntries(sheet, shift, now);
   const excuse = !shift && ['off', 'absent'].includes(state) && excuseFor(timeOff, date, scheduled);
   return {
     date,

@@ -25,7 +25,8 @@ const hoursFrom = (days, instant) =>
 
 function absencesIn(days, now) {
   // Someone who hasn't come may yet, until the shift ends.
-  const isSure = ({ entries, shift }) => entries.length > 0 || ms(shift.endsAt) <= ms(now);
+  const isSure = ({ entries, shift }) =>
+    entries.some(({ status }) => status === 'absent') || ms(shift.endsAt) <= ms(now);
   const absent = days.filter((day) => day.state === 'absent' && isSure(day));
   return daysIn(absent.map(({ leave }) => ({ days: leave ? 0.5 : 1 })));
 }

@@ -1,6 +1,7 @@
 import { addDays, dateIn, datesBetween, HOUR, ms, spanOn, weekdayOf, WEEKDAYS } from '../time.js';
 
 const EARLIEST_ARRIVAL = 4 * HOUR;
+const LONGEST_INTERLUDE = 92;
 const NO_END = '9999-12-31';
 
 export const WORKING_WEEK = [1, 2, 3, 4, 5];
@@ -61,16 +62,24 @@ const regularFrom = (shifts, date) =>
     .filter((shift) => !shift.oneDay && date <= lastDay(shift))
     .sort((a, b) => ms(a.validFrom) - ms(b.validFrom));
 
+/** How far back `usualShift` looks for the hours that an interlude has interrupted. */
+export const interludesFrom = (date) => addDays(date, -LONGEST_INTERLUDE);
+
 /**
- * Of the regular shifts worked on these weekdays in the four weeks from a date, the one whose hours go on
- * for good, or else the one worked most.
+ * Of the regular shifts worked on these weekdays in the four weeks from a date, the one that resumes for good after
+ * an interlude, or else the one in force that is worked most. Hours that are only planned come last.
  */
 export function usualShift(shifts, date, weekdays = WEEKDAYS) {
   const coming = regularFrom(shifts, date);
+  const begun = regularFrom(shifts, interludesFrom(date)).filter(({ validFrom }) => validFrom <= date);
   const dates = datesBetween(date, addDays(date, 27)).filter((day) => weekdays.includes(weekdayOf(day)));
   const daysWorked = (shift) => dates.filter((day) => appliesOn(shift, day)).length;
+  const hasBegun = (shift) => begun.some((other) => sameHours(other, shift));
   const lasts = (shift) => coming.some((other) => !other.validTo && sameHours(other, shift));
-  return coming.filter(daysWorked).sort((a, b) => lasts(b) - lasts(a) || daysWorked(b) - daysWorked(a))[0];
+  const standing = (shift) => 2 * hasBegun(shift) + lasts(shift);
+  return coming
+    .filter(daysWorked)
+    .sort((a, b) => standing(b) - standing(a) || daysWorked(b) - daysWorked(a))[0];
 }
 
 /**
@@ -79,7 +88,7 @@ export function usualShift(shifts, date, weekdays = WEEKDAYS) {
  */
 export function retimed(shifts, date, weekdays) {
   const coming = regularFrom(shifts, date);
-  const replacedOn = (weekday) => usualShift(coming, date, [weekday]);
+  const replacedOn = (weekday) => usualShift(shifts, date, [weekday]);
   const isReplaced = (shift, weekday) =>
     shift.weekdays.includes(weekday) && sameHours(shift, replacedOn(weekday));
 

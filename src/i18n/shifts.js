@@ -11,6 +11,8 @@ export const shifts = {
       otherDaysKept: 'Unchanged',
       period: 'Period',
       firstDay: 'First day',
+      replacesAll:
+        'This replaces the shifts of %{count} members on these days, planned ones and approved changes too.',
       firstDayHint: 'It replaces their shift from this day on.',
       lastDay: 'Last day (optional)',
       lastDayHint: 'After it, their former shift comes back.',
@@ -26,7 +28,7 @@ export const shifts = {
       },
       warnings: {
         remove:
-          'Delete it only if it was a mistake: its days will no longer show as scheduled, past ones included. Entries stay as they are.',
+          'Delete it only if it was a mistake: its days will no longer show as scheduled, past ones included, and the shift that it replaced will not come back. Entries stay as they are.',
         end: 'Today will be the last day of this shift.',
       },
       emptyTitle: 'No shift yet',
@@ -66,6 +68,8 @@ export const shifts = {
       otherDaysKept: 'Inchangés',
       period: 'Période',
       firstDay: 'Premier jour',
+      replacesAll:
+        'Cela remplace les horaires de %{count} membres sur ces jours, y compris ceux déjà prévus et les changements acceptés.',
       firstDayHint: 'Il remplace leur horaire à partir de ce jour.',
       lastDay: 'Dernier jour (facultatif)',
       lastDayHint: 'Ensuite, leur horaire précédent reprend.',
@@ -81,7 +85,7 @@ export const shifts = {
       },
       warnings: {
         remove:
-          'Ne le supprimez qu’en cas d’erreur : ses jours ne seront plus prévus, même passés. Les pointages restent tels quels.',
+          'Ne le supprimez qu’en cas d’erreur : ses jours ne seront plus prévus, même passés, et l’horaire qu’il a remplacé ne reviendra pas. Les pointages restent tels quels.',
         end: 'Aujourd’hui sera le dernier jour de cet horaire.',
       },
       emptyTitle: 'Aucun horaire',

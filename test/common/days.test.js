@@ -78,3 +78,25 @@ test('a night that has just ended is still the working day for a few hours', () 
   assertHas(currentDay({ shifts, entries }, PARIS, march(2, '06:11')), { date: '2027-03-01', hours: '8.17' });
   assertHas(currentDay({ shifts, entries }, PARIS, march(2, '12:00')), { date: '2027-03-02', hours: '0.00' });
 });
+
+test('a short spell outside the shift keeps its hours and hides no absence, and a day’s work elsewhen is none', () => {
+  const shifts = [shift('22:00', '06:00')];
+  const dayAt = (instant, from, to) =>
+    dayOf(
+      { shifts, entries: [entry(shifts, PARIS, march(2, from), march(2, to))] },
+      '2027-03-02',
+      PARIS,
+      instant,
+    );
+  assertHas(dayAt(march(2, '12:00'), '06:10', '07:30'), { state: 'expected', hours: '1.33' });
+  assertHas(dayAt(march(3, '01:00'), '06:10', '07:30'), { state: 'absent', hours: '1.33' });
+  assertHas(dayAt(march(3, '01:00'), '08:00', '16:00'), { state: 'worked', hours: '8.00' });
+});
+
+test('a shift that is put right afterwards excuses a late arrival, and makes none', () => {
+  const early = [shift('06:00', '14:00')];
+  const cameAtNine = (shifts) => [entry(shifts, PARIS, march(1, '08:58'), march(1, '17:00'))];
+  assertHas(mondayAt('18:00', ...cameAtNine(early)), { lateMinutes: 0 });
+  const sheet = { shifts: early, entries: cameAtNine(OFFICE) };
+  assertHas(dayOf(sheet, '2027-03-01', PARIS, march(1, '18:00')), { lateMinutes: 0 });
+});

@@ -62,3 +62,13 @@ test('four weeks of nights that are about to start are not taken for the usual s
   await giveShift(company, member, '22:00', '06:00', { validFrom: '2027-03-15', validTo: '2027-04-11' });
   await assertStartsAfter({}, { '03-08': '10:00', '03-15': '22:00', '04-12': '10:00' });
 });
+
+test('it starts on its day, and new hours that are planned for later stand', async () => {
+  await giveShift(company, member, '08:00', '16:00', { weekdays: [1, 2, 3, 4, 5], validFrom: '2027-03-15' });
+  await assertStartsAfter({}, { '03-05': '09:00', '03-08': '10:00', '03-12': '10:00', '03-15': '08:00' });
+});
+
+test('it brings forward hours that were to start later', async () => {
+  await giveShift(company, member, '10:00', '18:00', { weekdays: [1, 2, 3, 4, 5], validFrom: '2027-03-15' });
+  await assertStartsAfter({}, { '03-05': '09:00', '03-08': '10:00', '03-15': '10:00' });
+});

@@ -87,6 +87,7 @@ export async function setHours(authority, entry, asked, transaction) {
   if (stored.clockOut) await absorbMissed(authority, stored, transaction);
 
   const details = {
+    date: stored.date,
     ...difference(entry, stored, AUDITED),
     reason: stored.reason,
   };

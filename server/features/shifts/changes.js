@@ -1,4 +1,10 @@
-import { retimed, scheduleOn, usualShift, WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
+import {
+  interludesFrom,
+  retimed,
+  scheduleOn,
+  usualShift,
+  WORKING_WEEK,
+} from '@cadran/common/attendance/shifts.js';
 import { SHIFT_CHANGE_KINDS } from '@cadran/common/schemas/shifts.js';
 import { addDays, weekdayOf } from '@cadran/common/time.js';
 import { newRecord } from '../../core/database/records.js';
@@ -18,7 +24,7 @@ async function prepare(viewer, change, transaction) {
   const today = todayFor(viewer);
   if (change.date && change.date < today) throw invalid('date', 'invalid.past');
   const date = firstDayOf(change, today);
-  const shifts = await shiftsOf(viewer.id, { from: date }, transaction);
+  const shifts = await shiftsOf(viewer.id, { from: interludesFrom(date) }, transaction);
 
   const oneDay = change.kind === 'one_day';
   const previous = oneDay
@@ -40,7 +46,7 @@ async function apply({ viewer }, change, transaction) {
   const parts =
     change.kind === 'one_day'
       ? [{ oneDay: true, weekdays, validFrom: date, validTo: date }]
-      : retimed(await shiftsOf(memberId, { from: date }, transaction), date, weekdays);
+      : retimed(await shiftsOf(memberId, { from: interludesFrom(date) }, transaction), date, weekdays);
 
   for (const part of parts) {
     const pattern = {

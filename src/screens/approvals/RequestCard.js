@@ -10,6 +10,7 @@ import { Text } from '../../components/Text.js';
 import { REQUESTS } from '../../constants/requests.js';
 import { RADIUS, SPACE } from '../../constants/themes.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useToday } from '../../hooks/useNow.js';
 import { useT } from '../../hooks/useT.js';
 import { Decision, Withdrawal } from './RequestActions.js';
 import { REQUEST_TYPES } from './requestTypes.js';
@@ -45,7 +46,7 @@ export function RequestCard({ request, own, resting, onWithdrawn }) {
   const { memberName, status, decidedByName, decidedAt, note, can } = request;
   const { icon } = REQUESTS[request.requestType];
   const { describe, Body, Actions = OwnWithdrawal } = REQUEST_TYPES[request.requestType];
-  const { title, ...change } = describe(request, t, format);
+  const { title, ...change } = describe(request, t, format, useToday());
   // What was decided and then cancelled had been approved.
   const verdict = status === 'rejected' ? status : 'approved';
   const head = own

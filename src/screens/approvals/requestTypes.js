@@ -6,7 +6,7 @@ import { leave } from '../leave/requestType.js';
 /**
  * For each type in constants/requests.js: its `module`, the `screen` that asks for it and its `askLabel`.
  *
- * - `describe(request, t, format)`: a card's `title`, and the `when`, `before` and `after` of what would change.
+ * - `describe(request, t, format, today)`: a card's `title`, and the `when`, `before` and `after` of what would change.
  * - `Body`: shown in place of that change, with `{ request, own }`.
  * - `Actions`: shown under the decision in place of Withdraw, with `{ request, own, onWithdrawn }`.
  */
@@ -17,8 +17,15 @@ export const REQUEST_TYPES = {
     module: 'attendance',
     screen: 'ShiftChange',
     askLabel: 'shiftChange.ask',
-    describe({ kind, date, weekdays, newStart, newEnd, previousStart, previousEnd }, t, format) {
-      const from = date ? t('shifts.from', { date: format.date(date) }) : t('shiftChange.onceApproved');
+    describe(
+      { kind, date, weekdays, newStart, newEnd, previousStart, previousEnd, status },
+      t,
+      format,
+      today,
+    ) {
+      // One that is approved after its first day starts the day after.
+      const isDated = date && (status !== 'pending' || date >= today);
+      const from = isDated ? t('shifts.from', { date: format.date(date) }) : t('shiftChange.onceApproved');
       return {
         title: t(`shiftChange.titles.${kind}`),
         when: kind === 'one_day' ? format.longDay(date) : dotted(format.weekdays(weekdays), from),

@@ -39,14 +39,14 @@ function Day({ day, onFill }) {
   const format = useFormat();
   const timeOff = useLeaveWords().timeOff(day);
   const blank = day.entries.length === 0;
-  const fill =
-    onFill && blank && !day.correctionAsked && ['absent', 'late'].includes(day.state)
-      ? () => onFill(day.date)
-      : undefined;
+  // Hours that were worked outside the shift may leave it unworked.
+  const isMissing =
+    ['absent', 'late'].includes(day.state) && day.entries.every(({ status }) => status === 'closed');
+  const fill = onFill && isMissing && !day.correctionAsked ? () => onFill(day.date) : undefined;
   return (
     <View>
       <Touchable onPress={fill} style={[styles.head, blank && styles.alone]}>
-        <Beside aside={blank && <StatusBadge of="day" status={day.state} />}>
+        <Beside aside={(blank || isMissing) && <StatusBadge of="day" status={day.state} />}>
           <Text variant="titleSmall" bold>
             {format.longDay(day.date)}
           </Text>

@@ -1,10 +1,12 @@
 import { WORKING_WEEK } from '@cadran/common/attendance/shifts.js';
 import { shiftAssign } from '@cadran/common/schemas/shifts.js';
+import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { ChipsField } from '../../components/form/ChipsField.js';
 import { Form } from '../../components/form/Form.js';
 import { MomentField } from '../../components/form/MomentField.js';
 import { PickField } from '../../components/form/PickField.js';
+import { Notice } from '../../components/Notice.js';
 import { Page } from '../../components/Page.js';
 import { useData, useSend } from '../../hooks/useData.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -46,6 +48,7 @@ function ShiftForm({ member }) {
     },
   });
 
+  const count = useWatch({ control: form.control, name: 'members' }).length;
   const otherDays = [
     { value: false, label: t('shifts.otherDaysOff') },
     { value: true, label: t('shifts.otherDaysKept') },
@@ -85,6 +88,7 @@ function ShiftForm({ member }) {
           hint={t('shifts.lastDayHint')}
         />
       </Card>
+      {count > 1 && <Notice tone="orange" message={t('shifts.replacesAll', { count })} />}
     </Form>
   );
 }
