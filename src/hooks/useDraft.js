@@ -19,10 +19,18 @@ function openDraft(store, key) {
 
   return {
     restored: found?.values,
-    keep: (values) => change({ values: JSON.parse(withoutSecrets(values)) }),
-    drop: () => change({ values: undefined }),
+
+    /** With the `record` that is being changed, it also keeps the text that each field started from. */
+    keep(values, record = {}) {
+      const texts = Object.keys(values).filter((field) => typeof record[field] === 'string');
+      const bases = Object.fromEntries(texts.map((field) => [field, draft.bases?.[field] ?? record[field]]));
+      change({ values: JSON.parse(withoutSecrets(values)), bases });
+    },
+    hasMoved: (field, value) => (draft.bases?.[field] ?? value) !== value,
+
+    drop: () => change({ values: undefined, bases: undefined }),
     /** Once it is saved or discarded, what is typed next is another record. */
-    end: () => change({ values: undefined, unanswered: undefined }),
+    end: () => change({ values: undefined, bases: undefined, unanswered: undefined }),
 
     /** What is known of attempts to create a record whose outcome is unknown. */
     unanswered: () => draft.unanswered,

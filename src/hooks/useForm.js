@@ -27,7 +27,6 @@ const differs = (values, original) => Object.keys(changesIn(values, original)).l
  * - `submit(input, { id, original, values, draft })` saves. The `id` is for a new record.
  * - With a `draft` key, what was typed is kept on the device until it is saved or discarded.
  * - When `editing` a record, the fields that weren't touched follow `defaults` as the record changes.
- *   For those that were, `overtaken` has the record's new value.
  *   Otherwise all fields stay as they are from the first touch, so that "today" doesn't move at midnight.
  */
 export function useForm({
@@ -45,7 +44,6 @@ export function useForm({
   const original = useMemo(() => JSON.parse(asText), [asText]);
   const [restored, setRestored] = useState(Boolean(draft.restored));
   const [failure, setFailure] = useState(null);
-  const [overtaken, setOvertaken] = useState({});
 
   const placed = (fields, values) =>
     Object.entries(fields).map(([field, message]) => [fieldOf(values)[field] ?? field, { message }]);
@@ -64,31 +62,27 @@ export function useForm({
 
   useEffect(() => {
     function callback({ values }) {
-      if (differs(values, original)) draft.keep(editing ? changesIn(values, original) : values);
-      else draft.drop();
+      if (!differs(values, original)) draft.drop();
+      else if (editing) draft.keep(changesIn(values, original), original);
+      else draft.keep(values);
     }
     return subscribe({ formState: { values: true }, callback });
   }, [subscribe, draft, original, editing]);
 
   const followed = useRef(original);
-  // What this form has sent comes back as a change of the record too.
-  const [sent, setSent] = useState({});
   useEffect(() => {
     const touched = Object.keys(changesIn(getValues(), followed.current));
     for (const [field, value] of Object.entries(changesIn(original, followed.current))) {
       if (editing ? !touched.includes(field) : touched.length === 0) setValue(field, value);
-      else if (editing && sent[field] !== value) setOvertaken((all) => ({ ...all, [field]: value }));
     }
     followed.current = original;
-  }, [original, editing, sent, getValues, setValue]);
+  }, [original, editing, getValues, setValue]);
 
   async function save(input) {
     setFailure(null);
-    setSent(input);
     try {
       await submit(input, { id: draft.idFor(input), original, values: getValues(), draft });
       draft.end();
-      setOvertaken({});
     } catch (error) {
       if (error.code === ALREADY_DELETED) {
         draft.forgetSent();
@@ -104,11 +98,12 @@ export function useForm({
     form.reset(original);
     draft.end();
     setRestored(false);
-    setOvertaken({});
   }
 
   return {
-    ...{ control, getValues, setValue, trigger, failure, restored, overtaken, discard },
+    ...{ control, getValues, setValue, trigger, failure, restored, discard },
+    /** The record's value, if it has changed since this field was first touched. */
+    overtaken: (field) => (draft.hasMoved(field, original[field]) ? original[field] : undefined),
     busy: formState.isSubmitting,
     hasErrors: Object.keys(formState.errors).length > 0,
     save: form.handleSubmit(save),

@@ -121,4 +121,11 @@ test('a form shows what a colleague wrote meanwhile in a field that is being cha
   await app.sees(/^Someone has changed this meanwhile/);
   await app.sees('Two coats, in blue');
   assert.equal(await app.field('Description').inputValue(), 'Three coats');
+
+  await app.open('');
+  await manager.api.patch(`/tasks/${id}`, { description: 'Two coats, in red' });
+  await app.open(`tasks/${id}/edit`);
+  await app.sees('Two coats, in red');
+  await app.fill({ Description: 'Two coats, in red' });
+  await app.stopsSeeing(/^Someone has changed/);
 });

@@ -1,3 +1,4 @@
+import { folded } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
@@ -10,6 +11,8 @@ import { Notice } from '../Notice.js';
 import { Labelled } from './Labelled.js';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const PROSE = [undefined, 'name', 'long'];
 
 const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
@@ -64,7 +67,9 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
   } = useController({ control: form.control, name });
   const enter = useEnter(form, { kind, last });
   const [revealed, setRevealed] = useState(false);
-  const theirs = form.overtaken?.[name];
+  const theirs = PROSE.includes(kind) && !form.busy ? form.overtaken?.(name) : undefined;
+  // One's own text comes back too, as the server spells it.
+  const isOvertaken = typeof theirs === 'string' && folded(theirs) !== folded(value.trim());
   const secret = kind === 'password' || kind === 'newPassword';
 
   const eye = (
@@ -88,7 +93,7 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
         {...enter}
         {...props}
       />
-      {typeof theirs === 'string' && theirs !== value.trim() && (
+      {isOvertaken && (
         <Notice tone="orange" message={t(theirs ? 'common.overtaken' : 'common.overtakenEmpty')}>
           {Boolean(theirs) && <Folded text={theirs} />}
         </Notice>
