@@ -1,3 +1,4 @@
+import { holdsWords } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { useList } from '../hooks/useData.js';
 import { useSearch } from '../hooks/useSearch.js';
@@ -47,15 +48,16 @@ export function PickDialog({
   const [chosen, setChosen] = useState(value);
   const isOffered = ({ id }) => !except.includes(id);
   const fetched = useList(endpoint, { ...filter, q });
+  const offered = fetched.items.filter(isOffered);
   const isListed = (record) => fetched.items.some(({ id }) => id === record.id);
   // Someone who was chosen and has since left is in no list, and must still be there to untick.
-  const unlisted =
-    several && !q && fetched.data && !fetched.hasMore ? value.filter((each) => !isListed(each)) : [];
-  const list = { ...fetched, items: [...fetched.items, ...unlisted].filter(isOffered) };
+  const isUnlisted = (record) => !isListed(record) && holdsWords(record.name, q ?? '');
+  const unlisted = several && fetched.data && !fetched.hasMore ? value.filter(isUnlisted) : [];
+  const list = { ...fetched, items: [...offered, ...unlisted] };
   const pinned = q ? undefined : first;
 
   const isChosen = (record) => chosen.some(({ id }) => id === record.id);
-  const allChosen = list.items.every(isChosen);
+  const allChosen = offered.every(isChosen);
 
   function set(records, ticked) {
     const picked = ticked ? records.map(({ id, name }) => ({ id, name })) : [];
@@ -66,11 +68,13 @@ export function PickDialog({
     ]);
   }
 
-  const everyone = several && list.items.length > 1 && (
+  const everyone = several && offered.length > 1 && (
     <Row
       title={t(q ? 'common.allMatches' : 'common.everyone')}
       {...tickedRow(allChosen)}
-      onPress={async () => set((await list.loadAll()).filter(isOffered), !allChosen)}
+      onPress={async () =>
+        set([...(await list.loadAll()).filter(isOffered), ...(allChosen ? unlisted : [])], !allChosen)
+      }
     />
   );
   const rowOf = (record) => (

@@ -114,7 +114,7 @@ export const administration = {
       handlerHint: 'À défaut, le plus ancien administrateur.',
       timeZone: 'Fuseau horaire',
       timeZoneHint: 'Les horaires, les échéances et la date du jour le suivent sur tous les appareils.',
-      searchZones: 'Ville en anglais ou heure',
+      searchZones: 'Ville, ou heure sur place',
       timeThere: 'Il y est %{time}',
       firstWeekday: 'Premier jour de la semaine',
       newName:

@@ -70,7 +70,7 @@ export const reimbursements = {
       },
       payOnce: 'Vérifiez tout fichier déjà exporté, pour ne rien payer en double ou à tort.',
       untick: { one: 'La décocher', other: 'Les décocher' },
-      revoke: 'Annuler l’acceptation',
+      revoke: 'Revenir sur l’acceptation',
       revokeMessage: 'La dépense est refusée. Son auteur pourra la corriger et la soumettre de nouveau.',
       revoked: 'Acceptation annulée',
       undo: 'Marquer comme non remboursée',

@@ -38,6 +38,7 @@ export const settings = {
       chooseTitle: 'Choose a password',
       explanation: 'Pick one that only you know. Your other devices will be signed out.',
       current: 'Current password',
+      unknown: 'If you don’t know it, sign out, then tap “Forgot your password?”.',
       new: 'New password',
       rule: 'At least %{limit} characters.',
       notNow: 'Not now',
@@ -87,6 +88,7 @@ export const settings = {
       explanation:
         'Choisissez-en un que personne d’autre ne connaît. Vos autres appareils seront déconnectés.',
       current: 'Mot de passe actuel',
+      unknown: 'Si vous ne le connaissez pas, déconnectez-vous, puis touchez « Mot de passe oublié ? ».',
       new: 'Nouveau mot de passe',
       rule: 'Au moins %{limit} caractères.',
       notNow: 'Plus tard',

@@ -51,6 +51,15 @@ test('leave after the last day is announced, cancelled or cut short, and given b
   assertHas(await annual(), { type: 'annual', daysUsed: '3.00', daysLeft: '22.00' });
 });
 
+test('a member who returns is told of the leave that they no longer have', async () => {
+  await approved('2027-03-08', '2027-03-12');
+  await leaveOn(march(9, '17:00'));
+  await admin.api.post(`/members/${leaver.id}/reactivate`);
+  await leaver.api.signIn(leaver.credentials);
+  const [told] = (await leaver.api.get('/notifications')).items;
+  assertHas(told, { type: 'leave_cancelled', body: 'From 10 March to 12 March' });
+});
+
 test('leave can be approved or recorded up to the last day, and not beyond', async () => {
   const [before, beyond] = [
     await askForLeave(leaver, '2027-03-02'),
@@ -87,5 +96,7 @@ test('a leaver’s row doesn’t hold up the month’s payslips', async () => {
   await leaveOn(march(9, '17:00'));
   const rows = [leaver, outsider].map(({ email }) => `${email},2027-03,2000,400,100,1500`);
   const file = ['E-mail,Month,Gross pay,Deductions,Tax,Net pay', ...rows].join('\n');
-  assertHas(await importAs(admin, 'payslips', file), { created: 1, skipped: 1 });
+  const outcome = await importAs(admin, 'payslips', file);
+  assertHas(outcome, { created: 1, skipped: 1 });
+  assert.match(outcome.rows[1].problems[0].message, /has left/);
 });

@@ -57,7 +57,7 @@ test('it takes the authority to approve, and an expense that is approved and not
 test('a reimbursement is dated on the day of the payment, in any time zone', async () => {
   const { id } = await approvedExpense(report, manager);
   const markOn = (paidDate) => finance.api.post('/expenses/reimburse', { expenseIds: [id], paidDate });
-  await refused(markOn('2027-03-02'), 422, 'paidDate');
+  for (const date of ['2027-03-02', '2026-02-26']) await refused(markOn(date), 422, 'paidDate');
   await markOn('2027-02-26');
   await admin.api.patch('/workspace', { timeZone: 'America/Los_Angeles' });
   assertHas(rowsIn(await finance.api.get('/expenses/export'))[0], { 'Reimbursed on': '2027-02-26' });

@@ -26,9 +26,9 @@ defineHolding({
   },
 });
 
-const joinedBy = ({ id }) => ({ kind: 'channel', memberIds: { [Op.contains]: [id] } });
+const joinedBy = ({ id }) => ({ kind: 'channel', memberIds: { [Op.contains]: [id], [Op.ne]: [id] } });
 
-// Its members couldn't see that a leaver was still there, to read it all on returning.
+// Its members couldn't see that a leaver was still there, to read it all on returning. One that is theirs alone stays so.
 defineHolding({
   name: 'channelSeats',
   count: (leaver, transaction) => Conversation.count({ where: joinedBy(leaver), transaction }),

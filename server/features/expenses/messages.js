@@ -26,6 +26,7 @@ export const messages = {
       category: 'This is not one of the workspace’s categories. Choose another.',
       recurrenceTooOld: 'This would make more than a year of drafts at once. Start from a later date.',
       secondRecurrence: 'A recurring expense made this one. Change how the first repeats, or add a new one.',
+      paidBeforeExpense: 'The payment cannot come before the date of an expense.',
       expense: 'One of these expenses does not exist, or is not yours to see.',
     },
     notifications: {
@@ -103,6 +104,7 @@ export const messages = {
       recurrenceTooOld: 'Cela créerait d’un coup plus d’un an de brouillons. Partez d’une date plus récente.',
       secondRecurrence:
         'Cette dépense vient d’une dépense récurrente. Modifiez la première, ou ajoutez-en une nouvelle.',
+      paidBeforeExpense: 'Le règlement ne peut pas précéder la date d’une dépense.',
       expense: 'L’une de ces dépenses n’existe pas, ou vous n’y avez pas accès.',
     },
     notifications: {

@@ -1,10 +1,8 @@
-import { LIMITS } from '@cadran/common/limits.js';
 import { inCurrency } from '@cadran/common/money.js';
 import { transact } from '../../core/database/connection.js';
 import { indexBy, update, updateAll } from '../../core/database/records.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { authorityOf } from '../approvals/authority.js';
-import { demandNear } from '../approvals/dates.js';
 import { presentRequest } from '../approvals/reading.js';
 import { recordAudit } from '../audit/service.js';
 import { notify, notifyEach } from '../notifications/service.js';
@@ -61,8 +59,10 @@ function noticesOf(rows) {
 export const reimburse = (viewer, { expenseIds, paidDate = todayFor(viewer) }) =>
   transact(async (transaction) => {
     if (paidDate > todayFor(viewer)) throw invalid('paidDate', 'invalid.paidLater');
-    demandNear(viewer, { paidDate }, 'paidDate', LIMITS.expenseYears);
     const rows = await selected(viewer, expenseIds, transaction);
+    // One that is dated ahead can be paid today.
+    if (paidDate < rows[0].date && paidDate < todayFor(viewer))
+      throw invalid('paidDate', 'invalid.paidBeforeExpense');
     if (rows.some(({ status }) => status !== 'approved')) throw conflict('not_approved');
     if (rows.some(({ reimbursedAt }) => reimbursedAt)) throw conflict('already_reimbursed');
     await updateAll(Expense, { id: expenseIds }, { reimbursedAt: new Date(), paidDate }, transaction);

@@ -66,6 +66,7 @@ export const messages = {
           'This looks like the heading of a section. Remove the row or, if it is an asset, write - as its serial number.',
         holder: 'This row says when it was assigned, but not to whom.',
         manager: 'Enter the e-mail address of an active member, or of another row.',
+        leaver: 'This member has left, and can no longer sign in. Send them their payslip another way.',
         member: 'No active member has this e-mail address.',
         otherMonth: 'This import is for %{month}.',
         overflow:
@@ -147,6 +148,7 @@ export const messages = {
           'Cela ressemble à un titre de section. Supprimez la ligne ou, s’il s’agit de matériel, écrivez - comme numéro de série.',
         holder: 'Cette ligne a une date d’attribution, mais pas de détenteur.',
         manager: 'Saisissez l’adresse e-mail d’un membre actif, ou celle d’une autre ligne.',
+        leaver: 'Ce membre est parti et ne peut plus se connecter. Transmettez-lui son bulletin autrement.',
         member: 'Aucun membre actif n’a cette adresse e-mail.',
         otherMonth: 'Cet import porte sur %{month}.',
         overflow:

@@ -16,7 +16,7 @@ const row = shape({
 
 export const outcome = shape({
   created: count.describe('In a dry run, the rows that are ready.'),
-  skipped: count.describe('The rows that exist already.'),
+  skipped: count.describe("The rows that exist already, and leavers' payslips."),
   invalid: count,
   columns: shape({ key: string(), type: string(), heading: string() }).array(),
   ignoredColumns: string().array(),

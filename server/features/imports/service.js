@@ -5,7 +5,8 @@
 //   of others is there, what it is `also` headed, and whether it is `unlisted` in the template. One may `join` those
 //   that are `partOf` it.
 // - `prepare(viewer, { rows, months }, query, transaction)`, which looks up what the rows refer to, and gives:
-//   - `identify(values)`: a row's `key`, if it can be told, and whether its record `exists`. It gets each row in turn.
+//   - `identify(values)`: a row's `key`, if it can be told, and whether its record `exists` or there is
+//     another `excuse` to skip it. It gets each row in turn.
 //   - `check(values)`: `{ data, fields }`, which are what to write, and what is wrong by column.
 // - `write(viewer, records, transaction, query)`, which gets each new row's `data` as a record.
 import { sequelize, takeTurn, transact } from '../../core/database/connection.js';
@@ -26,10 +27,10 @@ async function judge(viewer, kind, { rows, months }, query, transaction) {
   const firstLines = new Map();
 
   function verdictOn({ line, values, problems: unread }) {
-    const { key, exists } = identify(values);
-    if (exists) {
+    const { key, exists, excuse } = identify(values);
+    if (exists || excuse) {
       const read = Object.keys(values).filter((column) => !unread[column]);
-      return { status: 'skipped', values: pick(values, read), problems: {} };
+      return { status: 'skipped', values: pick(values, read), problems: excuse ? { row: excuse } : {} };
     }
     const repeated = firstLines.has(key) && {
       row: ['imports.problems.repeated', { line: firstLines.get(key) }],

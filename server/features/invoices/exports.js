@@ -40,7 +40,7 @@ const inOrder = (a, b) => byNumber(a.countsOn, b.countsOn) || byNumber(a.number,
 
 /**
  * An invoice counts on the day of its issue, and against on the day of its voiding. So the files of successive
- * months add up, and none changes once its month is over.
+ * months add up, and a month's amounts stay as they were exported.
  */
 function rowOf({ lines, ...invoice }, { from, to }) {
   const { status, issueDate, voidDate, currency } = invoice;

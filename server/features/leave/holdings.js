@@ -5,11 +5,12 @@ import { Op } from 'sequelize';
 import { update } from '../../core/database/records.js';
 import { recordAudit } from '../audit/service.js';
 import { defineHolding } from '../members/holdings.js';
-import { loadWorkspace } from '../workspace/service.js';
+import { onReactivation } from '../members/service.js';
+import { loadWorkspace, todayFor } from '../workspace/service.js';
 import { holidaysOf } from './calendar.js';
-import { LeaveRequest } from './models.js';
+import { BalanceChange, LeaveRequest } from './models.js';
 import { requests, shareLeaveTurn } from './policy.js';
-import { cancelledBy, refund } from './requests.js';
+import { cancelled, cancelledBy, refund, tell } from './requests.js';
 
 const lastDayOf = ({ deactivatedAt }, { timeZone }) => dateIn(deactivatedAt ?? Date.now(), timeZone);
 const endingAfter = (lastDay, { id }) => ({ memberId: id, status: 'approved', end: { [Op.gt]: lastDay } });
@@ -43,4 +44,16 @@ defineHolding({
     for (const request of await LeaveRequest.findAll({ where, order: ['start'], transaction, lock: true }))
       await cutShort(viewer, request, lastDay, transaction);
   },
+});
+
+// They could not be told while they were away, and would stay at home on days that are theirs no more.
+onReactivation(async (viewer, { id: memberId, deactivatedAt }, transaction) => {
+  const where = {
+    memberId,
+    kind: 'returned',
+    at: { [Op.gte]: deactivatedAt },
+    end: { [Op.gte]: todayFor(viewer) },
+  };
+  for (const change of await BalanceChange.findAll({ where, transaction }))
+    await tell(viewer, cancelled, [memberId], { ...change, id: change.requestId }, transaction);
 });

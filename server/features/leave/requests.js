@@ -74,10 +74,10 @@ export const leaveRequests = defineRequestType({
 
 const notice = (name, about) => defineNotification({ name, kind: 'decisions', policy: requests, ...about });
 const recorded = notice('leave_recorded');
-const cancelled = notice('leave_cancelled');
+export const cancelled = notice('leave_cancelled');
 const givenUp = notice('leave_given_up', { kind: 'requests', need: 'leave.approve' });
 
-const tell = (viewer, type, to, record, transaction) =>
+export const tell = (viewer, type, to, record, transaction) =>
   notify(viewer, { type, to, record, params: params(record) }, transaction);
 
 /** Stores new leave, unless it costs nothing, overlaps other leave or costs more than is left. */

@@ -108,7 +108,7 @@ async function change(viewer, id, action, changesTo, follow) {
     // With no password, their way in is a code that is mailed to the new address.
     if (after.email !== before.email && id !== viewer.id && !after.passwordHash)
       await invite(viewer, [after], transaction);
-    await follow?.(after, transaction);
+    await follow?.(after, transaction, before);
     return after;
   });
   return presentOne(viewer, member);
@@ -157,12 +157,16 @@ export const deactivateMember = (viewer, id, { heirId } = {}) =>
 
 const followersOfReturns = [];
 
-/** Has `follow(viewer, member, transaction)` run as a member is reactivated. It gets them as they were. */
+/** Has `follow(viewer, member, transaction)` run once a member is reactivated. It gets them as they were. */
 export const onReactivation = (follow) => followersOfReturns.push(follow);
 
 export const reactivateMember = (viewer, id) =>
-  change(viewer, id, 'member.reactivated', async (member, transaction) => {
-    if (!member.deactivatedAt) return null;
-    for (const follow of followersOfReturns) await follow(viewer, member, transaction);
-    return { deactivatedAt: null };
-  });
+  change(
+    viewer,
+    id,
+    'member.reactivated',
+    (member) => member.deactivatedAt && { deactivatedAt: null },
+    async (after, transaction, before) => {
+      if (before) for (const follow of followersOfReturns) await follow(viewer, before, transaction);
+    },
+  );

@@ -26,7 +26,7 @@ function Breakdown({ of: { gross, deductions, tax, net }, currency }) {
   const parts = [
     { label: t('payslips.gross'), amount: gross },
     { label: t('payslips.deductions'), amount: negated(deductions) },
-    { label: t('payslips.tax'), amount: negated(tax) },
+    { label: t(tax < 0 ? 'payslips.taxRefunded' : 'payslips.tax'), amount: negated(tax) },
   ];
   return <Sums parts={parts} total={{ label: t('payslips.net'), amount: net }} currency={currency} />;
 }

@@ -14,7 +14,7 @@ import { homeApi } from '../../store/homeApi.js';
 export function PasswordForm({ leaveLabel, onLeave }) {
   const t = useT();
   const send = useSend();
-  const { needsCurrentPassword, mayBeShared } = useMe();
+  const { needsCurrentPassword, mayBeShared, workspace } = useMe();
   const form = useForm({
     schema: passwordChange,
     defaults: { currentPassword: '', password: '' },
@@ -32,7 +32,13 @@ export function PasswordForm({ leaveLabel, onLeave }) {
         {mayBeShared && <Text>{t('password.mayBeShared')}</Text>}
         <Text tone="grey">{t('password.explanation')}</Text>
         {needsCurrentPassword && (
-          <TextField form={form} name="currentPassword" kind="password" label={t('password.current')} />
+          <TextField
+            form={form}
+            name="currentPassword"
+            kind="password"
+            label={t('password.current')}
+            hint={workspace.sendsMail ? t('password.unknown') : undefined}
+          />
         )}
         <TextField
           form={form}

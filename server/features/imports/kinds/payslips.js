@@ -41,10 +41,10 @@ export const payslips = {
     return {
       identify({ email, period: month = period }) {
         const member = people.get(email);
+        const exists = served.has(member?.id);
         // A month's file has its leavers, who can no longer sign in to read theirs.
-        return month === period
-          ? { key: email, exists: Boolean(member?.deactivatedAt) || served.has(member?.id) }
-          : {};
+        const excuse = !exists && member?.deactivatedAt && ['imports.problems.leaver'];
+        return month === period ? { key: email, exists, excuse } : {};
       },
       check({ email, period: month = period, currency: named = currency, ...figures }) {
         const member = people.get(email);
