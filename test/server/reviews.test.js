@@ -40,6 +40,7 @@ test('a manager closes a missed clock-out with an end time, which the audit log 
   const [event] = (await admin.api.get('/audit', { recordId: entry.id })).items;
   assertHas(event, { action: 'entry.reviewed', actorId: manager.id, memberId: member.id });
   assert.deepEqual(event.details, {
+    date: '2027-03-01',
     before: { status: 'missed', clockOut: null, hours: '0.00' },
     after: { status: 'closed', clockOut: march(1, '17:15'), hours: '8.25' },
     reason: null,
