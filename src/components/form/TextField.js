@@ -1,9 +1,9 @@
 import { folded } from '@cadran/common/text.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
-import { RADIUS, TOUCH } from '../../constants/themes.js';
+import { RADIUS, SPACE, TOUCH } from '../../constants/themes.js';
 import { useT } from '../../hooks/useT.js';
 import { usePlatform } from '../../platform/context.js';
 import { Folded } from '../Folded.js';
@@ -94,15 +94,18 @@ export function TextField({ form, name, label, hint, kind, last, problem, ...pro
         {...props}
       />
       {isOvertaken && (
-        <Notice tone="orange" message={t(theirs ? 'common.overtaken' : 'common.overtakenEmpty')}>
-          {Boolean(theirs) && <Folded text={theirs} />}
-        </Notice>
+        <View style={styles.overtaken}>
+          <Notice tone="orange" message={t(theirs ? 'common.overtaken' : 'common.overtakenEmpty')}>
+            {Boolean(theirs) && <Folded text={theirs} />}
+          </Notice>
+        </View>
       )}
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
+  overtaken: { marginTop: SPACE.sm },
   outline: { borderRadius: RADIUS.sm },
   line: { height: 48 },
   long: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
