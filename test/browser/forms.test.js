@@ -116,16 +116,16 @@ test('a form shows what a colleague wrote meanwhile in a field that is being cha
   const { id } = await report.api.post('/tasks', { title: 'Paint', description: 'Two coats' });
   const app = await openAppAs(t, server, report);
   await app.open(`tasks/${id}/edit`);
-  await app.fill({ Description: 'Three coats' });
+  await app.fill({ 'Description (optional)': 'Three coats' });
   await manager.api.patch(`/tasks/${id}`, { description: 'Two coats, in blue' });
   await app.sees(/^Someone has changed this meanwhile/);
   await app.sees('Two coats, in blue');
-  assert.equal(await app.field('Description').inputValue(), 'Three coats');
+  assert.equal(await app.field('Description (optional)').inputValue(), 'Three coats');
 
   await app.open('');
   await manager.api.patch(`/tasks/${id}`, { description: 'Two coats, in red' });
   await app.open(`tasks/${id}/edit`);
   await app.sees('Two coats, in red');
-  await app.fill({ Description: 'Two coats, in red' });
+  await app.fill({ 'Description (optional)': 'Two coats, in red' });
   await app.stopsSeeing(/^Someone has changed/);
 });
