@@ -26,7 +26,11 @@ defineHolding({
   },
 });
 
-const joinedBy = ({ id }) => ({ kind: 'channel', memberIds: { [Op.contains]: [id], [Op.ne]: [id] } });
+const joinedBy = ({ id, workspaceId }) => ({
+  workspaceId,
+  kind: 'channel',
+  memberIds: { [Op.contains]: [id], [Op.ne]: [id] },
+});
 
 // Its members couldn't see that a leaver was still there, to read it all on returning. One that is theirs alone stays so.
 defineHolding({

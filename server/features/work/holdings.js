@@ -1,5 +1,5 @@
 import { OPEN_STATUSES } from '@cadran/common/work/tasks.js';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { update, updateAll } from '../../core/database/records.js';
 import { defineHolding } from '../members/holdings.js';
 import { Project, Task, TimeEntry } from './models.js';
@@ -7,7 +7,9 @@ import { projects, tasks } from './policy.js';
 import { stopTimerOf } from './timer.js';
 
 const openTasksOf = ({ id }) => ({ assigneeId: id, status: OPEN_STATUSES });
-const givenBy = ({ id }) => ({ createdById: id, assigneeId: { [Op.ne]: id }, status: OPEN_STATUSES });
+// Spelt as the partial index has it.
+const GIVEN = literal('"assigneeId" IS DISTINCT FROM "createdById"');
+const givenBy = ({ id }) => ({ createdById: id, status: OPEN_STATUSES, [Op.and]: GIVEN });
 const projectsRunBy = ({ id }) => ({ createdById: id, status: { [Op.ne]: 'done' } });
 
 /** Puts the heir in a `column` of some tasks, in place of the leaver whom `where` names there. */
