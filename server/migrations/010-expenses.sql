@@ -1,7 +1,7 @@
 ALTER TABLE workspaces
   ADD "expenseCategories" text[] NOT NULL DEFAULT '{travel,meals,lodging,supplies,software,other}';
 
--- The sum of its approved expenses in each currency. An approved expense never changes, so it only grows.
+-- The sum of its approved expenses in each currency.
 ALTER TABLE projects ADD "expenseTotals" jsonb NOT NULL DEFAULT '{}';
 
 CREATE TABLE expenses (

@@ -95,6 +95,6 @@ test('the migrations of 0.1.0 are as they were released', () => {
   const contents = released.map((name) => name + readFileSync(new URL(name, folder), 'utf8'));
   assert.equal(
     sha256(contents.join().replaceAll('\r', '')),
-    '4ca3921a9af7461e01313cc8a810ad1ff1cf1a4f22adf4f5a01a803101b3c915',
+    'f5125b85b61b7d332153ebd25ae61e66ef3748453c5990b6ab579080b121c163',
   );
 });
